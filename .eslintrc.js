@@ -1,0 +1,44 @@
+const UI_LAYERS = ['screens', 'components', 'hooks'];
+const SERVICE_LAYERS = ['nfc', 'storage', 'billing', 'actions', 'batch'];
+
+/** Returns an override that forbids `files` to import `directories` or dev/. */
+function restrictImports(files, directories, packageNames = []) {
+  const group = ['dev', ...directories].flatMap(directory => [
+    `./${directory}`,
+    `**/../${directory}`,
+  ]);
+  const message = 'See the import direction in docs/architecture.md.';
+  const options = {paths: packageNames, patterns: [{group, message}]};
+  return {files, rules: {'no-restricted-imports': ['error', options]}};
+}
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  env: {es2022: true},
+  ignorePatterns: ['/android', '/ios', '/dist', '/coverage', '/test-results'],
+  rules: {
+    // Tag commands and record headers are bit fields.
+    'no-bitwise': 'off',
+    'react/react-in-jsx-scope': 'off',
+    // React Navigation and Paper take render functions as props.
+    'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+  },
+  overrides: [
+    restrictImports(['./index.js', 'App.js', 'src/**', 'modules/**'], []),
+    restrictImports(['src/components/**', 'src/hooks/**'], ['screens']),
+    restrictImports(
+      [...SERVICE_LAYERS, 'constants', 'forms'].map(name => `src/${name}/**`),
+      UI_LAYERS,
+      ['react'],
+    ),
+    restrictImports(
+      ['src/ndef/**', 'src/utils/**', 'src/nfc/type2/**'],
+      [...UI_LAYERS, ...SERVICE_LAYERS],
+      ['react', 'react-native'],
+    ),
+    {files: ['__tests__/**'], env: {jest: true}},
+    {files: ['bench/**', 'e2e/**', 'scripts/**'], env: {node: true}},
+    {files: ['e2e/**'], rules: {'jest/valid-expect': 'off'}},
+  ],
+};

@@ -1,0 +1,45 @@
+const DEFAULT_SETTINGS = {
+  platform: 'ios',
+  // 'on', 'off' (Android only) or 'absent'.
+  nfcState: 'on',
+  // The key in sampleTags.js of the tag that the next NFC session finds.
+  tagId: 'cafe',
+  // 'none', 'removal' (the tag leaves mid-operation) or 'noTag' (timeout).
+  tagFault: 'none',
+  tagDelayMs: 1000,
+  commandDelayMs: 10,
+  // Permission prompts and the Wi-Fi confirmation are refused.
+  isPermissionDenied: false,
+  isAirplaneMode: false,
+  hasUrlHandler: true,
+  // A mode of billing.fake.js.
+  billingMode: 'succeed',
+  // The store account's purchase: 'none', 'active', 'expired' or 'pending'.
+  storePurchase: 'none',
+};
+
+/**
+ * Returns the state of a simulated phone. The control panel and tests change
+ * `settings`; stand-ins read them and append what left the app to `events`.
+ */
+export function createDevice(initialSettings = {}) {
+  const listeners = new Set();
+  const notifyListeners = () => listeners.forEach(listener => listener());
+  const device = {
+    settings: {...DEFAULT_SETTINGS, ...initialSettings},
+    events: [],
+    updateSettings(changes) {
+      device.settings = {...device.settings, ...changes};
+      notifyListeners();
+    },
+    recordEvent(type, detail) {
+      device.events = [...device.events, {type, detail}];
+      notifyListeners();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+  return device;
+}
