@@ -1,0 +1,72 @@
+import {joinRecords, splitRecords, TNF} from './framing';
+import {CODECS} from './kinds';
+import {getRawFields, getRawRecord} from './rawRecord';
+import {decodeUriRecord} from './uriRecord';
+
+export {getTapBehavior} from './tapBehavior';
+export {splitUrl} from './uriSyntax';
+
+const MAX_SHORT_TLV_LENGTH = 254;
+const TERMINATOR_SIZE = 1;
+
+function decodeContent(rawRecord) {
+  try {
+    const uri = decodeUriRecord(rawRecord);
+    for (const [kind, codec] of Object.entries(CODECS)) {
+      const data = codec.decode(rawRecord, uri);
+      if (data) {
+        return {kind, data};
+      }
+    }
+  } catch (error) {
+    // A damaged payload affects only its own record.
+    if (error.code !== 'malformed') {
+      throw error;
+    }
+  }
+  return {kind: 'unknown', data: {}};
+}
+
+/**
+ * Returns the records of an NDEF message, without its empty records.
+ * Throws `malformed` when the framing is broken.
+ */
+export function decodeMessage(bytes) {
+  return splitRecords(bytes)
+    .filter(({tnf, payload}) => tnf !== TNF.empty || payload.length > 0)
+    .map(rawRecord => ({
+      ...decodeContent(rawRecord),
+      ...getRawFields(rawRecord),
+    }));
+}
+
+/** Encodes from the raw fields, so a copy keeps what `data` does not hold. */
+export function encodeMessage(records) {
+  return joinRecords(records.map(getRawRecord));
+}
+
+/** Returns a record for `data`, which the form of `kind` has validated. */
+export function createRecord(kind, data) {
+  return {kind, data, ...getRawFields(CODECS[kind].encode(data))};
+}
+
+/** Returns the bytes that `record` takes in a message, header included. */
+export function getRecordSize(record) {
+  return encodeMessage([record]).length;
+}
+
+/** Returns the bytes that a message takes on a tag: with TLV header and terminator. */
+export function getStoredSize(messageByteCount) {
+  const tlvHeaderSize = messageByteCount > MAX_SHORT_TLV_LENGTH ? 4 : 2;
+  return tlvHeaderSize + messageByteCount + TERMINATOR_SIZE;
+}
+
+/** Returns the string for the QR code and Copy, or null for `unknown`. */
+export function getShareText(record) {
+  return CODECS[record.kind]?.getShareText(record) ?? null;
+}
+
+/** Returns the escaped URI of a url, phone, sms, email or facetime record. */
+export function formatUri({kind, data}) {
+  return CODECS[kind].formatUri(data);
+}
