@@ -1,0 +1,55 @@
+import uuid from 'react-native-uuid';
+import {addContact} from './contacts';
+import {pickBackup, saveImage, shareBackup, shareImage} from './files';
+import {openRecord} from './links';
+import {guardAction} from './promises';
+import {openAppSettings, openSubscriptionSettings} from './settings';
+import {joinWifi} from './wifi';
+
+export {getLinkPolicy} from './links';
+
+/** Keeps the screen on until the returned function is called. */
+function keepScreenAwake(keepAwake) {
+  const lockId = uuid.v4();
+  // Both calls reject without an Android activity, when there is no screen.
+  keepAwake.activateKeepAwakeAsync(lockId).catch(() => {});
+  return () => {
+    keepAwake.deactivateKeepAwake(lockId).catch(() => {});
+  };
+}
+
+/**
+ * Returns everything that the app asks of the phone besides NFC and billing.
+ * An asynchronous action resolves to an outcome and never rejects.
+ */
+export function createActions(libraries) {
+  const {clipboard, haptics, keepAwake} = libraries;
+  const bindAction = (action, failureOutcome = 'failed') =>
+    guardAction(argument => action(libraries, argument), failureOutcome);
+
+  return {
+    /** 'opened', 'noHandler' or 'blocked'. */
+    openRecord: bindAction(openRecord, 'noHandler'),
+    /** 'opened', 'denied' or 'failed'. */
+    addContact: bindAction(addContact),
+    /** 'joined', 'saved', 'exists', 'refused', 'manual' or 'failed'. */
+    joinWifi: bindAction(joinWifi),
+    /** 'shared', 'cancelled' or 'failed'. */
+    shareImage: bindAction(shareImage),
+    /** 'saved', 'denied' or 'failed'. */
+    saveImage: bindAction(saveImage),
+    /** 'shared', 'cancelled' or 'failed'. */
+    shareBackup: bindAction(shareBackup),
+    /** `outcome` is 'picked' (with `text`), 'cancelled', 'fileTooLarge' or 'failed'. */
+    pickBackup: bindAction(pickBackup, {outcome: 'failed'}),
+    /** 'opened' or 'failed'. */
+    openAppSettings: bindAction(openAppSettings),
+    /** 'opened' or 'failed'. */
+    openSubscriptionSettings: bindAction(openSubscriptionSettings),
+    copyText: text => clipboard.setString(text),
+    // The library's notificationSuccess is two pulses and notificationError three.
+    signalSuccess: () => haptics.trigger('impactMedium'),
+    signalError: () => haptics.trigger('notificationWarning'),
+    keepScreenAwake: () => keepScreenAwake(keepAwake),
+  };
+}
