@@ -1,0 +1,21 @@
+import {Buffer} from 'buffer';
+import {sha256} from '@noble/hashes/sha2';
+
+const ALGORITHMS = {sha256};
+
+/** Returns a stand-in for react-native-quick-crypto's synchronous hashing. */
+export function createCrypto() {
+  return {
+    createHash(algorithm) {
+      const state = ALGORITHMS[algorithm].create();
+      const hash = {
+        update(data) {
+          state.update(Uint8Array.from(Buffer.from(data)));
+          return hash;
+        },
+        digest: encoding => Buffer.from(state.digest()).toString(encoding),
+      };
+      return hash;
+    },
+  };
+}
