@@ -1,3 +1,4 @@
+import {createBackupRepository} from './backup';
 import {createBatchRepository} from './batch';
 import {openDatabase} from './database';
 import {createDraftRepository} from './drafts';
@@ -5,6 +6,7 @@ import {createEntitlementRepository} from './entitlement';
 import {createOperationLogRepository} from './operationLog';
 import {createSavedTagRepository} from './savedTags';
 
+export {MAX_BACKUP_BYTES} from './backup';
 export {DATABASE_NAME} from './database';
 export {MAX_NAME_LENGTH} from './names';
 
@@ -20,5 +22,6 @@ export async function openStorage({sqlite, crypto}) {
     entitlement: createEntitlementRepository(database),
     operationLog: createOperationLogRepository(database),
     batch: createBatchRepository(database, crypto),
+    backup: createBackupRepository(database, crypto),
   };
 }

@@ -1,0 +1,8 @@
+export {
+  PLACEHOLDER,
+  fillRecords,
+  getLargestStoredSize,
+  hasPlaceholder,
+} from './template';
+export {MAX_BATCH_SIZE, createCounterValues, parseValueList} from './values';
+export {writeNextTag} from './writeNextTag';
