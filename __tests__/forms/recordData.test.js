@@ -1,0 +1,80 @@
+import {
+  createRecordsFromForm,
+  getFormValues,
+  getRecordData,
+  RECORD_FORMS,
+} from '../../src/forms';
+
+test('a new form starts with its defaults', () => {
+  expect(getFormValues('wifi')).toEqual({
+    ssid: '',
+    auth: 'wpa2',
+    password: '',
+    hidden: false,
+  });
+});
+
+test('existing data replaces the defaults', () => {
+  expect(getFormValues('sms', {number: '110'})).toEqual({
+    number: '110',
+    body: '',
+  });
+});
+
+test('empty optional fields are omitted', () => {
+  const values = getFormValues('contact', {name: '林小橙', org: ' '});
+  expect(getRecordData('contact', values)).toStrictEqual({name: '林小橙'});
+});
+
+test('an empty SMS body is kept', () => {
+  expect(getRecordData('sms', {number: '110', body: ''})).toEqual({
+    number: '110',
+    body: '',
+  });
+});
+
+test('an open network drops the password typed earlier', () => {
+  const values = {
+    ssid: 'Cafe',
+    auth: 'open',
+    password: 'latte123',
+    hidden: false,
+  };
+  expect(getRecordData('wifi', values)).toEqual({
+    ssid: 'Cafe',
+    auth: 'open',
+    hidden: false,
+  });
+});
+
+test('new text is in Chinese', () => {
+  expect(getRecordData('text', {text: '你好'}).lang).toBe('zh');
+});
+
+test('edited text keeps its language', () => {
+  const values = getFormValues('text', {text: 'Hello', lang: 'en'});
+  expect(getRecordData('text', values).lang).toBe('en');
+});
+
+test('a record form gives one record of repaired data', () => {
+  expect(createRecordsFromForm('url', {url: 'a.cn/{n}'})).toMatchObject([
+    {kind: 'url', data: {url: 'https://a.cn/{n}'}},
+  ]);
+});
+
+test('the mini-program preset gives its link, then WeChat', () => {
+  const url = 'weixin://dl/business/?t=Akeatr890b';
+  expect(createRecordsFromForm('miniProgram', {url})).toMatchObject([
+    {kind: 'url', data: {url}},
+    {kind: 'androidApp', data: {packageName: 'com.tencent.mm'}},
+  ]);
+});
+
+test.each(Object.keys(RECORD_FORMS))(
+  'an empty %s form gives records to measure',
+  kind => {
+    expect(createRecordsFromForm(kind, getFormValues(kind))).not.toHaveLength(
+      0,
+    );
+  },
+);

@@ -1,0 +1,150 @@
+import {
+  getFormValues,
+  getRecordData,
+  RECORD_FORMS,
+  validateField,
+} from '../../src/forms';
+
+function getField(kind, name) {
+  return RECORD_FORMS[kind].fields.find(field => field.name === name);
+}
+
+function getError(kind, name, value) {
+  return validateField(
+    getField(kind, name),
+    getFormValues(kind, {[name]: value}),
+  );
+}
+
+describe('repair', () => {
+  test.each([
+    ['url', 'url', ' example.cn ', 'https://example.cn'],
+    ['url', 'url', 'example.cn:8080/a', 'https://example.cn:8080/a'],
+    ['url', 'url', 'nas:5000', 'https://nas:5000'],
+    ['url', 'url', '192.168.1.1', 'https://192.168.1.1'],
+    ['url', 'url', '//a.cn/?to=http://b.cn', 'https://a.cn/?to=http://b.cn'],
+    ['url', 'url', 'Http:/a.cn', 'http://a.cn'],
+    ['url', 'url', 'ｈｔｔｐｓ：／／a。cn／？t＝１', 'https://a.cn/?t=1'],
+    ['url', 'url', '例子。中国/橙（水果）。', 'https://例子.中国/橙（水果）。'],
+    ['url', 'url', 't{n}.a.cn/?table=｛n｝', 'https://t{n}.a.cn/?table={n}'],
+    ['url', 'url', 'tel:10086', 'tel:10086'],
+    ['url', 'url', 'com.example.app://home', 'com.example.app://home'],
+    ['phone', 'number', '＋８６（010）6552-9988', '+8601065529988'],
+    ['phone', 'number', '\u202d138 0013\u20118000\u202c', '13800138000'],
+    ['email', 'to', ' lin＠example。com', 'lin@example.com'],
+    ['facetime', 'handle', '138-0013-8000', '13800138000'],
+    ['facetime', 'handle', 'a-b@example.com ', 'a-b@example.com'],
+    ['bluetooth', 'mac', '00-1a-7d-da-71-13', '00:1A:7D:DA:71:13'],
+    ['bluetooth', 'mac', '001a7dda7113', '00:1A:7D:DA:71:13'],
+    ['contact', 'org', ' 小橙（北京） ', '小橙（北京）'],
+    ['androidApp', 'packageName', 'com。tencent。mm ', 'com.tencent.mm'],
+  ])('%s.%s turns %j into %j', (kind, name, input, expected) => {
+    expect(getRecordData(kind, {[name]: input})[name]).toBe(expected);
+  });
+
+  test.each([
+    ['wifi', 'ssid'],
+    ['wifi', 'password'],
+    ['text', 'text'],
+    ['sms', 'body'],
+    ['email', 'body'],
+  ])('never alters %s.%s', (kind, name) => {
+    const input = ' １２３，ａ-b。 ';
+    expect(getRecordData(kind, {[name]: input})[name]).toBe(input);
+  });
+});
+
+describe('validation', () => {
+  test.each([
+    ['url', 'url', 'a.cn/menu?table={n}'],
+    ['url', 'url', '例子.中国'],
+    ['url', 'url', 'http://[::1]:8080/'],
+    ['url', 'url', 'geo:39.9,116.4'],
+    ['phone', 'number', '110'],
+    ['phone', 'number', '1'.repeat(20)],
+    ['wifi', 'ssid', 'a'.repeat(32)],
+    ['wifi', 'password', 'a'.repeat(8)],
+    ['wifi', 'password', 'a'.repeat(63)],
+    ['contact', 'phone', ' '],
+    ['facetime', 'handle', '１３８ 0013 8000'],
+    ['miniProgram', 'url', 'weixin://dl/business/?t=Akeatr890b'],
+    ['miniProgram', 'url', 'weixin://dl/business/?appid=wx1&path=pages/a'],
+    ['miniProgram', 'url', 'wxaurl.cn/Akeatr890b'],
+    ['miniProgram', 'url', 'https://wxmpurl.cn/Akeatr890b'],
+  ])('%s.%s accepts %j', (kind, name, value) => {
+    expect(getError(kind, name, value)).toBeUndefined();
+  });
+
+  test.each([
+    ['url', 'url', '  ', '请输入网址'],
+    ['url', 'url', '菜单', '完整的网址'],
+    ['url', 'url', 'https://', '完整的网址'],
+    ['url', 'url', 'lin@example.com', '完整的网址'],
+    ['url', 'url', 'a.cn/b c', '空格'],
+    ['url', 'url', 'https://a..cn', '域名'],
+    ['url', 'url', 'a.cn:99999', '端口'],
+    ['url', 'url', 'a.cn:123456', '端口'],
+    ['phone', 'number', '12', '3–20 个字符，目前 2 个'],
+    ['phone', 'number', '1'.repeat(21), '目前 21 个'],
+    ['phone', 'number', '138abc', '只能包含数字'],
+    ['email', 'to', 'lin', '需要包含 @'],
+    ['email', 'to', 'lin@', '完整的邮箱地址'],
+    ['facetime', 'handle', 'lin', '需要包含 @'],
+    ['wifi', 'ssid', '', '请输入网络名称'],
+    ['wifi', 'ssid', '橙'.repeat(11), '目前 33 字节'],
+    ['wifi', 'password', 'latte', '密码需要 8–63 个字符，目前 5 个'],
+    ['wifi', 'password', 'a'.repeat(64), '目前 64 个'],
+    ['bluetooth', 'mac', '00:1A:7D:DA:71', '6 组'],
+    ['bluetooth', 'deviceName', '橙'.repeat(61), '最多 60 个字符'],
+    ['contact', 'name', ' ', '请输入姓名'],
+    ['contact', 'email', 'lin', '需要包含 @'],
+    ['androidApp', 'packageName', '微信', 'com.tencent.mm'],
+    ['miniProgram', 'url', '#小程序://小橙咖啡/Akeatr890b', '只能在微信里打开'],
+    ['miniProgram', 'url', 'weixin://dl/business/?t=', '不是完整的小程序链接'],
+    [
+      'miniProgram',
+      'url',
+      'https://wxaurl.cn.example.com/a',
+      '不是完整的小程序链接',
+    ],
+  ])('%s.%s refuses %j with "%s"', (kind, name, value, expected) => {
+    expect(getError(kind, name, value)).toContain(expected);
+  });
+
+  test('text may have 2,000 characters, counting an emoji once', () => {
+    expect(getError('text', 'text', '😀'.repeat(2000))).toBeUndefined();
+  });
+
+  test('text may not have 2,001 characters', () => {
+    expect(getError('text', 'text', 'a'.repeat(2001))).toBe(
+      '文本最多 2000 个字符，目前 2001 个',
+    );
+  });
+
+  test('an open network needs no password', () => {
+    const values = getFormValues('wifi', {auth: 'open'});
+    expect(validateField(getField('wifi', 'password'), values)).toBeUndefined();
+  });
+
+  const textFields = Object.entries(RECORD_FORMS).flatMap(([kind, {fields}]) =>
+    fields
+      .filter(field => field.defaultValue === '')
+      .map(field => [kind, field.name]),
+  );
+
+  test.each(textFields)('%s.%s has a length limit', (kind, name) => {
+    expect(getError(kind, name, '1'.repeat(2001))).toMatch(/目前|6 组/);
+  });
+});
+
+describe('hints', () => {
+  test.each([
+    ['auth', 'wpa3', '按 WPA2 写入'],
+    ['hidden', true, '无法记录'],
+    ['ssid', 'Cafe ', '空格'],
+    ['password', 'ｌatte123', '全角'],
+  ])('wifi.%s explains the value %j', (name, value, expected) => {
+    const values = getFormValues('wifi', {[name]: value});
+    expect(getField('wifi', name).getHint(values)).toContain(expected);
+  });
+});

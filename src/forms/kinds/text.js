@@ -1,0 +1,15 @@
+import {DEFAULT_LANGUAGE} from '../../ndef/kinds/text';
+import {createTextField} from '../fields';
+
+export default {
+  fields: [
+    createTextField({
+      name: 'text',
+      label: '文本',
+      type: 'multiline',
+      placeholder: '欢迎光临，请碰一碰点单',
+      maxLength: 2000,
+    }),
+  ],
+  completeData: (data, {lang = DEFAULT_LANGUAGE}) => ({...data, lang}),
+};

@@ -1,0 +1,78 @@
+import {Buffer} from 'buffer';
+import {MAX_SSID_BYTES} from '../../ndef/kinds/wifi';
+import {countCharacters} from '../../utils/text';
+import {createTextField, VERBATIM} from '../fields';
+
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 63;
+
+function validateSsid(ssid) {
+  const byteCount = Buffer.byteLength(ssid);
+  if (byteCount > MAX_SSID_BYTES) {
+    return `网络名称最多 ${MAX_SSID_BYTES} 字节（约 10 个汉字），目前 ${byteCount} 字节`;
+  }
+}
+
+function validatePassword(password) {
+  const length = countCharacters(password);
+  if (length < MIN_PASSWORD_LENGTH || length > MAX_PASSWORD_LENGTH) {
+    return `密码需要 ${MIN_PASSWORD_LENGTH}–${MAX_PASSWORD_LENGTH} 个字符，目前 ${length} 个`;
+  }
+}
+
+// The SSID and password are never repaired, so likely mistakes get a hint.
+function getSpaceHint(text) {
+  return text === text.trim() ? undefined : '开头或结尾有空格，会原样写入';
+}
+
+function getPasswordHint({password}) {
+  return /[^ -~]/.test(password)
+    ? '含有中文或全角字符，部分手机无法连接'
+    : getSpaceHint(password);
+}
+
+export default {
+  fields: [
+    createTextField({
+      ...VERBATIM,
+      name: 'ssid',
+      label: '网络名称',
+      validateFormat: validateSsid,
+      getHint: ({ssid}) => getSpaceHint(ssid),
+    }),
+    {
+      name: 'auth',
+      label: '安全性',
+      type: 'choice',
+      defaultValue: 'wpa2',
+      options: [
+        {value: 'open', label: '无密码'},
+        {value: 'wpa2', label: 'WPA2'},
+        {value: 'wpa3', label: 'WPA3'},
+      ],
+      getHint: ({auth}) =>
+        auth === 'wpa3'
+          ? '标签无法记录 WPA3，会按 WPA2 写入。只支持 WPA3 的网络请改用二维码'
+          : undefined,
+    },
+    createTextField({
+      ...VERBATIM,
+      name: 'password',
+      label: '密码',
+      type: 'secret',
+      isVisible: ({auth}) => auth !== 'open',
+      validateFormat: validatePassword,
+      getHint: getPasswordHint,
+    }),
+    {
+      name: 'hidden',
+      label: '隐藏网络',
+      type: 'switch',
+      defaultValue: false,
+      getHint: ({hidden}) =>
+        hidden
+          ? '标签无法记录“隐藏”，碰一碰可能连不上。二维码会带上这项设置'
+          : undefined,
+    },
+  ],
+};
