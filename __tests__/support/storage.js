@@ -45,3 +45,8 @@ export function addNamedTags(savedTags, names) {
 export function createNames(count) {
   return Array.from({length: count}, (_, index) => `标签 ${index}`);
 }
+
+/** Parses and imports the backup `text` and resolves to the number added. */
+export async function importText({backup}, text) {
+  return backup.importTags((await backup.parseText(text)).tags);
+}

@@ -1,0 +1,59 @@
+import {
+  PLACEHOLDER,
+  fillRecords,
+  getLargestStoredSize,
+  hasPlaceholder,
+} from '../../src/batch';
+import {createRecord} from '../../src/ndef';
+import {createTextRecord} from '../support/storage';
+
+const createUrlRecord = url => createRecord('url', {url});
+const SMS_RECORD = createRecord('sms', {number: '10086', body: PLACEHOLDER});
+
+test.each([
+  ['a URL', createUrlRecord('https://example.cn/{n}'), true],
+  ['full-width braces', createTextRecord('桌号｛n｝'), true],
+  ['plain text', createTextRecord('n'), false],
+  ['an SMS', SMS_RECORD, false],
+])('detects whether there is a placeholder in %s', (_, record, expected) => {
+  expect(hasPlaceholder([record])).toBe(expected);
+});
+
+test('fills every placeholder of a text literally', () => {
+  expect(fillRecords([createTextRecord('{n} 和 ｛n｝')], '$& {n}')).toEqual([
+    createTextRecord('$& {n} 和 $& {n}'),
+  ]);
+});
+
+test('keeps records without a placeholder as they are', () => {
+  const records = [{...createTextRecord('欢迎'), rawId: 'AQ=='}, SMS_RECORD];
+
+  expect(fillRecords(records, '1')).toEqual(records);
+});
+
+test.each([
+  [
+    'https://a.cn/?t={n}',
+    '桌 1&a=$&',
+    'https://a.cn/?t=%E6%A1%8C%201%26a%3D%24%26',
+  ],
+  ['https://{n}.a.cn', 'b.cn/', 'https://b.cn%2F.a.cn'],
+  ['{n}', 'https://a.cn/?b=1&c=%20', 'https://a.cn/?b=1&c=%20'],
+  ['https://{n}', 'https://a.cn/1', 'https://a.cn/1'],
+  ['https://｛n｝', 'HTTP://a.cn', 'HTTP://a.cn'],
+  ['https://{n}', 'weixin://dl/business', 'weixin://dl/business'],
+  ['https://{n}', 'a.cn/1', 'https://a.cn/1'],
+  ['{n}', 'a.cn:8080/1', 'https://a.cn:8080/1'],
+  ['{n}', 'tel:110', 'tel:110'],
+])('fills the URL %s with %s', (url, value, expectedUrl) => {
+  expect(fillRecords([createUrlRecord(url)], value)).toEqual([
+    createUrlRecord(expectedUrl),
+  ]);
+});
+
+test('sizes a plan by the value with the most bytes', () => {
+  const plan = {records: [createTextRecord('{n}')], values: ['abcde', '包间']};
+
+  // TLV header 2, record header 4, language 3, text 6, terminator 1.
+  expect(getLargestStoredSize(plan)).toBe(16);
+});

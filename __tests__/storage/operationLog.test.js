@@ -1,0 +1,23 @@
+import {openTestStorage} from '../support/storage';
+
+test('lists the newest entry first', async () => {
+  const {operationLog} = await openTestStorage();
+  await operationLog.add('read', 'ok');
+  await operationLog.add('write', 'lost');
+
+  expect(await operationLog.list()).toEqual([
+    {id: 2, op: 'write', result: 'lost', at: expect.any(String)},
+    {id: 1, op: 'read', result: 'ok', at: expect.any(String)},
+  ]);
+});
+
+test('keeps only the last 50 entries', async () => {
+  const {operationLog} = await openTestStorage();
+  const expectedOps = Array(50).fill('read');
+
+  await Promise.all(
+    ['lock', ...expectedOps].map(op => operationLog.add(op, 'ok')),
+  );
+
+  expect((await operationLog.list()).map(({op}) => op)).toEqual(expectedOps);
+});
