@@ -1,7 +1,6 @@
-import {formatUri} from '../ndef';
+import {formatUri, splitUrl} from '../ndef';
 import {waitForPresentation} from './promises';
 
-const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*(?=:)/i;
 const BROWSER_SCHEMES = ['http', 'https'];
 const BLOCKED_SCHEMES = ['javascript', 'data', 'file', 'content', 'intent'];
 
@@ -11,21 +10,23 @@ const BLOCKED_SCHEMES = ['javascript', 'data', 'file', 'content', 'intent'];
  * characters, which turns `java\tscript:` into `javascript:`.
  */
 export function getLinkPolicy(url) {
-  const scheme = url.trim().match(SCHEME_PATTERN)?.[0].toLowerCase();
+  const {scheme} = splitUrl(url);
   if (!scheme || BLOCKED_SCHEMES.includes(scheme)) {
     return 'blocked';
   }
   return BROWSER_SCHEMES.includes(scheme) ? 'browser' : 'confirm';
 }
 
-function formatPlatformUrl(record, platform) {
-  // Android matches schemes case-sensitively.
-  const url = formatUri(record)
-    .trim()
-    .replace(SCHEME_PATTERN, scheme => scheme.toLowerCase());
-  return record.kind === 'sms' && platform === 'ios'
-    ? url.replace('?body=', '&body=')
-    : url;
+function formatPlatformUrl({kind, data}, platform) {
+  if (kind === 'url') {
+    const url = formatUri({kind, data: {url: data.url.trim()}});
+    // Android matches schemes case-sensitively.
+    return url.replace(/^[^:]*:/, scheme => scheme.toLowerCase());
+  }
+  const uri = formatUri({kind, data});
+  return kind === 'sms' && platform === 'ios'
+    ? uri.replace('?body=', '&body=')
+    : uri;
 }
 
 /** Resolves to whether the in-app browser shows `url`. */

@@ -10,13 +10,15 @@ function findProductId(storeProductId) {
 }
 
 function convertAppStoreTransaction(transaction) {
-  const {isCurrent, isRevoked, expiryTimeMs, graceEndTimeMs} = transaction;
-  const endTimeMs = Math.max(expiryTimeMs, graceEndTimeMs);
+  // A time that does not apply is 0.
+  const {expiryTimeMs, graceEndTimeMs, revocationTimeMs} = transaction;
+  const isRevoked = revocationTimeMs > 0;
+  const endTimeMs = revocationTimeMs || Math.max(expiryTimeMs, graceEndTimeMs);
   return createEntitlement({
-    active: isCurrent && !isRevoked,
+    active: transaction.isCurrent && !isRevoked,
     productId: findProductId(transaction.storeProductId),
     expiresAt: new Date(endTimeMs).toISOString(),
-    ...(isRevoked && {isRevoked}),
+    isRevoked,
   });
 }
 
@@ -65,7 +67,11 @@ export function createStoreBilling({nativeModule, platform}) {
   }
 
   async function queryEntitlements() {
-    return processPurchases(await nativeModule.getPurchases());
+    const purchases =
+      platform === 'ios'
+        ? await nativeModule.getTransactions(STORE_PRODUCT_IDS)
+        : await nativeModule.getPurchases();
+    return processPurchases(purchases);
   }
 
   async function queryEntitlement() {
