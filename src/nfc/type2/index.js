@@ -1,0 +1,5 @@
+export {NTAG_CAPACITIES} from './chips';
+export {lockTag} from './lockTag';
+export {removePassword, setPassword} from './password';
+export {readTag} from './readTag';
+export {eraseTag, writeTag} from './writeTag';

@@ -1,0 +1,39 @@
+import {createError} from '../../utils/errors';
+import {NFC_STEP} from '../steps';
+import {assertIntact, createIncompatibleError} from '../tagState';
+import {isNtag21x} from './chips';
+import {getResult, inspectNdefTag} from './inspectTag';
+import {listPendingLockWrites} from './lockBits';
+import {authenticate, openTag} from './openTag';
+
+/** Makes an NTAG21x permanently read-only, or completes a partial lock. */
+export async function lockTag(connection, {password, onProgress} = {}) {
+  const tag = await openTag(connection, {password, onProgress});
+  const {state, config} = await inspectNdefTag(tag);
+  if (state.writable) {
+    // Damaged content can be repaired only while the tag is writable.
+    assertIntact(state);
+  }
+  if (!isNtag21x(tag.chip)) {
+    throw createIncompatibleError('lockUnsupported', state);
+  }
+  const writes = await listPendingLockWrites(tag);
+  if (writes.length === 0) {
+    return getResult(tag);
+  }
+  if (config.isProtected) {
+    await authenticate(tag);
+  }
+  for (const [page, bytes] of writes) {
+    await tag.channel.write(page, bytes);
+  }
+
+  onProgress?.(NFC_STEP.VERIFYING);
+  tag.memory.clearCache();
+  const pendingPages = (await listPendingLockWrites(tag)).map(([page]) => page);
+  if (pendingPages.length > 0) {
+    const message = `lock bits of pages=${pendingPages} read back clear`;
+    throw createError('verifyFailed', message);
+  }
+  return getResult(tag);
+}

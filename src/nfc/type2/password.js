@@ -1,0 +1,107 @@
+import {areBytesEqual} from '../../utils/bytes';
+import {createError} from '../../utils/errors';
+import {NFC_STEP} from '../steps';
+import {createIncompatibleError} from '../tagState';
+import {FIRST_USER_PAGE, isNtag21x} from './chips';
+import {
+  PACK_PAGE_OFFSET,
+  PASSWORD_PAGE_OFFSET,
+  assertConfigUnlocked,
+  writeAccess,
+  writeAuth0,
+} from './config';
+import {getResult, inspectTag} from './inspectTag';
+import {authenticate, openTag} from './openTag';
+
+const PASSWORD_SIZE = 4;
+const FACTORY_PASSWORD = [0xff, 0xff, 0xff, 0xff];
+const FACTORY_PACK = [0x00, 0x00];
+const AUTH0_DISABLED = 0xff;
+const SCOPES = {
+  // Android's presence check reads page 0, so the header stays readable.
+  wholeTag: {auth0: FIRST_USER_PAGE, isReadProtected: true},
+  writesOnly: {auth0: 0, isReadProtected: false},
+};
+
+async function openNtag21x(connection, options) {
+  const tag = await openTag(connection, options);
+  const inspection = await inspectTag(tag);
+  if (!isNtag21x(tag.chip)) {
+    throw createIncompatibleError('passwordUnsupported', inspection.state);
+  }
+  return {tag, ...inspection};
+}
+
+/** An interrupted WRITE of PWD under protection leaves an unknown password. */
+async function disableProtection(tag, config) {
+  if (config.isProtected) {
+    await authenticate(tag);
+    await writeAuth0(tag, AUTH0_DISABLED);
+    tag.channel.discardPassword();
+  }
+}
+
+async function writePassword({chip, channel}, password) {
+  const packBytes = [...FACTORY_PACK, 0x00, 0x00];
+  await channel.write(chip.configPage + PASSWORD_PAGE_OFFSET, password);
+  await channel.write(chip.configPage + PACK_PAGE_OFFSET, packBytes);
+}
+
+/** PWD and PACK cannot be read, so authenticating is their read-back. */
+async function isPasswordStored({channel}, password) {
+  channel.discardPassword();
+  await channel.reactivate();
+  const pack = await channel.authenticate(password);
+  return pack !== null && areBytesEqual(pack, FACTORY_PACK);
+}
+
+async function verifyPassword(tag, password) {
+  if (!(await isPasswordStored(tag, password))) {
+    const message = `tag uid=${tag.uid} refused the password just written`;
+    throw createError('verifyFailed', message);
+  }
+}
+
+/** Sets or replaces the password. Protection starts only once it is proven. */
+export async function setPassword(connection, newPassword, options = {}) {
+  const {password, onProgress, scope = 'wholeTag'} = options;
+  if (newPassword.length !== PASSWORD_SIZE || !SCOPES[scope]) {
+    throw new RangeError(
+      `invalid newPassword.length=${newPassword.length} or scope=${scope}`,
+    );
+  }
+  const {tag, state, config, defect} = await openNtag21x(connection, {
+    password,
+    onProgress,
+  });
+  if (defect) {
+    throw createIncompatibleError(defect, state);
+  }
+  assertConfigUnlocked(tag, config);
+
+  await disableProtection(tag, config);
+  await writePassword(tag, newPassword);
+  await writeAccess(tag, SCOPES[scope].isReadProtected);
+  onProgress?.(NFC_STEP.VERIFYING);
+  await verifyPassword(tag, newPassword);
+  await writeAuth0(tag, SCOPES[scope].auth0);
+  return getResult(tag);
+}
+
+/** Restores the factory AUTH0, PROT, PWD and PACK, whichever still differ. */
+export async function removePassword(connection, {password, onProgress} = {}) {
+  const {tag, config} = await openNtag21x(connection, {password, onProgress});
+  if (config.isLocked && !config.isProtected) {
+    return getResult(tag);
+  }
+  assertConfigUnlocked(tag, config);
+
+  await disableProtection(tag, config);
+  await writeAccess(tag, false);
+  if (config.isProtected || !(await isPasswordStored(tag, FACTORY_PASSWORD))) {
+    await writePassword(tag, FACTORY_PASSWORD);
+    onProgress?.(NFC_STEP.VERIFYING);
+    await verifyPassword(tag, FACTORY_PASSWORD);
+  }
+  return getResult(tag);
+}
