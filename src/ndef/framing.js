@@ -24,22 +24,24 @@ function concatBytes(parts) {
 }
 
 /** Reads the record or chunk that starts at `startOffset`. */
-function readChunk(buffer, startOffset) {
+function readChunk(bytes, startOffset) {
   let offset = startOffset;
   function readBytes(byteCount) {
-    if (offset + byteCount > buffer.length) {
+    if (offset + byteCount > bytes.length) {
       throw createError(
         'malformed',
-        `byteCount=${byteCount} at offset=${offset} exceeds messageLength=${buffer.length}`,
+        `byteCount=${byteCount} at offset=${offset} exceeds messageLength=${bytes.length}`,
       );
     }
     offset += byteCount;
-    return buffer.slice(offset - byteCount, offset);
+    return bytes.subarray(offset - byteCount, offset);
   }
 
   const [flags, typeLength] = readBytes(2);
   const payloadLength =
-    flags & SHORT_RECORD ? readBytes(1)[0] : readBytes(4).readUInt32BE(0);
+    flags & SHORT_RECORD
+      ? readBytes(1)[0]
+      : Buffer.from(readBytes(4)).readUInt32BE(0);
   const idLength = flags & HAS_ID ? readBytes(1)[0] : 0;
   const type = readBytes(typeLength);
   const id = readBytes(idLength);
@@ -63,26 +65,22 @@ function assertChunkOrder({flags, tnf, type}, offset, isContinuation) {
 
 function joinChunks(chunks) {
   const [{tnf, type, id}] = chunks;
-  return {
-    tnf,
-    type: new Uint8Array(type),
-    id: new Uint8Array(id),
-    payload: concatBytes(chunks.map(chunk => chunk.payload)),
-  };
+  const payload = concatBytes(chunks.map(chunk => chunk.payload));
+  return {tnf, type, id, payload};
 }
 
 /**
  * Splits a message into `{tnf, type, id, payload}` records, with chunks joined.
  * Bytes after the last record are padding. Throws `malformed` on broken framing.
  */
-export function splitRecords(bytes) {
-  const buffer = Buffer.from(bytes);
+export function splitRecords(messageBytes) {
+  const bytes = new Uint8Array(messageBytes);
   const rawRecords = [];
   let chunks = [];
   let offset = 0;
-  let isComplete = buffer.length === 0;
+  let isComplete = bytes.length === 0;
   while (!isComplete) {
-    const chunk = readChunk(buffer, offset);
+    const chunk = readChunk(bytes, offset);
     assertChunkOrder(chunk, offset, chunks.length > 0);
     chunks.push(chunk);
     if (!(chunk.flags & CHUNK)) {
@@ -100,13 +98,14 @@ function encodeRecord({tnf, type, id, payload}, positionFlags) {
   const hasId = id.length > 0;
   const flags =
     positionFlags | (isShort ? SHORT_RECORD : 0) | (hasId ? HAS_ID : 0) | tnf;
-  const payloadLength = Buffer.alloc(isShort ? 1 : 4);
-  payloadLength.writeUIntBE(payload.length, 0, payloadLength.length);
+  const payloadLength = isShort
+    ? [payload.length]
+    : [24, 16, 8, 0].map(shift => (payload.length >>> shift) & 0xff);
   const header = [flags, type.length, ...payloadLength];
   if (hasId) {
     header.push(id.length);
   }
-  return concatBytes([Buffer.from(header), type, id, payload]);
+  return concatBytes([Uint8Array.from(header), type, id, payload]);
 }
 
 /** Returns the shortest message that holds `rawRecords`. */

@@ -1,6 +1,6 @@
 import {unescapeComponent} from './uriSyntax';
 
-export function removeVisualSeparators(number) {
+function removeVisualSeparators(number) {
   return number.replace(/[\s().-]/g, '');
 }
 

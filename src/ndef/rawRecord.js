@@ -1,9 +1,18 @@
 import {Buffer} from 'buffer';
 import {TNF} from './framing';
 
+function getTypeName(type) {
+  return String.fromCharCode.apply(null, type);
+}
+
 /** Returns a raw record with no ID. A record type is `{tnf, name}`. */
 export function createRawRecord({tnf, name}, payload) {
-  return {tnf, type: Buffer.from(name, 'latin1'), id: Buffer.alloc(0), payload};
+  return {
+    tnf,
+    type: Buffer.from(name, 'latin1'),
+    id: new Uint8Array(0),
+    payload,
+  };
 }
 
 /** Media and external types ignore case, and media types their parameters. */
@@ -11,7 +20,7 @@ export function hasRecordType(rawRecord, {tnf, name}) {
   if (rawRecord.tnf !== tnf) {
     return false;
   }
-  const typeName = Buffer.from(rawRecord.type).toString('latin1');
+  const typeName = getTypeName(rawRecord.type);
   return tnf === TNF.wellKnown
     ? typeName === name
     : typeName.split(';')[0].trim().toLowerCase() === name;
@@ -21,7 +30,7 @@ export function hasRecordType(rawRecord, {tnf, name}) {
 export function getRawFields({tnf, type, id, payload}) {
   return {
     rawTnf: tnf,
-    rawType: Buffer.from(type).toString('latin1'),
+    rawType: getTypeName(type),
     rawId: Buffer.from(id).toString('base64'),
     rawPayload: Buffer.from(payload).toString('base64'),
   };

@@ -1,33 +1,60 @@
+import {TNF} from './framing';
 import {getRawRecord, hasRecordType} from './rawRecord';
-import {URI_TYPE} from './uriRecord';
+import {decodeUriRecord, URI_TYPE} from './uriRecord';
+import {splitUrl} from './uriSyntax';
 
 const NO_ACTION = {action: 'none', recordIndex: null};
-// Android offers the message to these handlers, in order, before any app.
-const ANDROID_PRIORITY_ACTIONS = [
-  ['bluetooth', 'open'],
-  ['wifi', 'open'],
-  ['androidApp', 'openApp'],
+const HANDOVER_SELECT_TYPE = {tnf: TNF.wellKnown, name: 'Hs'};
+// The schemes that Apple documents, and the one that WeChat does.
+const IOS_SCHEMES = [
+  'http',
+  'https',
+  'mailto',
+  'sms',
+  'tel',
+  'facetime',
+  'facetime-audio',
+  'x-hm',
+  'weixin',
 ];
 const ANDROID_OPENED_KINDS = ['url', 'phone', 'sms', 'email', 'contact'];
 
 function getIosBehavior(records) {
-  const recordIndex = records.findIndex(record =>
-    hasRecordType(getRawRecord(record), URI_TYPE),
+  const rawRecords = records.map(getRawRecord);
+  const recordIndex = rawRecords.findIndex(rawRecord =>
+    hasRecordType(rawRecord, URI_TYPE),
   );
-  return recordIndex === -1 || records[recordIndex].kind === 'unknown'
-    ? NO_ACTION
-    : {action: 'open', recordIndex};
+  if (recordIndex === -1 || records[recordIndex].kind === 'unknown') {
+    return NO_ACTION;
+  }
+  const {scheme} = splitUrl(decodeUriRecord(rawRecords[recordIndex]));
+  return IOS_SCHEMES.includes(scheme)
+    ? {action: 'open', recordIndex}
+    : NO_ACTION;
 }
 
 function getAndroidBehavior(records) {
   if (records.length === 0) {
     return NO_ACTION;
   }
-  for (const [kind, action] of ANDROID_PRIORITY_ACTIONS) {
-    const recordIndex = records.findIndex(record => record.kind === kind);
-    if (recordIndex !== -1) {
-      return {action, recordIndex};
-    }
+  const findKindIndex = kind =>
+    records.findIndex(record => record.kind === kind);
+
+  const bluetoothIndex = findKindIndex('bluetooth');
+  const isHandover = hasRecordType(
+    getRawRecord(records[0]),
+    HANDOVER_SELECT_TYPE,
+  );
+  if (bluetoothIndex === 0 || (isHandover && bluetoothIndex !== -1)) {
+    return {action: 'open', recordIndex: bluetoothIndex};
+  }
+  const wifiIndex = findKindIndex('wifi');
+  if (wifiIndex !== -1) {
+    return {action: 'open', recordIndex: wifiIndex};
+  }
+  const appIndex = findKindIndex('androidApp');
+  if (appIndex !== -1) {
+    return {action: 'openApp', recordIndex: appIndex};
   }
   const isOpened = ANDROID_OPENED_KINDS.includes(records[0].kind);
   return {action: isOpened ? 'open' : 'show', recordIndex: 0};

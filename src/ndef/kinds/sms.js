@@ -14,10 +14,7 @@ function parseUri(uri) {
   const number = recipients && parsePhoneNumber(recipients);
   const body = remainder.startsWith(':')
     ? remainder.slice(1)
-    : getQueryValue(
-        remainder.replace(/^[^?]*?[?&;]+(?=body=)|^\?/i, ''),
-        'body',
-      );
+    : getQueryValue(remainder.replace(/^.*?[?&;](?=body=)/i, ''), 'body');
   return number === null ? null : {number, body};
 }
 

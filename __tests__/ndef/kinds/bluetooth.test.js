@@ -1,0 +1,40 @@
+import {createRecord} from '../../../src/ndef';
+import {TNF} from '../../../src/ndef/framing';
+import {parseHex} from '../../../src/utils/bytes';
+import {decodeRecord} from '../foreignRecords';
+
+const MAC = '01:02:03:04:05:06';
+const ADDRESS_HEX = '060504030201';
+
+function decodePayload(hex) {
+  return decodeRecord(
+    TNF.media,
+    'application/vnd.bluetooth.ep.oob',
+    parseHex(hex),
+  );
+}
+
+test('writes the length, the reversed address and the complete name', () => {
+  expect(createRecord('bluetooth', {mac: MAC, deviceName: 'A'})).toEqual(
+    decodePayload(`0B00${ADDRESS_HEX}020941`),
+  );
+});
+
+test('prefers the complete name to the shortened one', () => {
+  expect(
+    decodePayload(`0F00${ADDRESS_HEX}02084103094142`).data.deviceName,
+  ).toBe('AB');
+});
+
+test.each([
+  ['cut', '090941'],
+  ['not UTF-8', '0309D6D0'],
+])('omits a name that is %s', (description, fieldHex) => {
+  expect(decodePayload(`0C00${ADDRESS_HEX}${fieldHex}`).data).toEqual({
+    mac: MAC,
+  });
+});
+
+test('a payload without a whole address is unknown', () => {
+  expect(decodePayload('08000605').kind).toBe('unknown');
+});
