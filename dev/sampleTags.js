@@ -1,0 +1,153 @@
+import {createNdefTag} from './tags/ndefTag';
+import {getSampleMessage} from './tags/sampleMessages';
+import {createType2Tag} from './tags/type2Tag';
+
+const SAMPLE_PASSWORD = '1234ABCD';
+
+const getMessageBytes = name => (name ? getSampleMessage(name) : []);
+
+function defineType2(label, chipName, uid, {message, ...options} = {}) {
+  const messageBytes = getMessageBytes(message);
+  return {
+    label,
+    createTag: () => createType2Tag({chipName, uid, messageBytes, ...options}),
+  };
+}
+
+function defineNdef(label, family, uid, {message, ...options}) {
+  const messageBytes = getMessageBytes(message);
+  return {
+    label,
+    createTag: () => createNdefTag({family, uid, messageBytes, ...options}),
+  };
+}
+
+function createSticker(stickerNumber = 1) {
+  const suffix = stickerNumber.toString(16).toUpperCase().padStart(4, '0');
+  return createType2Tag({chipName: 'ntag213', uid: `045C7E219A${suffix}`});
+}
+
+/** The tags that the simulated phone can find, by `tagId`. */
+export const SAMPLE_TAGS = {
+  cafe: defineType2(
+    '咖啡店：网址和 Wi-Fi（NTAG215）',
+    'ntag215',
+    '04A23B1A6C5E80',
+    {message: 'cafe'},
+  ),
+  url: defineType2('网址（NTAG213）', 'ntag213', '0451C8E2B47180', {
+    message: 'url',
+  }),
+  contact: defineType2('名片（NTAG215）', 'ntag215', '047D19F2A35C81', {
+    message: 'contact',
+  }),
+  allKinds: defineType2(
+    '全部记录类型（NTAG216）',
+    'ntag216',
+    '04E6420A9D3F80',
+    {message: 'allKinds'},
+  ),
+  unsafeLinks: defineType2('可疑链接（NTAG215）', 'ntag215', '0438B75AC21D90', {
+    message: 'unsafeLinks',
+  }),
+  longContent: defineNdef(
+    '超长文本和网址（ISO 7816）',
+    'iso7816',
+    '042F6A92D14B80',
+    {message: 'longContent', capacity: 16384},
+  ),
+  manyRecords: defineType2(
+    '20 条记录（NTAG216）',
+    'ntag216',
+    '049C03DA7E6281',
+    {message: 'manyRecords'},
+  ),
+  blank213: defineType2('空白 NTAG213', 'ntag213', '0413D5620B8A80'),
+  blank215: defineType2('空白 NTAG215', 'ntag215', '0415A7C24E9380'),
+  blank216: defineType2('空白 NTAG216', 'ntag216', '0416F18A37C580'),
+  stickerRoll: {
+    label: '一卷空白贴纸：每次一张新的 NTAG213',
+    createTag: createSticker,
+  },
+  readOnly: defineType2('已锁定（NTAG213）', 'ntag213', '04C4286A51F780', {
+    message: 'url',
+    pages: {2: '4C48FFFFE110120F', 0x28: 'FF0F3FBD'},
+  }),
+  // The NDEF TLV claims more bytes than the chip has.
+  damaged: defineType2('内容损坏（NTAG213）', 'ntag213', '04D9703A86E481', {
+    message: 'url',
+    pages: {5: '3403F0D1'},
+  }),
+  passwordWholeTag: defineType2(
+    `读写都要密码 ${SAMPLE_PASSWORD}（NTAG215）`,
+    'ntag215',
+    '046B5E12F0A980',
+    {
+      message: 'note',
+      password: SAMPLE_PASSWORD,
+    },
+  ),
+  passwordWritesOnly: defineType2(
+    `写入要密码 ${SAMPLE_PASSWORD}（NTAG213）`,
+    'ntag213',
+    '0482AF4A19D681',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      passwordScope: 'writesOnly',
+    },
+  ),
+  configLocked: defineType2(
+    `配置已冻结，写入要密码 ${SAMPLE_PASSWORD}（NTAG213）`,
+    'ntag213',
+    '04F7319AE84280',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      passwordScope: 'writesOnly',
+      pages: {0x2a: '40050000'},
+    },
+  ),
+  unformatted: defineType2(
+    '未格式化（Ultralight）',
+    'ultralight',
+    '040E94B26D3880',
+    {isFormatted: false},
+  ),
+  notNdef: defineType2('非 NDEF 标签（NTAG215）', 'ntag215', '04B0E7722C1581', {
+    pages: {3: 'F110FFEEA5000100'},
+  }),
+  ultralight: defineType2('Ultralight', 'ultralight', '0427CC0AB95F80', {
+    message: 'url',
+  }),
+  clone: defineType2('不报告型号的兼容芯片', 'clone', '1D8A46E3057100', {
+    message: 'url',
+  }),
+  iso7816: defineNdef('ISO 7816', 'iso7816', '045A81C2F36D80', {
+    message: 'contact',
+    capacity: 2046,
+  }),
+  iso15693: defineNdef('ISO 15693', 'iso15693', 'E0040108C37B52A9', {
+    message: 'note',
+    capacity: 312,
+  }),
+  mifareClassic: defineNdef(
+    'MIFARE Classic（仅 Android）',
+    'mifareClassic',
+    '6E3FA1D4',
+    {message: 'url', capacity: 716},
+  ),
+  noUid: defineNdef('没有 UID（ISO 7816）', 'iso7816', null, {
+    message: 'note',
+    capacity: 2046,
+  }),
+  faultyMemory: defineType2(
+    '存储故障：写入后内容不符（NTAG215）',
+    'ntag215',
+    '04ED6C2A90B381',
+    {
+      // The lowest bit of each page's last byte does not hold a 1.
+      transformUserBytes: bytes => [...bytes.slice(0, 3), bytes[3] & 0xfe],
+    },
+  ),
+};

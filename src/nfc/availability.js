@@ -1,0 +1,61 @@
+import {registerReaderMode} from './androidReader';
+import {ignoreError} from './libraryErrors';
+
+/** Starts the library, and reports whether the phone can read tags now. */
+export function createAvailability({nfcLibrary, platform, appState}) {
+  const manager = nfcLibrary.default;
+  const listeners = new Set();
+  let startPromise = null;
+
+  async function startLibrary() {
+    await manager.start();
+    if (platform === 'android') {
+      await registerReaderMode(nfcLibrary);
+    }
+  }
+
+  async function getAvailability() {
+    if (!(await manager.isSupported())) {
+      return 'unsupported';
+    }
+    startPromise ??= startLibrary().catch(error => {
+      startPromise = null;
+      throw error;
+    });
+    await startPromise;
+    return (await manager.isEnabled()) ? 'available' : 'disabled';
+  }
+
+  function refreshAvailability() {
+    if (platform === 'android') {
+      // Reader mode ends when the activity is destroyed or NFC is switched off.
+      startPromise = null;
+    }
+    // Android rejects without an activity; the next foreground event repeats it.
+    getAvailability().then(
+      availability => listeners.forEach(listener => listener(availability)),
+      ignoreError,
+    );
+  }
+
+  function watchAvailability(listener) {
+    listeners.add(listener);
+    return () => {
+      listeners.delete(listener);
+    };
+  }
+
+  manager.setEventListener(
+    nfcLibrary.NfcEvents.StateChanged,
+    refreshAvailability,
+  );
+  appState.addEventListener('change', state => {
+    if (state === 'active') {
+      refreshAvailability();
+    }
+  });
+  // Registers now, or Android would hand a tag to another app until first use.
+  getAvailability().catch(ignoreError);
+
+  return {getAvailability, watchAvailability};
+}

@@ -1,0 +1,19 @@
+import {createAvailability} from './availability';
+import {createSessionRunner} from './sessionRunner';
+
+export {NFC_STEP} from './steps';
+export {NTAG_CAPACITIES} from './type2';
+
+/**
+ * Returns the app's NFC service; create it once. `nfcLibrary` is the module
+ * namespace of react-native-nfc-manager. See docs/tags.md.
+ */
+export function createNfc(libraries) {
+  const availability = createAvailability(libraries);
+  return {
+    ...availability,
+    runSession: createSessionRunner({...libraries, ...availability}),
+    /** Opens Android's NFC settings. iOS has no switch, so is never disabled. */
+    openSettings: () => libraries.nfcLibrary.default.goToNfcSetting(),
+  };
+}
