@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {createError} from '../utils/errors';
+import {concatBytes} from './concatBytes';
 
 /** Type name formats: how to interpret the type field of a record. */
 export const TNF = {
@@ -18,10 +19,6 @@ const SHORT_RECORD = 0x10;
 const HAS_ID = 0x08;
 const TNF_MASK = 0x07;
 const MAX_SHORT_PAYLOAD_LENGTH = 0xff;
-
-function concatBytes(parts) {
-  return new Uint8Array(Buffer.concat(parts));
-}
 
 /** Reads the record or chunk that starts at `startOffset`. */
 function readChunk(bytes, startOffset) {
@@ -105,7 +102,7 @@ function encodeRecord({tnf, type, id, payload}, positionFlags) {
   if (hasId) {
     header.push(id.length);
   }
-  return concatBytes([Uint8Array.from(header), type, id, payload]);
+  return concatBytes([header, type, id, payload]);
 }
 
 /** Returns the shortest message that holds `rawRecords`. */

@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {concatBytes} from './concatBytes';
 import {splitRecords, TNF} from './framing';
 import {createRawRecord, hasRecordType} from './rawRecord';
 import {decodePaddedUtf8} from './utf8';
@@ -53,8 +54,8 @@ export function encodeUriRecord(uri) {
   ).sort((left, right) => right.length - left.length);
   return createRawRecord(
     URI_TYPE,
-    Buffer.concat([
-      Buffer.from([URI_PREFIXES.indexOf(prefix)]),
+    concatBytes([
+      [URI_PREFIXES.indexOf(prefix)],
       Buffer.from(uri.slice(prefix.length)),
     ]),
   );

@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {concatBytes} from '../concatBytes';
 import {TNF} from '../framing';
 import {createRawRecord, hasRecordType} from '../rawRecord';
 import {decodeUtf8} from '../utf8';
@@ -34,10 +35,10 @@ function decode(rawRecord) {
 }
 
 function encode({text, lang = DEFAULT_LANGUAGE}) {
-  const status = Buffer.from([Buffer.byteLength(lang)]);
+  const status = Buffer.byteLength(lang);
   return createRawRecord(
     TEXT_TYPE,
-    Buffer.concat([status, Buffer.from(lang + text)]),
+    concatBytes([[status], Buffer.from(lang + text)]),
   );
 }
 

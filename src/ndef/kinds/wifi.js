@@ -1,4 +1,5 @@
 import {Buffer} from 'buffer';
+import {concatBytes} from '../concatBytes';
 import {TNF} from '../framing';
 import {omitEmptyFields} from '../optionalFields';
 import {createRawRecord, hasRecordType} from '../rawRecord';
@@ -24,18 +25,18 @@ const QR_AUTH_NAMES = {open: 'nopass', wpa2: 'WPA', wpa3: 'SAE'};
 
 /** Returns the first value of each attribute by ID, or null if one is cut. */
 function parseAttributes(bytes) {
-  const buffer = Buffer.from(bytes);
+  const readUint16 = index => (bytes[index] << 8) | bytes[index + 1];
   const attributes = new Map();
   let offset = 0;
-  while (offset + ATTRIBUTE_HEADER_LENGTH <= buffer.length) {
-    const id = buffer.readUInt16BE(offset);
+  while (offset + ATTRIBUTE_HEADER_LENGTH <= bytes.length) {
+    const id = readUint16(offset);
     const valueOffset = offset + ATTRIBUTE_HEADER_LENGTH;
-    offset = valueOffset + buffer.readUInt16BE(offset + 2);
-    if (offset > buffer.length) {
+    offset = valueOffset + readUint16(offset + 2);
+    if (offset > bytes.length) {
       return null;
     }
     if (!attributes.has(id)) {
-      attributes.set(id, buffer.slice(valueOffset, offset));
+      attributes.set(id, bytes.subarray(valueOffset, offset));
     }
   }
   return attributes;
@@ -90,11 +91,11 @@ function decode(rawRecord) {
 }
 
 function encodeUint16(value) {
-  return Buffer.from([value >> 8, value & 0xff]);
+  return [value >> 8, value & 0xff];
 }
 
 function encodeAttribute(id, value) {
-  return Buffer.concat([encodeUint16(id), encodeUint16(value.length), value]);
+  return concatBytes([encodeUint16(id), encodeUint16(value.length), value]);
 }
 
 // WSC has no hidden flag, and phones know no WPA3 value, so WPA3 becomes WPA2.
@@ -102,8 +103,8 @@ function encode({ssid, auth, password = ''}) {
   const isOpen = auth === 'open';
   const authentication = isOpen ? AUTHENTICATION.open : AUTHENTICATION.wpa2;
   const encryption = isOpen ? ENCRYPTION.none : ENCRYPTION.aes;
-  const credential = Buffer.concat([
-    encodeAttribute(ATTRIBUTE.networkIndex, Buffer.from([1])),
+  const credential = concatBytes([
+    encodeAttribute(ATTRIBUTE.networkIndex, [1]),
     encodeAttribute(ATTRIBUTE.ssid, Buffer.from(ssid)),
     encodeAttribute(ATTRIBUTE.authentication, encodeUint16(authentication)),
     encodeAttribute(ATTRIBUTE.encryption, encodeUint16(encryption)),
