@@ -12,13 +12,15 @@ const OUTPUT_PATH = 'src/constants/licenses.json';
 // pattern hides a package that is in a release bundle.
 const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@babel\/(?!runtime$)/,
-  /^@expo\/(cli|config|fingerprint|image-utils|local-build|metro)/,
+  /^@expo\/(cli|config|env|fingerprint|image-utils|local-build|metro)/,
+  /^@expo\/expo-modules-macros-plugin$/,
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
-  /^@types\//,
-  /^babel-/,
-  /^(commander|convert-source-map|pngjs|tinyglobby|ws|xml2js|yargs)$/,
+  /^(@types\/|babel-)/,
   /^(expo-modules-autolinking|hermes-compiler|metro-source-map)$/,
-  /^(opencollective-postinstall|react-devtools-core|sf-symbols-typescript)$/,
+  /^(chalk|commander|find-up|picocolors|tinyglobby|ws|yargs)$/,
+  /^(convert-source-map|loose-envify|plist|pngjs|xml2js)$/,
+  /^(opencollective-postinstall|sf-symbols-typescript|type-fest)$/,
+  /^(pretty-format|react-devtools-core|react-refresh)$/,
   /^(@egjs\/hammerjs|fontfaceobserver|html2canvas)$/,
 ];
 
