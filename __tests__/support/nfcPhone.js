@@ -5,6 +5,7 @@ import {createNfc} from '../../src/nfc';
 import {parseHex} from '../../src/utils/bytes';
 
 export const PLATFORMS = ['ios', 'android'];
+export const UID = '04112233445566';
 export const OLD_PASSWORD = parseHex('1234ABCD');
 export const NEW_PASSWORD = parseHex('0F1E2D3C');
 export const EMPTY_MESSAGE = new Uint8Array(0);

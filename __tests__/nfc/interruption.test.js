@@ -1,0 +1,207 @@
+import {createNdefTag} from '../../dev/tags/ndefTag';
+import {createType2Tag} from '../../dev/tags/type2Tag';
+import {formatHex} from '../../src/utils/bytes';
+import {
+  EMPTY_MESSAGE,
+  NEW_PASSWORD,
+  OLD_PASSWORD,
+  PLATFORMS,
+  UID,
+  createMessage,
+  createPhone,
+} from '../support/nfcPhone';
+
+const OLD_MESSAGE = createMessage(40);
+const NEW_MESSAGE = createMessage(25, 'b');
+const NTAG213_CONFIG_PAGE = 0x29;
+
+const defineType2 = options => () =>
+  createType2Tag({
+    chipName: 'ntag213',
+    uid: UID,
+    messageBytes: OLD_MESSAGE,
+    ...options,
+  });
+const createPlainTag = defineType2();
+const createProtectedTag = defineType2({password: formatHex(OLD_PASSWORD)});
+const createCloneTag = defineType2({chipName: 'clone'});
+// A proprietary TLV and padding put the new header across pages 4 and 5.
+const createPaddedTag = defineType2({
+  pages: {4: `FD01AA0000000328${formatHex(OLD_MESSAGE)}FE`},
+});
+const createSystemTag = () =>
+  createNdefTag({
+    family: 'iso7816',
+    uid: UID,
+    capacity: 512,
+    messageBytes: OLD_MESSAGE,
+  });
+
+const read = (tag, password) => tag.read({password});
+const write = (tag, password) => tag.write(NEW_MESSAGE, {password});
+const erase = (tag, password) => tag.erase({password});
+const lock = (tag, password) => tag.lock({password});
+const setPassword = (tag, password) =>
+  tag.setPassword(NEW_PASSWORD, {password});
+const removePassword = (tag, password) => tag.removePassword({password});
+
+const SCENARIOS = [
+  ['read', createPlainTag, read],
+  ['read protected', createProtectedTag, read],
+  ['write', createPlainTag, write],
+  [
+    'write over the Lock Control TLV',
+    createPlainTag,
+    tag => tag.write(createMessage(140)),
+  ],
+  ['write with a header across two pages', createPaddedTag, write],
+  ['write protected', createProtectedTag, write],
+  ['write clone', createCloneTag, write],
+  ['erase', createPlainTag, erase],
+  ['lock', createPlainTag, lock],
+  ['lock protected', createProtectedTag, lock],
+  ['lock clone', createCloneTag, lock],
+  ['set password', createPlainTag, setPassword],
+  ['change password', createProtectedTag, setPassword],
+  ['remove password', createProtectedTag, removePassword],
+  ['read system NDEF', createSystemTag, read],
+  ['write system NDEF', createSystemTag, write],
+  ['erase system NDEF', createSystemTag, erase],
+  ['lock system NDEF', createSystemTag, lock],
+];
+
+/** Returns the password that the app may be given: the old or the new one. */
+function getActivePassword(storedTag) {
+  const storedHex = formatHex(
+    storedTag.getPage?.(NTAG213_CONFIG_PAGE + 2) ?? [],
+  );
+  return storedHex === formatHex(NEW_PASSWORD) ? NEW_PASSWORD : OLD_PASSWORD;
+}
+
+function getSnapshot(storedTag) {
+  const hex = formatHex(storedTag.memory ?? storedTag.getMessageBytes());
+  return `${hex} isReadOnly=${storedTag.isReadOnly()}`;
+}
+
+describe.each(PLATFORMS)('on %s', platform => {
+  describe.each(SCENARIOS)('%s', (_, createTag, operation) => {
+    let expectedTag;
+    let commandCount;
+    let removals;
+    const runOperation = ({runSession, storedTag}) =>
+      runSession(tag => operation(tag, getActivePassword(storedTag)));
+
+    /** Resolves to the outcome of each fault that can hit the operation. */
+    async function sweepFaults(faultName) {
+      const outcomes = [];
+      for (let commandIndex = 0; commandIndex < commandCount; commandIndex++) {
+        for (const isCommandApplied of [false, true]) {
+          const phone = createPhone(platform, createTag());
+          phone.simulator[faultName](commandIndex, {isCommandApplied});
+          const error = await runOperation(phone).then(
+            () => null,
+            rejection => rejection,
+          );
+          const messageBytes = phone.storedTag.getMessageBytes();
+          const snapshot = getSnapshot(phone.storedTag);
+          if (error) {
+            await runOperation(phone);
+          }
+          const finalSnapshot = getSnapshot(phone.storedTag);
+          outcomes.push({error, messageBytes, snapshot, finalSnapshot});
+        }
+      }
+      return outcomes;
+    }
+
+    beforeAll(async () => {
+      const phone = createPhone(platform, createTag());
+      await runOperation(phone);
+      expectedTag = phone.storedTag;
+      commandCount = phone.simulator.getCommandCount();
+      removals = await sweepFaults('removeTagAtCommand');
+    });
+
+    test('removal at any command reports lost', () => {
+      const codes = new Set(removals.map(({error}) => error?.code));
+      expect([...codes]).toEqual(['lost']);
+    });
+
+    test('removal at any command leaves the old, an empty or the new message', () => {
+      const allowedMessages = [
+        OLD_MESSAGE,
+        EMPTY_MESSAGE,
+        expectedTag.getMessageBytes(),
+      ];
+      for (const {messageBytes} of removals) {
+        expect(allowedMessages).toContainEqual(messageBytes);
+      }
+    });
+
+    test('removal that changed the tag reports isTagChanged', () => {
+      const initialSnapshot = getSnapshot(createTag());
+      const unreportedChanges = removals.filter(
+        ({error, snapshot}) =>
+          snapshot !== initialSnapshot && !error.isTagChanged,
+      );
+      expect(unreportedChanges).toEqual([]);
+    });
+
+    test('a retry after removal at any command completes it', () => {
+      for (const {finalSnapshot} of removals) {
+        expect(finalSnapshot).toBe(getSnapshot(expectedTag));
+      }
+    });
+
+    test('a signal drop at any command never gives a false success', async () => {
+      for (const {finalSnapshot} of await sweepFaults('dropSignalAtCommand')) {
+        expect(finalSnapshot).toBe(getSnapshot(expectedTag));
+      }
+    });
+  });
+
+  test.each([0, 1, 2, 3, 4, 5])(
+    'a write recovers from a signal drop at command %i',
+    async commandIndex => {
+      const {runSession, simulator} = createPhone(platform, createPlainTag());
+      simulator.dropSignalAtCommand(commandIndex);
+      expect(await runSession(write)).toMatchObject({
+        tagType: 'ntag213',
+        messageBytes: NEW_MESSAGE,
+      });
+    },
+  );
+
+  test('a protected write authenticates again after a signal drop', async () => {
+    const {runSession, simulator} = createPhone(platform, createProtectedTag());
+    simulator.dropSignalAtCommand(10);
+    expect(
+      (await runSession(tag => write(tag, OLD_PASSWORD))).messageBytes,
+    ).toEqual(NEW_MESSAGE);
+  });
+
+  describe.each(['url', 'iso7816'])(
+    'the device setting tagFault on %s',
+    tagId => {
+      test('interrupts a write with removal', async () => {
+        const {runSession} = createPhone(platform, tagId, {
+          tagFault: 'removal',
+        });
+        await expect(runSession(write)).rejects.toMatchObject({
+          code: 'lost',
+          isTagChanged: true,
+        });
+      });
+
+      test('interrupts a scan with readRemoval', async () => {
+        const {runSession} = createPhone(platform, tagId, {
+          tagFault: 'readRemoval',
+        });
+        await expect(runSession(read)).rejects.toMatchObject({
+          code: 'lost',
+          isTagChanged: false,
+        });
+      });
+    },
+  );
+});
