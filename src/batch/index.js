@@ -1,6 +1,7 @@
 export {
   PLACEHOLDER,
   fillRecords,
+  findInvalidValue,
   getLargestStoredSize,
   hasPlaceholder,
 } from './template';

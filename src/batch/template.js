@@ -1,3 +1,5 @@
+import {getRecordData} from '../forms';
+import {validateUrl} from '../forms/urlField';
 import {createRecord, encodeMessage, getStoredSize} from '../ndef';
 import {escapeComponent} from '../ndef/uriSyntax';
 
@@ -5,9 +7,8 @@ export const PLACEHOLDER = '{n}';
 
 // Chinese keyboards type full-width braces.
 const PLACEHOLDER_PATTERN = /[{｛]n[}｝]/;
-const DEFAULT_SCHEME = 'https://';
-// `example.cn:8080` is a host and port, whereas `tel:110` has a scheme.
-const SCHEME_PATTERN = /^(?![^:]*\.[^:]*:\d|localhost:\d)[a-z][a-z\d+.-]*:/i;
+// The editor accepts a URL only with a scheme, which a pasted link repeats.
+const WHOLE_LINK_TEMPLATES = [PLACEHOLDER, `https://${PLACEHOLDER}`];
 
 /** Returns the text around each placeholder: a single part if there is none. */
 function splitTemplate({kind, data}) {
@@ -20,13 +21,9 @@ function isTemplate(record) {
 }
 
 function fillUrl(parts, value) {
-  const isWholeLink = [PLACEHOLDER, DEFAULT_SCHEME + PLACEHOLDER].includes(
-    parts.join(PLACEHOLDER),
-  );
-  if (!isWholeLink) {
-    return parts.join(escapeComponent(value));
-  }
-  return SCHEME_PATTERN.test(value) ? value : DEFAULT_SCHEME + value;
+  return WHOLE_LINK_TEMPLATES.includes(parts.join(PLACEHOLDER))
+    ? getRecordData('url', {url: value}).url
+    : parts.join(escapeComponent(value));
 }
 
 function fillRecord(record, value) {
@@ -53,4 +50,23 @@ export function getLargestStoredSize({records, values}) {
     value => encodeMessage(fillRecords(records, value)).length,
   );
   return getStoredSize(Math.max(0, ...messageSizes));
+}
+
+/**
+ * Returns `{value, message}` for the first value of `plan` that gives a URL
+ * the editor would refuse, or null. `message` is for the user.
+ */
+export function findInvalidValue({records, values}) {
+  const urlTemplates = records
+    .filter(record => record.kind === 'url' && isTemplate(record))
+    .map(splitTemplate);
+  for (const value of values) {
+    const message = urlTemplates
+      .map(parts => validateUrl(fillUrl(parts, value)))
+      .find(Boolean);
+    if (message) {
+      return {value, message};
+    }
+  }
+  return null;
 }

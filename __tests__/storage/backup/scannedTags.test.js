@@ -1,0 +1,29 @@
+import {SAMPLE_TAGS} from '../../../dev/sampleTags';
+import {createReadJob} from '../../../src/nfc/jobs';
+import {createScan} from '../../../src/nfc/scan';
+import {OLD_PASSWORD, createPhone} from '../../support/nfcPhone';
+import {importText, openTestStorage} from '../../support/storage';
+
+// Android reads every sample; iOS does not detect MIFARE Classic.
+function scanSample(tagId) {
+  return createPhone('android', tagId)
+    .runSession(tag => createReadJob().run(tag, {password: OLD_PASSWORD}))
+    .then(
+      result => createScan({result}),
+      error => createScan({error}),
+    );
+}
+
+test.each(Object.keys(SAMPLE_TAGS))(
+  'a scan of the sample %s survives save, export and import',
+  async tagId => {
+    const source = await openTestStorage();
+    const target = await openTestStorage();
+    const {tag} = await scanSample(tagId);
+    const id = await source.savedTags.add(tag, tagId);
+
+    await importText(target, await source.backup.exportText());
+
+    expect(await target.savedTags.get(id)).toMatchObject(tag);
+  },
+);
