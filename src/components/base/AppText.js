@@ -1,0 +1,23 @@
+import {Text, useTheme} from 'react-native-paper';
+
+const SECONDARY_VARIANTS = ['caption', 'code'];
+
+/** `variant` is a font of the theme and `color` one of its color tokens. */
+export default function AppText({
+  variant = 'body',
+  color = SECONDARY_VARIANTS.includes(variant)
+    ? 'onSurfaceVariant'
+    : 'onSurface',
+  align,
+  style,
+  ...textProps
+}) {
+  const {colors} = useTheme();
+  return (
+    <Text
+      variant={variant}
+      style={[{color: colors[color], textAlign: align}, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {useTheme} from 'react-native-paper';
+import {TONES} from '../../constants/theme';
+import AppIcon from './AppIcon';
+import AppText from './AppText';
+import Row from './Row';
+
+export default function StatusChip({label, icon, tone = 'neutral'}) {
+  const {colors} = useTheme();
+  const {color, background} = TONES[tone];
+  return (
+    <Row gap={4} style={[styles.chip, {backgroundColor: colors[background]}]}>
+      {icon && <AppIcon name={icon} size={14} color={color} />}
+      <AppText variant="caption" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {borderRadius: 9, paddingHorizontal: 8, paddingVertical: 3},
+  label: {fontSize: 12, flexShrink: 1},
+});

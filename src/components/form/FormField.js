@@ -1,0 +1,51 @@
+import {useController} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {validateField} from '../../forms';
+import AppText from '../base/AppText';
+import ChoiceInput from './ChoiceInput';
+import SwitchInput from './SwitchInput';
+import TextField from './TextField';
+
+const INPUTS = {choice: ChoiceInput, switch: SwitchInput};
+
+/** Binds a `field` declared in src/forms to a react-hook-form `control`. */
+export default function FormField({control, field, hint, snippet}) {
+  const {field: input, fieldState} = useController({
+    control,
+    name: field.name,
+    rules: {
+      validate: (value, values) =>
+        validateField(field, {...values, [field.name]: value}),
+    },
+  });
+  const errorMessage = fieldState.error?.message;
+  const Input = INPUTS[field.type] ?? TextField;
+
+  return (
+    <View style={styles.field}>
+      {field.type !== 'switch' && (
+        <AppText variant="caption">{field.label}</AppText>
+      )}
+      <Input
+        field={field}
+        input={input}
+        hasError={Boolean(errorMessage)}
+        snippet={snippet}
+      />
+      {errorMessage && (
+        <AppText
+          variant="caption"
+          color="error"
+          role="alert"
+          aria-live="polite">
+          {errorMessage}
+        </AppText>
+      )}
+      {!errorMessage && hint && <AppText variant="caption">{hint}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+});

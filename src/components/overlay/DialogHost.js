@@ -1,0 +1,35 @@
+import {useCallback, useEffect, useState} from 'react';
+import {DialogContext} from '../../hooks/useDialog';
+import AppDialog from './AppDialog';
+
+// iOS drops a modal that is presented while another is being dismissed. An
+// answered dialog stays mounted this long, so the next one swaps its content.
+const UNMOUNT_DELAY_MS = 150;
+
+export default function DialogHost({children}) {
+  const [dialog, setDialog] = useState(null);
+  const showDialog = useCallback(
+    content =>
+      new Promise(resolve => setDialog({...content, resolve, isOpen: true})),
+    [],
+  );
+
+  useEffect(() => {
+    if (dialog && !dialog.isOpen) {
+      const timer = setTimeout(() => setDialog(null), UNMOUNT_DELAY_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [dialog]);
+
+  function answerDialog(value) {
+    setDialog({...dialog, isOpen: false});
+    dialog.resolve(value);
+  }
+
+  return (
+    <DialogContext value={showDialog}>
+      {children}
+      {dialog && <AppDialog {...dialog} onAnswer={answerDialog} />}
+    </DialogContext>
+  );
+}

@@ -1,0 +1,28 @@
+import {createContext, useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Portal} from 'react-native-paper';
+
+export const SheetHostContext = createContext(null);
+
+/** Draws sheets above `children`, and hides those from screen readers meanwhile. */
+export default function SheetHost({children}) {
+  const [sheetCount, setSheetCount] = useState(0);
+  const registerSheet = useCallback(() => {
+    setSheetCount(count => count + 1);
+    return () => setSheetCount(count => count - 1);
+  }, []);
+
+  return (
+    <SheetHostContext value={registerSheet}>
+      <Portal.Host>
+        <View aria-hidden={sheetCount > 0} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </SheetHostContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flex: 1},
+});
