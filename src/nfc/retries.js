@@ -26,7 +26,7 @@ export function getRetries({job, attempt, error}) {
   if (!CONNECTION_CODES.includes(error.code)) {
     return [];
   }
-  const isUidBound = job.isUidBound || attempt.password;
+  const isUidBound = job.isUidBound || attempt.password || attempt.expectedUid;
   const expectedUid = isUidBound
     ? (attempt.expectedUid ?? error.uid)
     : undefined;

@@ -1,0 +1,88 @@
+import {useMemo} from 'react';
+import {useWatch} from 'react-hook-form';
+import {getLargestStoredSize, hasPlaceholder} from '../../batch';
+import {validateField} from '../../forms';
+import {
+  OPTION_FIELDS,
+  createBatchPlan,
+  createValueFields,
+} from '../../forms/batchForm';
+import {parseTagPassword} from '../../forms/passwordForms';
+import useConfirmation from '../../hooks/useConfirmation';
+import useDiscardGuard from '../../hooks/useDiscardGuard';
+import useFieldsForm from '../../hooks/useFieldsForm';
+import useMemberGate from '../../hooks/useMemberGate';
+import {NTAG_CAPACITIES} from '../../nfc';
+import AppButton from '../base/AppButton';
+import AppCard from '../base/AppCard';
+import Notice from '../base/Notice';
+import ScreenLayout from '../base/ScreenLayout';
+import FormFields from '../form/FormFields';
+import BatchPreview from './BatchPreview';
+
+const MAX_NTAG_BYTES = NTAG_CAPACITIES.at(-1).availableBytes;
+
+/** The form for a new batch of `records`; calls `onStart(plan, password)`. */
+export default function BatchSetup({records, onStart}) {
+  const confirmAction = useConfirmation();
+  const runAsMember = useMemberGate();
+  const valueFields = useMemo(() => createValueFields(records), [records]);
+  const {control, formState, handleSubmit} = useFieldsForm([
+    ...valueFields,
+    ...OPTION_FIELDS,
+  ]);
+  useDiscardGuard(formState.isDirty);
+
+  // A plan has up to 1,000 tags, so only the value fields rebuild the preview.
+  const {source, start, count, list, hasPassword} = useWatch({control});
+  const preview = useMemo(() => {
+    const values = {source, start, count, list};
+    const isValid = valueFields.every(field => !validateField(field, values));
+    return isValid && <BatchPreview plan={createBatchPlan(records, values)} />;
+  }, [records, valueFields, source, start, count, list]);
+
+  async function startBatch(values) {
+    const plan = createBatchPlan(records, values);
+    const largestSize = getLargestStoredSize(plan);
+    const isConfirmed =
+      largestSize <= MAX_NTAG_BYTES ||
+      (await confirmAction({
+        title: '常见的标签装不下',
+        description: `最大的一个需要 ${largestSize} 字节，NTAG216 也只有 ${MAX_NTAG_BYTES} 字节可用。`,
+        cancelLabel: '返回修改',
+        confirmLabel: '仍要开始',
+      }));
+    if (isConfirmed) {
+      const password = values.hasPassword
+        ? parseTagPassword(values.password)
+        : undefined;
+      runAsMember(() => onStart(plan, password));
+    }
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        <AppButton
+          label="开始写入"
+          icon="nfc"
+          onPress={handleSubmit(startBatch)}
+        />
+      }>
+      {!hasPlaceholder(records) && (
+        <Notice
+          tone="primary"
+          text="每个标签的内容都相同。想让它们各不相同，请在网址或文本里插入 {n}。"
+        />
+      )}
+      <AppCard>
+        <FormFields control={control} fields={valueFields} />
+      </AppCard>
+      {preview}
+      <AppCard>
+        <FormFields control={control} fields={OPTION_FIELDS} />
+      </AppCard>
+      {hasPassword && <Notice text="橙签不保存密码，忘记后无法找回。" />}
+    </ScreenLayout>
+  );
+}

@@ -1,0 +1,51 @@
+import FailureView from '../nfc/FailureView';
+import Sheet from '../overlay/Sheet';
+import BatchPasswordForm from './BatchPasswordForm';
+
+function getRetries({error, resume, resetPassword}) {
+  switch (error.code) {
+    case 'hasContent':
+      return [
+        {label: '换一个标签', onPress: resume},
+        {
+          label: '覆盖这个标签',
+          variant: 'danger',
+          onPress: () => resume({overwriteUid: error.uid}),
+        },
+      ];
+    case 'authFailed':
+      return [{label: '重新输入密码', onPress: resetPassword}];
+    case 'lost':
+    case 'verifyFailed':
+    case 'storageFailed':
+      return [{label: '重试', onPress: resume}];
+    default:
+      return [{label: '换一个标签', onPress: resume}];
+  }
+}
+
+/** Shows why a `writer` of useBatchWriter stopped. */
+export default function BatchSheet({writer}) {
+  const {job, error, isPasswordNeeded, resume, closeSheet} = writer;
+  return (
+    <Sheet
+      isVisible={isPasswordNeeded || Boolean(error)}
+      isBackdropClosing={false}
+      onClose={closeSheet}>
+      {isPasswordNeeded && (
+        <BatchPasswordForm
+          onSubmit={password => resume({password})}
+          onCancel={closeSheet}
+        />
+      )}
+      {error && (
+        <FailureView
+          job={job}
+          error={error}
+          retries={getRetries(writer)}
+          onClose={closeSheet}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import {TAG_TYPE_LABELS} from '../../constants/tagLabels';
+import {NTAG_CAPACITIES} from '../../nfc';
+import Row from '../base/Row';
+import StatusChip from '../base/StatusChip';
+
+/** Says for each NTAG21x chip that `requiredBytes` fits, or by how much it is over. */
+export default function ChipFitList({requiredBytes}) {
+  return (
+    <Row gap={6} isWrapping>
+      {NTAG_CAPACITIES.map(({tagType, availableBytes}) => {
+        const label = TAG_TYPE_LABELS[tagType];
+        const excessBytes = requiredBytes - availableBytes;
+        return excessBytes > 0 ? (
+          <StatusChip
+            key={tagType}
+            label={`${label} 超 ${excessBytes}`}
+            icon="close"
+            tone="error"
+          />
+        ) : (
+          <StatusChip key={tagType} label={label} icon="check" tone="success" />
+        );
+      })}
+    </Row>
+  );
+}

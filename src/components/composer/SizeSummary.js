@@ -1,0 +1,34 @@
+import {encodeMessage, getStoredSize} from '../../ndef';
+import {NTAG_CAPACITIES} from '../../nfc';
+import AppText from '../base/AppText';
+import Row from '../base/Row';
+import CapacityBar from '../tag/CapacityBar';
+import ChipFitList from './ChipFitList';
+
+export default function SizeSummary({records}) {
+  const hasRecords = records.length > 0;
+  const usedBytes = hasRecords
+    ? getStoredSize(encodeMessage(records).length)
+    : 0;
+  // The bar is scaled to the smallest chip that fits.
+  const chip = NTAG_CAPACITIES.find(
+    ({availableBytes}) => availableBytes >= usedBytes,
+  );
+  return (
+    <>
+      <Row justify="space-between" isWrapping>
+        <AppText variant="title" aria-live="polite">
+          {`已用 ${usedBytes} 字节`}
+        </AppText>
+        <AppText variant="caption">
+          {hasRecords ? `已选 ${records.length} 条` : '请至少勾选一条记录'}
+        </AppText>
+      </Row>
+      <CapacityBar
+        records={records}
+        capacityBytes={chip?.availableBytes ?? usedBytes}
+      />
+      {hasRecords && <ChipFitList requiredBytes={usedBytes} />}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import {RECORD_KINDS, getRecordTitle} from '../../constants/recordKinds';
+import {getTapBehavior} from '../../ndef';
+import {truncateText} from '../../utils/text';
+import AppButton from '../base/AppButton';
+import AppCard from '../base/AppCard';
+import IconLine from '../base/IconLine';
+import SectionLabel from '../base/SectionLabel';
+
+const MAX_TITLE_LENGTH = 24;
+// An iPhone ignores these kinds on a tag, but its camera reads their QR codes.
+const QR_REMEDY_LABELS = {
+  wifi: '用二维码分享 Wi-Fi',
+  contact: '用二维码分享名片',
+  text: '用二维码分享文本',
+};
+
+function describeBehavior(records, {action, recordIndex}) {
+  if (action === 'none') {
+    return '没有反应';
+  }
+  const record = records[recordIndex];
+  const title = truncateText(getRecordTitle(record), MAX_TITLE_LENGTH);
+  const verbs = {
+    open: RECORD_KINDS[record.kind].tapVerb,
+    openApp: '打开应用',
+    show: '只显示',
+  };
+  return `${verbs[action]}“${title}”`;
+}
+
+/** Returns the link that both phones would open if it came first, if it is not. */
+function findLinkToMove(records) {
+  const link = records.find(({kind}) => kind === 'url');
+  if (!link || link === records[0]) {
+    return undefined;
+  }
+  const {ios, android} = getTapBehavior([
+    link,
+    ...records.filter(record => record !== link),
+  ]);
+  return ios.recordIndex === 0 && android.recordIndex === 0 ? link : undefined;
+}
+
+/** What phones without this app do on touching a tag that holds `records`. */
+export default function TapPreview({records, onMoveFirst, onShowQrCode}) {
+  const {ios, android} = getTapBehavior(records);
+  const link = findLinkToMove(records);
+  const qrRecord = records.find(({kind}) => kind in QR_REMEDY_LABELS);
+  return (
+    <>
+      <SectionLabel>别人用手机碰这个标签时</SectionLabel>
+      <AppCard>
+        <IconLine
+          icon="apple"
+          color="onSurface"
+          text={`iPhone：${describeBehavior(records, ios)}`}
+        />
+        <IconLine
+          icon="android"
+          color="green"
+          text={`安卓：${describeBehavior(records, android)}`}
+        />
+        {link && (
+          <AppButton
+            label="把网址移到最前"
+            icon="arrow-collapse-up"
+            variant="neutral"
+            isCompact
+            onPress={() => onMoveFirst(link)}
+          />
+        )}
+        {qrRecord && (
+          <AppButton
+            label={QR_REMEDY_LABELS[qrRecord.kind]}
+            icon="qrcode"
+            variant="neutral"
+            isCompact
+            onPress={() => onShowQrCode(qrRecord)}
+          />
+        )}
+      </AppCard>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import {describeFailure} from '../../constants/nfcFailures';
+import {
+  CURRENT_PASSWORD_FIELDS,
+  parseTagPassword,
+} from '../../forms/passwordForms';
+import useAnnouncement from '../../hooks/useAnnouncement';
+import useFieldsForm from '../../hooks/useFieldsForm';
+import ButtonPair from '../base/ButtonPair';
+import StatusMessage from '../base/StatusMessage';
+import FormFields from '../form/FormFields';
+
+function describePrompt(error, job) {
+  if (error.code === 'authFailed') {
+    const {icon, title, advice} = describeFailure(error, job);
+    return {icon, tone: 'error', title, description: advice};
+  }
+  return {
+    icon: 'key-outline',
+    title: job.operation === 'setPwd' ? '请先输入旧密码' : '这个标签需要密码',
+    description: '输入后，请再靠近同一个标签。',
+  };
+}
+
+/** Asks for the tag's current password after `passwordRequired` or `authFailed`. */
+export default function PasswordPrompt({job, error, onSubmit, onClose}) {
+  const {control, handleSubmit} = useFieldsForm(CURRENT_PASSWORD_FIELDS);
+  const message = describePrompt(error, job);
+  useAnnouncement(message.title);
+  return (
+    <>
+      <StatusMessage {...message} />
+      <FormFields control={control} fields={CURRENT_PASSWORD_FIELDS} />
+      <ButtonPair
+        secondary={{label: '取消', onPress: onClose}}
+        primary={{
+          label: '继续',
+          onPress: handleSubmit(({password}) =>
+            onSubmit(parseTagPassword(password)),
+          ),
+        }}
+      />
+    </>
+  );
+}

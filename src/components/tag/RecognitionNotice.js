@@ -1,0 +1,31 @@
+import {useCallback} from 'react';
+import useLoadedData from '../../hooks/useLoadedData';
+import useServices from '../../hooks/useServices';
+import Notice from '../base/Notice';
+
+/** Says whether `tag` was saved before, and whether its content has changed. */
+export default function RecognitionNotice({tag, isUnreadable}) {
+  const {savedTags} = useServices().storage;
+  const {data, error} = useLoadedData(
+    useCallback(
+      async () => ({tag, match: await savedTags.findMatch(tag)}),
+      [savedTags, tag],
+    ),
+  );
+  if (error) {
+    return <Notice text="没能与已保存的标签比对。" />;
+  }
+  // The answer for the previous scan stays loaded until this one's arrives.
+  if (data?.tag !== tag || !data.match) {
+    return null;
+  }
+  const {savedTag, isContentEqual} = data.match;
+  return isContentEqual && !isUnreadable ? (
+    <Notice tone="success" text={`已保存为“${savedTag.name}”，内容没有变化`} />
+  ) : (
+    <Notice
+      icon="alert-outline"
+      text={`已保存为“${savedTag.name}”，但内容与保存时不同`}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import {StyleSheet, View} from 'react-native';
+import {
+  PASSWORD_SCOPE_LABELS,
+  TAG_TYPE_LABELS,
+  formatUid,
+} from '../../constants/tagLabels';
+import useCopyAction from '../../hooks/useCopyAction';
+import AppCard from '../base/AppCard';
+import AppIconButton from '../base/AppIconButton';
+import AppText from '../base/AppText';
+import IconTile from '../base/IconTile';
+import Row from '../base/Row';
+import StatusChip from '../base/StatusChip';
+import CapacityBar from './CapacityBar';
+
+function getStatusChips({writable, locked, passwordScope}) {
+  return [
+    writable
+      ? {label: '可写入', icon: 'check', tone: 'success'}
+      : {label: '不可写入', icon: 'pencil-off-outline', tone: 'warning'},
+    locked
+      ? {label: '已锁定', icon: 'lock-outline', tone: 'warning'}
+      : {label: '未锁定', icon: 'lock-open-variant-outline'},
+    {
+      label: PASSWORD_SCOPE_LABELS[passwordScope] ?? '无密码',
+      icon: 'key-outline',
+      tone: passwordScope ? 'primary' : 'neutral',
+    },
+  ];
+}
+
+/** Without `hasStatus` only the type and UID are known, as for a bank card. */
+export default function TagSummaryCard({tag, hasStatus = true}) {
+  const copyText = useCopyAction();
+  const {uid, tagType, usedBytes, capacityBytes, records} = tag;
+  return (
+    <AppCard>
+      <Row>
+        <IconTile icon="nfc" />
+        <View style={styles.identity}>
+          <AppText variant="title" style={styles.type}>
+            {TAG_TYPE_LABELS[tagType]}
+          </AppText>
+          <AppText variant={uid ? 'code' : 'caption'}>
+            {uid ? formatUid(uid) : '没有序列号'}
+          </AppText>
+        </View>
+        {uid && (
+          <AppIconButton
+            label="复制序列号"
+            icon="content-copy"
+            size={20}
+            onPress={() => copyText(formatUid(uid))}
+            style={styles.copyButton}
+          />
+        )}
+      </Row>
+      {hasStatus && (
+        <>
+          <View style={styles.capacity}>
+            <Row justify="space-between">
+              <AppText variant="caption">容量</AppText>
+              <AppText variant="caption">
+                <AppText
+                  variant="caption"
+                  color="onSurface"
+                  style={styles.used}>
+                  {usedBytes}
+                </AppText>
+                {` / ${capacityBytes} 字节`}
+              </AppText>
+            </Row>
+            <CapacityBar records={records} capacityBytes={capacityBytes} />
+          </View>
+          <Row gap={6} isWrapping>
+            {getStatusChips(tag).map(chip => (
+              <StatusChip key={chip.label} {...chip} />
+            ))}
+          </Row>
+        </>
+      )}
+    </AppCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {flex: 1},
+  type: {fontSize: 18},
+  copyButton: {marginHorizontal: -10},
+  capacity: {gap: 6},
+  used: {fontWeight: '700'},
+});

@@ -1,0 +1,42 @@
+import {getRecordSize, getStoredSize} from '../ndef';
+import {NTAG_CAPACITIES} from '../nfc';
+import {truncateText} from '../utils/text';
+import {getRecordTitle} from './recordKinds';
+import {TAG_TYPE_LABELS} from './tagLabels';
+
+const MAX_TITLE_LENGTH = 12;
+
+/** Returns the smallest record without which the rest fit `availableBytes`. */
+function findRecordToDeselect(records, availableBytes) {
+  const sizes = records.map(getRecordSize);
+  const totalSize = sizes.reduce((sum, size) => sum + size, 0);
+  const sufficientSizes = sizes.filter(
+    size => getStoredSize(totalSize - size) <= availableBytes,
+  );
+  return records[sizes.lastIndexOf(Math.min(...sufficientSizes))];
+}
+
+/** Returns what to do about a `capacity` error. `draftRecords` can be deselected. */
+export function getCapacityAdvice(error, draftRecords = []) {
+  const {requiredBytes, availableBytes, capacityBytes} = error;
+  const chip = NTAG_CAPACITIES.find(
+    capacity => capacity.availableBytes >= requiredBytes,
+  );
+  const chipAdvice = chip
+    ? `换用 ${TAG_TYPE_LABELS[chip.tagType]}`
+    : '换用容量更大的标签';
+  const record =
+    draftRecords.length > 1 &&
+    findRecordToDeselect(draftRecords, availableBytes);
+
+  let advice = `请${chipAdvice}。`;
+  if (record) {
+    const title = truncateText(getRecordTitle(record), MAX_TITLE_LENGTH);
+    advice = `取消勾选“${title}”即可写入，或${chipAdvice}。`;
+  } else if (draftRecords.length > 0) {
+    advice = `请精简内容，或${chipAdvice}。`;
+  }
+  return availableBytes < capacityBytes
+    ? `${advice}芯片共 ${capacityBytes} 字节，但其他手机只会读取其中 ${availableBytes} 字节。`
+    : advice;
+}

@@ -1,0 +1,118 @@
+import {getCapacityAdvice} from './capacityAdvice';
+import {OPERATIONS} from './nfcOperations';
+
+const UNCHANGED = '标签内容没有改动。';
+
+const INCOMPATIBLE_REASONS = {
+  unformatted:
+    '这个标签还没有格式化，iPhone 无法为它格式化。用安卓手机写入一次后即可使用。',
+  notNdef: '它可能是门禁卡、公交卡或银行卡。请换用 NTAG 等可写入的标签。',
+  passwordUnsupported:
+    '只有 NTAG213、NTAG215 和 NTAG216 支持密码，这个芯片不是这些型号，或没有报告型号。',
+  lockUnsupported: '这个标签不支持锁定。',
+  noUid: '这个标签没有固定的序列号，批量写入无法区分它。',
+};
+
+const INTERRUPTED_ADVICE = {
+  write: '标签内容可能不完整，请重新写入。',
+  erase: '旧内容可能还没清除干净，请重新擦除。',
+  lock: '锁定可能只完成了一部分，请用同一个标签重试。',
+  setPwd: '密码可能已经生效，也可能还没有。请用同一个标签重试。',
+  removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
+};
+
+const FAILURES = {
+  readOnly: () => ({
+    icon: 'lock-outline',
+    title: '标签是只读的',
+    advice: `${UNCHANGED}它已被锁定，无法再修改，请换一个标签。`,
+  }),
+  capacity: (error, job) => ({
+    icon: 'database-alert-outline',
+    title: '标签容量不足',
+    detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
+    advice:
+      UNCHANGED + getCapacityAdvice(error, job.isDraft ? job.records : []),
+  }),
+  incompatible: error => ({
+    icon: 'tag-off-outline',
+    title: '标签不兼容',
+    advice:
+      UNCHANGED + (INCOMPATIBLE_REASONS[error.reason] ?? '请换一个标签。'),
+  }),
+  malformed: () => ({
+    icon: 'file-alert-outline',
+    title: '标签内容已损坏',
+    advice: `${UNCHANGED}请先擦除或重新写入。`,
+  }),
+  configLocked: () => ({
+    icon: 'cog-off-outline',
+    title: '密码设置已被冻结',
+    advice: `${UNCHANGED}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
+  }),
+  lost: (error, job) => ({
+    icon: 'access-point-off',
+    title: '连接中断',
+    advice: error.isTagChanged
+      ? INTERRUPTED_ADVICE[job.operation]
+      : '这次没有改动标签。请让标签贴近手机顶部，保持不动后重试。',
+  }),
+  verifyFailed: (error, job) => ({
+    icon: 'file-compare',
+    title: '校验不一致',
+    advice: `回读的结果与预期不同，${OPERATIONS[job.operation].label}没有成功。请重试；如果仍然失败，标签可能已损坏。`,
+  }),
+  uidMismatch: () => ({
+    icon: 'swap-horizontal',
+    title: '不是同一个标签',
+    advice: '这个标签没有改动。请靠近刚才的那个标签再试。',
+  }),
+  passwordRequired: () => ({
+    icon: 'key-outline',
+    title: '标签有密码保护',
+    advice: `${UNCHANGED}请先在“工具”中移除密码，或换一个标签。`,
+  }),
+  authFailed: () => ({
+    icon: 'key-alert-outline',
+    title: '密码错误',
+    advice: `${UNCHANGED}有些标签输错多次会永久拒绝密码，请核对后再试。`,
+  }),
+  unsupported: () => ({
+    icon: 'cellphone-nfc-off',
+    title: '设备不支持',
+    advice: '这部手机没有 NFC，无法读写标签。已保存的标签仍可查看。',
+  }),
+  disabled: () => ({
+    icon: 'cellphone-nfc-off',
+    title: 'NFC 已关闭',
+    advice: '请在系统设置中打开 NFC，再回来继续。',
+  }),
+  hasContent: () => ({
+    icon: 'file-replace-outline',
+    title: '标签已有其他内容',
+    advice: `${UNCHANGED}覆盖后，原来的内容无法恢复。`,
+  }),
+  alreadyWritten: () => ({
+    icon: 'tag-check-outline',
+    title: '这个标签已经写好了',
+    advice: '没有重复写入，请换下一个标签。',
+  }),
+  unfinishedTags: () => ({
+    icon: 'tag-arrow-left-outline',
+    title: '还有标签没写完',
+    advice: `${UNCHANGED}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
+  }),
+  storageFailed: () => ({
+    icon: 'database-alert-outline',
+    title: '没能保存进度',
+    advice: '这个标签还不算完成。请确认手机还有存储空间，再用同一个标签重试。',
+  }),
+};
+
+/**
+ * Returns `{icon, title, detail, advice}` for an NFC session's `error`: what
+ * happened, whether the tag changed, and what to do next.
+ */
+export function describeFailure(error, job) {
+  return (FAILURES[error.code] ?? FAILURES.lost)(error, job);
+}

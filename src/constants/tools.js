@@ -1,0 +1,89 @@
+const NTAG_CHIPS = ['NTAG213', 'NTAG215', 'NTAG216'];
+
+const createBenefit = text => ({
+  icon: 'check-circle-outline',
+  color: 'success',
+  text,
+});
+const createRisk = text => ({
+  icon: 'close-circle-outline',
+  color: 'error',
+  text,
+});
+const createTip = text => ({
+  icon: 'lightbulb-on-outline',
+  color: 'warning',
+  text,
+});
+
+/** The Tools list and each tool's Warning, by OperationLog `op`. */
+export const TOOLS = {
+  erase: {
+    title: '擦除标签',
+    caption: '清空内容，之后可以重新写入',
+    icon: 'eraser',
+    color: 'pink',
+    warning: {
+      tone: 'warning',
+      title: '标签上的内容会被清空',
+      description: '想留一份的话，请先扫描并保存',
+    },
+    points: [
+      createBenefit('擦除后可以重新写入'),
+      createRisk('关闭完成提示后就无法撤销'),
+      createTip('已锁定的标签无法擦除'),
+    ],
+    supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可写入的标签'],
+  },
+  lock: {
+    title: '锁定标签',
+    caption: '永久变为只读，不可逆',
+    icon: 'lock-outline',
+    color: 'error',
+    warning: {
+      icon: 'lock-alert-outline',
+      tone: 'error',
+      title: '此操作不可逆',
+      description: '锁定后，任何设备都无法再修改或擦除这个标签',
+    },
+    points: [
+      createBenefit('标签仍可正常读取'),
+      createRisk('无法解锁，也无法再写入'),
+      createTip('只想防止他人改动？密码保护可以随时移除'),
+    ],
+    supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可锁定的标签'],
+  },
+  setPwd: {
+    title: '设置密码',
+    caption: '防止他人改写，随时可以移除',
+    icon: 'shield-key-outline',
+    color: 'indigo',
+    warning: {
+      tone: 'warning',
+      title: '忘记密码将无法找回',
+      description: '橙签不保存密码，也无法重置它',
+    },
+    points: [
+      createBenefit('可以保护整个标签，或只保护写入'),
+      createRisk('没有密码，就无法再修改这个标签'),
+      createTip('标签已有密码时，会先请你输入旧密码'),
+    ],
+    supportedTags: NTAG_CHIPS,
+  },
+  removePwd: {
+    title: '移除密码',
+    caption: '需要标签当前的密码',
+    icon: 'shield-off-outline',
+    color: 'teal',
+    warning: {
+      tone: 'warning',
+      title: '标签将不再受保护',
+      description: '移除后，任何人都能读取和改写这个标签',
+    },
+    points: [
+      createBenefit('标签上的内容保持不变'),
+      createRisk('有些标签输错多次会永久拒绝密码'),
+    ],
+    supportedTags: NTAG_CHIPS,
+  },
+};

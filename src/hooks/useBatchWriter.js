@@ -1,0 +1,94 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {writeNextTag} from '../batch';
+import {showErrorToast} from '../components/overlay/toast';
+import {getBatchTagName} from '../constants/tagLabels';
+import useExclusiveTask from './useExclusiveTask';
+import useMemberGate from './useMemberGate';
+import useNfcRunner from './useNfcRunner';
+import useServices from './useServices';
+
+/**
+ * Writes the stored batch tag after tag until it is finished, paused or fails.
+ * `reloadBatch` resolves to the stored batch, or undefined if it cannot be read.
+ */
+export default function useBatchWriter(reloadBatch) {
+  const navigation = useNavigation();
+  const {storage, membership} = useServices();
+  const {runJob, cancelJob, step, isCancellable} = useNfcRunner();
+  const {runTask, isRunning} = useExclusiveTask();
+  const runAsMember = useMemberGate();
+  const [state, setState] = useState({});
+  const passwordRef = useRef(undefined);
+  const isPausedRef = useRef(false);
+
+  function createJob({finishedCount, plan}, overwriteUid) {
+    return {
+      operation: 'write',
+      waitingTitle: `第 ${finishedCount + 1} 个，共 ${plan.values.length} 个`,
+      run: tag =>
+        writeNextTag({
+          tag,
+          overwriteUid,
+          batchRepository: storage.batch,
+          password: passwordRef.current,
+          getTagName: getBatchTagName,
+        }),
+    };
+  }
+
+  function canContinue(batch) {
+    const hasWork = batch && batch.finishedCount < batch.plan.values.length;
+    return hasWork && !isPausedRef.current && navigation.isFocused();
+  }
+
+  async function writeTags(overwriteUid) {
+    isPausedRef.current = false;
+    let batch = await reloadBatch();
+    if (batch?.plan.passwordScope && !passwordRef.current) {
+      setState({isPasswordNeeded: true});
+      return;
+    }
+    let wasRepeated = false;
+    while (canContinue(batch)) {
+      if (!membership.isMember()) {
+        runAsMember(resume);
+        return;
+      }
+      const job = createJob(batch, overwriteUid);
+      setState({job});
+      const {result, error} = await runJob(job);
+      batch = await reloadBatch();
+      // A finished tag that lingers in the field costs no tap the first time.
+      const isRepeated = error?.code === 'alreadyWritten';
+      if (isRepeated && !wasRepeated) {
+        showErrorToast('这个标签已经写好了，请换下一个');
+      } else if (!result) {
+        setState({job, error});
+        return;
+      }
+      wasRepeated = isRepeated;
+    }
+  }
+
+  function resume({password = passwordRef.current, overwriteUid} = {}) {
+    passwordRef.current = password;
+    setState({});
+    runAsMember(() => runTask(() => writeTags(overwriteUid)));
+  }
+
+  return {
+    isPasswordNeeded: false,
+    ...state,
+    step,
+    isRunning,
+    isCancellable,
+    resume,
+    pause() {
+      isPausedRef.current = true;
+      cancelJob();
+    },
+    resetPassword: () => setState({isPasswordNeeded: true}),
+    closeSheet: () => setState({}),
+  };
+}

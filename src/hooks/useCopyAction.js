@@ -1,0 +1,10 @@
+import {showSuccessToast} from '../components/overlay/toast';
+import useServices from './useServices';
+
+export default function useCopyAction() {
+  const {actions} = useServices();
+  return function copyText(text) {
+    actions.copyText(text);
+    showSuccessToast('已复制');
+  };
+}

@@ -1,0 +1,16 @@
+import {useEffect, useState} from 'react';
+import useServices from './useServices';
+
+/** Returns 'available', 'unsupported' or 'disabled'. */
+export default function useNfcAvailability() {
+  const {nfc} = useServices();
+  const [availability, setAvailability] = useState('available');
+
+  useEffect(() => {
+    // Android rejects without an activity; the watcher fires on foreground.
+    nfc.getAvailability().then(setAvailability, () => {});
+    return nfc.watchAvailability(setAvailability);
+  }, [nfc]);
+
+  return availability;
+}

@@ -1,0 +1,84 @@
+import {getLinkPolicy} from '../actions';
+import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
+import {RECORD_KINDS} from '../constants/recordKinds';
+import useConfirmation from './useConfirmation';
+import useDialog from './useDialog';
+import useExclusiveTask from './useExclusiveTask';
+import usePermissionGuidance from './usePermissionGuidance';
+import useServices from './useServices';
+
+const WIFI_SUCCESS_MESSAGES = {
+  joined: '已加入 Wi-Fi',
+  saved: '已保存这个网络，手机会自动连接',
+  exists: '手机里已经有这个网络',
+};
+
+/**
+ * Returns the props of the main `button` of `record`, or a `hint` on what to
+ * do instead.
+ */
+export default function useRecordAction(record) {
+  const {actions, platform} = useServices();
+  const confirmAction = useConfirmation();
+  const showDialog = useDialog();
+  const showPermissionGuidance = usePermissionGuidance();
+  const {runTask, isRunning} = useExclusiveTask();
+  const {kind, data} = record;
+  const linkPolicy = kind === 'url' && getLinkPolicy(data.url);
+
+  async function openRecord() {
+    const isAllowed =
+      linkPolicy !== 'confirm' ||
+      (await confirmAction({
+        title: '用其他应用打开？',
+        description: `请确认你信任这个标签。\n${data.url}`,
+        confirmLabel: '继续打开',
+      }));
+    if (isAllowed && (await actions.openRecord(record)) !== 'opened') {
+      showErrorToast('没有可以打开它的应用，可以先复制内容');
+    }
+  }
+
+  async function addContact() {
+    const outcome = await actions.addContact(data);
+    if (outcome === 'denied') {
+      showPermissionGuidance('通讯录');
+    } else if (outcome === 'failed') {
+      showErrorToast('没能打开通讯录，可以先复制内容');
+    }
+  }
+
+  async function joinWifi() {
+    const outcome = await actions.joinWifi(data);
+    if (outcome in WIFI_SUCCESS_MESSAGES) {
+      showSuccessToast(WIFI_SUCCESS_MESSAGES[outcome]);
+    } else if (outcome === 'manual') {
+      showDialog({
+        title: '请在系统设置中连接',
+        description: `在列表中选择“${data.ssid}”${data.password ? '，粘贴已复制的密码' : ''}。`,
+        buttons: [{label: '知道了', value: true}],
+      });
+    } else if (outcome === 'refused') {
+      showErrorToast('已取消，没有加入这个网络');
+    } else {
+      showErrorToast('没能加入，请确认网络在附近且密码正确');
+    }
+  }
+
+  if (linkPolicy === 'blocked') {
+    return {hint: '这类链接可能不安全，只能查看和复制。'};
+  }
+  if (kind === 'facetime' && platform === 'android') {
+    return {hint: '这部手机不支持 FaceTime，可以复制后在 Apple 设备上呼叫。'};
+  }
+  const {action, hint} = RECORD_KINDS[kind];
+  const task = {contact: addContact, wifi: joinWifi}[kind] ?? openRecord;
+  return {
+    hint,
+    button: action && {
+      ...action,
+      isLoading: isRunning,
+      onPress: () => runTask(task),
+    },
+  };
+}

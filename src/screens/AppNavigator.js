@@ -1,0 +1,94 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useTheme} from 'react-native-paper';
+import BackButton from '../components/header/BackButton';
+import {LEGAL_DOCUMENTS} from '../constants/legalDocuments';
+import {RECORD_FORM_TILES} from '../constants/recordKinds';
+import {ROUTES} from '../constants/routes';
+import {TOOLS} from '../constants/tools';
+import AboutScreen from './AboutScreen';
+import BackupScreen from './BackupScreen';
+import BatchScreen from './BatchScreen';
+import ComposerScreen from './ComposerScreen';
+import HomeScreen from './HomeScreen';
+import LegalDocumentScreen from './LegalDocumentScreen';
+import LicensesScreen from './LicensesScreen';
+import OperationLogScreen from './OperationLogScreen';
+import PasswordEntryScreen from './PasswordEntryScreen';
+import PaywallScreen from './PaywallScreen';
+import QrCodeScreen from './QrCodeScreen';
+import RecordEditorScreen from './RecordEditorScreen';
+import RecordTypePickerScreen from './RecordTypePickerScreen';
+import SavedDetailScreen from './SavedDetailScreen';
+import SavedListScreen from './SavedListScreen';
+import ScanResultScreen from './ScanResultScreen';
+import SettingsScreen from './SettingsScreen';
+import TagDetailsScreen from './TagDetailsScreen';
+import ToolWarningScreen from './ToolWarningScreen';
+import ToolsScreen from './ToolsScreen';
+
+const Stack = createNativeStackNavigator();
+
+const getToolTitle = ({operation}) => TOOLS[operation].title;
+
+// `title` is a string, or a function of the route's params.
+const SCREENS = {
+  [ROUTES.home]: {component: HomeScreen, title: '橙签'},
+  [ROUTES.scanResult]: {component: ScanResultScreen, title: '扫描结果'},
+  [ROUTES.tagDetails]: {component: TagDetailsScreen, title: '技术详情'},
+  [ROUTES.qrCode]: {component: QrCodeScreen, title: '二维码'},
+  [ROUTES.savedList]: {component: SavedListScreen, title: '已保存'},
+  [ROUTES.savedDetail]: {component: SavedDetailScreen, title: '标签详情'},
+  [ROUTES.backup]: {component: BackupScreen, title: '备份与导入'},
+  [ROUTES.composer]: {component: ComposerScreen, title: '写入'},
+  [ROUTES.recordTypePicker]: {
+    component: RecordTypePickerScreen,
+    title: '添加记录',
+    isModal: true,
+  },
+  [ROUTES.recordEditor]: {
+    component: RecordEditorScreen,
+    title: ({formKind}) => RECORD_FORM_TILES[formKind].label,
+  },
+  [ROUTES.batch]: {component: BatchScreen, title: '批量写入'},
+  [ROUTES.tools]: {component: ToolsScreen, title: '工具'},
+  [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},
+  [ROUTES.passwordEntry]: {component: PasswordEntryScreen, title: getToolTitle},
+  [ROUTES.paywall]: {component: PaywallScreen, title: '', isModal: true},
+  [ROUTES.settings]: {component: SettingsScreen, title: '设置'},
+  [ROUTES.operationLog]: {component: OperationLogScreen, title: '最近操作'},
+  [ROUTES.about]: {component: AboutScreen, title: '关于橙签'},
+  [ROUTES.legalDocument]: {
+    component: LegalDocumentScreen,
+    title: ({documentId}) => LEGAL_DOCUMENTS[documentId].title,
+  },
+  [ROUTES.licenses]: {component: LicensesScreen, title: '开源许可'},
+};
+
+function getScreenOptions({route}) {
+  const {title, isModal} = SCREENS[route.name];
+  return {
+    title: typeof title === 'function' ? title(route.params) : title,
+    headerShown: route.name !== ROUTES.home,
+    headerTitleAlign: 'center',
+    headerTitleStyle: {fontSize: 17, fontWeight: '700'},
+    headerShadowVisible: false,
+    headerBackVisible: false,
+    // A native modal presentation would cover the app's sheets and toasts.
+    animation: isModal ? 'slide_from_bottom' : 'default',
+    headerLeft: () => <BackButton isModal={isModal} />,
+  };
+}
+
+export default function AppNavigator() {
+  const theme = useTheme();
+  return (
+    <NavigationContainer theme={theme.navigation}>
+      <Stack.Navigator screenOptions={getScreenOptions}>
+        {Object.entries(SCREENS).map(([name, {component}]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

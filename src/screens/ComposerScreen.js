@@ -1,0 +1,111 @@
+import {useCallback} from 'react';
+import {hasPlaceholder} from '../batch';
+import AppButton from '../components/base/AppButton';
+import EmptyState from '../components/base/EmptyState';
+import ListCard from '../components/base/ListCard';
+import ListRow from '../components/base/ListRow';
+import LoadState from '../components/base/LoadState';
+import ScreenLayout from '../components/base/ScreenLayout';
+import DraftList from '../components/composer/DraftList';
+import SizeSummary from '../components/composer/SizeSummary';
+import NfcSheet from '../components/nfc/NfcSheet';
+import HeaderAction from '../components/header/HeaderAction';
+import {ROUTES} from '../constants/routes';
+import useDialog from '../hooks/useDialog';
+import useLoadedData from '../hooks/useLoadedData';
+import useNfcSession from '../hooks/useNfcSession';
+import useServices from '../hooks/useServices';
+import {createWriteJob} from '../nfc/jobs';
+
+const PLACEHOLDER_DIALOG = {
+  title: '记录里有 {n}',
+  description: '只有批量写入会把它换成编号。',
+  buttons: [
+    {label: '去批量写入', value: 'batch'},
+    {label: '原样写入', value: 'write', variant: 'tonal'},
+    {label: '取消'},
+  ],
+};
+
+export default function ComposerScreen({navigation}) {
+  const {storage} = useServices();
+  const loaded = useLoadedData(
+    useCallback(
+      () => Promise.all([storage.drafts.list(), storage.batch.get()]),
+      [storage],
+    ),
+  );
+  const session = useNfcSession();
+  const showDialog = useDialog();
+
+  if (!loaded.data) {
+    return <LoadState {...loaded} />;
+  }
+
+  const [drafts, batch] = loaded.data;
+  const records = drafts.filter(draft => draft.isSelected);
+  const openBatch = () => navigation.navigate(ROUTES.batch, {records});
+
+  async function writeRecords() {
+    const choice = hasPlaceholder(records)
+      ? await showDialog(PLACEHOLDER_DIALOG)
+      : 'write';
+    if (choice === 'write') {
+      session.startJob(createWriteJob(records, {isDraft: true}));
+    } else if (choice === 'batch') {
+      openBatch();
+    }
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        drafts.length > 0 && (
+          <>
+            <SizeSummary records={records} />
+            <AppButton
+              label="写入"
+              icon="nfc"
+              isDisabled={records.length === 0}
+              onPress={writeRecords}
+            />
+          </>
+        )
+      }>
+      {records.length > 0 && (
+        <HeaderAction>
+          <AppButton variant="link" label="批量" onPress={openBatch} />
+        </HeaderAction>
+      )}
+      {batch && (
+        <ListCard>
+          <ListRow
+            icon="layers-triple-outline"
+            title="回到批量写入"
+            caption={`已完成 ${batch.finishedCount} / ${batch.plan.values.length}`}
+            onPress={openBatch}
+          />
+        </ListCard>
+      )}
+      {drafts.length > 0 ? (
+        <DraftList
+          drafts={drafts}
+          selectedDrafts={records}
+          onChange={loaded.reload}
+        />
+      ) : (
+        <EmptyState
+          icon="pencil-plus-outline"
+          title="还没有要写入的记录"
+          description="添加网址、Wi-Fi 或名片，再写入标签"
+          action={{
+            label: '添加记录',
+            icon: 'plus',
+            onPress: () => navigation.navigate(ROUTES.recordTypePicker),
+          }}
+        />
+      )}
+      <NfcSheet session={session} />
+    </ScreenLayout>
+  );
+}

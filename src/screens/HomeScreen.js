@@ -1,0 +1,111 @@
+import {useEffect, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import AppIconButton from '../components/base/AppIconButton';
+import AppText from '../components/base/AppText';
+import EmptyState from '../components/base/EmptyState';
+import Row from '../components/base/Row';
+import ScreenLayout from '../components/base/ScreenLayout';
+import TileButton from '../components/base/TileButton';
+import SavedSummary from '../components/home/SavedSummary';
+import ScanButton from '../components/home/ScanButton';
+import NfcSheet from '../components/nfc/NfcSheet';
+import ScanGuide from '../components/nfc/ScanGuide';
+import {describeFailure} from '../constants/nfcFailures';
+import {ROUTES} from '../constants/routes';
+import useNfcAvailability from '../hooks/useNfcAvailability';
+import useServices from '../hooks/useServices';
+import useTagScanner from '../hooks/useTagScanner';
+
+export default function HomeScreen({navigation}) {
+  const {settings, membership, nfc} = useServices();
+  const insets = useSafeAreaInsets();
+  const availability = useNfcAvailability();
+  const {session, scanTag} = useTagScanner();
+  const [isGuideSeen, setIsGuideSeen] = useState(true);
+  const hasReader = availability !== 'unsupported';
+
+  useEffect(() => {
+    settings.isGuideSeen().then(setIsGuideSeen);
+  }, [settings]);
+
+  function closeGuide() {
+    setIsGuideSeen(true);
+    settings.markGuideSeen();
+  }
+
+  function openComposer() {
+    if (membership.isMember()) {
+      navigation.navigate(ROUTES.composer);
+    } else {
+      navigation.navigate(ROUTES.paywall, {isComposerNext: true});
+    }
+  }
+
+  function renderScanArea() {
+    if (availability === 'available') {
+      return <ScanButton onPress={scanTag} />;
+    }
+    const {icon, title, advice} = describeFailure({code: availability});
+    return (
+      <EmptyState
+        icon={icon}
+        tone="warning"
+        title={title}
+        description={advice}
+        action={hasReader && {label: '去打开 NFC', onPress: nfc.openSettings}}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.fill, {paddingTop: insets.top}]}>
+      <ScreenLayout>
+        <Row style={styles.header}>
+          <View style={styles.fill}>
+            <AppText variant="display" role="heading">
+              橙签
+            </AppText>
+            <AppText variant="caption">NFC 标签读写工具</AppText>
+          </View>
+          <AppIconButton
+            label="设置"
+            icon="cog-outline"
+            color="onSurface"
+            background="surface"
+            onPress={() => navigation.navigate(ROUTES.settings)}
+            style={styles.settingsButton}
+          />
+        </Row>
+        {renderScanArea()}
+        {hasReader && (
+          <Row style={styles.tiles}>
+            <TileButton
+              icon="pencil-outline"
+              title="写入"
+              caption="网址、Wi-Fi、名片"
+              onPress={openComposer}
+            />
+            <TileButton
+              icon="tools"
+              color="indigo"
+              title="工具"
+              caption="擦除、锁定、密码"
+              onPress={() => navigation.navigate(ROUTES.tools)}
+            />
+          </Row>
+        )}
+        <SavedSummary onPress={() => navigation.navigate(ROUTES.savedList)} />
+      </ScreenLayout>
+      <ScanGuide isVisible={hasReader && !isGuideSeen} onClose={closeGuide} />
+      <NfcSheet session={session} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  header: {marginTop: 12, marginLeft: 4},
+  settingsButton: {borderRadius: 22},
+  tiles: {alignItems: 'stretch'},
+});

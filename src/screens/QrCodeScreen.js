@@ -1,0 +1,95 @@
+import {Buffer} from 'buffer';
+import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import AppCard from '../components/base/AppCard';
+import AppText from '../components/base/AppText';
+import ButtonPair from '../components/base/ButtonPair';
+import EmptyState from '../components/base/EmptyState';
+import IconTile from '../components/base/IconTile';
+import Notice from '../components/base/Notice';
+import ScreenLayout from '../components/base/ScreenLayout';
+import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
+import QrImage, {MAX_QR_BYTES} from '../components/tag/QrImage';
+import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
+import useCopyAction from '../hooks/useCopyAction';
+import useExclusiveTask from '../hooks/useExclusiveTask';
+import usePermissionGuidance from '../hooks/usePermissionGuidance';
+import useServices from '../hooks/useServices';
+import {getShareText} from '../ndef';
+
+export default function QrCodeScreen({route}) {
+  const {record} = route.params;
+  const {actions} = useServices();
+  const copyText = useCopyAction();
+  const showPermissionGuidance = usePermissionGuidance();
+  const {runTask} = useExclusiveTask();
+  const imageRef = useRef(null);
+  const {icon, color, qrCaption} = RECORD_KINDS[record.kind];
+  const text = getShareText(record);
+  const byteCount = Buffer.byteLength(text);
+
+  async function saveImage() {
+    const outcome = await actions.saveImage(imageRef);
+    if (outcome === 'saved') {
+      showSuccessToast('已保存到相册');
+    } else if (outcome === 'denied') {
+      showPermissionGuidance('相册');
+    } else {
+      showErrorToast('没能保存图片，请重试');
+    }
+  }
+
+  async function shareImage() {
+    if ((await actions.shareImage(imageRef)) === 'failed') {
+      showErrorToast('没能分享图片，请重试');
+    }
+  }
+
+  if (byteCount > MAX_QR_BYTES) {
+    return (
+      <ScreenLayout>
+        <EmptyState
+          icon="qrcode-remove"
+          tone="warning"
+          title="内容太长，放不进二维码"
+          description={`二维码最多容纳 ${MAX_QR_BYTES} 字节，这条记录有 ${byteCount} 字节。`}
+          action={{label: '复制内容', onPress: () => copyText(text)}}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        <ButtonPair
+          secondary={{
+            label: '保存图片',
+            icon: 'tray-arrow-down',
+            onPress: () => runTask(saveImage),
+          }}
+          primary={{
+            label: '分享',
+            icon: 'share-variant-outline',
+            onPress: () => runTask(shareImage),
+          }}
+        />
+      }>
+      <AppCard contentStyle={styles.card}>
+        <IconTile icon={icon} color={color} />
+        <AppText variant="title" align="center" numberOfLines={2}>
+          {getRecordTitle(record)}
+        </AppText>
+        <QrImage ref={imageRef} text={text} />
+        <AppText variant="caption" align="center">
+          {qrCaption ?? '用相机扫一扫即可查看'}
+        </AppText>
+      </AppCard>
+      {Boolean(record.data.password) && <Notice text="二维码包含 Wi-Fi 密码" />}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {alignItems: 'center', paddingVertical: 24},
+});

@@ -1,0 +1,114 @@
+import {useCallback, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppButton from '../components/base/AppButton';
+import AppIconButton from '../components/base/AppIconButton';
+import AppText from '../components/base/AppText';
+import LoadState from '../components/base/LoadState';
+import Row from '../components/base/Row';
+import ScreenLayout from '../components/base/ScreenLayout';
+import NfcSheet from '../components/nfc/NfcSheet';
+import HeaderMenu from '../components/header/HeaderMenu';
+import Sheet from '../components/overlay/Sheet';
+import RecordList from '../components/tag/RecordList';
+import RenameForm from '../components/tag/RenameForm';
+import TagSummaryCard from '../components/tag/TagSummaryCard';
+import {ROUTES} from '../constants/routes';
+import useLoadedData from '../hooks/useLoadedData';
+import useNfcSession from '../hooks/useNfcSession';
+import useServices from '../hooks/useServices';
+import useStorageWrite from '../hooks/useStorageWrite';
+import useTagRemover from '../hooks/useTagRemover';
+import {createWriteJob} from '../nfc/jobs';
+import {formatDateTime} from '../utils/dates';
+
+export default function SavedDetailScreen({navigation, route}) {
+  const {id} = route.params;
+  const {savedTags} = useServices().storage;
+  const loaded = useLoadedData(
+    useCallback(() => savedTags.get(id), [savedTags, id]),
+  );
+  const session = useNfcSession();
+  const runWrite = useStorageWrite();
+  const removeTag = useTagRemover(() => navigation.popTo(ROUTES.savedList));
+  const [isRenaming, setIsRenaming] = useState(false);
+  const openRename = () => setIsRenaming(true);
+  const closeRename = () => setIsRenaming(false);
+  const tag = loaded.data;
+
+  const renameTag = name =>
+    runWrite(async () => {
+      await savedTags.rename(id, name);
+      await loaded.reload();
+      closeRename();
+    });
+
+  if (!tag) {
+    return <LoadState {...loaded} />;
+  }
+
+  return (
+    <ScreenLayout
+      footer={
+        tag.records.length > 0 && (
+          <AppButton
+            label="写入这些记录"
+            icon="nfc"
+            onPress={() => session.startJob(createWriteJob(tag.records))}
+          />
+        )
+      }>
+      <HeaderMenu
+        items={[
+          {
+            title: '技术详情',
+            icon: 'chip',
+            color: 'slate',
+            onPress: () =>
+              navigation.navigate(ROUTES.tagDetails, {scan: {tag}}),
+          },
+          {
+            title: '删除',
+            icon: 'trash-can-outline',
+            color: 'error',
+            onPress: () => removeTag(tag),
+          },
+        ]}
+      />
+      <Row style={styles.header}>
+        <View style={styles.titles}>
+          <AppText variant="heading" role="heading">
+            {tag.name}
+          </AppText>
+          <AppText variant="caption">
+            {`保存于 ${formatDateTime(tag.updatedAt)}`}
+          </AppText>
+        </View>
+        <AppIconButton
+          label="重命名"
+          icon="pencil-outline"
+          color="onSurface"
+          background="surface"
+          onPress={openRename}
+        />
+      </Row>
+      <TagSummaryCard tag={tag} />
+      <RecordList records={tag.records} />
+      <Sheet
+        isVisible={isRenaming}
+        isBackdropClosing={false}
+        onClose={closeRename}>
+        <RenameForm
+          name={tag.name}
+          onSubmit={renameTag}
+          onCancel={closeRename}
+        />
+      </Sheet>
+      <NfcSheet session={session} />
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {marginLeft: 4},
+  titles: {flex: 1},
+});

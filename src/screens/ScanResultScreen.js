@@ -1,0 +1,108 @@
+import AppButton from '../components/base/AppButton';
+import AppCard from '../components/base/AppCard';
+import ButtonPair from '../components/base/ButtonPair';
+import ScreenLayout from '../components/base/ScreenLayout';
+import StatusMessage from '../components/base/StatusMessage';
+import NfcSheet from '../components/nfc/NfcSheet';
+import HeaderMenu from '../components/header/HeaderMenu';
+import RecognitionNotice from '../components/tag/RecognitionNotice';
+import RecordList from '../components/tag/RecordList';
+import TagSummaryCard from '../components/tag/TagSummaryCard';
+import {ROUTES} from '../constants/routes';
+import useNfcSession from '../hooks/useNfcSession';
+import useServices from '../hooks/useServices';
+import useTagSaver from '../hooks/useTagSaver';
+import useTagScanner from '../hooks/useTagScanner';
+import {createWriteJob} from '../nfc/jobs';
+
+function describeProblem(problem, platform) {
+  if (problem === 'damaged') {
+    return {
+      icon: 'file-alert-outline',
+      title: '标签内容已损坏',
+      description: '读不出里面的记录。擦除或重新写入后，标签可以继续使用。',
+    };
+  }
+  if (problem === 'unformatted') {
+    return {
+      icon: 'tag-hidden',
+      title: '标签还没有格式化',
+      description:
+        platform === 'ios'
+          ? 'iPhone 无法为它格式化。用安卓手机写入一次后即可使用。'
+          : '第一次写入时会自动格式化。',
+    };
+  }
+  return {
+    icon: 'tag-off-outline',
+    title: '标签不兼容',
+    description: '它可能是门禁卡、公交卡或银行卡，里面没有橙签能读的记录。',
+  };
+}
+
+export default function ScanResultScreen({navigation, route}) {
+  const {scan} = route.params;
+  const {tag, problem} = scan;
+  const {platform} = useServices();
+  const {session: scanSession, scanTag} = useTagScanner();
+  const writeSession = useNfcSession();
+  const saveTag = useTagSaver();
+  const isDamaged = problem === 'damaged';
+
+  function renderFooter() {
+    const scanButton = {label: '再扫一次', onPress: scanTag};
+    if (problem && !(isDamaged && tag.writable)) {
+      return <AppButton {...scanButton} />;
+    }
+    const mainButton = isDamaged
+      ? {
+          label: '擦除标签',
+          icon: 'eraser',
+          onPress: () =>
+            navigation.navigate(ROUTES.toolWarning, {operation: 'erase'}),
+        }
+      : {
+          label: '保存',
+          icon: 'bookmark-plus-outline',
+          onPress: () => saveTag(tag),
+        };
+    return <ButtonPair secondary={scanButton} primary={mainButton} />;
+  }
+
+  return (
+    <>
+      <HeaderMenu
+        items={[
+          tag.records.length > 0 && {
+            title: '写入这些记录',
+            caption: '原样复制到另一个标签',
+            icon: 'content-duplicate',
+            onPress: () => writeSession.startJob(createWriteJob(tag.records)),
+          },
+          {
+            title: '技术详情',
+            icon: 'chip',
+            color: 'slate',
+            onPress: () => navigation.navigate(ROUTES.tagDetails, {scan}),
+          },
+        ]}
+      />
+      <ScreenLayout footer={renderFooter()}>
+        <RecognitionNotice tag={tag} isUnreadable={Boolean(problem)} />
+        <TagSummaryCard tag={tag} hasStatus={!problem || isDamaged} />
+        {problem ? (
+          <AppCard>
+            <StatusMessage
+              tone="warning"
+              {...describeProblem(problem, platform)}
+            />
+          </AppCard>
+        ) : (
+          <RecordList records={tag.records} />
+        )}
+      </ScreenLayout>
+      <NfcSheet session={scanSession} />
+      <NfcSheet session={writeSession} />
+    </>
+  );
+}

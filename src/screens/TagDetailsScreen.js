@@ -1,0 +1,111 @@
+import {Buffer} from 'buffer';
+import {Fragment} from 'react';
+import AppButton from '../components/base/AppButton';
+import AppCard from '../components/base/AppCard';
+import ScreenLayout from '../components/base/ScreenLayout';
+import SectionLabel from '../components/base/SectionLabel';
+import NfcSheet from '../components/nfc/NfcSheet';
+import PageMap from '../components/tag/PageMap';
+import RecordField from '../components/tag/RecordField';
+import {RECORD_KINDS} from '../constants/recordKinds';
+import {
+  PASSWORD_SCOPE_LABELS,
+  TAG_TYPE_LABELS,
+  formatUid,
+} from '../constants/tagLabels';
+import useNfcSession from '../hooks/useNfcSession';
+import {createReadJob} from '../nfc/jobs';
+import {createScan} from '../nfc/scan';
+import {formatHex} from '../utils/bytes';
+
+const TNF_NAMES = [
+  '空记录',
+  'NFC Forum 类型',
+  'MIME 类型',
+  '绝对 URI',
+  '外部类型',
+  '未知类型',
+  '分块续传',
+  '保留',
+];
+
+function getTagFields({tag, problem}) {
+  const identityFields = [
+    {label: '芯片', value: TAG_TYPE_LABELS[tag.tagType]},
+    {label: 'UID', value: tag.uid ? formatUid(tag.uid) : '无', isCode: true},
+  ];
+  if (problem && problem !== 'damaged') {
+    return identityFields;
+  }
+  return [
+    ...identityFields,
+    {label: '容量', value: `${tag.usedBytes} / ${tag.capacityBytes} 字节`},
+    {label: '锁定', value: tag.locked ? '已锁定' : '未锁定'},
+    {
+      label: '密码',
+      value: PASSWORD_SCOPE_LABELS[tag.passwordScope] ?? '无密码',
+    },
+  ];
+}
+
+function getRecordFields({rawTnf, rawType, rawId, rawPayload}) {
+  const formatBase64 = text => formatHex(Buffer.from(text, 'base64'), ' ');
+  return [
+    {label: 'TNF', value: `${rawTnf}（${TNF_NAMES[rawTnf]}）`},
+    {label: '类型', value: rawType || '无', isCode: true},
+    {label: 'ID', value: formatBase64(rawId) || '无', isCode: true},
+    {label: '载荷', value: formatBase64(rawPayload) || '无', isCode: true},
+  ];
+}
+
+function renderFields(fields) {
+  return (
+    <AppCard>
+      {fields.map(field => (
+        <RecordField key={field.label} {...field} />
+      ))}
+    </AppCard>
+  );
+}
+
+export default function TagDetailsScreen({navigation, route}) {
+  const {scan} = route.params;
+  const {tag, pages, pageCount} = scan;
+  const session = useNfcSession({
+    onOutcome(outcome) {
+      const fullScan = createScan(outcome);
+      if (fullScan) {
+        navigation.setParams({scan: fullScan});
+      }
+      return Boolean(fullScan);
+    },
+  });
+  const readAllPages = () =>
+    session.startJob(createReadJob({isFullRead: true}), {expectedUid: tag.uid});
+
+  return (
+    <ScreenLayout
+      footer={
+        pages?.length < pageCount && (
+          <AppButton label="读取全部页面" icon="nfc" onPress={readAllPages} />
+        )
+      }>
+      {renderFields(getTagFields(scan))}
+      {tag.records.map((record, index) => (
+        <Fragment key={index}>
+          <SectionLabel>
+            {`记录 ${index + 1} · ${RECORD_KINDS[record.kind].label}`}
+          </SectionLabel>
+          {renderFields(getRecordFields(record))}
+        </Fragment>
+      ))}
+      {pages && (
+        <>
+          <SectionLabel>存储页（每页 4 字节，十六进制）</SectionLabel>
+          <PageMap pages={pages} pageCount={pageCount} />
+        </>
+      )}
+      <NfcSheet session={session} />
+    </ScreenLayout>
+  );
+}
