@@ -4,7 +4,7 @@ const DEFAULT_SETTINGS = {
   nfcState: 'on',
   // The key in sampleTags.js of the tag that the next NFC session finds.
   tagId: 'cafe',
-  // 'none', 'removal' (the tag leaves mid-operation) or 'noTag' (timeout).
+  // 'none', 'removal' (mid-write), 'readRemoval' (mid-read) or 'noTag'.
   tagFault: 'none',
   tagDelayMs: 1000,
   commandDelayMs: 10,
@@ -12,10 +12,19 @@ const DEFAULT_SETTINGS = {
   isPermissionDenied: false,
   isAirplaneMode: false,
   hasUrlHandler: true,
+  // Android 10 or older, which has no add-network panel.
+  isLegacyAndroid: false,
+  // What the file picker returns: {name, text, size}, or null for a cancel.
+  pickedFile: null,
+  // iOS's NFC sheet: {message, status}, or null while it is closed.
+  systemSheet: null,
   // A mode of billing.fake.js.
   billingMode: 'succeed',
-  // The store account's purchase: 'none', 'active', 'expired' or 'pending'.
+  // The store account's purchase: 'none', 'active', 'expired', 'pending' or
+  // 'several'.
   storePurchase: 'none',
+  // Whether this install has bought or restored that purchase.
+  isPurchaseSynced: false,
 };
 
 /**

@@ -1,0 +1,67 @@
+import {ScrollView, StyleSheet, View} from 'react-native';
+import EventLog from './EventLog';
+import PanelButton from './PanelButton';
+import PanelSection from './PanelSection';
+import {PANEL_SETTINGS} from './panelSettings';
+
+const FOREIGN_FILE = {name: 'notes.json', text: '{"notes": []}'};
+
+export default function ControlPanel({phone, settings, onRestart}) {
+  const {device, standIns} = phone;
+
+  function changeSetting(name, value) {
+    device.updateSettings({[name]: value});
+    // An app learns these two once, at launch.
+    const isReaderChanged =
+      name === 'nfcState' && [value, settings.nfcState].includes('absent');
+    if (name === 'platform' || isReaderChanged) {
+      onRestart();
+    }
+  }
+
+  function visitBackground() {
+    standIns.appState.setState('background');
+    standIns.appState.setState('active');
+  }
+
+  const commands = {
+    成为会员: () =>
+      device.updateSettings({storePurchase: 'active', isPurchaseSynced: true}),
+    切到后台再回来: visitBackground,
+    重启应用: () => onRestart(),
+    重新安装: () => onRestart({isFreshInstall: true}),
+    还原所有标签: standIns.nfcLibrary.simulator.resetTags,
+    下次选到别的文件: () => device.updateSettings({pickedFile: FOREIGN_FILE}),
+  };
+
+  return (
+    <View style={styles.panel}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <PanelSection title="操作">
+          {Object.entries(commands).map(([label, onPress]) => (
+            <PanelButton key={label} label={label} onPress={onPress} />
+          ))}
+        </PanelSection>
+        {PANEL_SETTINGS.map(({name, title, options}) => (
+          <PanelSection key={name} title={title}>
+            {options.map(([value, label]) => (
+              <PanelButton
+                key={label}
+                testID={`${name}=${value}`}
+                label={label}
+                isSelected={settings[name] === value}
+                onPress={() => changeSetting(name, value)}
+              />
+            ))}
+          </PanelSection>
+        ))}
+      </ScrollView>
+      <EventLog device={device} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flex: 1},
+  content: {gap: 12, padding: 14},
+});

@@ -1,0 +1,82 @@
+import {SAMPLE_TAGS} from '../sampleTags';
+
+function createSetting(name, title, labels) {
+  return {name, title, options: Object.entries(labels)};
+}
+
+function createBooleanSetting(name, title, falseLabel, trueLabel) {
+  const options = [
+    [false, falseLabel],
+    [true, trueLabel],
+  ];
+  return {name, title, options};
+}
+
+const SCREEN_SIZES = ['320×568', '390×844', '430×932'];
+
+/** The device settings that the panel offers; each option is [value, label]. */
+export const PANEL_SETTINGS = [
+  createSetting('platform', '系统', {ios: 'iOS', android: 'Android'}),
+  {
+    name: 'screenSize',
+    title: '屏幕',
+    options: SCREEN_SIZES.map(size => [size, size]),
+  },
+  createSetting('nfcState', 'NFC', {
+    on: '开启',
+    off: '关闭（仅 Android）',
+    absent: '没有 NFC',
+  }),
+  createSetting('tagFault', '标签的动作', {
+    none: '保持不动',
+    removal: '写到一半移开',
+    readRemoval: '读到一半移开',
+    noTag: '不出现（60 秒超时）',
+  }),
+  {
+    name: 'tagDelayMs',
+    title: '标签多久出现',
+    options: [
+      [100, '马上'],
+      [1000, '1 秒'],
+    ],
+  },
+  {
+    name: 'commandDelayMs',
+    title: '读写速度',
+    options: [
+      [10, '正常'],
+      [300, '慢动作'],
+    ],
+  },
+  {
+    name: 'tagId',
+    title: '靠近的标签',
+    options: Object.entries(SAMPLE_TAGS).map(([id, {label}]) => [id, label]),
+  },
+  createSetting('billingMode', '应用商店', {
+    succeed: '成功',
+    cancel: '用户取消',
+    refuse: '拒绝付款',
+    slow: '慢（3 秒）',
+    unreachable: '连不上',
+    pending: '等待批准',
+    noStore: '没有商店',
+  }),
+  createSetting('storePurchase', '商店账户里的购买（恢复购买后生效）', {
+    none: '没有',
+    active: '有效',
+    expired: '已到期',
+    pending: '等待批准',
+    several: '多笔',
+  }),
+  createBooleanSetting('isPermissionDenied', '权限与系统询问', '允许', '拒绝'),
+  createBooleanSetting('isAirplaneMode', '飞行模式', '关', '开'),
+  createBooleanSetting('hasUrlHandler', '能打开链接的应用', '没有', '有'),
+  createBooleanSetting(
+    'isLegacyAndroid',
+    'Android 版本',
+    '11 及以上',
+    '10 及以下',
+  ),
+];

@@ -1,0 +1,55 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
+import {DATABASE_NAME} from '../../src/storage';
+import {createDevice} from '../device';
+import {createStandIns} from '../standIns';
+
+const SETTINGS_KEY = 'previewSettings';
+
+async function loadDevice() {
+  const storedSettings = JSON.parse(await AsyncStorage.getItem(SETTINGS_KEY));
+  const device = createDevice({screenSize: '390×844', ...storedSettings});
+  device.subscribe(() => {
+    const settings = {...device.settings, systemSheet: null, pickedFile: null};
+    AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+  });
+  return device;
+}
+
+/**
+ * Resolves to the preview's phone: stand-ins, with the real SQLite and
+ * AsyncStorage. Its settings outlive a reload, and its tags an app restart.
+ */
+export async function createSimulatedPhone() {
+  const device = await loadDevice();
+  const standIns = createStandIns(device);
+  const connections = [];
+  const sqlite = {
+    async openDatabaseAsync(...parameters) {
+      const connection = await openDatabaseAsync(...parameters);
+      connections.push(connection);
+      return connection;
+    },
+  };
+
+  return {
+    device,
+    standIns,
+    createLibraries: () => ({
+      ...standIns,
+      platform: device.settings.platform,
+      sqlite,
+      settingsStore: AsyncStorage,
+    }),
+    stopApp: () =>
+      Promise.allSettled(
+        connections.splice(0).map(connection => connection.closeAsync()),
+      ),
+    /** Deletes what the app stored. The store account keeps its purchase. */
+    async uninstallApp() {
+      await deleteDatabaseAsync(DATABASE_NAME);
+      await AsyncStorage.clear();
+      device.updateSettings({isPurchaseSynced: false});
+    },
+  };
+}
