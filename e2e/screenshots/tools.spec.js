@@ -1,0 +1,67 @@
+const {test} = require('./fixtures');
+
+test('erase and lock', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true});
+  await phone.tap('工具');
+  await capture('tools', '擦除标签');
+  await phone.tap(/^擦除标签/);
+  await capture('erase-warning', '标签上的内容会被清空');
+  await phone.tap('继续');
+  await capture('erase-done', '擦除完成');
+  await phone.tap('完成');
+  await phone.tap(/^锁定标签/);
+  await phone.tap('我已了解锁定后无法恢复', 'checkbox');
+  await capture('lock-warning', '此操作不可逆');
+  await phone.tap('继续');
+  await capture('lock-confirmation-1', '锁定这个标签？');
+  await phone.tap('锁定');
+  await capture('lock-confirmation-2', '最后确认');
+  await phone.setPanel({tagFault: 'removal'});
+  await phone.tap('永久锁定');
+  await phone.expectText('连接中断');
+  await phone.setPanel({tagFault: 'none', tagId: 'url'});
+  await phone.tap('重试');
+  await capture('lock-other-tag', '不是同一个标签');
+  await phone.setPanel({tagId: 'cafe'});
+  await phone.tap('重试');
+  await capture('lock-done', '标签已变为只读');
+});
+
+test('passwords', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true, tagId: 'clone'});
+  await phone.tap('工具');
+  await phone.tap(/^设置密码/);
+  await capture('password-warning', '忘记密码将无法找回');
+  await phone.tap('继续');
+  await phone.type('密码', 'a1b2c3d4');
+  await phone.type('再输一次', 'a1b2c3d');
+  await phone.tap('设置密码');
+  await capture('password-entry', '两次输入的密码不一样');
+  await phone.type('再输一次', 'a1b2c3d4');
+  await phone.tap('设置密码');
+  await capture('password-unsupported', '只有 NTAG213');
+  await phone.tap('关闭');
+  await phone.setPanel({tagId: 'configLocked'});
+  await phone.tap('设置密码');
+  await capture('password-frozen', '密码设置已被冻结');
+  await phone.tap('关闭');
+  await phone.setPanel({tagId: 'passwordWritesOnly', tagFault: 'removal'});
+  await phone.tap('设置密码');
+  await capture('password-old', '请先输入旧密码');
+  await phone.type('当前密码', '1234ABCD');
+  await phone.tap('继续');
+  await capture('password-interrupted', '用旧密码重试');
+  await phone.setPanel({tagFault: 'none'});
+  await phone.tap('用新密码重试');
+  await capture('password-done', '密码已设置');
+  await phone.tap('完成');
+
+  await phone.tap(/^移除密码/);
+  await capture('remove-warning', '标签将不再受保护');
+  await phone.tap('继续');
+  await capture('remove-entry', '当前密码');
+  await phone.type('当前密码', 'a1b2c3d4');
+  await phone.setPanel({tagId: 'url'});
+  await phone.tap('移除密码');
+  await capture('remove-no-password', '这个标签没有密码');
+});

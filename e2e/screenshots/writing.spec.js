@@ -1,0 +1,127 @@
+const {test} = require('./fixtures');
+
+const WIFI = {网络名称: '小橙咖啡', 密码: 'orange2027'};
+const EDITORS = {
+  网址: 'url',
+  文本: 'text',
+  联系人: 'contact',
+  电话: 'phone',
+  短信: 'sms',
+  邮件: 'email',
+  FaceTime: 'facetime',
+  蓝牙: 'bluetooth',
+  微信小程序: 'miniProgram',
+  安卓应用: 'androidApp',
+};
+
+test('the editors', async ({phone, capture}) => {
+  await phone.launch({isMember: true});
+  await phone.tap('写入');
+  await capture('composer-empty', '还没有要写入的记录');
+  await phone.tap('添加记录');
+  await capture('picker', 'FaceTime');
+  for (const [title, name] of Object.entries(EDITORS)) {
+    await phone.tap(new RegExp(`^${title}`));
+    await capture(`editor-${name}`, '这条记录约');
+    await phone.tap('返回');
+  }
+  await phone.tap('Wi-Fi');
+  await phone.type('网络名称', '小橙咖啡');
+  await phone.type('密码', '12345');
+  await phone.tap('保存');
+  await capture('editor-wifi', '目前 5 个');
+  await phone.tap('返回');
+  await capture('editor-discard', '放弃修改？');
+});
+
+test('the composer and the write sheet', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true});
+  await phone.tap('写入');
+  await phone.addRecord('联系人', {
+    姓名: '林小橙',
+    '电话（选填）': '13800138000',
+  });
+  await phone.addRecord('网址', {网址: 'example.com/menu'});
+  await capture('composer-preview', '把网址移到最前');
+  await phone.tap('把网址移到最前');
+  await phone.addRecord('Wi-Fi', WIFI);
+  await capture('composer', '已选 3 条');
+  await phone.tap('林小橙的操作');
+  await capture('composer-menu', '上移');
+  await phone.tap('取消');
+
+  await phone.setPanel({tagFault: 'noTag', tagId: 'blank213'});
+  await phone.tap('写入');
+  await capture('write-waiting', '准备写入');
+  await phone.setPanel({tagFault: 'none'});
+  await capture('write-capacity', '标签容量不足');
+  for (const [tagId, text] of Object.entries({
+    readOnly: '标签是只读的',
+    notNdef: '标签不兼容',
+  })) {
+    await phone.setPanel({tagId});
+    await phone.tap('换个标签重试');
+    await capture(`write-${tagId}`, text);
+  }
+  await phone.setPanel({tagId: 'cafe', tagFault: 'removal'});
+  await phone.tap('换个标签重试');
+  await capture('write-lost', '连接中断');
+  await phone.setPanel({tagFault: 'none', commandDelayMs: 300});
+  await phone.tap('重试');
+  await capture('write-writing', '正在写入');
+  await phone.setPanel({commandDelayMs: 10});
+  await capture('write-done', '写入完成');
+  await phone.tap('撤销，恢复原来的内容');
+  await capture('write-undone', '已恢复原来的内容');
+  await phone.tap('完成');
+  await phone.tap('选择林小橙', 'checkbox');
+  await phone.setPanel({tagId: 'faultyMemory'});
+  await phone.tap('写入');
+  await capture('write-mismatch', '校验不一致');
+});
+
+test('a batch', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true, tagId: 'url'});
+  await phone.tap('写入');
+  await phone.addRecord('网址', {网址: 'example.com/table/{n}'});
+  await phone.tap('写入');
+  await capture('composer-placeholder', '记录里有 {n}');
+  await phone.tap('去批量写入');
+  await phone.tap('粘贴列表', 'radio');
+  await phone.type('列表', 'A1\nA2\nA1');
+  await phone.tap('开始写入');
+  await capture('batch-list', '出现了不止一次');
+  await phone.tap('自动编号', 'radio');
+  await phone.type('标签数量', '4');
+  await capture('batch-setup', '最大的一个需要');
+  await phone.tap('同时设置密码', 'switch');
+  await phone.type('密码', '1234ABCD');
+  await phone.type('再输一次', '1234ABCD');
+  await phone.getText('橙签不保存密码').scrollIntoViewIfNeeded();
+  await capture('batch-password', '保护范围');
+  await phone.tap('开始写入');
+  await capture('batch-overwrite', '标签已有其他内容');
+  await phone.tap('覆盖这个标签');
+  await capture('batch-repeated', '没有重复写入');
+  await phone.setPanel({tagId: 'blank213', tagFault: 'removal'});
+  await phone.tap('换一个标签');
+  await phone.expectText('连接中断');
+  await phone.setPanel({tagFault: 'noTag'});
+  await phone.tap('重试');
+  await capture('batch-running', '已完成 1 / 4');
+  await phone.runPanelCommand('重启应用');
+  await phone.tap('写入');
+  await capture('composer-batch', '回到批量写入');
+  await phone.tap(/^回到批量写入/);
+  await capture('batch-paused', '已暂停');
+  await phone.tap('放弃第 2 个');
+  await capture('batch-release', '放弃这个标签？');
+  await phone.tap('放弃');
+  await phone.tap('继续写入');
+  await capture('batch-resume', '再输入这一批的密码');
+  await phone.type('密码', '1234ABCD');
+  await phone.type('再输一次', '1234ABCD');
+  await phone.setPanel({tagId: 'stickerRoll', tagFault: 'none'});
+  await phone.tap('继续');
+  await capture('batch-done', '全部写好了');
+});

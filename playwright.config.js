@@ -1,0 +1,55 @@
+const {defineConfig} = require('@playwright/test');
+const fs = require('fs');
+const path = require('path');
+
+const PORT = Number(process.env.E2E_PORT ?? 8099);
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(path.delimiter)
+      .flatMap(directory =>
+        CHROMIUM_NAMES.map(name => path.join(directory, name)),
+      )
+      .find(candidate => fs.existsSync(candidate));
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return executablePath;
+}
+
+function createScreenshotProject(name, colorScheme, screenSize) {
+  return {name, testDir: 'e2e/screenshots', use: {colorScheme, screenSize}};
+}
+
+module.exports = defineConfig({
+  timeout: 180000,
+  expect: {timeout: 15000},
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PORT}`,
+    actionTimeout: 20000,
+    locale: 'zh-CN',
+    // Wide enough for the control panel beside the phone.
+    viewport: {width: 1160, height: 960},
+    launchOptions: {executablePath: findChromium()},
+  },
+  projects: [
+    {name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    createScreenshotProject('screenshots-light', 'light', '390×844'),
+    createScreenshotProject('screenshots-dark', 'dark', '390×844'),
+    createScreenshotProject('screenshots-small', 'light', '320×568'),
+  ],
+  webServer: {
+    command: `npm run dev -- --port ${PORT}`,
+    env: {BROWSER: 'none'},
+    port: PORT,
+    reuseExistingServer: Boolean(process.env.E2E_PORT),
+    timeout: 120000,
+  },
+});
