@@ -11,8 +11,9 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/__tests__/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/failOnConsole.js'],
     testMatch: ['<rootDir>/__tests__/**/*.test.js'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -1,5 +1,5 @@
 import {useState, useSyncExternalStore} from 'react';
-import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import App from '../../App';
 import ControlPanel from './ControlPanel';
 import PanelButton from './PanelButton';
@@ -8,6 +8,8 @@ import SystemNfcSheet from './SystemNfcSheet';
 const PANEL_WIDTH = 340;
 const MIN_WIDE_WINDOW_WIDTH = 1140;
 const MAX_PHONE_WINDOW_WIDTH = 500;
+// A browser can scroll a 'hidden' overflow to the sheets parked below it.
+const CLIPPED_OVERFLOW = Platform.select({web: 'clip', default: 'hidden'});
 
 /** The app at phone size, centred, with the control panel to its right. */
 export default function PreviewLayout({phone, libraries, onRestart}) {
@@ -62,10 +64,14 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
+    overflow: CLIPPED_OVERFLOW,
     backgroundColor: '#DDD8D2',
   },
-  framedPhone: {maxHeight: '100%', borderRadius: 24, overflow: 'hidden'},
+  framedPhone: {
+    maxHeight: '100%',
+    borderRadius: 24,
+    overflow: CLIPPED_OVERFLOW,
+  },
   panel: {
     position: 'absolute',
     top: 0,

@@ -66,7 +66,7 @@ export default function useRecordAction(record) {
   }
 
   if (linkPolicy === 'blocked') {
-    return {hint: '这类链接可能不安全，只能查看和复制。'};
+    return {hint: '这类链接可能不安全，橙签不会打开它。'};
   }
   if (kind === 'facetime' && platform === 'android') {
     return {hint: '这部手机不支持 FaceTime，可以复制后在 Apple 设备上呼叫。'};

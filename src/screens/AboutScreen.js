@@ -16,7 +16,7 @@ export default function AboutScreen({navigation}) {
       <StatusMessage
         illustration={
           <BrandOrb size={124}>
-            <AppIcon name="nfc" size={36} color="onBrand" />
+            <AppIcon name="nfc-variant" size={36} color="onBrand" />
           </BrandOrb>
         }
         title="橙签"

@@ -65,7 +65,7 @@ export default function ComposerScreen({navigation}) {
             <SizeSummary records={records} />
             <AppButton
               label="写入"
-              icon="nfc"
+              icon="nfc-variant"
               isDisabled={records.length === 0}
               onPress={writeRecords}
             />

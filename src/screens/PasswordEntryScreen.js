@@ -40,7 +40,7 @@ export default function PasswordEntryScreen({route}) {
       footer={
         <AppButton
           label={TOOLS[operation].title}
-          icon="nfc"
+          icon="nfc-variant"
           onPress={handleSubmit(startTool)}
         />
       }>

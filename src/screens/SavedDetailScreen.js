@@ -52,7 +52,7 @@ export default function SavedDetailScreen({navigation, route}) {
         tag.records.length > 0 && (
           <AppButton
             label="写入这些记录"
-            icon="nfc"
+            icon="nfc-variant"
             onPress={() => session.startJob(createWriteJob(tag.records))}
           />
         )

@@ -43,7 +43,7 @@ export default function SavedListScreen({navigation}) {
           }
           action={
             hasReader
-              ? {label: '扫描', icon: 'nfc', onPress: scanTag}
+              ? {label: '扫描', icon: 'nfc-variant', onPress: scanTag}
               : {label: '导入备份', onPress: openBackup}
           }
         />

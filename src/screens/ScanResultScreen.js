@@ -89,7 +89,7 @@ export default function ScanResultScreen({navigation, route}) {
       />
       <ScreenLayout footer={renderFooter()}>
         <RecognitionNotice tag={tag} isUnreadable={Boolean(problem)} />
-        <TagSummaryCard tag={tag} hasStatus={!problem || isDamaged} />
+        <TagSummaryCard tag={tag} problem={problem} />
         {problem ? (
           <AppCard>
             <StatusMessage

@@ -87,7 +87,11 @@ export default function TagDetailsScreen({navigation, route}) {
     <ScreenLayout
       footer={
         pages?.length < pageCount && (
-          <AppButton label="读取全部页面" icon="nfc" onPress={readAllPages} />
+          <AppButton
+            label="读取全部页面"
+            icon="nfc-variant"
+            onPress={readAllPages}
+          />
         )
       }>
       {renderFields(getTagFields(scan))}

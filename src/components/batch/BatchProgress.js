@@ -69,7 +69,11 @@ export default function BatchProgress({batch, writer, onChange}) {
     return (
       <ButtonPair
         secondary={{label: '结束这一批', onPress: endBatch}}
-        primary={{label: '继续写入', icon: 'nfc', onPress: writer.resume}}
+        primary={{
+          label: '继续写入',
+          icon: 'nfc-variant',
+          onPress: writer.resume,
+        }}
       />
     );
   }

@@ -65,7 +65,7 @@ export default function BatchSetup({records, onStart}) {
       footer={
         <AppButton
           label="开始写入"
-          icon="nfc"
+          icon="nfc-variant"
           onPress={handleSubmit(startBatch)}
         />
       }>

@@ -21,7 +21,7 @@ export default function ScanButton({onPress}) {
       <View style={styles.area} onLayout={handleLayout}>
         <Touchable label="扫描" onPress={onPress} style={styles.button}>
           <BrandOrb size={size}>
-            <AppIcon name="nfc" size={size * 0.21} color="onBrand" />
+            <AppIcon name="nfc-variant" size={size * 0.21} color="onBrand" />
             <AppText
               variant="heading"
               color="onBrand"

@@ -13,7 +13,7 @@ export default function StepMessage({job, step}) {
       {...message}
       illustration={
         <BrandOrb size={156} isPulsing={step === NFC_STEP.WAITING}>
-          <AppIcon name="nfc" size={44} color="onBrand" />
+          <AppIcon name="nfc-variant" size={44} color="onBrand" />
         </BrandOrb>
       }
     />

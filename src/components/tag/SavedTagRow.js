@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Divider, useTheme} from 'react-native-paper';
@@ -18,12 +18,13 @@ export default function SavedTagRow({row, isFirst, isLast, onOpen, onDelete}) {
   const {colors} = useTheme();
   const swipeableRef = useRef(null);
   // The release that ends a swipe can also count as a press.
-  const isSwipedRef = useRef(false);
+  const [isSwiped, setIsSwiped] = useState(false);
   const {icon, color} = RECORD_KINDS[row.firstKind] ?? BLANK_TAG_TILE;
 
   const renderDeleteButton = () => (
     <Touchable
       label={`删除${row.name}`}
+      aria-hidden={!isSwiped}
       onPress={() => {
         swipeableRef.current.close();
         onDelete(row);
@@ -47,12 +48,11 @@ export default function SavedTagRow({row, isFirst, isLast, onOpen, onDelete}) {
       {!isFirst && <Divider style={styles.divider} />}
       <Swipeable
         ref={swipeableRef}
-        testID={`swipe-${row.name}`}
         overshootRight={false}
         renderRightActions={renderDeleteButton}
         childrenContainerStyle={{backgroundColor: colors.surface}}
-        onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-        onSwipeableClose={() => (isSwipedRef.current = false)}>
+        onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+        onSwipeableClose={() => setIsSwiped(false)}>
         <ListRow
           icon={icon}
           color={color}
@@ -63,7 +63,7 @@ export default function SavedTagRow({row, isFirst, isLast, onOpen, onDelete}) {
           trailing={null}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           onAccessibilityAction={() => onDelete(row)}
-          onPress={() => !isSwipedRef.current && onOpen(row)}
+          onPress={() => !isSwiped && onOpen(row)}
         />
       </Swipeable>
     </View>

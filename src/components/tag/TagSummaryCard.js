@@ -29,14 +29,15 @@ function getStatusChips({writable, locked, passwordScope}) {
   ];
 }
 
-/** Without `hasStatus` only the type and UID are known, as for a bank card. */
-export default function TagSummaryCard({tag, hasStatus = true}) {
+/** `problem` is a scan's. Of an incompatible tag only the type and UID are known. */
+export default function TagSummaryCard({tag, problem}) {
   const copyText = useCopyAction();
   const {uid, tagType, usedBytes, capacityBytes, records} = tag;
+  const isDamaged = problem === 'damaged';
   return (
     <AppCard>
       <Row>
-        <IconTile icon="nfc" />
+        <IconTile icon="nfc-variant" />
         <View style={styles.identity}>
           <AppText variant="title" style={styles.type}>
             {TAG_TYPE_LABELS[tagType]}
@@ -55,7 +56,7 @@ export default function TagSummaryCard({tag, hasStatus = true}) {
           />
         )}
       </Row>
-      {hasStatus && (
+      {(!problem || isDamaged) && (
         <>
           <View style={styles.capacity}>
             <Row justify="space-between">
@@ -65,7 +66,7 @@ export default function TagSummaryCard({tag, hasStatus = true}) {
                   variant="caption"
                   color="onSurface"
                   style={styles.used}>
-                  {usedBytes}
+                  {isDamaged ? '未知' : usedBytes}
                 </AppText>
                 {` / ${capacityBytes} 字节`}
               </AppText>

@@ -1,0 +1,129 @@
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Platform} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import App from '../../App';
+import {createDevice} from '../../dev/device';
+import {createSettingsStore} from '../../dev/settingsStore.fake';
+import {createStandIns} from '../../dev/standIns';
+import {openStorage} from '../../src/storage';
+import {createSettings} from '../../src/storage/settings';
+import {createSqlite} from './sqlite';
+
+export const MEMBER = {storePurchase: 'active', isPurchaseSynced: true};
+
+const METRICS = {
+  frame: {x: 0, y: 0, width: 390, height: 844},
+  insets: {top: 47, right: 0, bottom: 34, left: 0},
+};
+// Longer than any transition, and than the pause between two NFC sessions.
+const SETTLE_DELAY_MS = 1100;
+
+/** Advances the fake clock and lets promises and renders finish. */
+export function advanceTime(durationMs = SETTLE_DELAY_MS) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Returns a phone of Jest's platform on which the app has not run yet. */
+export async function createPhone(settings) {
+  jest.useRealTimers();
+  const device = createDevice({
+    platform: Platform.OS,
+    tagDelayMs: 0,
+    commandDelayMs: 0,
+    ...settings,
+  });
+  const libraries = {
+    ...createStandIns(device),
+    sqlite: createSqlite(),
+    settingsStore: createSettingsStore(),
+  };
+  const storage = await openStorage(libraries);
+  jest.useFakeTimers();
+  return {
+    device,
+    libraries,
+    /** A second connection to the app's database, to arrange and inspect it. */
+    storage,
+    simulator: libraries.nfcLibrary.simulator,
+    /** Returns the details of each event of `type` that left the app. */
+    getEvents: type =>
+      device.events
+        .filter(event => event.type === type)
+        .map(({detail}) => detail),
+    async updateSettings(changes) {
+      act(() => device.updateSettings(changes));
+      await advanceTime();
+    },
+  };
+}
+
+/** Starts the app on `phone`; call `screen.unmount()` first to restart it. */
+export async function startApp({libraries}) {
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App libraries={libraries} />
+    </SafeAreaProvider>,
+  );
+  await advanceTime();
+}
+
+/** Starts the app on Home, past the Scan guide, and resolves to its phone. */
+export async function launchApp(settings) {
+  const phone = await createPhone(settings);
+  await createSettings(phone.libraries.settingsStore).markGuideSeen();
+  await startApp(phone);
+  return phone;
+}
+
+export function getButton(name) {
+  return screen.getByRole('button', {name});
+}
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime();
+}
+
+/** Drags the list row whose button has `name` to the left. */
+export async function swipeLeft(name) {
+  let element = getButton(name);
+  while (
+    element.type !== GestureDetector ||
+    element.props.gesture.handlerName !== 'PanGestureHandler'
+  ) {
+    element = element.parent;
+  }
+  const translations = [0, -40, -80, -120, -120];
+  act(() =>
+    fireGestureHandler(
+      element.props.gesture,
+      translations.map(translationX => ({translationX, velocityX: -500})),
+    ),
+  );
+  await advanceTime();
+}
+
+/** Types into the field with `label` and leaves it. */
+export async function type(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent(screen.getByLabelText(label), 'blur');
+  await advanceTime();
+}
+
+/** Scans the sample tag `tagId` from Home or from Scan Result. */
+export async function scanTag(phone, tagId) {
+  phone.device.updateSettings({tagId});
+  await tap(/^(扫描|再扫一次)$/);
+}
+
+/** From the composer, adds a record of type `title`; `values` maps labels to text. */
+export async function addRecord(title, values) {
+  await tap('添加记录');
+  await tap(title);
+  for (const [label, text] of Object.entries(values)) {
+    await type(label, text);
+  }
+  await tap('保存');
+}
