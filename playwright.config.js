@@ -47,7 +47,8 @@ module.exports = defineConfig({
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,
-    env: {BROWSER: 'none'},
+    // With CI set, Metro does not reload the page when a file changes.
+    env: {BROWSER: 'none', CI: '1'},
     port: PORT,
     reuseExistingServer: Boolean(process.env.E2E_PORT),
     timeout: 120000,

@@ -29,7 +29,8 @@ export default function ControlPanel({phone, settings, onRestart}) {
       device.updateSettings({storePurchase: 'active', isPurchaseSynced: true}),
     切到后台再回来: visitBackground,
     重启应用: () => onRestart(),
-    重新安装: () => onRestart({isFreshInstall: true}),
+    重新安装: () => onRestart(phone.uninstallApp),
+    '存入 200 个标签': () => onRestart(phone.addSampleTags),
     还原所有标签: standIns.nfcLibrary.simulator.resetTags,
     下次选到别的文件: () => device.updateSettings({pickedFile: FOREIGN_FILE}),
   };

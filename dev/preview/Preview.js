@@ -13,12 +13,11 @@ export default function Preview() {
     });
   }, []);
 
-  async function restartApp({isFreshInstall = false} = {}) {
+  /** Runs `changePhone` while the app is stopped. */
+  async function restartApp(changePhone) {
     setLibraries(null);
     await phone.stopApp();
-    if (isFreshInstall) {
-      await phone.uninstallApp();
-    }
+    await changePhone?.();
     setLibraries(phone.createLibraries());
   }
 

@@ -52,7 +52,11 @@ export const PANEL_SETTINGS = [
   {
     name: 'tagId',
     title: '靠近的标签',
-    options: Object.entries(SAMPLE_TAGS).map(([id, {label}]) => [id, label]),
+    options: [
+      ...Object.entries(SAMPLE_TAGS).map(([id, {label}]) => [id, label]),
+      ['sticker1', '那卷贴纸的第 1 张'],
+      ['sticker30', '那卷贴纸的第 30 张'],
+    ],
   },
   createSetting('billingMode', '应用商店', {
     succeed: '成功',

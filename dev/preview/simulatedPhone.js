@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
-import {DATABASE_NAME} from '../../src/storage';
+import {DATABASE_NAME, openStorage} from '../../src/storage';
 import {createDevice} from '../device';
 import {createStandIns} from '../standIns';
+import {addSampleCollection} from './sampleCollection';
 
 const SETTINGS_KEY = 'previewSettings';
 
@@ -31,6 +32,10 @@ export async function createSimulatedPhone() {
       return connection;
     },
   };
+  const closeConnections = () =>
+    Promise.all(
+      connections.splice(0).map(connection => connection.closeAsync()),
+    );
 
   return {
     device,
@@ -41,10 +46,12 @@ export async function createSimulatedPhone() {
       sqlite,
       settingsStore: AsyncStorage,
     }),
-    stopApp: () =>
-      Promise.allSettled(
-        connections.splice(0).map(connection => connection.closeAsync()),
-      ),
+    stopApp: closeConnections,
+    async addSampleTags() {
+      const storage = await openStorage({sqlite, crypto: standIns.crypto});
+      await addSampleCollection(storage.savedTags);
+      await closeConnections();
+    },
     /** Deletes what the app stored. The store account keeps its purchase. */
     async uninstallApp() {
       await deleteDatabaseAsync(DATABASE_NAME);

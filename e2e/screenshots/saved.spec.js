@@ -55,8 +55,7 @@ test('backup and import', async ({phone, capture}) => {
   await capture('backup', '把 2 个已保存的标签');
   await phone.tap('导出备份');
   await phone.getEvents('share').waitFor();
-  await phone.runPanelCommand('重新安装');
-  await phone.tap('知道了');
+  await phone.reinstall();
   await phone.tap('设置');
   await phone.tap('备份与导入');
   await phone.tap('选择备份文件');

@@ -32,6 +32,11 @@ class Phone {
     this.tapCount = 0;
   }
 
+  async reinstall() {
+    await this.runPanelCommand('重新安装');
+    await this.tap('知道了');
+  }
+
   async setPanel(settings) {
     for (const [name, value] of Object.entries(settings)) {
       // An open dialog's backdrop covers the panel too.
