@@ -1,7 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import {fireGestureHandler} from 'react-native-gesture-handler/jest-utils';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
 import {createDevice} from '../../dev/device';
@@ -47,10 +46,10 @@ export async function createPhone(settings) {
     /** A second connection to the app's database, to arrange and inspect it. */
     storage,
     simulator: libraries.nfcLibrary.simulator,
-    /** Returns the details of each event of `type` that left the app. */
-    getEvents: type =>
+    /** Returns the details of each event of `eventType` that left the app. */
+    getEvents: eventType =>
       device.events
-        .filter(event => event.type === type)
+        .filter(event => event.type === eventType)
         .map(({detail}) => detail),
     async updateSettings(changes) {
       act(() => device.updateSettings(changes));
@@ -86,7 +85,20 @@ export async function tap(name, role = 'button') {
   await advanceTime();
 }
 
-/** Drags the list row whose button has `name` to the left. */
+/** Presses a button twice before the app can render again. */
+export async function doubleTap(name) {
+  const button = getButton(name);
+  act(() => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime();
+}
+
+/**
+ * Drags the list row whose button has `name` to the left and holds it there.
+ * Jest measures no layout, so a released row would close again.
+ */
 export async function swipeLeft(name) {
   let element = getButton(name);
   while (
@@ -95,13 +107,7 @@ export async function swipeLeft(name) {
   ) {
     element = element.parent;
   }
-  const translations = [0, -40, -80, -120, -120];
-  act(() =>
-    fireGestureHandler(
-      element.props.gesture,
-      translations.map(translationX => ({translationX, velocityX: -500})),
-    ),
-  );
+  act(() => element.props.gesture.handlers.onUpdate({translationX: -120}));
   await advanceTime();
 }
 
