@@ -1,8 +1,6 @@
 import {getCapacityAdvice} from './capacityAdvice';
 import {OPERATIONS} from './nfcOperations';
 
-const UNCHANGED = '标签内容没有改动。';
-
 const INCOMPATIBLE_REASONS = {
   unformatted:
     '这个标签还没有格式化，iPhone 无法为它格式化。用安卓手机写入一次后即可使用。',
@@ -17,38 +15,51 @@ const INTERRUPTED_ADVICE = {
   write: '标签内容可能不完整，请重新写入。',
   erase: '旧内容可能还没清除干净，请重新擦除。',
   lock: '锁定可能只完成了一部分，请用同一个标签重试。',
-  setPwd: '密码可能已经生效，也可能还没有。请用同一个标签重试。',
+  setPwd:
+    '新密码可能已经生效；也可能仍是旧密码，或没有密码。请用同一个标签重试。',
   removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
 };
 
+function describeChange({code, isTagChanged, interruption}) {
+  if (!isTagChanged) {
+    return interruption ? '这次没有改动标签。' : '标签内容没有改动。';
+  }
+  // Android learns a tag's capacity only by formatting it.
+  return code === 'capacity'
+    ? '标签已格式化，但还没有写入内容。'
+    : '标签已被改动，但操作没有完成。';
+}
+
 const FAILURES = {
-  readOnly: () => ({
+  readOnly: error => ({
     icon: 'lock-outline',
     title: '标签是只读的',
-    advice: `${UNCHANGED}它已被锁定，无法再修改，请换一个标签。`,
+    advice: `${describeChange(error)}它已被锁定，无法再修改，请换一个标签。`,
   }),
   capacity: (error, job) => ({
     icon: 'database-alert-outline',
     title: '标签容量不足',
     detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
     advice:
-      UNCHANGED + getCapacityAdvice(error, job.isDraft ? job.records : []),
+      describeChange(error) +
+      getCapacityAdvice(error, job.isDraft ? job.records : []),
   }),
   incompatible: error => ({
     icon: 'tag-off-outline',
     title: '标签不兼容',
     advice:
-      UNCHANGED + (INCOMPATIBLE_REASONS[error.reason] ?? '请换一个标签。'),
+      describeChange(error) +
+      (INCOMPATIBLE_REASONS[error.reason] ?? '请换一个标签。'),
   }),
-  malformed: () => ({
+  malformed: error => ({
     icon: 'file-alert-outline',
     title: '标签内容已损坏',
-    advice: `${UNCHANGED}请先擦除或重新写入。`,
+    advice: `${describeChange(error)}请先擦除或重新写入。`,
   }),
-  configLocked: () => ({
+  configLocked: error => ({
     icon: 'cog-off-outline',
     title: '密码设置已被冻结',
-    advice: `${UNCHANGED}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
+    advice: `${describeChange(error)}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
   }),
   lost: (error, job) => ({
     icon: 'access-point-off',
@@ -60,22 +71,22 @@ const FAILURES = {
   verifyFailed: (error, job) => ({
     icon: 'file-compare',
     title: '校验不一致',
-    advice: `回读的结果与预期不同，${OPERATIONS[job.operation].label}没有成功。请重试；如果仍然失败，标签可能已损坏。`,
+    advice: `回读的结果与预期不同。${INTERRUPTED_ADVICE[job.operation]}如果仍然失败，标签可能已损坏。`,
   }),
   uidMismatch: () => ({
     icon: 'swap-horizontal',
     title: '不是同一个标签',
     advice: '这个标签没有改动。请靠近刚才的那个标签再试。',
   }),
-  passwordRequired: () => ({
+  passwordRequired: error => ({
     icon: 'key-outline',
     title: '标签有密码保护',
-    advice: `${UNCHANGED}请先在“工具”中移除密码，或换一个标签。`,
+    advice: `${describeChange(error)}请先在“工具”中移除密码，或换一个标签。`,
   }),
-  authFailed: () => ({
+  authFailed: error => ({
     icon: 'key-alert-outline',
     title: '密码错误',
-    advice: `${UNCHANGED}有些标签输错多次会永久拒绝密码，请核对后再试。`,
+    advice: `${describeChange(error)}有些标签输错多次会永久拒绝密码，请核对后再试。`,
   }),
   unsupported: () => ({
     icon: 'cellphone-nfc-off',
@@ -87,20 +98,20 @@ const FAILURES = {
     title: 'NFC 已关闭',
     advice: '请在系统设置中打开 NFC，再回来继续。',
   }),
-  hasContent: () => ({
+  hasContent: error => ({
     icon: 'file-replace-outline',
     title: '标签已有其他内容',
-    advice: `${UNCHANGED}覆盖后，原来的内容无法恢复。`,
+    advice: `${describeChange(error)}覆盖后，原来的内容无法恢复。`,
   }),
   alreadyWritten: () => ({
     icon: 'tag-check-outline',
     title: '这个标签已经写好了',
     advice: '没有重复写入，请换下一个标签。',
   }),
-  unfinishedTags: () => ({
+  unfinishedTags: error => ({
     icon: 'tag-arrow-left-outline',
     title: '还有标签没写完',
-    advice: `${UNCHANGED}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
+    advice: `${describeChange(error)}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
   }),
   storageFailed: () => ({
     icon: 'database-alert-outline',
@@ -114,5 +125,11 @@ const FAILURES = {
  * happened, whether the tag changed, and what to do next.
  */
 export function describeFailure(error, job) {
-  return (FAILURES[error.code] ?? FAILURES.lost)(error, job);
+  const failure = (FAILURES[error.code] ?? FAILURES.lost)(error, job);
+  if (!error.interruption || error.isTagChanged) {
+    return failure;
+  }
+  const {label} = OPERATIONS[job.operation];
+  const reminder = `之前那次${label}没有完成：${INTERRUPTED_ADVICE[job.operation]}`;
+  return {...failure, advice: `${failure.advice}\n${reminder}`};
 }

@@ -5,6 +5,7 @@ import {describeFailure} from '../constants/nfcFailures';
 import {OPERATIONS, describeStep} from '../constants/nfcOperations';
 import {NFC_STEP} from '../nfc';
 import {getLogResult} from '../nfc/logResults';
+import {mergeInterruption} from '../nfc/retries';
 import useServices from './useServices';
 
 const QUIET_CODES = ['cancelled', 'timeout', 'busy'];
@@ -52,7 +53,7 @@ export default function useNfcRunner() {
     ]);
   }
 
-  async function runJob(job, {password, expectedUid} = {}) {
+  async function runJob(job, {password, expectedUid, interruption} = {}) {
     const controller = new AbortController();
     controllerRef.current = controller;
     setStep(NFC_STEP.WAITING);
@@ -67,7 +68,8 @@ export default function useNfcRunner() {
       .then(
         result => ({result}),
         error => ({error}),
-      );
+      )
+      .then(attemptOutcome => mergeInterruption(attemptOutcome, interruption));
     releaseScreen();
     await reportOutcome(job, outcome);
 

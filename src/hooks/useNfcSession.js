@@ -19,10 +19,11 @@ export default function useNfcSession({onOutcome, onSuccessClose} = {}) {
   function runAttempt(job, attempt = {}) {
     return runTask(async () => {
       setState({job, attempt});
-      const outcome = await runJob(job, attempt);
+      const interruption = state?.error?.interruption;
+      const outcome = await runJob(job, {...attempt, interruption});
       if (!outcome.result && !outcome.error) {
         // An undo offer and a half-written tag stay on screen after a cancel.
-        setState(state?.result || state?.error?.isTagChanged ? state : null);
+        setState(job.isUndo || interruption ? state : null);
       } else if (onOutcome?.(outcome)) {
         setState(null);
       } else if (outcome.result) {

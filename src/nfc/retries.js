@@ -9,6 +9,25 @@ const OTHER_TAG_CODES = [
   'configLocked',
 ];
 
+/**
+ * Returns an attempt's outcome as the outcome of the whole job so far.
+ * `interruption` is `{uid}` once an attempt has left that tag half changed;
+ * each later error carries it on.
+ */
+export function mergeInterruption({result, error}, interruption) {
+  if (error) {
+    const isInterrupted =
+      error.isTagChanged && CONNECTION_CODES.includes(error.code);
+    error.interruption = isInterrupted ? {uid: error.uid} : interruption;
+    return {error};
+  }
+  // The interrupted attempt may have sent every WRITE and missed the read-back.
+  const {tagState} = result;
+  return interruption?.uid === tagState.uid
+    ? {result: {...result, tagState: {...tagState, isChanged: true}}}
+    : {result};
+}
+
 /** Returns the attempt that offers a typed `password` to the tag that asked. */
 export function createPasswordAttempt({attempt, error}, password) {
   return {password, expectedUid: attempt.expectedUid ?? error.uid};
