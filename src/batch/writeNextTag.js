@@ -32,7 +32,8 @@ function getAssignment({plan, tags, nextIndex, finishedCount}, uid) {
   return {valueIndex: nextIndex, isAssigned: false};
 }
 
-function assertPasswordSettable({isPasswordSupported, isConfigLocked}, uid) {
+function assertPasswordSettable(state, {uid, isAssigned}) {
+  const {isPasswordSupported, isConfigLocked, passwordScope} = state;
   if (!isPasswordSupported) {
     throw createError('incompatible', `uid=${uid} supports no password`, {
       reason: 'passwordUnsupported',
@@ -40,6 +41,10 @@ function assertPasswordSettable({isPasswordSupported, isConfigLocked}, uid) {
   }
   if (isConfigLocked) {
     throw createError('configLocked', `uid=${uid} has a locked configuration`);
+  }
+  // A password that covers only the configuration lets the write through.
+  if (passwordScope && !isAssigned) {
+    throw createError('passwordRequired', `uid=${uid} has another password`);
   }
 }
 
@@ -84,15 +89,15 @@ export async function writeNextTag({
 
   async function onBeforeWrite(previousState) {
     if (passwordScope) {
-      assertPasswordSettable(previousState, uid);
+      assertPasswordSettable(previousState, {uid, isAssigned});
     }
-    if (isAssigned) {
-      return;
-    }
+    // An assigned tag is checked too: it may have been rewritten since.
     if (uid !== overwriteUid && hasOtherContent(previousState, messageBytes)) {
       throw createError('hasContent', `uid=${uid} has other content`, {uid});
     }
-    await accessStorage(() => batchRepository.assignTag(uid, valueIndex));
+    if (!isAssigned) {
+      await accessStorage(() => batchRepository.assignTag(uid, valueIndex));
+    }
   }
 
   // Only this batch's own tags can have its password. On any other tag the

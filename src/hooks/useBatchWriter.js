@@ -20,16 +20,18 @@ export default function useBatchWriter(reloadBatch) {
   const runAsMember = useMemberGate();
   const [state, setState] = useState({});
   const passwordRef = useRef(undefined);
+  // The confirmation lasts through the retries of that tag.
+  const overwriteUidRef = useRef(undefined);
   const isPausedRef = useRef(false);
 
-  function createJob({finishedCount, plan}, overwriteUid) {
+  function createJob({finishedCount, plan}) {
     return {
       operation: 'write',
       waitingTitle: `第 ${finishedCount + 1} 个，共 ${plan.values.length} 个`,
       run: tag =>
         writeNextTag({
           tag,
-          overwriteUid,
+          overwriteUid: overwriteUidRef.current,
           batchRepository: storage.batch,
           password: passwordRef.current,
           getTagName: getBatchTagName,
@@ -42,7 +44,7 @@ export default function useBatchWriter(reloadBatch) {
     return hasWork && !isPausedRef.current && navigation.isFocused();
   }
 
-  async function writeTags(overwriteUid) {
+  async function writeTags() {
     isPausedRef.current = false;
     let batch = await reloadBatch();
     if (batch?.plan.passwordScope && !passwordRef.current) {
@@ -55,9 +57,13 @@ export default function useBatchWriter(reloadBatch) {
         runAsMember(resume);
         return;
       }
-      const job = createJob(batch, overwriteUid);
+      const job = createJob(batch);
       setState({job});
       const {result, error} = await runJob(job);
+      if (error?.code === 'authFailed') {
+        // A tag of this batch refused it, so no further tag may receive it.
+        passwordRef.current = undefined;
+      }
       batch = await reloadBatch();
       // A finished tag that lingers in the field costs no tap the first time.
       const isRepeated = error?.code === 'alreadyWritten';
@@ -71,10 +77,11 @@ export default function useBatchWriter(reloadBatch) {
     }
   }
 
-  function resume({password = passwordRef.current, overwriteUid} = {}) {
-    passwordRef.current = password;
+  function resume({password, overwriteUid} = {}) {
+    passwordRef.current = password ?? passwordRef.current;
+    overwriteUidRef.current = overwriteUid ?? overwriteUidRef.current;
     setState({});
-    runAsMember(() => runTask(() => writeTags(overwriteUid)));
+    runAsMember(() => runTask(writeTags));
   }
 
   return {
@@ -88,7 +95,6 @@ export default function useBatchWriter(reloadBatch) {
       isPausedRef.current = true;
       cancelJob();
     },
-    resetPassword: () => setState({isPasswordNeeded: true}),
     closeSheet: () => setState({}),
   };
 }

@@ -2,7 +2,7 @@ import FailureView from '../nfc/FailureView';
 import Sheet from '../overlay/Sheet';
 import BatchPasswordForm from './BatchPasswordForm';
 
-function getRetries({error, resume, resetPassword}) {
+function getRetries({error, resume}) {
   switch (error.code) {
     case 'hasContent':
       return [
@@ -14,7 +14,7 @@ function getRetries({error, resume, resetPassword}) {
         },
       ];
     case 'authFailed':
-      return [{label: '重新输入密码', onPress: resetPassword}];
+      return [{label: '重新输入密码', onPress: resume}];
     case 'lost':
     case 'verifyFailed':
     case 'storageFailed':
