@@ -11,6 +11,7 @@ function createPasswordField(properties) {
     type: 'secret',
     defaultValue: '',
     placeholder: '8 位，0–9 和 A–F',
+    keyboardType: 'ascii-capable',
     repair: repairTagPassword,
     validate: validateTagPassword,
     ...properties,
