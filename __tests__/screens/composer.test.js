@@ -1,0 +1,170 @@
+import {screen} from '@testing-library/react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {createRecord} from '../../src/ndef';
+import {addRecord, getButton, tap, type} from '../support/app';
+import {expectNoButton, expectText} from '../support/reading';
+import {
+  LINK,
+  createText,
+  launchComposer,
+  restartInComposer,
+} from '../support/writing';
+import {readRecords} from '../support/writingDevice';
+
+const WIFI = createRecord('wifi', {ssid: '小橙', auth: 'open', hidden: false});
+const CONTACT = createRecord('contact', {name: '林小橙'});
+const TEXTS = [createText('甲'), createText('乙')];
+
+const getCheckbox = title =>
+  screen.getByRole('checkbox', {name: `选择${title}`});
+
+function getDraftTitles() {
+  return screen
+    .queryAllByRole('checkbox')
+    .map(({props}) => props.accessibilityLabel.replace('选择', ''));
+}
+
+test('the empty composer leads to the type picker', async () => {
+  await launchComposer([]);
+  expectText('还没有要写入的记录');
+
+  await tap('添加记录');
+
+  expect(getButton('Wi-Fi')).toBeOnTheScreen();
+});
+
+test('a new record is appended and selected', async () => {
+  await launchComposer(TEXTS);
+
+  await addRecord('文本', {文本: '丙'});
+
+  expect(getDraftTitles()).toEqual(['甲', '乙', '丙']);
+  expect(getCheckbox('丙')).toBeChecked();
+});
+
+test('drafts and their selection survive a restart', async () => {
+  const phone = await launchComposer(TEXTS);
+  await tap('选择甲', 'checkbox');
+
+  await restartInComposer(phone);
+
+  expect(getCheckbox('甲')).not.toBeChecked();
+  expect(getCheckbox('乙')).toBeChecked();
+});
+
+test('an edited draft keeps its index', async () => {
+  await launchComposer(TEXTS);
+  await tap(/^甲，/);
+  await type('文本', '丙');
+
+  await tap('保存');
+
+  expect(getDraftTitles()).toEqual(['丙', '乙']);
+});
+
+test.each([
+  ['删除', ['乙']],
+  ['取消', ['甲', '乙']],
+])('answering %s to a deletion leaves %j', async (answer, titles) => {
+  await launchComposer(TEXTS);
+  await tap('甲的操作');
+  await tap('删除');
+
+  await tap(answer);
+
+  expect(getDraftTitles()).toEqual(titles);
+});
+
+test.each([
+  ['甲', '下移'],
+  ['乙', '上移'],
+])('%s swaps with its neighbour on %s', async (title, menuItem) => {
+  await launchComposer(TEXTS);
+  await tap(`${title}的操作`);
+
+  await tap(menuItem);
+
+  expect(getDraftTitles()).toEqual(['乙', '甲']);
+});
+
+test('only the selected drafts are written', async () => {
+  const phone = await launchComposer(TEXTS, {tagId: 'blank213'});
+  await tap('选择甲', 'checkbox');
+
+  await tap('写入');
+
+  expect(readRecords(phone, 'blank213')).toEqual([TEXTS[1]]);
+});
+
+test('Write is disabled while no draft is selected', async () => {
+  await launchComposer([createText('甲')]);
+
+  await tap('选择甲', 'checkbox');
+
+  expect(getButton('写入')).toBeDisabled();
+});
+
+test('the byte counter follows the selection', async () => {
+  await launchComposer(TEXTS);
+  expect(getButton('甲，文本 · 10 字节')).toBeOnTheScreen();
+  expectText('已用 23 字节');
+
+  await tap('选择甲', 'checkbox');
+
+  expectText('已用 13 字节');
+});
+
+test.each([
+  [134, 'NTAG213'],
+  [135, 'NTAG213 超 1'],
+])('a text of %i characters shows the chip as %s', async (length, label) => {
+  await launchComposer([createText('a'.repeat(length))]);
+
+  expectText(label);
+  expectText('NTAG215');
+});
+
+test('a placeholder is written literally only after a question', async () => {
+  const record = createText('桌号 {n}');
+  const phone = await launchComposer([record], {tagId: 'blank213'});
+  await tap('写入');
+  expect(phone.getEvents('tagContact')).toEqual([]);
+
+  await tap('原样写入');
+
+  expect(readRecords(phone, 'blank213')).toEqual([record]);
+});
+
+describe('the tap preview', () => {
+  test('has one line for each platform', async () => {
+    await launchComposer([CONTACT, LINK]);
+
+    expectText(/^iPhone：打开链接/);
+    expectText('安卓：添加联系人“林小橙”');
+  });
+
+  test('moves the link first, so that both platforms open it', async () => {
+    await launchComposer([CONTACT, LINK]);
+
+    await tap('把网址移到最前');
+
+    expectText(/^安卓：打开链接/);
+  });
+
+  test('does not offer the move when a Wi-Fi record would still take over', async () => {
+    await launchComposer([WIFI, LINK]);
+
+    expectNoButton('把网址移到最前');
+  });
+
+  test('offers the QR code of a record that an iPhone ignores', async () => {
+    await launchComposer([WIFI]);
+    expectText('iPhone：没有反应');
+
+    await tap('用二维码分享 Wi-Fi');
+
+    expect(screen.UNSAFE_getByType(QRCode).props.value).toMatch(
+      /^WIFI:S:小橙;/,
+    );
+  });
+});

@@ -1,0 +1,115 @@
+import {advanceTime, doubleTap, getButton, tap, type} from '../support/app';
+import {expectText} from '../support/reading';
+import {
+  BATCH_DELAY_MS,
+  LINK,
+  createText,
+  launchBatchSetup,
+  launchComposer,
+  launchMemberApp,
+  openTool,
+  startBatch,
+  typeNewPassword,
+} from '../support/writing';
+import {recordPasswords} from '../support/writingDevice';
+
+const getContactCount = phone => phone.getEvents('tagContact').length;
+
+test('a double tap on Write starts one NFC session', async () => {
+  const phone = await launchComposer([LINK]);
+
+  await doubleTap('写入');
+
+  expectText('写入完成');
+  expect(getContactCount(phone)).toBe(1);
+});
+
+test.each([
+  ['换个标签重试', 'readOnly'],
+  ['撤销，恢复原来的内容', 'url'],
+])('a double tap on %s starts one NFC session', async (label, tagId) => {
+  const phone = await launchComposer([LINK], {tagId});
+  await tap('写入');
+
+  await doubleTap(label);
+
+  expect(getContactCount(phone)).toBe(2);
+});
+
+test('a double tap in the password prompt sends the password once', async () => {
+  const phone = await launchComposer([LINK], {tagId: 'passwordWritesOnly'});
+  const passwords = recordPasswords(phone, 'passwordWritesOnly');
+  await tap('写入');
+  await type('当前密码', '00000000');
+
+  await doubleTap('继续');
+
+  expect(passwords).toEqual(['00000000']);
+});
+
+test('double taps on the way to a new record add one draft', async () => {
+  await launchComposer([]);
+  await doubleTap('添加记录');
+  await doubleTap('文本');
+  await type('文本', '甲');
+
+  await doubleTap('保存');
+
+  expectText('已选 1 条');
+});
+
+test('a double tap on 下移 moves a draft by one', async () => {
+  const phone = await launchComposer(['甲', '乙', '丙'].map(createText));
+  await tap('甲的操作');
+
+  await doubleTap('下移');
+
+  const drafts = await phone.storage.drafts.list();
+  expect(drafts.map(({data}) => data.text)).toEqual(['乙', '甲', '丙']);
+});
+
+test('double taps through Erase erase once and return to Tools', async () => {
+  const phone = await launchMemberApp();
+  await openTool('擦除标签');
+
+  await doubleTap('继续');
+  await doubleTap('完成');
+
+  expect(getContactCount(phone)).toBe(1);
+  expect(getButton(/^锁定标签/)).toBeOnTheScreen();
+});
+
+test('double taps through Set password set it once and return to Tools', async () => {
+  const phone = await launchMemberApp();
+  await openTool('设置密码');
+
+  await doubleTap('继续');
+  await typeNewPassword();
+  await doubleTap('设置密码');
+  await tap('完成');
+
+  expect(getContactCount(phone)).toBe(1);
+  expect(getButton(/^锁定标签/)).toBeOnTheScreen();
+});
+
+test('double taps through a batch write each tag once and return to the composer', async () => {
+  const phone = await launchBatchSetup(2);
+
+  await doubleTap('开始写入');
+  await advanceTime(BATCH_DELAY_MS);
+  await doubleTap('完成');
+
+  expect(getContactCount(phone)).toBe(2);
+  expectText('已选 1 条');
+});
+
+test('a double tap on 继续写入 shows the batch as running', async () => {
+  const phone = await launchBatchSetup(2, {tagId: 'readOnly'});
+  await startBatch();
+  await tap('关闭');
+  phone.device.updateSettings({tagFault: 'noTag'});
+
+  await doubleTap('继续写入');
+
+  expectText('第 1 个，共 2 个');
+});
