@@ -68,9 +68,15 @@ describe('Android 11 and later', () => {
 describe('older Android', () => {
   const settings = {platform: 'android', isLegacyAndroid: true};
 
-  test('copies the password and opens Wi-Fi settings', async () => {
+  test('reports that the user must join manually', async () => {
     const {actions, device} = createTestActions(settings);
     expect(await actions.joinWifi(NETWORK)).toBe('manual');
+    expect(device.events).toEqual([]);
+  });
+
+  test('copies the password and opens Wi-Fi settings', async () => {
+    const {actions, device} = createTestActions(settings);
+    expect(await actions.openWifiSettings(NETWORK)).toBe('opened');
     expect(device.events).toEqual([
       {type: 'clipboard', detail: {text: NETWORK.password}},
       WIFI_SETTINGS_EVENT,
@@ -79,7 +85,7 @@ describe('older Android', () => {
 
   test('leaves the clipboard alone for an open network', async () => {
     const {actions, device} = createTestActions(settings);
-    await actions.joinWifi(OPEN_NETWORK);
+    await actions.openWifiSettings(OPEN_NETWORK);
     expect(device.events).toEqual([WIFI_SETTINGS_EVENT]);
   });
 });

@@ -4,7 +4,7 @@ import {pickBackup, saveImage, shareBackup, shareImage} from './files';
 import {openRecord} from './links';
 import {guardAction} from './promises';
 import {openAppSettings, openSubscriptionSettings} from './settings';
-import {joinWifi} from './wifi';
+import {joinWifi, openWifiSettings} from './wifi';
 
 export {getLinkPolicy} from './links';
 
@@ -34,6 +34,8 @@ export function createActions(libraries) {
     addContact: bindAction(addContact),
     /** 'joined', 'saved', 'exists', 'refused', 'manual' or 'failed'. */
     joinWifi: bindAction(joinWifi),
+    /** 'opened' or 'failed'. */
+    openWifiSettings: bindAction(openWifiSettings),
     /** 'shared', 'cancelled' or 'failed'. */
     shareImage: bindAction(shareImage),
     /** 'saved', 'denied' or 'failed'. */

@@ -2,7 +2,6 @@ import {getLinkPolicy} from '../actions';
 import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
 import {RECORD_KINDS} from '../constants/recordKinds';
 import useConfirmation from './useConfirmation';
-import useDialog from './useDialog';
 import useExclusiveTask from './useExclusiveTask';
 import usePermissionGuidance from './usePermissionGuidance';
 import useServices from './useServices';
@@ -20,7 +19,6 @@ const WIFI_SUCCESS_MESSAGES = {
 export default function useRecordAction(record) {
   const {actions, platform} = useServices();
   const confirmAction = useConfirmation();
-  const showDialog = useDialog();
   const showPermissionGuidance = usePermissionGuidance();
   const {runTask, isRunning} = useExclusiveTask();
   const {kind, data} = record;
@@ -48,16 +46,24 @@ export default function useRecordAction(record) {
     }
   }
 
+  // The instructions come first, because the settings app covers this one.
+  async function joinWifiManually() {
+    const shouldOpen = await confirmAction({
+      title: '请在系统设置中连接',
+      description: `在列表中选择“${data.ssid}”${data.password ? '，再粘贴密码。橙签会先把密码复制好' : ''}。`,
+      confirmLabel: '去设置',
+    });
+    if (shouldOpen && (await actions.openWifiSettings(data)) === 'failed') {
+      showErrorToast('没能打开系统设置，请手动前往 Wi-Fi 设置');
+    }
+  }
+
   async function joinWifi() {
     const outcome = await actions.joinWifi(data);
     if (outcome in WIFI_SUCCESS_MESSAGES) {
       showSuccessToast(WIFI_SUCCESS_MESSAGES[outcome]);
     } else if (outcome === 'manual') {
-      showDialog({
-        title: '请在系统设置中连接',
-        description: `在列表中选择“${data.ssid}”${data.password ? '，粘贴已复制的密码' : ''}。`,
-        buttons: [{label: '知道了', value: true}],
-      });
+      await joinWifiManually();
     } else if (outcome === 'refused') {
       showErrorToast('已取消，没有加入这个网络');
     } else {
