@@ -4,6 +4,18 @@ import useServices from './useServices';
 
 const NO_PAGE = {rows: [], nextCursor: undefined};
 
+/** Appends one page to `list`, and more until it has `minRowCount` rows. */
+async function appendPages(savedTags, query, list, minRowCount) {
+  const rows = [...list.rows];
+  let cursor = list.nextCursor;
+  do {
+    const page = await savedTags.listPage({query, cursor});
+    rows.push(...page.rows);
+    cursor = page.nextCursor;
+  } while (cursor && rows.length < minRowCount);
+  return {rows, nextCursor: cursor};
+}
+
 /**
  * Returns the saved tags whose name contains `query`, a page at a time. `rows`
  * is undefined until the first page loads, and after an `error`.
@@ -11,37 +23,28 @@ const NO_PAGE = {rows: [], nextCursor: undefined};
 export default function useSavedTagPages(query) {
   const {savedTags} = useServices().storage;
   const [list, setList] = useState({});
-  const latestRequestRef = useRef(0);
-  const rowCountRef = useRef(0);
+  const pendingRequestRef = useRef(null);
+  const loadedListRef = useRef({});
 
   const loadRows = useCallback(
-    async ({rows, nextCursor}, minRowCount) => {
-      const request = ++latestRequestRef.current;
-      let nextList = {rows, nextCursor};
-      try {
-        do {
-          const page = await savedTags.listPage({
-            query,
-            cursor: nextList.nextCursor,
-          });
-          nextList = {...page, rows: [...nextList.rows, ...page.rows]};
-        } while (nextList.nextCursor && nextList.rows.length < minRowCount);
-      } catch (error) {
-        nextList = {error};
-      }
-      if (request === latestRequestRef.current) {
-        rowCountRef.current = nextList.rows?.length ?? 0;
-        setList({...nextList, query});
+    async (startList, minRowCount) => {
+      const request = appendPages(savedTags, query, startList, minRowCount);
+      pendingRequestRef.current = request;
+      const result = await request.catch(error => ({error}));
+      if (request === pendingRequestRef.current) {
+        pendingRequestRef.current = null;
+        loadedListRef.current = {...result, query};
+        setList(loadedListRef.current);
       }
     },
     [savedTags, query],
   );
 
-  // Fetches as many rows as were shown, so the list keeps its scroll position.
-  const reload = useCallback(
-    () => loadRows(NO_PAGE, rowCountRef.current),
-    [loadRows],
-  );
+  // The same query keeps its row count, and with it its scroll position.
+  const reload = useCallback(() => {
+    const {rows = [], query: loadedQuery} = loadedListRef.current;
+    return loadRows(NO_PAGE, loadedQuery === query ? rows.length : 0);
+  }, [loadRows, query]);
 
   useFocusEffect(
     useCallback(() => {
@@ -50,8 +53,11 @@ export default function useSavedTagPages(query) {
   );
 
   function loadNextPage() {
-    if (list.nextCursor && list.query === query) {
-      loadRows(list, 0);
+    const loadedList = loadedListRef.current;
+    if (loadedList.nextCursor && loadedList.query === query) {
+      // While a reload is pending, the loaded rows may include a deleted one.
+      const startList = pendingRequestRef.current ? NO_PAGE : loadedList;
+      loadRows(startList, loadedList.rows.length + 1);
     }
   }
 

@@ -3,7 +3,7 @@ import useConfirmation from './useConfirmation';
 import useServices from './useServices';
 import useStorageWrite from './useStorageWrite';
 
-/** Returns `removeTag(savedTag)`, which asks first and then calls `onRemoved(id)`. */
+/** Returns `removeTag(savedTag)`, which asks first and then calls `onRemoved`. */
 export default function useTagRemover(onRemoved) {
   const {savedTags} = useServices().storage;
   const confirmAction = useConfirmation();
@@ -20,7 +20,7 @@ export default function useTagRemover(onRemoved) {
       await runWrite(async () => {
         await savedTags.remove(id);
         showSuccessToast('已删除');
-        onRemoved(id);
+        onRemoved();
       });
     }
   };

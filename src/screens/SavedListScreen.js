@@ -61,6 +61,8 @@ export default function SavedListScreen({navigation}) {
     }
     return (
       <FlatList
+        // The results of a new query start from the top.
+        key={list.query}
         data={rows}
         initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={WINDOW_SCREEN_COUNT}
@@ -90,7 +92,7 @@ export default function SavedListScreen({navigation}) {
       {(query !== '' || (rows && !isCollectionEmpty)) && (
         <SearchField
           label="搜索名称"
-          hasText={query !== ''}
+          text={query}
           onChangeText={setQuery}
         />
       )}
