@@ -95,7 +95,10 @@ export default function HomeScreen({navigation}) {
             />
           </Row>
         )}
-        <SavedSummary onPress={() => navigation.navigate(ROUTES.savedList)} />
+        <SavedSummary
+          hasReader={hasReader}
+          onPress={() => navigation.navigate(ROUTES.savedList)}
+        />
       </ScreenLayout>
       <ScanGuide isVisible={hasReader && !isGuideSeen} onClose={closeGuide} />
       <NfcSheet session={session} />

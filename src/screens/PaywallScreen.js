@@ -14,6 +14,7 @@ import {ROUTES} from '../constants/routes';
 import useExclusiveTask from '../hooks/useExclusiveTask';
 import useLoadedData from '../hooks/useLoadedData';
 import useMembership from '../hooks/useMembership';
+import useNfcAvailability from '../hooks/useNfcAvailability';
 import useRestore from '../hooks/useRestore';
 import useServices from '../hooks/useServices';
 
@@ -36,6 +37,7 @@ export default function PaywallScreen({navigation, route}) {
   const isComposerNext = route.params?.isComposerNext;
   const {membership, platform} = useServices();
   const {isMember} = useMembership();
+  const hasReader = useNfcAvailability() !== 'unsupported';
   const isFocused = useIsFocused();
   const {data, error, reload} = useLoadedData(membership.getProducts);
   const {runTask, isRunning: isPurchasing} = useExclusiveTask();
@@ -98,6 +100,7 @@ export default function PaywallScreen({navigation, route}) {
         />
       </HeaderAction>
       <MemberBenefits />
+      {!hasReader && <Notice text="这部手机没有 NFC，无法使用会员功能。" />}
       {!data && !error && <LoadState />}
       {hasNoStore && <Notice text={NO_STORE_MESSAGES[platform]} />}
       {products.map(product => (

@@ -14,6 +14,7 @@ import RenameForm from '../components/tag/RenameForm';
 import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
 import useLoadedData from '../hooks/useLoadedData';
+import useNfcAvailability from '../hooks/useNfcAvailability';
 import useNfcSession from '../hooks/useNfcSession';
 import useServices from '../hooks/useServices';
 import useStorageWrite from '../hooks/useStorageWrite';
@@ -28,6 +29,7 @@ export default function SavedDetailScreen({navigation, route}) {
     useCallback(() => savedTags.get(id), [savedTags, id]),
   );
   const session = useNfcSession();
+  const hasReader = useNfcAvailability() !== 'unsupported';
   const runWrite = useStorageWrite();
   const removeTag = useTagRemover(() => navigation.popTo(ROUTES.savedList));
   const [isRenaming, setIsRenaming] = useState(false);
@@ -49,6 +51,7 @@ export default function SavedDetailScreen({navigation, route}) {
   return (
     <ScreenLayout
       footer={
+        hasReader &&
         tag.records.length > 0 && (
           <AppButton
             label="写入这些记录"

@@ -5,16 +5,17 @@ import AppText from '../base/AppText';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
 
-function getCaption(summary, error) {
+function getCaption(summary, error, hasReader) {
   if (error) {
     return '暂时无法读取';
   }
-  return summary?.latestName
-    ? `最近：${summary.latestName}`
-    : '扫描后可以保存到这里';
+  if (summary?.latestName) {
+    return `最近：${summary.latestName}`;
+  }
+  return hasReader ? '扫描后可以保存到这里' : '可以从其他手机的备份导入';
 }
 
-export default function SavedSummary({onPress}) {
+export default function SavedSummary({hasReader, onPress}) {
   const {savedTags} = useServices().storage;
   const {data: summary, error} = useLoadedData(savedTags.getSummary);
   return (
@@ -23,7 +24,7 @@ export default function SavedSummary({onPress}) {
         icon="bookmark-outline"
         color="teal"
         title="已保存"
-        caption={getCaption(summary, error)}
+        caption={getCaption(summary, error, hasReader)}
         label={summary ? `已保存 ${summary.count} 个标签` : '已保存'}
         numberOfLines={1}
         trailing={
