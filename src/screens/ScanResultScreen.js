@@ -15,12 +15,14 @@ import useTagSaver from '../hooks/useTagSaver';
 import useTagScanner from '../hooks/useTagScanner';
 import {createWriteJob} from '../nfc/jobs';
 
-function describeProblem(problem, platform) {
+function describeProblem({problem, tag}, platform) {
   if (problem === 'damaged') {
     return {
       icon: 'file-alert-outline',
       title: '标签内容已损坏',
-      description: '读不出里面的记录。擦除或重新写入后，标签可以继续使用。',
+      description: tag.writable
+        ? '读不出里面的记录。擦除或重新写入后，标签可以继续使用。'
+        : '读不出里面的记录。标签是只读的，无法修复，请换一个标签。',
     };
   }
   if (problem === 'unformatted') {
@@ -87,14 +89,15 @@ export default function ScanResultScreen({navigation, route}) {
           },
         ]}
       />
-      <ScreenLayout footer={renderFooter()}>
+      {/* Another tag starts from the top, where its recognition is shown. */}
+      <ScreenLayout key={tag.uid} footer={renderFooter()}>
         <RecognitionNotice tag={tag} isUnreadable={Boolean(problem)} />
         <TagSummaryCard tag={tag} problem={problem} />
         {problem ? (
           <AppCard>
             <StatusMessage
               tone="warning"
-              {...describeProblem(problem, platform)}
+              {...describeProblem(scan, platform)}
             />
           </AppCard>
         ) : (

@@ -37,9 +37,10 @@ function getTagFields({tag, problem}) {
   if (problem && problem !== 'damaged') {
     return identityFields;
   }
+  const usedSize = problem ? '未知' : tag.usedBytes;
   return [
     ...identityFields,
-    {label: '容量', value: `${tag.usedBytes} / ${tag.capacityBytes} 字节`},
+    {label: '容量', value: `${usedSize} / ${tag.capacityBytes} 字节`},
     {label: '锁定', value: tag.locked ? '已锁定' : '未锁定'},
     {
       label: '密码',
