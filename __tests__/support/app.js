@@ -20,8 +20,11 @@ const METRICS = {
 const SETTLE_DELAY_MS = 1100;
 
 /** Advances the fake clock and lets promises and renders finish. */
-export function advanceTime(durationMs = SETTLE_DELAY_MS) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+export async function advanceTime(durationMs = SETTLE_DELAY_MS) {
+  // `act` renders only on exit. On a phone, work that needs no timer is
+  // rendered before the next timer fires.
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 /** Returns a phone of Jest's platform on which the app has not run yet. */

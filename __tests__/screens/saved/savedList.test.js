@@ -1,0 +1,196 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {
+  advanceTime,
+  getButton,
+  launchApp,
+  swipeLeft,
+  tap,
+  type,
+} from '../../support/app';
+import {
+  expectNoButton,
+  expectText,
+  getSavedNames,
+  openSavedList,
+} from '../../support/reading';
+import {createNames, createTag} from '../../support/storage';
+
+const NAMES = ['前台', '会议室 A', '会议室 B'];
+const PAGE_SIZE = 50;
+const ROW_HEIGHT = 70;
+const VIEWPORT = {x: 0, y: 0, width: 358, height: 700};
+
+const getList = () => screen.UNSAFE_getByType(FlatList);
+const getLoadedRowCount = () => getList().props.data.length;
+
+async function reachEnd() {
+  fireEvent(getList(), 'endReached');
+  await advanceTime();
+}
+
+/** Adds the tags in one transaction, which is faster than a save for each. */
+async function importTags({storage}, tagCount) {
+  const now = new Date().toISOString();
+  const tags = createNames(tagCount).map(name =>
+    createTag({
+      id: name,
+      name,
+      fingerprint: name,
+      createdAt: now,
+      updatedAt: now,
+    }),
+  );
+  await Promise.all([storage.backup.importTags(tags), advanceTime()]);
+}
+
+/** Reports the sizes from which the list decides how many rows to mount. */
+async function layOutList() {
+  const scrollView = getList().findByType('RCTScrollView');
+  fireEvent(scrollView, 'layout', {nativeEvent: {layout: VIEWPORT}});
+  screen.getAllByRole('button', {name: /条记录，/}).forEach((row, index) => {
+    // The list's cell is the only ancestor that tracks focus.
+    let cell = row;
+    while (!cell.props.onFocusCapture) {
+      cell = cell.parent;
+    }
+    const layout = {...VIEWPORT, y: index * ROW_HEIGHT, height: ROW_HEIGHT};
+    fireEvent(cell, 'layout', {nativeEvent: {layout}});
+  });
+  const contentHeight = getLoadedRowCount() * ROW_HEIGHT;
+  fireEvent(scrollView, 'contentSizeChange', VIEWPORT.width, contentHeight);
+  await advanceTime();
+}
+
+function requestDeletion(name) {
+  fireEvent(getButton(name), 'accessibilityAction', {
+    nativeEvent: {actionName: 'delete'},
+  });
+  return advanceTime();
+}
+
+test('lists the newest tag first', async () => {
+  await openSavedList(NAMES);
+
+  expect(getSavedNames()).toEqual(['会议室 B', '会议室 A', '前台']);
+});
+
+test('a row shows the name, type, record count and date', async () => {
+  await openSavedList(['前台']);
+
+  expect(getButton(/^前台，NTAG213 · 1 条记录，今天 /)).toBeOnTheScreen();
+});
+
+test('a scan from the empty state ends in the list after a save', async () => {
+  await openSavedList([]);
+
+  await tap('扫描');
+  await tap('保存');
+
+  expect(getSavedNames()).toEqual(['example.com/menu']);
+});
+
+describe('search', () => {
+  test('filters by name', async () => {
+    await openSavedList(NAMES);
+
+    await type('搜索名称', '会议');
+
+    expect(getSavedNames()).toEqual(['会议室 B', '会议室 A']);
+  });
+
+  test('without a match says so, and clearing it restores the list', async () => {
+    await openSavedList(NAMES);
+    await type('搜索名称', '仓库');
+    expectText('没有找到这个名称');
+
+    await tap('清除搜索');
+
+    expect(getSavedNames()).toHaveLength(NAMES.length);
+  });
+});
+
+describe('delete', () => {
+  test('keeps the tag after a cancel', async () => {
+    await openSavedList(['前台']);
+    await swipeLeft(/^前台，/);
+    await tap('删除前台');
+
+    await tap('取消');
+
+    expect(getSavedNames()).toEqual(['前台']);
+  });
+
+  test('the press that ends a swipe does not open the tag', async () => {
+    await openSavedList(['前台']);
+    await swipeLeft(/^前台，/);
+
+    await tap(/^前台，/);
+
+    expectNoButton('重命名');
+  });
+
+  test('is available as an accessibility action', async () => {
+    await openSavedList(NAMES);
+
+    await requestDeletion(/^会议室 A，/);
+    await tap('删除');
+
+    expect(getSavedNames()).toEqual(['会议室 B', '前台']);
+  });
+});
+
+describe('paging', () => {
+  const names = createNames(2 * PAGE_SIZE + 20);
+
+  test('loads one page at a time', async () => {
+    await openSavedList(names);
+    expect(getLoadedRowCount()).toBe(PAGE_SIZE);
+
+    await reachEnd();
+
+    expect(getLoadedRowCount()).toBe(2 * PAGE_SIZE);
+  });
+
+  test('keeps the loaded pages on return from a tag', async () => {
+    await openSavedList(names);
+    await reachEnd();
+
+    await tap(/^标签 119，/);
+    await tap('返回');
+
+    expect(getLoadedRowCount()).toBe(2 * PAGE_SIZE);
+  });
+
+  test('a new query loads only its first page', async () => {
+    await openSavedList(names);
+    await reachEnd();
+
+    await type('搜索名称', '标签');
+
+    expect(getLoadedRowCount()).toBe(PAGE_SIZE);
+  });
+
+  test('a page requested during a reload does not bring back a deleted tag', async () => {
+    const phone = await openSavedList(names);
+    const [newestRow] = (await phone.storage.savedTags.listPage()).rows;
+    await tap(/^标签 118，/);
+    await phone.storage.savedTags.remove(newestRow.id);
+
+    fireEvent.press(getButton('返回'));
+    await reachEnd();
+
+    expect(getSavedNames()[0]).toBe('标签 118');
+  });
+
+  test('mounts only the rows near the viewport with 10,000 tags', async () => {
+    await importTags(await launchApp(), 10000);
+    await tap(/^已保存/);
+
+    await layOutList();
+
+    const rowsPerScreen = VIEWPORT.height / ROW_HEIGHT;
+    expect(getSavedNames()[0]).toBe('标签 9999');
+    expect(getSavedNames().length).toBeLessThanOrEqual(2 * rowsPerScreen + 1);
+  });
+});

@@ -1,0 +1,116 @@
+import {screen} from '@testing-library/react-native';
+import {doubleTap, scanTag, startApp, tap} from '../../support/app';
+import {
+  expectText,
+  getSavedNames,
+  openScanResult,
+  scanRecords,
+} from '../../support/reading';
+import {createTextRecord} from '../../support/storage';
+
+const RECORDS = [createTextRecord('前台')];
+
+/** Saves the tag on Scan Result and returns to Home. */
+async function saveResult() {
+  await tap('保存');
+  await tap('返回');
+}
+
+test.each([
+  ['its first record', 'cafe', 'example.com/menu'],
+  ['a blank tag', 'blank213', '空白标签'],
+  [
+    'a long text, cut to 40 characters',
+    [createTextRecord('橙'.repeat(41))],
+    `${'橙'.repeat(39)}…`,
+  ],
+])('names a tag after %s', async (_, content, expectedName) => {
+  await openScanResult(content);
+
+  await tap('保存');
+
+  expect(getSavedNames()).toEqual([expectedName]);
+});
+
+test('a double tap saves once', async () => {
+  await openScanResult(RECORDS);
+
+  await doubleTap('保存');
+
+  expect(getSavedNames()).toEqual(['前台']);
+});
+
+test('a saved tag survives a restart', async () => {
+  const phone = await openScanResult(RECORDS);
+  await tap('保存');
+
+  screen.unmount();
+  await startApp(phone);
+  await tap(/^已保存/);
+
+  expect(getSavedNames()).toEqual(['前台']);
+});
+
+describe('a duplicate', () => {
+  async function saveTwice() {
+    const phone = await openScanResult(RECORDS);
+    await saveResult();
+    await scanRecords(phone, RECORDS);
+    await tap('保存');
+    return phone;
+  }
+
+  test('can be kept beside the saved tag', async () => {
+    await saveTwice();
+
+    await tap('两个都保留');
+
+    expect(getSavedNames()).toEqual(['前台', '前台']);
+  });
+
+  test('is not saved after a cancel', async () => {
+    const phone = await saveTwice();
+
+    await tap('取消');
+
+    expectText('1 条记录');
+    expect(await phone.storage.savedTags.getSummary()).toMatchObject({
+      count: 1,
+    });
+  });
+});
+
+test('a UID match updates the records and keeps the name', async () => {
+  const phone = await openScanResult(RECORDS);
+  await saveResult();
+  await scanRecords(phone, [createTextRecord('新内容')]);
+  await tap('保存');
+
+  await tap('更新已保存的');
+
+  expect(getSavedNames()).toEqual(['前台']);
+  await tap(/^前台，/);
+  expectText('新内容');
+});
+
+describe('tags without a UID', () => {
+  test('are separate when their content differs', async () => {
+    const phone = await openScanResult('noUid');
+    await saveResult();
+    await scanRecords(phone, RECORDS, {uid: null});
+
+    await tap('保存');
+
+    expect(getSavedNames()).toHaveLength(2);
+  });
+
+  test('are duplicates when their content is equal', async () => {
+    const phone = await openScanResult('noUid');
+    await saveResult();
+    await scanTag(phone, 'noUid');
+
+    await tap('保存');
+
+    expectText('这个标签已经保存过');
+  });
+});
