@@ -49,11 +49,15 @@ export function createSession(nfcLibrary, onStep) {
     /** Resolves to `libraryCall()`, or rejects with one of the app's codes. */
     async callLibrary(libraryCall) {
       assertOpen();
+      let response;
       try {
-        return await libraryCall();
+        response = await libraryCall();
       } catch (error) {
         throw mapLibraryError(nfcLibrary, error);
       }
+      // An operation that was reported as failed must not complete afterwards.
+      assertOpen();
+      return response;
     },
 
     /** Returns the rejection for `error`. No exit is quiet after a WRITE. */

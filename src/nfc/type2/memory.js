@@ -51,6 +51,7 @@ export function createMemory(channel, chip, createRefusalError) {
     readByte: async address =>
       (await readPage(getPageIndex(address)))[address % PAGE_SIZE],
     getCachedPages: () => pages,
+    evictPage: page => pages.delete(page),
     clearCache: () => pages.clear(),
 
     /** Fetches single pages, for a tag whose protection starts inside a block. */

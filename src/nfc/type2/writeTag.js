@@ -1,3 +1,4 @@
+import {getStoredSize} from '../../ndef';
 import {areBytesEqual} from '../../utils/bytes';
 import {createError} from '../../utils/errors';
 import {NFC_STEP} from '../steps';
@@ -78,6 +79,26 @@ async function planWrites(memory, image) {
   return writes;
 }
 
+/**
+ * Reads back the whole message and every written page. The pages after those
+ * were already found to be zero in this contact.
+ */
+async function verifyWrites(memory, image, writes, messageBytes) {
+  const tlvSize = getStoredSize(messageBytes.length);
+  const writtenPages = new Set(writes.map(([page]) => page));
+  const verifiedBytes = [...image].filter(
+    ([address], index) =>
+      index < tlvSize || writtenPages.has(getPageIndex(address)),
+  );
+  verifiedBytes.forEach(([address]) => memory.evictPage(getPageIndex(address)));
+  const changedPages = await diffPages(memory, new Map(verifiedBytes));
+  const [differingPage] = changedPages.keys();
+  if (differingPage !== undefined) {
+    const message = `read-back of page=${differingPage} differs`;
+    throw createError('verifyFailed', message);
+  }
+}
+
 /** Throws unless the tag's configuration lets this caller write user memory. */
 async function authorizeWrite(tag, {config, userEndAddress}) {
   if (config?.isMirrorEnabled) {
@@ -117,12 +138,7 @@ export async function writeTag(connection, messageBytes, options = {}) {
 
   if (channel.hasWritten()) {
     onProgress?.(NFC_STEP.VERIFYING);
-    memory.clearCache();
-    const [differingPage] = (await diffPages(memory, image)).keys();
-    if (differingPage !== undefined) {
-      const message = `read-back of page=${differingPage} differs`;
-      throw createError('verifyFailed', message);
-    }
+    await verifyWrites(memory, image, writes, messageBytes);
   }
   return getResult(tag);
 }
