@@ -46,10 +46,14 @@ export function fillRecords(records, value) {
 
 /** Returns the bytes that the largest message of `plan` takes on a tag. */
 export function getLargestStoredSize({records, values}) {
-  const messageSizes = values.map(
-    value => encodeMessage(fillRecords(records, value)).length,
+  const templates = records.filter(isTemplate);
+  const fixedRecords = records.filter(record => !isTemplate(record));
+  const filledSizes = values.map(
+    value => encodeMessage(fillRecords(templates, value)).length,
   );
-  return getStoredSize(Math.max(0, ...messageSizes));
+  return getStoredSize(
+    encodeMessage(fixedRecords).length + Math.max(0, ...filledSizes),
+  );
 }
 
 /**

@@ -9,6 +9,7 @@ import {
 } from '../../forms/batchForm';
 import {parseTagPassword} from '../../forms/passwordForms';
 import useConfirmation from '../../hooks/useConfirmation';
+import useDebouncedValue from '../../hooks/useDebouncedValue';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useFieldsForm from '../../hooks/useFieldsForm';
 import useMemberGate from '../../hooks/useMemberGate';
@@ -33,13 +34,18 @@ export default function BatchSetup({records, onStart}) {
   ]);
   useDiscardGuard(formState.isDirty);
 
-  // A plan has up to 1,000 tags, so only the value fields rebuild the preview.
+  // Sizing up to 1,000 tags takes longer than a frame, so it waits for a pause.
   const {source, start, count, list, hasPassword} = useWatch({control});
-  const preview = useMemo(() => {
-    const values = {source, start, count, list};
-    const isValid = valueFields.every(field => !validateField(field, values));
-    return isValid && <BatchPreview plan={createBatchPlan(records, values)} />;
-  }, [records, valueFields, source, start, count, list]);
+  const previewValues = useDebouncedValue(
+    useMemo(() => ({source, start, count, list}), [source, start, count, list]),
+  );
+  const preview = useMemo(
+    () =>
+      valueFields.every(field => !validateField(field, previewValues)) && (
+        <BatchPreview plan={createBatchPlan(records, previewValues)} />
+      ),
+    [records, valueFields, previewValues],
+  );
 
   async function startBatch(values) {
     const plan = createBatchPlan(records, values);
