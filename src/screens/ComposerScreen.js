@@ -27,13 +27,16 @@ const PLACEHOLDER_DIALOG = {
   ],
 };
 
+async function loadComposer(storage) {
+  const drafts = await storage.drafts.list();
+  const records = drafts.filter(draft => draft.isSelected);
+  return {drafts, records, batch: await storage.batch.get()};
+}
+
 export default function ComposerScreen({navigation}) {
   const {storage} = useServices();
   const loaded = useLoadedData(
-    useCallback(
-      () => Promise.all([storage.drafts.list(), storage.batch.get()]),
-      [storage],
-    ),
+    useCallback(() => loadComposer(storage), [storage]),
   );
   const session = useNfcSession();
   const showDialog = useDialog();
@@ -42,16 +45,26 @@ export default function ComposerScreen({navigation}) {
     return <LoadState {...loaded} />;
   }
 
-  const [drafts, batch] = loaded.data;
-  const records = drafts.filter(draft => draft.isSelected);
-  const openBatch = () => navigation.navigate(ROUTES.batch, {records});
+  const {drafts, records, batch} = loaded.data;
+
+  // The list on screen can be one save behind, so both actions read it again.
+  async function openBatch() {
+    const latest = await loaded.reload();
+    if (latest?.batch || latest?.records.length > 0) {
+      navigation.navigate(ROUTES.batch, {records: latest.records});
+    }
+  }
 
   async function writeRecords() {
-    const choice = hasPlaceholder(records)
+    const selectedRecords = (await loaded.reload())?.records ?? [];
+    if (selectedRecords.length === 0) {
+      return;
+    }
+    const choice = hasPlaceholder(selectedRecords)
       ? await showDialog(PLACEHOLDER_DIALOG)
       : 'write';
     if (choice === 'write') {
-      session.startJob(createWriteJob(records, {isDraft: true}));
+      session.startJob(createWriteJob(selectedRecords, {isDraft: true}));
     } else if (choice === 'batch') {
       openBatch();
     }
