@@ -9,12 +9,8 @@ import {
   swipeLeft,
   tap,
 } from '../support/app';
-import {
-  expectText,
-  getSavedNames,
-  openSavedList,
-  openScanResult,
-} from '../support/reading';
+import {expectText} from '../support/assertions';
+import {getSavedNames, openSavedList, openScanResult} from '../support/reading';
 
 test('acceptance check 1: a fresh install shows the guide, then no saved tags', async () => {
   await startApp(await createPhone());

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {addRecord, getButton, scanTag, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
+import {expectText} from '../support/assertions';
 import {
   NEW_PASSWORD,
   answerPasswordPrompt,

@@ -63,7 +63,6 @@ describe('Android project', () => {
   it('requests only the permissions that the app uses', async () => {
     expect(await listMergedPermissions()).toEqual([
       'android.permission.ACCESS_NETWORK_STATE',
-      'android.permission.CHANGE_WIFI_STATE',
       'android.permission.INTERNET',
       'android.permission.NFC',
       'android.permission.VIBRATE',

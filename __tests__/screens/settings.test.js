@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import appConfig from '../../app.json';
 import licenses from '../../src/constants/licenses.json';
 import {launchApp, scanTag, tap} from '../support/app';
-import {expectText, openScanResult} from '../support/reading';
+import {expectText} from '../support/assertions';
+import {openScanResult} from '../support/reading';
 
 async function openSettingsItem(title) {
   await tap('设置');

@@ -10,6 +10,7 @@ import {openStorage} from '../../src/storage';
 import {createSettings} from '../../src/storage/settings';
 import {createSqlite} from './sqlite';
 
+export const IS_IOS = Platform.OS === 'ios';
 export const MEMBER = {storePurchase: 'active', isPurchaseSynced: true};
 
 const METRICS = {

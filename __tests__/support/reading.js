@@ -1,25 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {Platform} from 'react-native';
 import {createNdefTag} from '../../dev/tags/ndefTag';
 import {encodeMessage} from '../../src/ndef';
 import {launchApp, scanTag, tap} from './app';
 import {addNamedTags} from './storage';
 
-export const IS_IOS = Platform.OS === 'ios';
-
 const CUSTOM_TAG_ID = 'custom';
-
-export function expectText(text) {
-  expect(screen.getByText(text)).toBeOnTheScreen();
-}
-
-export function expectNoText(text) {
-  expect(screen.queryByText(text)).not.toBeOnTheScreen();
-}
-
-export function expectNoButton(name) {
-  expect(screen.queryByRole('button', {name})).not.toBeOnTheScreen();
-}
 
 /** Scans a tag that holds `records`. Every call uses the same UID by default. */
 export async function scanRecords(phone, records, tagOptions) {

@@ -51,8 +51,6 @@ export async function openTool(title) {
 /** Taps `label` in the open dialog, whose buttons come last in the tree. */
 export async function answerDialog(label) {
   fireEvent.press(screen.getAllByRole('button', {name: label}).at(-1));
-  // A following dialog has to render before this one's unmount timer fires.
-  await advanceTime(0);
   await advanceTime();
 }
 
@@ -65,7 +63,7 @@ export async function confirmLock(lastAnswer = '永久锁定') {
 }
 
 export async function subscribe() {
-  await tap('订阅');
+  await tap(/^订阅/);
   // The interrupted action starts once the Paywall has closed.
   await advanceTime();
 }

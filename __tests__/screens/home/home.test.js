@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
+  IS_IOS,
   createPhone,
   getButton,
   launchApp,
@@ -7,13 +8,11 @@ import {
   tap,
 } from '../../support/app';
 import {
-  IS_IOS,
   expectNoButton,
   expectNoText,
   expectText,
-  getSavedNames,
-  openSavedList,
-} from '../../support/reading';
+} from '../../support/assertions';
+import {getSavedNames, openSavedList} from '../../support/reading';
 import {addNamedTags} from '../../support/storage';
 
 test('shows the guide on the first launch only', async () => {

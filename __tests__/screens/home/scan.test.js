@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {
+  IS_IOS,
   advanceTime,
   doubleTap,
   getButton,
@@ -7,12 +8,8 @@ import {
   scanTag,
   tap,
 } from '../../support/app';
-import {
-  IS_IOS,
-  expectNoText,
-  expectText,
-  openScanResult,
-} from '../../support/reading';
+import {expectNoText, expectText} from '../../support/assertions';
+import {openScanResult} from '../../support/reading';
 
 const SESSION_TIMEOUT_MS = 60000;
 

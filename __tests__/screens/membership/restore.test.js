@@ -7,7 +7,7 @@ import {
   launchApp,
   tap,
 } from '../../support/app';
-import {expectNoText, expectText} from '../../support/reading';
+import {expectNoText, expectText} from '../../support/assertions';
 
 const SLOW_DELAY_MS = 3000;
 const UNREACHABLE = '无法连接应用商店，请检查网络后重试';

@@ -5,10 +5,8 @@ import {
   expectNoButton,
   expectNoText,
   expectText,
-  getSavedNames,
-  openSavedList,
-  tapMenuItem,
-} from '../../support/reading';
+} from '../../support/assertions';
+import {getSavedNames, openSavedList, tapMenuItem} from '../../support/reading';
 import {
   addNamedTags,
   createNames,

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
-  expectText,
   getSavedNames,
   openSavedList,
   openScanResult,

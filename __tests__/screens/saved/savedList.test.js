@@ -8,12 +8,8 @@ import {
   tap,
   type,
 } from '../../support/app';
-import {
-  expectNoButton,
-  expectText,
-  getSavedNames,
-  openSavedList,
-} from '../../support/reading';
+import {expectNoButton, expectText} from '../../support/assertions';
+import {getSavedNames, openSavedList} from '../../support/reading';
 import {createNames, createTag} from '../../support/storage';
 
 const NAMES = ['前台', '会议室 A', '会议室 B'];

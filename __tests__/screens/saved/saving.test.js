@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {doubleTap, scanTag, startApp, tap} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
-  expectText,
   getSavedNames,
   openScanResult,
   scanRecords,

@@ -1,12 +1,7 @@
 import {createRecord} from '../../../src/ndef';
-import {tap} from '../../support/app';
-import {
-  IS_IOS,
-  expectNoText,
-  expectText,
-  openScanResult,
-  scanRecords,
-} from '../../support/reading';
+import {IS_IOS, tap} from '../../support/app';
+import {expectNoText, expectText} from '../../support/assertions';
+import {openScanResult, scanRecords} from '../../support/reading';
 
 const NETWORK = {ssid: '小橙咖啡', auth: 'wpa2', password: 'orange2027'};
 const WIFI_RECORDS = [createRecord('wifi', NETWORK)];

@@ -1,11 +1,7 @@
 import {createRecord} from '../../../src/ndef';
-import {doubleTap, tap} from '../../support/app';
-import {
-  IS_IOS,
-  expectNoButton,
-  expectText,
-  openScanResult,
-} from '../../support/reading';
+import {IS_IOS, doubleTap, tap} from '../../support/app';
+import {expectNoButton, expectText} from '../../support/assertions';
+import {openScanResult} from '../../support/reading';
 
 const APP_URL = 'exampleapp://pay?amount=100';
 // eslint-disable-next-line no-script-url

@@ -1,10 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {doubleTap, tap} from '../../support/app';
-import {
-  expectNoButton,
-  expectText,
-  openScanResult,
-} from '../../support/reading';
+import {expectNoButton, expectText} from '../../support/assertions';
+import {openScanResult} from '../../support/reading';
 import {createRecord} from '../../../src/ndef';
 import {createTextRecord} from '../../support/storage';
 

@@ -1,10 +1,6 @@
 import {scanTag, tap} from '../../support/app';
-import {
-  expectNoText,
-  expectText,
-  openScanResult,
-  scanRecords,
-} from '../../support/reading';
+import {expectNoText, expectText} from '../../support/assertions';
+import {openScanResult, scanRecords} from '../../support/reading';
 import {createTextRecord} from '../../support/storage';
 
 const RECORDS = [createTextRecord('前台')];

@@ -3,6 +3,8 @@ import {
   expectNoButton,
   expectNoText,
   expectText,
+} from '../../support/assertions';
+import {
   openSavedList,
   openScanResult,
   tapMenuItem,

@@ -1,14 +1,19 @@
 import {Buffer} from 'buffer';
 import {createType2Tag} from '../../../dev/tags/type2Tag';
-import {getButton, launchApp, scanTag, tap, type} from '../../support/app';
 import {
   IS_IOS,
+  getButton,
+  launchApp,
+  scanTag,
+  tap,
+  type,
+} from '../../support/app';
+import {
   expectNoButton,
   expectNoText,
   expectText,
-  openScanResult,
-  scanRecords,
-} from '../../support/reading';
+} from '../../support/assertions';
+import {openScanResult, scanRecords} from '../../support/reading';
 import {createTextRecord} from '../../support/storage';
 
 test('shows the type, UID, capacity and flags of a tag', async () => {

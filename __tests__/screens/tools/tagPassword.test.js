@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {Buffer} from 'buffer';
-import {DATABASE_NAME} from '../../src/storage/database';
-import {advanceTime, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
+import {DATABASE_NAME} from '../../../src/storage/database';
+import {advanceTime, tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
   LINK,
   NEW_PASSWORD,
@@ -18,13 +18,13 @@ import {
   setPassword,
   startBatch,
   typeNewPassword,
-} from '../support/writing';
+} from '../../support/writing';
 import {
   RECONNECT_DELAY_MS,
   presentTagAndTap,
   readRecords,
   recordPasswords,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 const PROTECTED_TAG = {tagId: 'passwordWritesOnly'};
 

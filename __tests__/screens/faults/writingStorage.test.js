@@ -1,5 +1,5 @@
-import {addRecord, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
+import {addRecord, tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
   LINK,
   answerDialog,
@@ -7,8 +7,8 @@ import {
   launchBatchSetup,
   launchComposer,
   startBatch,
-} from '../support/writing';
-import {readLink} from '../support/writingDevice';
+} from '../../support/writing';
+import {readLink} from '../../support/writingDevice';
 
 const WRITE_STATEMENT = /^\s*(INSERT|UPDATE|DELETE)/;
 const FAILURE_TITLE = '没能保存这次更改';

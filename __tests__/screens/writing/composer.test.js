@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
-import {createRecord} from '../../src/ndef';
-import {addRecord, getButton, tap, type} from '../support/app';
-import {expectNoButton, expectText} from '../support/reading';
+import {createRecord} from '../../../src/ndef';
+import {addRecord, getButton, tap, type} from '../../support/app';
+import {expectNoButton, expectText} from '../../support/assertions';
 import {
   LINK,
   createText,
   launchComposer,
   restartInComposer,
-} from '../support/writing';
-import {readRecords} from '../support/writingDevice';
+} from '../../support/writing';
+import {readRecords} from '../../support/writingDevice';
 
 const WIFI = createRecord('wifi', {ssid: '小橙', auth: 'open', hidden: false});
 const CONTACT = createRecord('contact', {name: '林小橙'});

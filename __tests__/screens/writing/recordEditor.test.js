@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createRecord} from '../../src/ndef';
-import {getButton, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
-import {LINK, createText, launchComposer} from '../support/writing';
+import {createRecord} from '../../../src/ndef';
+import {getButton, tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
+import {LINK, createText, launchComposer} from '../../support/writing';
 
 async function openEditor(title) {
   const phone = await launchComposer([]);

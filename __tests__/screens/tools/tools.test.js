@@ -1,5 +1,5 @@
-import {advanceTime, getButton, scanTag, tap} from '../support/app';
-import {expectText} from '../support/reading';
+import {advanceTime, getButton, scanTag, tap} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
   SAMPLE_PASSWORD,
   confirmLock,
@@ -8,14 +8,14 @@ import {
   removePassword,
   returnHome,
   setPassword,
-} from '../support/writing';
+} from '../../support/writing';
 import {
   RECONNECT_DELAY_MS,
   copyMemory,
   presentTagAndTap,
   readLink,
   readRecords,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 // On an NTAG213: GET_VERSION, two FAST_READs, then three WRITEs.
 const LAST_LOCK_WRITE_INDEX = 5;

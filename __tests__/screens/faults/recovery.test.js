@@ -7,15 +7,15 @@ import {
   startApp,
   tap,
   type,
-} from '../support/app';
+} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
-  expectText,
   getSavedNames,
   openSavedList,
   openScanResult,
   tapMenuItem,
-} from '../support/reading';
-import {addNamedTags, createTag, createTextRecord} from '../support/storage';
+} from '../../support/reading';
+import {addNamedTags, createTag, createTextRecord} from '../../support/storage';
 
 const READ_FAILURE = '无法读取本机数据';
 const WRITE_FAILURE = '没能保存这次更改';
@@ -134,7 +134,7 @@ test('a failed write of the entitlement does not undo a purchase', async () => {
   await tap('设置');
   await tap(/^还不是会员/);
 
-  await tap('订阅');
+  await tap(/^订阅/);
 
   expectText('会员有效');
 });

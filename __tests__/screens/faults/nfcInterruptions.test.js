@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime, getButton, tap, type} from '../support/app';
-import {IS_IOS, expectNoText, expectText} from '../support/reading';
+import {IS_IOS, advanceTime, getButton, tap, type} from '../../support/app';
+import {expectNoText, expectText} from '../../support/assertions';
 import {
   LINK,
   createText,
@@ -9,7 +9,7 @@ import {
   launchMemberApp,
   openTool,
   startBatch,
-} from '../support/writing';
+} from '../../support/writing';
 import {
   SLOW_WRITE_DELAY_MS,
   cancelNfcSession,
@@ -18,7 +18,7 @@ import {
   readRecords,
   sendToBackground,
   tapUntilStep,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 const UNCHANGED_STEPS = ['准备写入', '正在读取'];
 const CHANGED_STEPS = ['正在写入', '正在校验'];

@@ -1,5 +1,5 @@
-import {advanceTime, doubleTap, getButton, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
+import {advanceTime, doubleTap, getButton, tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
   BATCH_DELAY_MS,
   LINK,
@@ -10,8 +10,8 @@ import {
   openTool,
   startBatch,
   typeNewPassword,
-} from '../support/writing';
-import {recordPasswords} from '../support/writingDevice';
+} from '../../support/writing';
+import {recordPasswords} from '../../support/writingDevice';
 
 const getContactCount = phone => phone.getEvents('tagContact').length;
 

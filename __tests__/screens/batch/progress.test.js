@@ -1,7 +1,7 @@
-import {createType2Tag} from '../../dev/tags/type2Tag';
-import {encodeMessage} from '../../src/ndef';
-import {advanceTime, tap} from '../support/app';
-import {IS_IOS, expectNoButton, expectText} from '../support/reading';
+import {createType2Tag} from '../../../dev/tags/type2Tag';
+import {encodeMessage} from '../../../src/ndef';
+import {IS_IOS, advanceTime, tap} from '../../support/app';
+import {expectNoButton, expectText} from '../../support/assertions';
 import {
   BATCH_DELAY_MS,
   LINK,
@@ -12,7 +12,7 @@ import {
   restartInComposer,
   startBatch,
   typeNewPassword,
-} from '../support/writing';
+} from '../../support/writing';
 import {
   RECONNECT_DELAY_MS,
   cancelNfcSession,
@@ -20,7 +20,7 @@ import {
   readLink,
   readRecords,
   recordPasswords,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 const FIRST_LINK = 'https://example.cn/t/1';
 

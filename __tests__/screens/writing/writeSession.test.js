@@ -1,13 +1,18 @@
-import {advanceTime, getButton, tap} from '../support/app';
-import {IS_IOS, expectNoButton, expectText} from '../support/reading';
-import {LINK, createLink, createText, launchComposer} from '../support/writing';
+import {IS_IOS, advanceTime, getButton, tap} from '../../support/app';
+import {expectNoButton, expectText} from '../../support/assertions';
+import {
+  LINK,
+  createLink,
+  createText,
+  launchComposer,
+} from '../../support/writing';
 import {
   RECONNECT_DELAY_MS,
   cancelNfcSession,
   presentTagAndTap,
   readLink,
   readRecords,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 const UNDO = '撤销，恢复原来的内容';
 const LONG_TEXT = createText('a'.repeat(200));

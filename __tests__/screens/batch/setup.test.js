@@ -1,5 +1,5 @@
-import {getButton, scanTag, tap, type} from '../support/app';
-import {expectText} from '../support/reading';
+import {getButton, scanTag, tap, type} from '../../support/app';
+import {expectText} from '../../support/assertions';
 import {
   LINK,
   enableBatchPassword,
@@ -7,8 +7,8 @@ import {
   launchComposer,
   returnHome,
   startBatch,
-} from '../support/writing';
-import {readLink, readRecords} from '../support/writingDevice';
+} from '../../support/writing';
+import {readLink, readRecords} from '../../support/writingDevice';
 
 test('a counter numbers each tag in one contact', async () => {
   const phone = await launchBatchSetup(2);

@@ -1,11 +1,17 @@
-import {launchApp, scanTag, tap} from '../support/app';
-import {expectText, scanRecords} from '../support/reading';
-import {LINK, createText, launchMemberApp, subscribe} from '../support/writing';
+import {launchApp, scanTag, tap} from '../../support/app';
+import {expectText} from '../../support/assertions';
+import {scanRecords} from '../../support/reading';
+import {
+  LINK,
+  createText,
+  launchMemberApp,
+  subscribe,
+} from '../../support/writing';
 import {
   presentTagAndTap,
   readLink,
   readRecords,
-} from '../support/writingDevice';
+} from '../../support/writingDevice';
 
 async function openSavedDetail(phone, tagId) {
   await scanTag(phone, tagId);
