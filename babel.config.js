@@ -1,7 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  env: {
-    // Imports only the Paper components in use.
-    production: {plugins: ['react-native-paper/babel']},
-  },
-};
+module.exports = {presets: ['babel-preset-expo']};

@@ -21,8 +21,12 @@ function findChromium() {
   return executablePath;
 }
 
-function createScreenshotProject(name, colorScheme, screenSize) {
-  return {name, testDir: 'e2e/screenshots', use: {colorScheme, screenSize}};
+function createScreenshotProject(name, options) {
+  return {
+    name: `screenshots-${name}`,
+    testDir: 'e2e/screenshots',
+    use: options,
+  };
 }
 
 module.exports = defineConfig({
@@ -41,9 +45,10 @@ module.exports = defineConfig({
   },
   projects: [
     {name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**'},
-    createScreenshotProject('screenshots-light', 'light', '390×844'),
-    createScreenshotProject('screenshots-dark', 'dark', '390×844'),
-    createScreenshotProject('screenshots-small', 'light', '320×568'),
+    createScreenshotProject('light', {}),
+    createScreenshotProject('dark', {colorScheme: 'dark'}),
+    createScreenshotProject('small', {screenSize: '320×568'}),
+    createScreenshotProject('largeText', {textScale: 2}),
   ],
   webServer: {
     command: `npm run dev -- --port ${PORT}`,

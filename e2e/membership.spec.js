@@ -9,7 +9,7 @@ test('a purchase continues the write that opened the Paywall', async ({
   await phone.addRecord('网址', {网址: 'example.com'});
   await phone.tap('写入');
 
-  await phone.tap('订阅');
+  await phone.tap(/^订阅/);
 
   await phone.expectText('写入完成');
 });

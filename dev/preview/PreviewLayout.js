@@ -1,5 +1,6 @@
 import {useState, useSyncExternalStore} from 'react';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {initialWindowMetrics} from 'react-native-safe-area-context';
 import App from '../../App';
 import ControlPanel from './ControlPanel';
 import PanelButton from './PanelButton';
@@ -79,6 +80,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     width: PANEL_WIDTH,
     maxWidth: '100%',
+    paddingTop: initialWindowMetrics?.insets.top,
     backgroundColor: '#26221F',
   },
   toggle: {position: 'absolute', top: '30%', right: 0, opacity: 0.8},

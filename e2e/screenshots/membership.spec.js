@@ -8,7 +8,7 @@ test('the Paywall', async ({phone, capture}) => {
   await phone.tap('重试');
   await capture('paywall-loading', '橙签会员');
   await capture('paywall', '年度会员');
-  await phone.tap('订阅');
+  await phone.tap(/^订阅/);
   await capture('paywall-slow', '年度会员');
   await phone.expectText('还没有要写入的记录');
 });
@@ -22,7 +22,7 @@ test('the Paywall without a purchase', async ({phone, capture}) => {
   await phone.tap('写入');
   await phone.tap('恢复购买');
   await capture('paywall-nothing-to-restore', '没有可恢复的购买');
-  await phone.tap('订阅');
+  await phone.tap(/^订阅/);
   await capture('paywall-pending', '购买正在等待批准');
 });
 

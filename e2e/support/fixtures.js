@@ -5,8 +5,6 @@ const {Phone} = require('./phone');
 const LIBRARY_ERROR = 'Accessing element.ref was removed';
 
 const test = baseTest.extend({
-  screenSize: ['390×844', {option: true}],
-
   /** The app in the preview. Any console error or exception fails the test. */
   async phone({page}, provideFixture) {
     const errors = [];

@@ -1,7 +1,7 @@
 /** The wording of each plan, in the order of the Paywall. */
 export const PLANS = {
-  yearly: {title: '年度会员', caption: '每年自动续订'},
-  weekly: {title: '每周会员', caption: '每周自动续订'},
+  yearly: {title: '年度会员', caption: '每年自动续订', period: '年'},
+  weekly: {title: '每周会员', caption: '每周自动续订', period: '周'},
 };
 
 export const RENEWAL_TERMS = {

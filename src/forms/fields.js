@@ -50,7 +50,7 @@ export function validatePhoneNumber(number) {
 export function createPhoneField(properties) {
   return createTextField({
     ...VERBATIM,
-    placeholder: '138 0013 8000',
+    placeholder: '如 138 0013 8000',
     keyboardType: 'phone-pad',
     repair: repairGroupedDigits,
     validateFormat: validatePhoneNumber,
@@ -70,7 +70,7 @@ export function validateEmailAddress(address) {
 export function createEmailField(properties) {
   return createTextField({
     ...VERBATIM,
-    placeholder: 'name@example.com',
+    placeholder: '如 name@example.com',
     keyboardType: 'email-address',
     maxLength: MAX_EMAIL_LENGTH,
     repair: repairIdentifier,

@@ -62,7 +62,7 @@ export function validateUrl(url) {
 export function createUrlField(properties) {
   return createTextField({
     ...VERBATIM,
-    placeholder: 'example.com',
+    placeholder: '如 example.com',
     keyboardType: 'url',
     maxLength: MAX_URL_LENGTH,
     repair: repairUrl,

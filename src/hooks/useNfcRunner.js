@@ -38,15 +38,15 @@ export default function useNfcRunner() {
   const cancelJob = useCallback(() => controllerRef.current?.abort(), []);
   useFocusEffect(useCallback(() => cancelJob, [cancelJob]));
 
-  async function reportOutcome({operation}, {result, error}) {
+  function reportOutcome({operation}, {result, error}) {
     const logResult = getLogResult(error);
     if (result) {
       actions.signalSuccess();
-    } else if (logResult && logResult !== 'cancelled') {
+    } else if (![...QUIET_CODES, 'passwordRequired'].includes(error.code)) {
       actions.signalError();
     }
-    // Both writes only mirror the tag, so their failure must not hide its outcome.
-    await Promise.allSettled([
+    // Both writes only mirror the tag, so they neither delay nor hide its outcome.
+    Promise.allSettled([
       logResult && storage.operationLog.add(operation, logResult),
       result?.tagState.isChanged &&
         storage.savedTags.updateProtection(result.tagState),
@@ -71,7 +71,7 @@ export default function useNfcRunner() {
       )
       .then(attemptOutcome => mergeInterruption(attemptOutcome, interruption));
     releaseScreen();
-    await reportOutcome(job, outcome);
+    reportOutcome(job, outcome);
 
     const {error} = outcome;
     if (error?.isTagChanged && !navigation.isFocused()) {

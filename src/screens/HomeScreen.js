@@ -83,7 +83,7 @@ export default function HomeScreen({navigation}) {
             <TileButton
               icon="pencil-outline"
               title="写入"
-              caption="网址、Wi-Fi、名片"
+              caption="网址、Wi-Fi 等"
               onPress={openComposer}
             />
             <TileButton

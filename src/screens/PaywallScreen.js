@@ -33,6 +33,13 @@ function sortProducts(products = []) {
   );
 }
 
+/** On a small screen the plans are below the fold, so the button has the price. */
+function getPurchaseLabel(product) {
+  return product
+    ? `订阅 ${product.price} / ${PLANS[product.productId].period}`
+    : '订阅';
+}
+
 export default function PaywallScreen({navigation, route}) {
   const isComposerNext = route.params?.isComposerNext;
   const {membership, platform} = useServices();
@@ -45,7 +52,8 @@ export default function PaywallScreen({navigation, route}) {
   const [chosenId, setChosenId] = useState(null);
   const [outcome, setOutcome] = useState(null);
   const products = sortProducts(data);
-  const selectedId = chosenId ?? products[0]?.productId;
+  const selectedProduct =
+    products.find(({productId}) => productId === chosenId) ?? products[0];
   const isBusy = isPurchasing || isRestoring;
   const hasNoStore = data?.length === 0;
   const notice = error ? NOTICES.unavailable : NOTICES[outcome];
@@ -64,7 +72,7 @@ export default function PaywallScreen({navigation, route}) {
 
   async function purchasePlan() {
     setOutcome(null);
-    const nextOutcome = await membership.purchase(selectedId);
+    const nextOutcome = await membership.purchase(selectedProduct.productId);
     setOutcome(nextOutcome);
     if (nextOutcome === 'active') {
       showSuccessToast('会员已开通');
@@ -78,9 +86,9 @@ export default function PaywallScreen({navigation, route}) {
         <AppButton label="重试" onPress={reload} />
       ) : (
         <AppButton
-          label="订阅"
+          label={getPurchaseLabel(selectedProduct)}
           isLoading={isPurchasing}
-          isDisabled={isBusy || !selectedId}
+          isDisabled={isBusy || !selectedProduct}
           onPress={() => runTask(purchasePlan)}
         />
       )}
@@ -107,7 +115,7 @@ export default function PaywallScreen({navigation, route}) {
         <PlanOption
           key={product.productId}
           product={product}
-          isSelected={product.productId === selectedId}
+          isSelected={product === selectedProduct}
           isDisabled={isBusy}
           onSelect={() => setChosenId(product.productId)}
         />

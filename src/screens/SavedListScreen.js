@@ -90,11 +90,7 @@ export default function SavedListScreen({navigation}) {
         ]}
       />
       {(query !== '' || (rows && !isCollectionEmpty)) && (
-        <SearchField
-          label="搜索名称"
-          text={query}
-          onChangeText={setQuery}
-        />
+        <SearchField label="搜索名称" text={query} onChangeText={setQuery} />
       )}
       {renderContent()}
       <NfcSheet session={session} />

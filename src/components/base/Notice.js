@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {RADIUS, TONES} from '../../constants/theme';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Row from './Row';
@@ -14,10 +15,10 @@ export default function Notice({
 }) {
   const {colors} = useTheme();
   const {color, background} = TONES[tone];
+  useAnnouncement(text);
   return (
     <Row
       gap={10}
-      aria-live="polite"
       style={[styles.notice, {backgroundColor: colors[background]}]}>
       <AppIcon name={icon} size={18} color={color} />
       <AppText variant="caption" color={color} style={styles.text}>

@@ -22,8 +22,10 @@ export default function TileButton({
       onPress={onPress}
       style={[styles.tile, {backgroundColor: colors.surface}, style]}>
       <IconTile icon={icon} color={color} />
-      <View>
-        <AppText variant="title">{title}</AppText>
+      <View style={styles.texts}>
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </AppText>
         {caption && <AppText variant="caption">{caption}</AppText>}
       </View>
     </Touchable>
@@ -31,6 +33,7 @@ export default function TileButton({
 }
 
 const styles = StyleSheet.create({
+  texts: {maxWidth: '100%'},
   tile: {
     flexGrow: 1,
     flexBasis: 0,

@@ -1,36 +1,35 @@
-import {useRef} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {RADIUS} from '../../constants/theme';
 import AppIcon from '../base/AppIcon';
 import AppIconButton from '../base/AppIconButton';
 import Row from '../base/Row';
+import UncontrolledInput from './UncontrolledInput';
 
-/** Uncontrolled, like TextField, so that Pinyin composition works on iOS. */
-export default function SearchField({label, hasText, onChangeText}) {
+export default function SearchField({label, text, onChangeText}) {
   const {colors} = useTheme();
-  const inputRef = useRef(null);
+  const [revision, setRevision] = useState(0);
 
   function clearText() {
-    inputRef.current.clear();
     onChangeText('');
+    setRevision(revision + 1);
   }
 
   return (
     <Row gap={8} style={[styles.box, {backgroundColor: colors.surface}]}>
       <AppIcon name="magnify" />
-      <TextInput
-        ref={inputRef}
+      <UncontrolledInput
+        key={revision}
+        text={text}
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
         autoCapitalize="none"
         enterKeyHint="search"
         onChangeText={onChangeText}
-        style={[styles.input, {color: colors.onSurface}]}
+        style={styles.input}
       />
-      {hasText && (
+      {text !== '' && (
         <AppIconButton
           label="清除搜索"
           icon="close-circle"
@@ -44,5 +43,5 @@ export default function SearchField({label, hasText, onChangeText}) {
 
 const styles = StyleSheet.create({
   box: {borderRadius: RADIUS.field, paddingLeft: 14},
-  input: {flex: 1, minWidth: 0, minHeight: 46, fontSize: 16},
+  input: {minHeight: 46},
 });

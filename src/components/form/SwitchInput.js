@@ -1,21 +1,27 @@
 import {StyleSheet, View} from 'react-native';
-import {Switch, useTheme} from 'react-native-paper';
+import {useTheme} from 'react-native-paper';
 import AppText from '../base/AppText';
 import Touchable from '../base/Touchable';
 
-/** The whole row is the touch target; the switch only shows the value. */
+/** The whole row is the touch target. */
 export default function SwitchInput({field, input}) {
   const {colors} = useTheme();
+  const isOn = input.value;
   return (
     <Touchable
       role="switch"
       label={field.label}
-      aria-checked={input.value}
-      onPress={() => input.onChange(!input.value)}
+      aria-checked={isOn}
+      onPress={() => input.onChange(!isOn)}
       style={styles.row}>
       <AppText style={styles.label}>{field.label}</AppText>
-      <View aria-hidden style={styles.switch}>
-        <Switch value={input.value} color={colors.primary} />
+      <View
+        style={[
+          styles.track,
+          isOn && styles.checkedTrack,
+          {backgroundColor: isOn ? colors.primary : colors.outline},
+        ]}>
+        <View style={[styles.thumb, {backgroundColor: colors.onBrand}]} />
       </View>
     </Touchable>
   );
@@ -24,5 +30,7 @@ export default function SwitchInput({field, input}) {
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   label: {flex: 1},
-  switch: {pointerEvents: 'none'},
+  track: {width: 46, padding: 3, borderRadius: 14},
+  checkedTrack: {alignItems: 'flex-end'},
+  thumb: {width: 22, height: 22, borderRadius: 11},
 });

@@ -1,19 +1,22 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {RADIUS} from '../../constants/theme';
 import AppButton from '../base/AppButton';
 import Row from '../base/Row';
+import UncontrolledInput from './UncontrolledInput';
 import VisibilityToggle from './VisibilityToggle';
 
 /**
- * The input is uncontrolled and has no maxLength, because either breaks Pinyin
- * composition on iOS. Text that the app changes is shown by remounting it.
- * `snippet` is `{label, text}`: a button that appends `text`.
+ * Text that the app changes is shown by remounting the input. `snippet` is
+ * `{label, text}`: a button that appends `text`.
  */
 export default function TextField({field, input, hasError, snippet}) {
   const {colors} = useTheme();
-  const [shown, setShown] = useState({text: input.value, revision: 0});
+  const [mount, setMount] = useState({
+    revision: 0,
+    shouldFocus: field.isAutoFocused,
+  });
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const isSecret = field.type === 'secret';
@@ -21,17 +24,16 @@ export default function TextField({field, input, hasError, snippet}) {
   const isVerbatim = isSecret || field.isVerbatim;
   const idleBorder = isFocused ? colors.primary : colors.outline;
 
-  function replaceText(text) {
+  function replaceText(text, {shouldFocus}) {
     input.onChange(text);
-    setShown({text, revision: shown.revision + 1});
-    setIsFocused(false);
+    setMount({revision: mount.revision + 1, shouldFocus});
   }
 
   function handleBlur() {
     setIsFocused(false);
     const repairedText = field.repair?.(input.value) ?? input.value;
     if (repairedText !== input.value) {
-      replaceText(repairedText);
+      replaceText(repairedText, {shouldFocus: false});
     }
     input.onBlur();
   }
@@ -44,31 +46,25 @@ export default function TextField({field, input, hasError, snippet}) {
           styles.box,
           {borderColor: hasError ? colors.error : idleBorder},
         ]}>
-        <TextInput
-          key={shown.revision}
+        <UncontrolledInput
+          key={mount.revision}
           ref={input.ref}
           aria-label={field.label}
-          defaultValue={shown.text}
+          text={input.value}
           placeholder={field.placeholder}
-          placeholderTextColor={colors.onSurfaceVariant}
-          cursorColor={colors.primary}
           keyboardType={field.keyboardType}
           autoCapitalize={
             field.autoCapitalize ?? (isVerbatim ? 'none' : 'sentences')
           }
           autoCorrect={!isVerbatim}
           autoComplete="off"
-          autoFocus={field.isAutoFocused && shown.revision === 0}
+          autoFocus={mount.shouldFocus}
           multiline={isMultiline}
           secureTextEntry={isSecret && !isRevealed}
           onChangeText={input.onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[
-            styles.input,
-            {color: colors.onSurface},
-            isMultiline && styles.multiline,
-          ]}
+          style={[styles.input, isMultiline && styles.multiline]}
         />
         {isSecret && (
           <VisibilityToggle
@@ -83,7 +79,9 @@ export default function TextField({field, input, hasError, snippet}) {
           variant="link"
           icon="plus"
           label={snippet.label}
-          onPress={() => replaceText(input.value + snippet.text)}
+          onPress={() =>
+            replaceText(input.value + snippet.text, {shouldFocus: true})
+          }
           style={styles.snippetButton}
         />
       )}
@@ -94,12 +92,9 @@ export default function TextField({field, input, hasError, snippet}) {
 const styles = StyleSheet.create({
   box: {borderWidth: 1, borderRadius: RADIUS.field, paddingRight: 4},
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: 50,
     paddingHorizontal: 14,
     paddingVertical: 12,
-    fontSize: 16,
   },
   multiline: {minHeight: 132, maxHeight: 240, textAlignVertical: 'top'},
   snippetButton: {alignSelf: 'flex-start', marginLeft: -8},

@@ -24,7 +24,7 @@ export default function AppDialog({
       contentStyle={[styles.dialog, background]}
       blurStyle={background}
       headerStyle={styles.emptyHeader}>
-      <View aria-hidden={!isOpen} style={styles.content}>
+      <View collapsable={false} aria-hidden={!isOpen} style={styles.content}>
         <AppText variant="heading" role="heading" align="center">
           {title}
         </AppText>

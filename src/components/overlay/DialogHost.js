@@ -16,7 +16,10 @@ export default function DialogHost({children}) {
 
   useEffect(() => {
     if (dialog && !dialog.isOpen) {
-      const timer = setTimeout(() => setDialog(null), UNMOUNT_DELAY_MS);
+      const timer = setTimeout(
+        () => setDialog(current => (current.isOpen ? current : null)),
+        UNMOUNT_DELAY_MS,
+      );
       return () => clearTimeout(timer);
     }
   }, [dialog]);

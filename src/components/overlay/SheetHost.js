@@ -15,7 +15,11 @@ export default function SheetHost({children}) {
   return (
     <SheetHostContext value={registerSheet}>
       <Portal.Host>
-        <View aria-hidden={sheetCount > 0} style={styles.content}>
+        {/* A flattened view would reparent the navigator when aria-hidden changes. */}
+        <View
+          collapsable={false}
+          aria-hidden={sheetCount > 0}
+          style={styles.content}>
           {children}
         </View>
       </Portal.Host>

@@ -7,8 +7,8 @@ import AppIcon from '../base/AppIcon';
 import AppText from '../base/AppText';
 import Row from '../base/Row';
 
-// Clears a screen's pinned button.
-const BOTTOM_OFFSET = 96;
+// Below the header, where neither a pinned button nor a sheet is covered.
+const TOP_OFFSET = 56;
 
 export default function ToastHost() {
   const {colors} = useTheme();
@@ -30,8 +30,7 @@ export default function ToastHost() {
 
   return (
     <Toast
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      topOffset={insets.top + TOP_OFFSET}
       config={{
         success: toast => renderToast('check-circle', toast),
         error: toast => renderToast('alert-circle', toast),

@@ -7,10 +7,20 @@ const MAX_LEVEL_M_BYTES = 2331;
 export const MAX_QR_BYTES = 2953;
 
 const SIZE = 256;
-// Four modules of the smallest code, which has 21, and more of any other.
-const QUIET_ZONE = (SIZE * 4) / 21;
+const QUIET_MODULE_COUNT = 4;
+const MIN_SIDE_MODULE_COUNT = 21;
+
+/** A code has a module for each bit, which gives a lower bound of its side. */
+function getQuietZone(byteCount) {
+  const sideModuleCount = Math.max(
+    MIN_SIDE_MODULE_COUNT,
+    Math.sqrt(8 * byteCount),
+  );
+  return (SIZE * QUIET_MODULE_COUNT) / sideModuleCount;
+}
 
 export default function QrImage({text, ref}) {
+  const byteCount = Buffer.byteLength(text);
   return (
     <View
       ref={ref}
@@ -22,8 +32,8 @@ export default function QrImage({text, ref}) {
       <QRCode
         value={text}
         size={SIZE}
-        quietZone={QUIET_ZONE}
-        ecl={Buffer.byteLength(text) > MAX_LEVEL_M_BYTES ? 'L' : 'M'}
+        quietZone={getQuietZone(byteCount)}
+        ecl={byteCount > MAX_LEVEL_M_BYTES ? 'L' : 'M'}
       />
     </View>
   );

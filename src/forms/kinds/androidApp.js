@@ -14,7 +14,7 @@ export default {
       ...VERBATIM,
       name: 'packageName',
       label: '应用包名',
-      placeholder: 'com.tencent.mm',
+      placeholder: '如 com.tencent.mm',
       keyboardType: 'ascii-capable',
       maxLength: 255,
       repair: repairIdentifier,

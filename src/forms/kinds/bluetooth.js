@@ -23,7 +23,7 @@ export default {
       ...VERBATIM,
       name: 'mac',
       label: '蓝牙地址',
-      placeholder: '00:1A:7D:DA:71:13',
+      placeholder: '如 00:1A:7D:DA:71:13',
       keyboardType: 'ascii-capable',
       autoCapitalize: 'characters',
       repair: repairMac,

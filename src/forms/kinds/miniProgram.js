@@ -28,7 +28,7 @@ export default {
     createUrlField({
       name: 'url',
       label: '小程序链接',
-      placeholder: 'weixin://dl/business/?t=…',
+      placeholder: '如 weixin://dl/business/?t=…',
       validateFormat: validateLink,
       getHint,
     }),

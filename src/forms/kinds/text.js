@@ -7,7 +7,7 @@ export default {
       name: 'text',
       label: '文本',
       type: 'multiline',
-      placeholder: '欢迎光临，请碰一碰点单',
+      placeholder: '如 欢迎光临，请碰一碰点单',
       maxLength: 2000,
     }),
   ],

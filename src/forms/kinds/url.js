@@ -5,7 +5,7 @@ export default {
     createUrlField({
       name: 'url',
       label: '网址',
-      placeholder: 'example.com/menu',
+      placeholder: '如 example.com/menu',
     }),
   ],
 };

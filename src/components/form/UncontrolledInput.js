@@ -1,0 +1,31 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput, useWindowDimensions} from 'react-native';
+import {useTheme} from 'react-native-paper';
+
+function InputWithInitialText({text, ...inputProps}) {
+  const [initialText] = useState(text);
+  return <TextInput defaultValue={initialText} {...inputProps} />;
+}
+
+/**
+ * A text input that shows `text` as it was when the input mounted. It has no
+ * `value` or `maxLength`, because either breaks Pinyin composition on iOS.
+ */
+export default function UncontrolledInput({style, ...inputProps}) {
+  const {colors, dark} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  return (
+    <InputWithInitialText
+      // The native input returns to its default text when either changes.
+      key={`${dark}:${fontScale}`}
+      placeholderTextColor={colors.onSurfaceVariant}
+      cursorColor={colors.primary}
+      style={[styles.input, {color: colors.onSurface}, style]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {flex: 1, minWidth: 0, fontSize: 16},
+});
