@@ -3,7 +3,7 @@ import {createError} from '../../utils/errors';
 import {FIRST_USER_PAGE} from './chips';
 
 // Offsets from the chip's configPage, which is CFG0.
-export const ACCESS_PAGE_OFFSET = 1;
+const ACCESS_PAGE_OFFSET = 1;
 export const PASSWORD_PAGE_OFFSET = 2;
 export const PACK_PAGE_OFFSET = 3;
 
