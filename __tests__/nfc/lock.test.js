@@ -78,6 +78,15 @@ describe.each(PLATFORMS)('locking on %s', platform => {
     });
   });
 
+  test('refuses to make a truncated record permanent', async () => {
+    const messageBytes = createMessage(40).slice(0, 20);
+    const tag = createType2Tag({chipName: 'ntag213', uid: UID, messageBytes});
+    await expect(lockTag(tag)).rejects.toMatchObject({
+      code: 'malformed',
+      isTagChanged: false,
+    });
+  });
+
   test('asks for the password of a protected tag', async () => {
     await expect(lockTag('passwordWritesOnly')).rejects.toMatchObject({
       code: 'passwordRequired',

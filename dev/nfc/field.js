@@ -4,7 +4,7 @@ import {SAMPLE_TAGS} from '../sampleTags';
 const STICKER_ID_PATTERN = /^sticker(\d+)$/;
 
 /** Runs `callback` after `durationMs`, with no timer at 0. Returns its cancel. */
-export function schedule(durationMs, callback) {
+export function scheduleCallback(durationMs, callback) {
   if (durationMs > 0) {
     const timer = setTimeout(callback, durationMs);
     return () => clearTimeout(timer);
@@ -95,7 +95,7 @@ export function createField(device) {
           cancelArrival?.();
           cancelArrival = null;
         } else {
-          cancelArrival ??= schedule(tagDelayMs, () => {
+          cancelArrival ??= scheduleCallback(tagDelayMs, () => {
             unsubscribe();
             onTag(startContact());
           });
@@ -125,7 +125,7 @@ export function createField(device) {
         contact.isPresent &&= !fault.isRemoval;
       }
       await new Promise(resolve =>
-        schedule(device.settings.commandDelayMs, resolve),
+        scheduleCallback(device.settings.commandDelayMs, resolve),
       );
       return currentContact.isPresent && !hasFault ? {response} : null;
     },

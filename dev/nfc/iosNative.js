@@ -1,4 +1,4 @@
-import {listRecords, schedule} from './field';
+import {listRecords, scheduleCallback} from './field';
 
 const TECHS = {type2: 'mifare', iso7816: 'IsoDep', iso15693: 'iso15693'};
 const CONNECTION_LOST = 'NFCError:100';
@@ -21,7 +21,7 @@ export function createIosNative({device, field, emitEvent}) {
     if (status) {
       publishSheet(status);
       await new Promise(resolve =>
-        schedule(device.settings.tagDelayMs, resolve),
+        scheduleCallback(device.settings.tagDelayMs, resolve),
       );
     }
     const {request} = session;

@@ -34,7 +34,10 @@ const FAILURES = {
   readOnly: error => ({
     icon: 'lock-outline',
     title: '标签是只读的',
-    advice: `${describeChange(error)}它已被锁定，无法再修改，请换一个标签。`,
+    // After a WRITE, readOnly means that the tag refused the first one.
+    advice: error.isTagChanged
+      ? '标签拒绝了写入，内容没有改动。它可能被锁定或有其他保护，请换一个标签。'
+      : `${describeChange(error)}它已被锁定，无法再修改，请换一个标签。`,
   }),
   capacity: (error, job) => ({
     icon: 'database-alert-outline',
@@ -103,10 +106,10 @@ const FAILURES = {
     title: '标签已有其他内容',
     advice: `${describeChange(error)}覆盖后，原来的内容无法恢复。`,
   }),
-  alreadyWritten: () => ({
+  alreadyWritten: ({value}) => ({
     icon: 'tag-check-outline',
     title: '这个标签已经写好了',
-    advice: '没有重复写入，请换下一个标签。',
+    advice: `它是这一批的“${value}”。没有重复写入，请换下一个标签。`,
   }),
   unfinishedTags: error => ({
     icon: 'tag-arrow-left-outline',

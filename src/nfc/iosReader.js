@@ -2,12 +2,13 @@ import {createError} from '../utils/errors';
 import {ignoreError, mapLibraryError} from './libraryErrors';
 import {assertSameTag} from './session';
 import {NFC_STEP} from './steps';
-import {delay, waitForReconnection} from './timing';
+import {waitMs, waitForReconnection} from './timing';
 
 const TAG_TYPES = {IsoDep: 'iso7816', iso15693: 'iso15693'};
 const BUSY_RETRY_COUNT = 6;
 const BUSY_RETRY_DELAY_MS = 500;
-const QUIET_CODES = ['cancelled', 'timeout'];
+const READ_ATTEMPT_COUNT = 2;
+const MESSAGELESS_CODES = ['cancelled', 'timeout'];
 
 /** Returns the Core NFC side of one NFC session, with the system sheet. */
 export function createIosReader({nfcLibrary, session, messages}) {
@@ -27,7 +28,7 @@ export function createIosReader({nfcLibrary, session, messages}) {
       if (error.code !== 'busy' || retryCount === 0) {
         throw error;
       }
-      await delay(BUSY_RETRY_DELAY_MS);
+      await waitMs(BUSY_RETRY_DELAY_MS);
       await requestTag(retryCount - 1);
     }
   }
@@ -41,10 +42,43 @@ export function createIosReader({nfcLibrary, session, messages}) {
   async function showOutcome(failure) {
     if (!failure) {
       await manager.setAlertMessageIOS(messages.successMessage);
-    } else if (!QUIET_CODES.includes(failure.code)) {
+    } else if (!MESSAGELESS_CODES.includes(failure.code)) {
       const message = messages.getFailureMessage(failure);
       await manager.invalidateSessionWithErrorIOS(message);
     }
+  }
+
+  /** Resolves to `{capacity, isWritable}`, or to null without NDEF. */
+  async function getNdefStatus() {
+    const {status, capacity} = await callLibrary(() =>
+      manager.ndefHandler.getNdefStatus(),
+    );
+    return status === NdefStatus.NotSupported
+      ? null
+      : {capacity, isWritable: status === NdefStatus.ReadWrite};
+  }
+
+  /**
+   * Resolves to the records on the tag, or to null if damaged. Damage has no
+   * error of its own: it is a read that fails twice while the tag still responds.
+   */
+  async function readRecords() {
+    for (let attempt = 0; attempt < READ_ATTEMPT_COUNT; attempt++) {
+      try {
+        const {ndefMessage} = await callLibrary(() =>
+          manager.ndefHandler.getNdefMessage(),
+        );
+        return ndefMessage;
+      } catch (error) {
+        if (error.cause instanceof NfcError.ZeroLengthMessage) {
+          return [];
+        }
+        if (error.code !== 'lost' || !(await getNdefStatus())) {
+          throw error;
+        }
+      }
+    }
+    return null;
   }
 
   return {
@@ -86,29 +120,8 @@ export function createIosReader({nfcLibrary, session, messages}) {
       assertSameTag(session, (await getTagInfo()).id);
     },
 
-    /** Resolves to `{capacity, isWritable}`, or to null without NDEF. */
-    async getNdefStatus() {
-      const {status, capacity} = await callLibrary(() =>
-        manager.ndefHandler.getNdefStatus(),
-      );
-      return status === NdefStatus.NotSupported
-        ? null
-        : {capacity, isWritable: status === NdefStatus.ReadWrite};
-    },
-
-    async readRecords() {
-      try {
-        const {ndefMessage} = await callLibrary(() =>
-          manager.ndefHandler.getNdefMessage(),
-        );
-        return ndefMessage;
-      } catch (error) {
-        if (error.cause instanceof NfcError.ZeroLengthMessage) {
-          return [];
-        }
-        throw error;
-      }
-    },
+    getNdefStatus,
+    readRecords,
 
     writeMessage: bytes =>
       callLibrary(() =>

@@ -31,6 +31,8 @@ function trackReplacedMessage(changeContent) {
     const canUndo =
       tag.uid &&
       usedBytes > 0 &&
+      // Other apps write past the limit that this app keeps to.
+      usedBytes <= tagState.availableBytes &&
       messageBytes &&
       !areBytesEqual(messageBytes, tagState.messageBytes);
     return {tagState, replacedMessage: canUndo ? messageBytes : null};

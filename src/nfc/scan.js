@@ -1,5 +1,5 @@
 /** Returns the plain JSON form of `tagState` that screens show and storage saves. */
-function createTag(tagState, records) {
+function serializeTag(tagState, records) {
   const {uid, tagType, capacityBytes, usedBytes} = tagState;
   const {writable, locked, passwordScope} = tagState;
   return {
@@ -25,7 +25,7 @@ export function createScan({result, error}) {
     return null;
   }
   return {
-    tag: createTag(tagState, records),
+    tag: serializeTag(tagState, records),
     problem: error?.code === 'malformed' ? 'damaged' : error?.reason,
     pages: tagState.pages,
     pageCount: tagState.pageCount,

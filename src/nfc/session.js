@@ -2,7 +2,7 @@ import {createError} from '../utils/errors';
 import {ignoreError, mapLibraryError} from './libraryErrors';
 import {NFC_STEP} from './steps';
 
-const QUIET_CODES = ['cancelled', 'timeout', 'disabled'];
+const EARLY_EXIT_CODES = ['cancelled', 'timeout', 'disabled'];
 
 /** Returns the state of one NFC session. Once closed, it calls no library. */
 export function createSession(nfcLibrary, onStep) {
@@ -63,7 +63,7 @@ export function createSession(nfcLibrary, onStep) {
     /** Returns the rejection for `error`. No exit is quiet after a WRITE. */
     createFailure(error) {
       const failure =
-        isTagChanged && QUIET_CODES.includes(error.code)
+        isTagChanged && EARLY_EXIT_CODES.includes(error.code)
           ? createError('lost', `code=${error.code} after a WRITE`, {
               cause: error,
             })

@@ -5,6 +5,7 @@ import {NFC_STEP} from './steps';
 import {
   EMPTY_RECORD_BYTES,
   assertIntact,
+  assertLockable,
   assertWritable,
   createIncompatibleError,
   createTagState,
@@ -26,7 +27,7 @@ export async function lockWithSystem(context, state, readState) {
   if (!state.writable) {
     return {...state, isChanged: false};
   }
-  assertIntact(state);
+  assertLockable(state);
   // The system's NDEF calls cannot authenticate.
   if (!foundTag.isLockable || state.passwordScope) {
     throw createIncompatibleError('lockUnsupported', state);

@@ -1,4 +1,5 @@
 import {getStoredSize} from '../ndef';
+import {splitRecords} from '../ndef/framing';
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
 
@@ -52,6 +53,12 @@ export function assertIntact(tagState) {
       {tagState},
     );
   }
+}
+
+/** Throws `malformed` for damaged content, which a lock would make permanent. */
+export function assertLockable(tagState) {
+  assertIntact(tagState);
+  splitRecords(tagState.messageBytes);
 }
 
 /** Throws `readOnly` or `capacity` unless the tag can take `messageBytes`. */

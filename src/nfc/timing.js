@@ -2,7 +2,7 @@ import {createError} from '../utils/errors';
 
 const RECONNECT_TIMEOUT_MS = 2000;
 
-export function delay(durationMs) {
+export function waitMs(durationMs) {
   return new Promise(resolve => setTimeout(resolve, durationMs));
 }
 

@@ -107,6 +107,11 @@ describe('an enabled mirror', () => {
   });
 });
 
+test('a mirror page without a mirror mode does not block a write', async () => {
+  const tag = createTag('ntag213', {pages: {0x29: '040007FF40'}});
+  expect((await writeTag(connectTag(tag), MESSAGE)).isChanged).toBe(true);
+});
+
 describe('AUTH0 set by another app', () => {
   const connectWithAuth0 = auth0Hex =>
     connectTag(createTag('ntag213', {pages: {0x29: `040000${auth0Hex}`}}));

@@ -35,9 +35,12 @@ export function createChannel(connection, onProgress) {
     return response && isValid(response) ? response : null;
   }
 
-  async function assertAnswers(command, responseSize) {
+  async function assertResponse(command, responseSize) {
     if (!(await transceive(command, hasLength(responseSize)))) {
-      throw createError('lost', `tag uid=${connection.uid} stopped answering`);
+      throw createError(
+        'lost',
+        `tag uid=${connection.uid} sent no response to opcode=${command[0]}`,
+      );
     }
   }
 
@@ -45,7 +48,7 @@ export function createChannel(connection, onProgress) {
   async function reactivate() {
     await connection.reconnect();
     if (provenPassword) {
-      await assertAnswers([PWD_AUTH, ...provenPassword], PACK_SIZE);
+      await assertResponse([PWD_AUTH, ...provenPassword], PACK_SIZE);
     }
   }
 
@@ -59,7 +62,7 @@ export function createChannel(connection, onProgress) {
     }
     // Android can report a reconnection before it notices that the tag is gone.
     if (hasVersion) {
-      await assertAnswers([GET_VERSION], VERSION_SIZE);
+      await assertResponse([GET_VERSION], VERSION_SIZE);
     }
     return null;
   }

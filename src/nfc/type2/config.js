@@ -1,6 +1,6 @@
 import {areBytesEqual} from '../../utils/bytes';
 import {createError} from '../../utils/errors';
-import {FIRST_USER_PAGE} from './chips';
+import {FIRST_USER_PAGE, isNtag21x} from './chips';
 
 // Offsets from the chip's configPage, which is CFG0.
 const ACCESS_PAGE_OFFSET = 1;
@@ -19,13 +19,15 @@ export async function readConfig({chip, memory}) {
   if (!accessBytes) {
     return null;
   }
-  const [, , mirrorPage, auth0] = await memory.readPage(chip.configPage);
+  const [mirror, , mirrorPage, auth0] = await memory.readPage(chip.configPage);
+  // NTAG210 and NTAG212 have no mode bits: the page alone enables their mirror.
+  const hasMirrorMode = !isNtag21x(chip) || (mirror & MIRROR_MODE_MASK) !== 0;
   return {
     auth0,
     isProtected: auth0 <= chip.configPage + PACK_PAGE_OFFSET,
     isReadProtected: Boolean(accessBytes[0] & PROT_BIT),
     isLocked: Boolean(accessBytes[0] & CFGLCK_BIT),
-    isMirrorEnabled: mirrorPage >= FIRST_USER_PAGE,
+    isMirrorEnabled: hasMirrorMode && mirrorPage >= FIRST_USER_PAGE,
   };
 }
 

@@ -31,7 +31,10 @@ async function readContainer(memory) {
     return {containerBytes: size * CONTAINER_SIZE_UNIT};
   }
   const isBlank = bytes.every(byte => byte === 0);
-  return {containerBytes: 0, defect: isBlank ? 'unformatted' : 'notNdef'};
+  return {
+    containerBytes: 0,
+    incompatibleReason: isBlank ? 'unformatted' : 'notNdef',
+  };
 }
 
 /** The factory TLV only restates the default, so a message may replace it. */
@@ -79,19 +82,21 @@ async function readUserPages(memory, userEndAddress) {
 /**
  * Resolves to the tag's `state` and to what a change needs besides: `config`,
  * the TLV `layout`, the end addresses of user memory and of the data area that
- * the container declares, and the container's `defect`, if any.
+ * the container declares, and `incompatibleReason` if it is unusable.
  */
 export async function inspectTag(tag, {isFullRead = false} = {}) {
   const {uid, chip, memory} = tag;
   const config = tag.isConfigWithheld ? null : await readConfig(tag);
-  const {containerBytes, defect} = await readContainer(memory);
+  const {containerBytes, incompatibleReason} = await readContainer(memory);
   const capacityBytes =
     chip?.capacityBytes ?? Math.min(containerBytes, MAX_UNIDENTIFIED_CAPACITY);
   const userEndAddress = FIRST_USER_ADDRESS + capacityBytes;
   const dataEndAddress =
     FIRST_USER_ADDRESS + Math.min(containerBytes, capacityBytes);
   // Other apps write past the declared area, so reading covers all user memory.
-  const layout = defect ? null : await readLayout(memory, userEndAddress);
+  const layout = incompatibleReason
+    ? null
+    : await readLayout(memory, userEndAddress);
   const contentFields = layout && {
     messageBytes: layout.messageBytes,
     availableBytes: await countAvailableBytes(tag, layout, dataEndAddress),
@@ -110,20 +115,30 @@ export async function inspectTag(tag, {isFullRead = false} = {}) {
     ...contentFields,
     ...createPageMap(tag, layout, userEndAddress),
   });
-  return {state, config, layout, userEndAddress, dataEndAddress, defect};
+  return {
+    state,
+    config,
+    layout,
+    userEndAddress,
+    dataEndAddress,
+    incompatibleReason,
+  };
 }
 
 /** Like `inspectTag`, but throws `incompatible` for an unusable container. */
 export async function inspectNdefTag(tag, options) {
   const inspection = await inspectTag(tag, options);
-  if (inspection.defect) {
-    throw createIncompatibleError(inspection.defect, inspection.state);
+  if (inspection.incompatibleReason) {
+    throw createIncompatibleError(
+      inspection.incompatibleReason,
+      inspection.state,
+    );
   }
   return inspection;
 }
 
 /** Resolves to an operation's result: the state, and whether it wrote. */
-export async function getResult(tag) {
+export async function readOperationResult(tag) {
   const {state} = await inspectTag(tag);
   return {...state, isChanged: tag.channel.hasWritten()};
 }

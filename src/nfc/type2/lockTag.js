@@ -1,8 +1,8 @@
 import {createError} from '../../utils/errors';
 import {NFC_STEP} from '../steps';
-import {assertIntact, createIncompatibleError} from '../tagState';
+import {assertLockable, createIncompatibleError} from '../tagState';
 import {isNtag21x} from './chips';
-import {getResult, inspectNdefTag} from './inspectTag';
+import {readOperationResult, inspectNdefTag} from './inspectTag';
 import {listPendingLockWrites} from './lockBits';
 import {authenticate, openTag} from './openTag';
 
@@ -11,15 +11,14 @@ export async function lockTag(connection, {password, onProgress} = {}) {
   const tag = await openTag(connection, {password, onProgress});
   const {state, config} = await inspectNdefTag(tag);
   if (state.writable) {
-    // Damaged content can be repaired only while the tag is writable.
-    assertIntact(state);
+    assertLockable(state);
   }
   if (!isNtag21x(tag.chip)) {
     throw createIncompatibleError('lockUnsupported', state);
   }
   const writes = await listPendingLockWrites(tag);
   if (writes.length === 0) {
-    return getResult(tag);
+    return readOperationResult(tag);
   }
   if (config.isProtected) {
     await authenticate(tag);
@@ -35,5 +34,5 @@ export async function lockTag(connection, {password, onProgress} = {}) {
     const message = `lock bits of pages=${pendingPages} read back clear`;
     throw createError('verifyFailed', message);
   }
-  return getResult(tag);
+  return readOperationResult(tag);
 }

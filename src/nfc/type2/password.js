@@ -10,7 +10,7 @@ import {
   writeAccess,
   writeAuth0,
 } from './config';
-import {getResult, inspectTag} from './inspectTag';
+import {readOperationResult, inspectTag} from './inspectTag';
 import {authenticate, openTag} from './openTag';
 
 const PASSWORD_SIZE = 4;
@@ -70,12 +70,15 @@ export async function setPassword(connection, newPassword, options = {}) {
       `invalid newPassword.length=${newPassword.length} or scope=${scope}`,
     );
   }
-  const {tag, state, config, defect} = await openNtag21x(connection, {
-    password,
-    onProgress,
-  });
-  if (defect) {
-    throw createIncompatibleError(defect, state);
+  const {tag, state, config, incompatibleReason} = await openNtag21x(
+    connection,
+    {
+      password,
+      onProgress,
+    },
+  );
+  if (incompatibleReason) {
+    throw createIncompatibleError(incompatibleReason, state);
   }
   assertConfigUnlocked(tag, config);
 
@@ -85,14 +88,14 @@ export async function setPassword(connection, newPassword, options = {}) {
   onProgress?.(NFC_STEP.VERIFYING);
   await verifyPassword(tag, newPassword);
   await writeAuth0(tag, SCOPES[scope].auth0);
-  return getResult(tag);
+  return readOperationResult(tag);
 }
 
 /** Restores the factory AUTH0, PROT, PWD and PACK, whichever still differ. */
 export async function removePassword(connection, {password, onProgress} = {}) {
   const {tag, config} = await openNtag21x(connection, {password, onProgress});
   if (config.isLocked && !config.isProtected) {
-    return getResult(tag);
+    return readOperationResult(tag);
   }
   assertConfigUnlocked(tag, config);
 
@@ -103,5 +106,5 @@ export async function removePassword(connection, {password, onProgress} = {}) {
     onProgress?.(NFC_STEP.VERIFYING);
     await verifyPassword(tag, FACTORY_PASSWORD);
   }
-  return getResult(tag);
+  return readOperationResult(tag);
 }

@@ -5,7 +5,7 @@ import {NFC_STEP} from '../steps';
 import {assertWritable} from '../tagState';
 import {FIRST_USER_ADDRESS, PAGE_SIZE, getPageIndex} from './chips';
 import {assertConfigUnlocked, disableMirror} from './config';
-import {getResult, inspectNdefTag} from './inspectTag';
+import {readOperationResult, inspectNdefTag} from './inspectTag';
 import {authenticate, openTag} from './openTag';
 import {NDEF_TLV, TERMINATOR_TLV, encodeMessageTlv, listAddresses} from './tlv';
 
@@ -140,7 +140,7 @@ export async function writeTag(connection, messageBytes, options = {}) {
     onProgress?.(NFC_STEP.VERIFYING);
     await verifyWrites(memory, image, writes, messageBytes);
   }
-  return getResult(tag);
+  return readOperationResult(tag);
 }
 
 export function eraseTag(connection, options) {

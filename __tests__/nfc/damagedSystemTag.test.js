@@ -1,0 +1,30 @@
+import {createNdefTag} from '../../dev/tags/ndefTag';
+import {UID, createMessage, createPhone} from '../support/nfcPhone';
+
+function createIphoneWithDamagedTag() {
+  const messageBytes = createMessage(40).slice(0, 20);
+  return createPhone(
+    'ios',
+    createNdefTag({family: 'iso7816', uid: UID, capacity: 254, messageBytes}),
+  );
+}
+
+test('iOS reads a damaged system NDEF tag as malformed', async () => {
+  const {runSession} = createIphoneWithDamagedTag();
+  await expect(runSession(tag => tag.read())).rejects.toMatchObject({
+    code: 'malformed',
+  });
+});
+
+test('iOS can rewrite a damaged system NDEF tag', async () => {
+  const {runSession} = createIphoneWithDamagedTag();
+  const {messageBytes} = await runSession(tag => tag.write(createMessage(30)));
+  expect(messageBytes).toEqual(createMessage(30));
+});
+
+test('iOS does not mistake a signal drop for damage', async () => {
+  const {runSession, simulator} = createPhone('ios', 'iso7816');
+  simulator.dropSignalAtCommand(1);
+  const {usedBytes} = await runSession(tag => tag.read());
+  expect(usedBytes).toBeGreaterThan(0);
+});
