@@ -39,13 +39,13 @@ test.each([
     'https://a.cn/?t=%E6%A1%8C%201%26a%3D%24%26',
   ],
   ['https://{n}.a.cn', 'b.cn/', 'https://b.cn%2F.a.cn'],
-  ['{n}', 'https://a.cn/?b=1&c=%20', 'https://a.cn/?b=1&c=%20'],
+  ['https://{n}', 'https://a.cn/?b=1&c=%20', 'https://a.cn/?b=1&c=%20'],
   ['https://{n}', 'https://a.cn/1', 'https://a.cn/1'],
   ['https://｛n｝', 'ｈｔｔｐ：//a。cn', 'http://a.cn'],
   ['https://{n}', 'weixin://dl/business', 'weixin://dl/business'],
   ['https://{n}', 'a.cn/1', 'https://a.cn/1'],
-  ['{n}', 'a.cn:8080/1', 'https://a.cn:8080/1'],
-  ['{n}', 'tel:110', 'tel:110'],
+  ['https://{n}', 'a.cn:8080/1', 'https://a.cn:8080/1'],
+  ['https://{n}', 'tel:110', 'tel:110'],
 ])('fills the URL %s with %s', (url, value, expectedUrl) => {
   expect(fillRecords([createUrlRecord(url)], value)).toEqual([
     createUrlRecord(expectedUrl),

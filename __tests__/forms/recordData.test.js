@@ -6,7 +6,7 @@ import {
 } from '../../src/forms';
 
 test('a new form starts with its defaults', () => {
-  expect(getFormValues('wifi')).toEqual({
+  expect(getFormValues(RECORD_FORMS.wifi.fields)).toEqual({
     ssid: '',
     auth: 'wpa2',
     password: '',
@@ -15,14 +15,17 @@ test('a new form starts with its defaults', () => {
 });
 
 test('existing data replaces the defaults', () => {
-  expect(getFormValues('sms', {number: '110'})).toEqual({
+  expect(getFormValues(RECORD_FORMS.sms.fields, {number: '110'})).toEqual({
     number: '110',
     body: '',
   });
 });
 
 test('empty optional fields are omitted', () => {
-  const values = getFormValues('contact', {name: '林小橙', org: ' '});
+  const values = getFormValues(RECORD_FORMS.contact.fields, {
+    name: '林小橙',
+    org: ' ',
+  });
   expect(getRecordData('contact', values)).toStrictEqual({name: '林小橙'});
 });
 
@@ -52,7 +55,10 @@ test('new text is in Chinese', () => {
 });
 
 test('edited text keeps its language', () => {
-  const values = getFormValues('text', {text: 'Hello', lang: 'en'});
+  const values = getFormValues(RECORD_FORMS.text.fields, {
+    text: 'Hello',
+    lang: 'en',
+  });
   expect(getRecordData('text', values).lang).toBe('en');
 });
 
@@ -73,8 +79,8 @@ test('the mini-program preset gives its link, then WeChat', () => {
 test.each(Object.keys(RECORD_FORMS))(
   'an empty %s form gives records to measure',
   kind => {
-    expect(createRecordsFromForm(kind, getFormValues(kind))).not.toHaveLength(
-      0,
-    );
+    expect(
+      createRecordsFromForm(kind, getFormValues(RECORD_FORMS[kind].fields)),
+    ).not.toHaveLength(0);
   },
 );

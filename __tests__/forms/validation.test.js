@@ -12,7 +12,7 @@ function getField(kind, name) {
 function getError(kind, name, value) {
   return validateField(
     getField(kind, name),
-    getFormValues(kind, {[name]: value}),
+    getFormValues(RECORD_FORMS[kind].fields, {[name]: value}),
   );
 }
 
@@ -37,6 +37,12 @@ describe('repair', () => {
     ['bluetooth', 'mac', '00-1a-7d-da-71-13', '00:1A:7D:DA:71:13'],
     ['bluetooth', 'mac', '001a7dda7113', '00:1A:7D:DA:71:13'],
     ['contact', 'org', ' 小橙（北京） ', '小橙（北京）'],
+    ['url', 'url', 'https://https://a.cn', 'https://a.cn'],
+    ['url', 'url', '网址：https://a.cn', 'https://a.cn'],
+    ['url', 'url', '{n}', 'https://{n}'],
+    ['email', 'to', 'mailto:a@b.cn', 'a@b.cn'],
+    ['email', 'to', '张三 <a@b.cn>；', 'a@b.cn'],
+    ['phone', 'number', '+86 (0)10 1234 5678', '+861012345678'],
     ['androidApp', 'packageName', 'com。tencent。mm ', 'com.tencent.mm'],
   ])('%s.%s turns %j into %j', (kind, name, input, expected) => {
     expect(getRecordData(kind, {[name]: input})[name]).toBe(expected);
@@ -55,6 +61,16 @@ describe('repair', () => {
 });
 
 describe('validation', () => {
+  test.each([
+    ['url', 'url', 'www.example.com:menu', '请输入完整的网址'],
+    ['url', 'url', 'example.com{n}', '不能紧跟在域名后面'],
+    ['email', 'to', '邮箱：a@b.cn', '请输入一个完整的邮箱地址'],
+    ['email', 'to', 'a@qq，com', '请输入一个完整的邮箱地址'],
+    ['email', 'to', 'a@b.cn。', '请输入一个完整的邮箱地址'],
+  ])('%s.%s refuses the ambiguous %j', (kind, name, value, message) => {
+    expect(getError(kind, name, value)).toContain(message);
+  });
+
   test.each([
     ['url', 'url', 'a.cn/menu?table={n}'],
     ['url', 'url', '例子.中国'],
@@ -122,7 +138,7 @@ describe('validation', () => {
   });
 
   test('an open network needs no password', () => {
-    const values = getFormValues('wifi', {auth: 'open'});
+    const values = getFormValues(RECORD_FORMS.wifi.fields, {auth: 'open'});
     expect(validateField(getField('wifi', 'password'), values)).toBeUndefined();
   });
 
@@ -144,7 +160,7 @@ describe('hints', () => {
     ['ssid', 'Cafe ', '空格'],
     ['password', 'ｌatte123', '全角'],
   ])('wifi.%s explains the value %j', (name, value, expected) => {
-    const values = getFormValues('wifi', {[name]: value});
+    const values = getFormValues(RECORD_FORMS.wifi.fields, {[name]: value});
     expect(getField('wifi', name).getHint(values)).toContain(expected);
   });
 });

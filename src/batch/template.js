@@ -8,7 +8,7 @@ export const PLACEHOLDER = '{n}';
 // Chinese keyboards type full-width braces.
 const PLACEHOLDER_PATTERN = /[{｛]n[}｝]/;
 // The editor accepts a URL only with a scheme, which a pasted link repeats.
-const WHOLE_LINK_TEMPLATES = [PLACEHOLDER, `https://${PLACEHOLDER}`];
+const WHOLE_LINK_TEMPLATE = `https://${PLACEHOLDER}`;
 
 /** Returns the text around each placeholder: a single part if there is none. */
 function splitTemplate({kind, data}) {
@@ -21,7 +21,7 @@ function isTemplate(record) {
 }
 
 function fillUrl(parts, value) {
-  return WHOLE_LINK_TEMPLATES.includes(parts.join(PLACEHOLDER))
+  return parts.join(PLACEHOLDER) === WHOLE_LINK_TEMPLATE
     ? getRecordData('url', {url: value}).url
     : parts.join(escapeComponent(value));
 }

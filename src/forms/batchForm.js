@@ -16,6 +16,15 @@ const MAX_LIST_LENGTH = 200000;
 const isCounter = ({source}) => source === 'counter';
 const isPasswordEnabled = ({hasPassword}) => hasPassword;
 
+function validateStart(records, start) {
+  if (!/^\d+$/.test(start)) {
+    return '起始编号只能包含数字，如 1 或 001';
+  }
+  if (findInvalidValue({records, values: [start]})) {
+    return '换成编号后不是完整的网址，请改用“粘贴列表”';
+  }
+}
+
 function validateCount(text) {
   const count = Number(text);
   if (!/^\d+$/.test(text) || count < 1 || count > MAX_BATCH_SIZE) {
@@ -63,8 +72,7 @@ export function createValueFields(records) {
       defaultValue: '1',
       maxLength: MAX_START_LENGTH,
       isVisible: values => isNumbered && isCounter(values),
-      validateFormat: start =>
-        /^\d+$/.test(start) ? undefined : '起始编号只能包含数字，如 1 或 001',
+      validateFormat: start => validateStart(records, start),
     }),
     createTextField({
       ...numberProperties,

@@ -1,5 +1,5 @@
 import {countCharacters} from '../utils/text';
-import {repairGroupedDigits, repairIdentifier} from './repair';
+import {repairEmailAddress, repairGroupedDigits} from './repair';
 
 const MIN_PHONE_LENGTH = 3;
 const MAX_PHONE_LENGTH = 20;
@@ -62,7 +62,7 @@ export function validateEmailAddress(address) {
   if (!address.includes('@')) {
     return '邮箱地址需要包含 @';
   }
-  if (!/^[^\s@]+@[^\s@]+$/.test(address)) {
+  if (!/^[^\s@<>:;,、]+@[^\s@<>:;,、]*[^\s@<>:;,、.]$/.test(address)) {
     return '请输入一个完整的邮箱地址，如 name@example.com';
   }
 }
@@ -73,7 +73,7 @@ export function createEmailField(properties) {
     placeholder: '如 name@example.com',
     keyboardType: 'email-address',
     maxLength: MAX_EMAIL_LENGTH,
-    repair: repairIdentifier,
+    repair: repairEmailAddress,
     validateFormat: validateEmailAddress,
     ...properties,
   });

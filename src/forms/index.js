@@ -30,7 +30,7 @@ export const RECORD_FORMS = {
   miniProgram,
 };
 
-function isFieldVisible(field, values) {
+export function isFieldVisible(field, values) {
   return field.isVisible?.(values) ?? true;
 }
 
@@ -40,11 +40,8 @@ function getRepairedValue(field, values) {
 }
 
 /** Returns the initial values of a form: its defaults, overlaid with `data`. */
-export function getFormValues(kind, data = {}) {
-  const defaults = RECORD_FORMS[kind].fields.map(field => [
-    field.name,
-    field.defaultValue,
-  ]);
+export function getFormValues(fields, data) {
+  const defaults = fields.map(field => [field.name, field.defaultValue]);
   return {...Object.fromEntries(defaults), ...data};
 }
 

@@ -21,10 +21,18 @@ export function repairIdentifier(text) {
   return trimText(convertToHalfWidth(text));
 }
 
+/** Also takes the address out of `mailto:a@b.cn` and `张三 <a@b.cn>;`. */
+export function repairEmailAddress(text) {
+  return repairIdentifier(text)
+    .replace(/[;,]$/, '')
+    .replace(/^mailto:/i, '')
+    .replace(/^[^<>@]*<([^<>]*)>$/, '$1');
+}
+
 /** Repairs a number, removing the spaces and punctuation that group its digits. */
 export function repairGroupedDigits(text) {
-  return repairIdentifier(text).replace(
-    /[\s().【】[\]\u2010-\u2015\u2212-]/g,
-    '',
-  );
+  // The trunk prefix in `+86 (0)10` is not dialled after a country code.
+  return repairIdentifier(text)
+    .replace(/^(\+\d+)\s*\(0\)/, '$1')
+    .replace(/[\s().【】[\]\u2010-\u2015\u2212-]/g, '');
 }

@@ -1,12 +1,10 @@
 import {useForm} from 'react-hook-form';
+import {getFormValues} from '../forms';
 
 /** Returns a react-hook-form for `fields`, validated once a field was touched. */
 export default function useFieldsForm(fields, initialValues) {
-  const defaultValues = Object.fromEntries(
-    fields.map(({name, defaultValue}) => [name, defaultValue]),
-  );
   return useForm({
     mode: 'onTouched',
-    defaultValues: {...defaultValues, ...initialValues},
+    defaultValues: getFormValues(fields, initialValues),
   });
 }

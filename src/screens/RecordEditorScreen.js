@@ -7,7 +7,7 @@ import AppText from '../components/base/AppText';
 import ScreenLayout from '../components/base/ScreenLayout';
 import FormFields from '../components/form/FormFields';
 import {ROUTES} from '../constants/routes';
-import {RECORD_FORMS, createRecordsFromForm, getFormValues} from '../forms';
+import {RECORD_FORMS, createRecordsFromForm} from '../forms';
 import useDiscardGuard from '../hooks/useDiscardGuard';
 import useFieldsForm from '../hooks/useFieldsForm';
 import useServices from '../hooks/useServices';
@@ -22,10 +22,7 @@ export default function RecordEditorScreen({navigation, route}) {
   const {fields} = RECORD_FORMS[formKind];
   const {drafts} = useServices().storage;
   const runWrite = useStorageWrite();
-  const {control, formState, handleSubmit} = useFieldsForm(
-    fields,
-    getFormValues(formKind, draft?.data),
-  );
+  const {control, formState, handleSubmit} = useFieldsForm(fields, draft?.data);
   const allowExit = useDiscardGuard(formState.isDirty);
   const records = createRecordsFromForm(formKind, useWatch({control}));
 

@@ -2,6 +2,7 @@ import {getButton, scanTag, tap, type} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   LINK,
+  createLink,
   enableBatchPassword,
   launchBatchSetup,
   launchComposer,
@@ -111,4 +112,15 @@ test('leaving a filled setup asks first', async () => {
   await tap('返回');
 
   expectText('放弃修改？');
+});
+
+test('a counter cannot fill a placeholder that is the whole link', async () => {
+  const phone = await launchComposer([createLink('https://{n}')]);
+  await tap('批量');
+  await type('标签数量', '2');
+
+  await tap('开始写入');
+
+  expectText(/请改用“粘贴列表”/);
+  expect(phone.getEvents('tagContact')).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import {NAME_FIELDS} from '../../forms/nameForm';
+import {trimText} from '../../forms/repair';
 import useFieldsForm from '../../hooks/useFieldsForm';
 import AppText from '../base/AppText';
 import ButtonPair from '../base/ButtonPair';
@@ -16,7 +17,7 @@ export default function RenameForm({name, onSubmit, onCancel}) {
         secondary={{label: '取消', onPress: onCancel}}
         primary={{
           label: '保存',
-          onPress: handleSubmit(values => onSubmit(values.name.trim())),
+          onPress: handleSubmit(values => onSubmit(trimText(values.name))),
         }}
       />
     </>

@@ -3,7 +3,7 @@ import {
   validateEmailAddress,
   validatePhoneNumber,
 } from '../fields';
-import {repairGroupedDigits, repairIdentifier} from '../repair';
+import {repairEmailAddress, repairGroupedDigits} from '../repair';
 
 // A handle with a letter or `@` is an email address, complete or not.
 function isEmailHandle(handle) {
@@ -11,7 +11,7 @@ function isEmailHandle(handle) {
 }
 
 function repairHandle(text) {
-  const handle = repairIdentifier(text);
+  const handle = repairEmailAddress(text);
   return isEmailHandle(handle) ? handle : repairGroupedDigits(handle);
 }
 
