@@ -39,7 +39,7 @@ test('a refunded transaction ends at its revocation', async () => {
   ).toMatchObject({active: false, isRevoked: true, expiresAt});
 });
 
-test('a current transaction outranks a past one with a later expiry', async () => {
+test('a current transaction takes precedence over a past one with a later expiry', async () => {
   const pastYearly = {
     storeProductId: YEARLY_ID,
     isCurrent: false,

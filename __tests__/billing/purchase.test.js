@@ -80,7 +80,7 @@ describe('purchase', () => {
     expect(membership.isMember()).toBe(true);
   });
 
-  test('stands when the cache write fails', async () => {
+  test('stays active when the cache write fails', async () => {
     const {membership, entitlementRepository} = await createTestMembership();
     entitlementRepository.save = () => Promise.reject(new Error('Disk full.'));
     expect(await membership.purchase('weekly')).toBe('active');

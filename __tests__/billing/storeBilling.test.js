@@ -77,7 +77,7 @@ test("restore lists the account's purchases", async () => {
   ]);
 });
 
-test('a listener hears transaction updates until it unsubscribes', () => {
+test('a listener receives transaction updates until it unsubscribes', () => {
   const {billing, emitEvent} = createTestStore(Platform.OS);
   const listener = jest.fn();
   const unsubscribe = billing.addListener(listener);

@@ -9,7 +9,7 @@ import SystemNfcSheet from './SystemNfcSheet';
 const PANEL_WIDTH = 340;
 const MIN_WIDE_WINDOW_WIDTH = 1140;
 const MAX_PHONE_WINDOW_WIDTH = 500;
-// A browser can scroll a 'hidden' overflow to the sheets parked below it.
+// A browser can scroll a 'hidden' overflow to the sheets positioned off screen.
 const CLIPPED_OVERFLOW = Platform.select({web: 'clip', default: 'hidden'});
 
 /** The app at phone size, centred, with the control panel to its right. */

@@ -75,6 +75,12 @@ export const PANEL_SETTINGS = [
     several: '多笔',
   }),
   createBooleanSetting('isPermissionDenied', '权限与系统询问', '允许', '拒绝'),
+  createBooleanSetting(
+    'isStorageFailing',
+    '数据库',
+    '正常',
+    '打不开，也写不进',
+  ),
   createBooleanSetting('isAirplaneMode', '飞行模式', '关', '开'),
   createBooleanSetting('hasUrlHandler', '能打开链接的应用', '没有', '有'),
   createBooleanSetting(

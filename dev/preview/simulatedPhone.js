@@ -9,7 +9,11 @@ const SETTINGS_KEY = 'previewSettings';
 
 async function loadDevice() {
   const storedSettings = JSON.parse(await AsyncStorage.getItem(SETTINGS_KEY));
-  const device = createDevice({screenSize: '390×844', ...storedSettings});
+  const device = createDevice({
+    screenSize: '390×844',
+    isStorageFailing: false,
+    ...storedSettings,
+  });
   device.subscribe(() => {
     const settings = {...device.settings, systemSheet: null, pickedFile: null};
     AsyncStorage.setItem(SETTINGS_KEY, JSON.stringify(settings));
@@ -25,9 +29,22 @@ export async function createSimulatedPhone() {
   const device = await loadDevice();
   const standIns = createStandIns(device);
   const connections = [];
+
+  function assertStorageAvailable() {
+    if (device.settings.isStorageFailing) {
+      throw new Error('SQLite is unavailable: isStorageFailing=true');
+    }
+  }
+
   const sqlite = {
     async openDatabaseAsync(...parameters) {
+      assertStorageAvailable();
       const connection = await openDatabaseAsync(...parameters);
+      const runTransaction = connection.withTransactionAsync.bind(connection);
+      connection.withTransactionAsync = async task => {
+        assertStorageAvailable();
+        await runTransaction(task);
+      };
       connections.push(connection);
       return connection;
     },

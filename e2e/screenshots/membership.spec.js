@@ -1,3 +1,4 @@
+const dayjs = require('dayjs');
 const {test} = require('./fixtures');
 
 test('the Paywall', async ({phone, capture}) => {
@@ -58,4 +59,14 @@ test('recent operations', async ({phone, capture}) => {
   await phone.tap('设置');
   await phone.tap('最近操作');
   await capture('log', '不兼容');
+});
+
+test('the offline grace period', async ({phone, page, capture}) => {
+  await phone.launch({isMember: true});
+  await phone.tap('设置');
+  await phone.expectText('会员有效');
+  await phone.setPanel({isAirplaneMode: true});
+  await page.clock.setSystemTime(dayjs().add(1, 'year').add(2, 'day').toDate());
+  await phone.runPanelCommand('切到后台再回来');
+  await capture('settings-grace', '会员暂时有效');
 });

@@ -66,3 +66,13 @@ test('backup and import', async ({phone, capture}) => {
   await phone.tap('选择备份文件');
   await capture('backup-foreign', '这不是橙签的备份文件');
 });
+
+test('database failures', async ({phone, capture}) => {
+  await phone.launch({isStorageFailing: true});
+  await phone.scan('cafe');
+  await phone.tap('保存');
+  await capture('save-failed', '没能保存这次更改');
+  await phone.tap('取消');
+  await phone.runPanelCommand('重启应用');
+  await capture('database-failed', '无法读取本机数据');
+});

@@ -37,15 +37,20 @@ export async function saveImage({viewShot, mediaLibrary}, viewRef) {
   return 'saved';
 }
 
-export async function shareBackup({fileSystem, share}, text) {
-  const {File, Paths} = fileSystem;
-  // Backups hold Wi-Fi passwords. Each is deleted by the next export rather than
-  // its own, because on Android the sheet resolves before the receiver reads it.
-  Paths.cache
+/**
+ * Backups hold Wi-Fi passwords. Each is deleted by the next export or launch,
+ * because on Android its own sheet resolves before the receiver has read it.
+ */
+export async function deleteExportedBackups({fileSystem}) {
+  fileSystem.Paths.cache
     .list()
     .filter(entry => entry.name.startsWith(BACKUP_PREFIX))
     .forEach(entry => entry.delete());
+}
 
+export async function shareBackup({fileSystem, share}, text) {
+  const {File, Paths} = fileSystem;
+  await deleteExportedBackups({fileSystem});
   const filename = `${BACKUP_PREFIX}${dayjs().format('YYYY-MM-DD')}.json`;
   const file = new File(Paths.cache, filename);
   file.write(text);

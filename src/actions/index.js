@@ -1,6 +1,12 @@
 import uuid from 'react-native-uuid';
 import {addContact} from './contacts';
-import {pickBackup, saveImage, shareBackup, shareImage} from './files';
+import {
+  deleteExportedBackups,
+  pickBackup,
+  saveImage,
+  shareBackup,
+  shareImage,
+} from './files';
 import {openRecord} from './links';
 import {guardAction} from './promises';
 import {openAppSettings, openSubscriptionSettings} from './settings';
@@ -42,6 +48,7 @@ export function createActions(libraries) {
     saveImage: bindAction(saveImage),
     /** 'shared', 'cancelled' or 'failed'. */
     shareBackup: bindAction(shareBackup),
+    deleteExportedBackups: bindAction(deleteExportedBackups),
     /** `outcome` is 'picked' (with `text`), 'cancelled', 'fileTooLarge' or 'failed'. */
     pickBackup: bindAction(pickBackup, {outcome: 'failed'}),
     /** 'opened' or 'failed'. */

@@ -46,7 +46,7 @@ export function createMembership({billing, network, entitlementRepository}) {
         await applyAnswer(entitlement, sequenceNumber);
       }
     } catch {
-      // The cached entitlement stands until the store answers.
+      // The cached entitlement stays valid until the store responds.
     }
   }
 
@@ -68,7 +68,7 @@ export function createMembership({billing, network, entitlementRepository}) {
     try {
       const entitlement = selectEntitlement(await billing.restore());
       if (entitlement.active) {
-        // Outranks refreshes that ran while the sign-in sheet was open.
+        // Takes precedence over refreshes that ran while the sign-in sheet was open.
         await applyAnswer(entitlement, ++lastSequenceNumber);
         return 'restored';
       }

@@ -21,7 +21,8 @@ export default function ServicesProvider({libraries, children}) {
 
   useEffect(() => {
     if (services) {
-      const {membership, appState} = services;
+      const {actions, membership, appState} = services;
+      actions.deleteExportedBackups();
       membership.refresh();
       const subscription = appState.addEventListener(
         'change',

@@ -10,7 +10,6 @@ export const BRAND_GRADIENT = ['#F58340', '#D9500B'];
 
 const FONTS = {
   display: {fontSize: 28, lineHeight: 36, fontWeight: '700'},
-  headline: {fontSize: 24, lineHeight: 32, fontWeight: '700'},
   heading: {fontSize: 20, lineHeight: 28, fontWeight: '700'},
   title: {fontSize: 16, lineHeight: 23, fontWeight: '700'},
   body: {fontSize: 15, lineHeight: 22},

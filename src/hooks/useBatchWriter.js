@@ -65,7 +65,7 @@ export default function useBatchWriter(reloadBatch) {
         passwordRef.current = undefined;
       }
       batch = await reloadBatch();
-      // A finished tag that lingers in the field costs no tap the first time.
+      // The first repeat of a finished tag continues without a tap.
       const isRepeated = error?.code === 'alreadyWritten';
       if (isRepeated && !wasRepeated) {
         showErrorToast('这个标签已经写好了，请换下一个');

@@ -33,7 +33,7 @@ function sortProducts(products = []) {
   );
 }
 
-/** On a small screen the plans are below the fold, so the button has the price. */
+/** On a small screen the plans need scrolling, so the button has the price. */
 function getPurchaseLabel(product) {
   return product
     ? `订阅 ${product.price} / ${PLANS[product.productId].period}`

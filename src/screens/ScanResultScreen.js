@@ -61,7 +61,7 @@ export default function ScanResultScreen({navigation, route}) {
           label: '擦除标签',
           icon: 'eraser',
           onPress: () =>
-            navigation.navigate(ROUTES.toolWarning, {operation: 'erase'}),
+            navigation.replace(ROUTES.toolWarning, {operation: 'erase'}),
         }
       : {
           label: '保存',

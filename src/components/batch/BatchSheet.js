@@ -2,7 +2,7 @@ import FailureView from '../nfc/FailureView';
 import Sheet from '../overlay/Sheet';
 import BatchPasswordForm from './BatchPasswordForm';
 
-function getRetries({error, resume}) {
+function getRetryButtons({error, resume}) {
   switch (error.code) {
     case 'hasContent':
       return [
@@ -42,7 +42,7 @@ export default function BatchSheet({writer}) {
         <FailureView
           job={job}
           error={error}
-          retries={getRetries(writer)}
+          retries={getRetryButtons(writer)}
           onClose={closeSheet}
         />
       )}

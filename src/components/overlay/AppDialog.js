@@ -21,7 +21,7 @@ export default function AppDialog({
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={() => onAnswer(undefined)}
-      contentStyle={[styles.dialog, background]}
+      contentStyle={[styles.dialog, background, {borderColor: colors.outline}]}
       blurStyle={background}
       headerStyle={styles.emptyHeader}>
       <View collapsable={false} aria-hidden={!isOpen} style={styles.content}>
@@ -51,7 +51,14 @@ export default function AppDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {width: 296, minWidth: 0, margin: 0, padding: 0, borderRadius: 24},
+  dialog: {
+    width: 296,
+    minWidth: 0,
+    margin: 0,
+    padding: 0,
+    borderRadius: 24,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
   emptyHeader: {margin: 0},
   content: {gap: 8, padding: 20, paddingTop: 24},
   description: {maxHeight: 200},
