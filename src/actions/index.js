@@ -1,4 +1,5 @@
 import uuid from 'react-native-uuid';
+import {ignoreError} from '../utils/errors';
 import {addContact} from './contacts';
 import {
   deleteExportedBackups,
@@ -18,9 +19,9 @@ export {getLinkPolicy} from './links';
 function keepScreenAwake(keepAwake) {
   const lockId = uuid.v4();
   // Both calls reject without an Android activity, when there is no screen.
-  keepAwake.activateKeepAwakeAsync(lockId).catch(() => {});
+  keepAwake.activateKeepAwakeAsync(lockId).catch(ignoreError);
   return () => {
-    keepAwake.deactivateKeepAwake(lockId).catch(() => {});
+    keepAwake.deactivateKeepAwake(lockId).catch(ignoreError);
   };
 }
 

@@ -1,3 +1,4 @@
+import {ignoreError} from '../utils/errors';
 import {getStatus} from './entitlement';
 
 /** Returns an observable entitlement, held in memory and copied to `repository`. */
@@ -27,7 +28,7 @@ export function createEntitlementCache(repository) {
       entitlement = newEntitlement;
       notifyListeners();
       // A failed write must not undo a purchase; the next refresh writes again.
-      await repository.save(newEntitlement).catch(() => {});
+      await repository.save(newEntitlement).catch(ignoreError);
     },
 
     /** Returns the same object until one of its fields changes. */

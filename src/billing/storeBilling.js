@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {createError} from '../utils/errors';
+import {createError, ignoreError} from '../utils/errors';
 import {createEntitlement, selectEntitlement} from './entitlement';
 import {getStoreProductId, PERIOD_UNITS, PRODUCT_IDS} from './products';
 
@@ -53,7 +53,7 @@ export function createStoreBilling({nativeModule, platform}) {
     // not withhold the membership; every later query tries again.
     paidPurchases
       .filter(purchase => !purchase.isAcknowledged)
-      .forEach(({token}) => nativeModule.acknowledge(token).catch(() => {}));
+      .forEach(({token}) => nativeModule.acknowledge(token).catch(ignoreError));
     return paidPurchases.map(convertPlayPurchase);
   }
 

@@ -1,6 +1,5 @@
 import {getRecordSize, getStoredSize} from '../ndef';
-import {NTAG_CAPACITIES} from '../nfc';
-import {truncateText} from '../utils/text';
+import {findSmallestChip} from '../nfc';
 import {getRecordTitle} from './recordKinds';
 import {TAG_TYPE_LABELS} from './tagLabels';
 
@@ -19,9 +18,7 @@ function findRecordToDeselect(records, availableBytes) {
 /** Returns what to do about a `capacity` error. `draftRecords` can be deselected. */
 export function getCapacityAdvice(error, draftRecords = []) {
   const {requiredBytes, availableBytes, capacityBytes} = error;
-  const chip = NTAG_CAPACITIES.find(
-    capacity => capacity.availableBytes >= requiredBytes,
-  );
+  const chip = findSmallestChip(requiredBytes);
   const chipAdvice = chip
     ? `换用 ${TAG_TYPE_LABELS[chip.tagType]}`
     : '换用容量更大的标签';
@@ -31,7 +28,7 @@ export function getCapacityAdvice(error, draftRecords = []) {
 
   let advice = `请${chipAdvice}。`;
   if (record) {
-    const title = truncateText(getRecordTitle(record), MAX_TITLE_LENGTH);
+    const title = getRecordTitle(record, MAX_TITLE_LENGTH);
     advice = `取消勾选“${title}”即可写入，或${chipAdvice}。`;
   } else if (draftRecords.length > 0) {
     advice = `请精简内容，或${chipAdvice}。`;

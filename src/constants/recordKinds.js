@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {formatHex} from '../utils/bytes';
+import {truncateText} from '../utils/text';
 
 const WIFI_AUTH_LABELS = {open: '无密码', wpa2: 'WPA2', wpa3: 'WPA3'};
 const APP_NAMES = new Map([['com.tencent.mm', '微信']]);
@@ -148,11 +149,12 @@ export const RECORD_KINDS = {
   },
 };
 
-/** Returns the main value of `record` on one line; never empty. */
-export function getRecordTitle({kind, data, rawType}) {
+/** Returns the main value of `record` on one line, cut to `maxLength`; never empty. */
+export function getRecordTitle({kind, data, rawType}, maxLength = Infinity) {
   const {getTitle, label} = RECORD_KINDS[kind];
   const title = getTitle ? getTitle(data) : rawType;
-  return title.replace(/[\s\p{Cc}]+/gu, ' ').trim() || label;
+  const line = title.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+  return truncateText(line || label, maxLength);
 }
 
 /** The tiles of the type picker, by their key in RECORD_FORMS. */

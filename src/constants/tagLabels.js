@@ -1,6 +1,5 @@
 import {MAX_NAME_LENGTH} from '../storage';
 import {formatHex, parseHex} from '../utils/bytes';
-import {truncateText} from '../utils/text';
 import {getRecordTitle} from './recordKinds';
 
 export const TAG_TYPE_LABELS = {
@@ -25,9 +24,7 @@ export function formatUid(uid) {
 
 export function getDefaultTagName({records}) {
   const record = records.find(({kind}) => kind !== 'unknown') ?? records[0];
-  return record
-    ? truncateText(getRecordTitle(record), MAX_NAME_LENGTH)
-    : '空白标签';
+  return record ? getRecordTitle(record, MAX_NAME_LENGTH) : '空白标签';
 }
 
 /** Returns a name that tells one tag of a batch from the others, even when cut short. */

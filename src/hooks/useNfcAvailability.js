@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {ignoreError} from '../utils/errors';
 import useServices from './useServices';
 
 /** Returns 'available', 'unsupported' or 'disabled'. */
@@ -8,7 +9,7 @@ export default function useNfcAvailability() {
 
   useEffect(() => {
     // Android rejects without an activity; the watcher fires on foreground.
-    nfc.getAvailability().then(setAvailability, () => {});
+    nfc.getAvailability().then(setAvailability, ignoreError);
     return nfc.watchAvailability(setAvailability);
   }, [nfc]);
 

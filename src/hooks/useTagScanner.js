@@ -1,20 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {ROUTES} from '../constants/routes';
 import {createReadJob} from '../nfc/jobs';
-import {createScan} from '../nfc/scan';
-import useNfcSession from './useNfcSession';
+import useScanSession from './useScanSession';
 
 /** Returns an NFC session whose `scanTag` ends on the Scan Result screen. */
 export default function useTagScanner() {
   const navigation = useNavigation();
-  const session = useNfcSession({
-    onOutcome(outcome) {
-      const scan = createScan(outcome);
-      if (scan) {
-        navigation.navigate(ROUTES.scanResult, {scan});
-      }
-      return Boolean(scan);
-    },
-  });
+  const session = useScanSession(scan =>
+    navigation.navigate(ROUTES.scanResult, {scan}),
+  );
   return {session, scanTag: () => session.startJob(createReadJob())};
 }

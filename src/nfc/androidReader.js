@@ -1,6 +1,5 @@
 import {parseHex} from '../utils/bytes';
-import {createError} from '../utils/errors';
-import {ignoreError} from './libraryErrors';
+import {createError, ignoreError} from '../utils/errors';
 import {assertSameTag} from './session';
 import {EMPTY_RECORD_BYTES} from './tagState';
 import {waitForReconnection} from './timing';

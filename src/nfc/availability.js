@@ -1,5 +1,5 @@
+import {ignoreError} from '../utils/errors';
 import {registerReaderMode} from './androidReader';
-import {ignoreError} from './libraryErrors';
 
 /** Starts the library, and reports whether the phone can read tags now. */
 export function createAvailability({nfcLibrary, platform, appState}) {

@@ -1,5 +1,5 @@
-import {createError} from '../utils/errors';
-import {ignoreError, mapLibraryError} from './libraryErrors';
+import {createError, ignoreError} from '../utils/errors';
+import {mapLibraryError} from './libraryErrors';
 import {assertSameTag} from './session';
 import {NFC_STEP} from './steps';
 import {waitMs, waitForReconnection} from './timing';

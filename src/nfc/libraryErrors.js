@@ -33,6 +33,3 @@ export function mapLibraryError(nfcLibrary, error) {
     cause: error,
   });
 }
-
-/** For a call whose failure changes nothing for the user, such as a release. */
-export function ignoreError() {}

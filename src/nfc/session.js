@@ -1,5 +1,5 @@
-import {createError} from '../utils/errors';
-import {ignoreError, mapLibraryError} from './libraryErrors';
+import {createError, ignoreError} from '../utils/errors';
+import {mapLibraryError} from './libraryErrors';
 import {NFC_STEP} from './steps';
 
 const EARLY_EXIT_CODES = ['cancelled', 'timeout', 'disabled'];

@@ -1,7 +1,6 @@
-import {createError} from '../utils/errors';
+import {createError, ignoreError} from '../utils/errors';
 import {createAndroidReader} from './androidReader';
 import {createIosReader} from './iosReader';
-import {ignoreError} from './libraryErrors';
 import {createSession} from './session';
 import {NFC_STEP} from './steps';
 import {createTag} from './tag';

@@ -13,9 +13,8 @@ import {
   TAG_TYPE_LABELS,
   formatUid,
 } from '../constants/tagLabels';
-import useNfcSession from '../hooks/useNfcSession';
+import useScanSession from '../hooks/useScanSession';
 import {createReadJob} from '../nfc/jobs';
-import {createScan} from '../nfc/scan';
 import {formatHex} from '../utils/bytes';
 
 const TNF_NAMES = [
@@ -72,15 +71,9 @@ function renderFields(fields) {
 export default function TagDetailsScreen({navigation, route}) {
   const {scan} = route.params;
   const {tag, pages, pageCount} = scan;
-  const session = useNfcSession({
-    onOutcome(outcome) {
-      const fullScan = createScan(outcome);
-      if (fullScan) {
-        navigation.setParams({scan: fullScan});
-      }
-      return Boolean(fullScan);
-    },
-  });
+  const session = useScanSession(fullScan =>
+    navigation.setParams({scan: fullScan}),
+  );
   const readAllPages = () =>
     session.startJob(createReadJob({isFullRead: true}), {expectedUid: tag.uid});
 

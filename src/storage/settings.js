@@ -1,3 +1,5 @@
+import {ignoreError} from '../utils/errors';
+
 const GUIDE_SEEN_KEY = 'guideSeen';
 
 /**
@@ -9,6 +11,6 @@ export function createSettings(settingsStore) {
     isGuideSeen: () =>
       settingsStore.getItem(GUIDE_SEEN_KEY).then(Boolean, () => false),
     markGuideSeen: () =>
-      settingsStore.setItem(GUIDE_SEEN_KEY, 'true').catch(() => {}),
+      settingsStore.setItem(GUIDE_SEEN_KEY, 'true').catch(ignoreError),
   };
 }

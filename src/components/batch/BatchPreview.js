@@ -1,6 +1,5 @@
 import {fillRecords, getLargestStoredSize} from '../../batch';
 import {getRecordTitle} from '../../constants/recordKinds';
-import {truncateText} from '../../utils/text';
 import AppCard from '../base/AppCard';
 import AppText from '../base/AppText';
 import SectionLabel from '../base/SectionLabel';
@@ -15,7 +14,7 @@ export default function BatchPreview({plan}) {
   const previewIndexes = [...new Set([0, values.length - 1])];
   const describeTag = index =>
     fillRecords(records, values[index])
-      .map(record => truncateText(getRecordTitle(record), MAX_TITLE_LENGTH))
+      .map(record => getRecordTitle(record, MAX_TITLE_LENGTH))
       .join('\n');
 
   return (

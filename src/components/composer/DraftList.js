@@ -4,7 +4,6 @@ import {ROUTES} from '../../constants/routes';
 import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
-import {truncateText} from '../../utils/text';
 import AppButton from '../base/AppButton';
 import ListCard from '../base/ListCard';
 import SectionLabel from '../base/SectionLabel';
@@ -28,7 +27,7 @@ export default function DraftList({drafts, selectedDrafts, onChange}) {
   async function removeDraft(draft) {
     const isConfirmed = await confirmAction({
       title: '删除这条记录？',
-      description: truncateText(getRecordTitle(draft), 40),
+      description: getRecordTitle(draft, 40),
       confirmLabel: '删除',
       isDestructive: true,
     });

@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {RECORD_KINDS, getRecordTitle} from '../../constants/recordKinds';
 import {getRecordSize} from '../../ndef';
-import {truncateText} from '../../utils/text';
 import ListRow from '../base/ListRow';
 import Row from '../base/Row';
 import Checkbox from '../form/Checkbox';
@@ -11,7 +10,7 @@ const MAX_TITLE_LENGTH = 40;
 
 export default function DraftRow({draft, menuItems, onSelect, onEdit}) {
   const {label, icon, color} = RECORD_KINDS[draft.kind];
-  const title = truncateText(getRecordTitle(draft), MAX_TITLE_LENGTH);
+  const title = getRecordTitle(draft, MAX_TITLE_LENGTH);
   return (
     <Row gap={0} style={styles.row}>
       <Checkbox

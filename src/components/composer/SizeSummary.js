@@ -1,5 +1,5 @@
 import {encodeMessage, getStoredSize} from '../../ndef';
-import {NTAG_CAPACITIES} from '../../nfc';
+import {findSmallestChip} from '../../nfc';
 import AppText from '../base/AppText';
 import Row from '../base/Row';
 import CapacityBar from '../tag/CapacityBar';
@@ -11,9 +11,7 @@ export default function SizeSummary({records}) {
     ? getStoredSize(encodeMessage(records).length)
     : 0;
   // The bar is scaled to the smallest chip that fits.
-  const chip = NTAG_CAPACITIES.find(
-    ({availableBytes}) => availableBytes >= usedBytes,
-  );
+  const chip = findSmallestChip(usedBytes);
   return (
     <>
       <Row justify="space-between" isWrapping>

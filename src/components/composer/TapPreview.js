@@ -1,6 +1,5 @@
 import {RECORD_KINDS, getRecordTitle} from '../../constants/recordKinds';
 import {getTapBehavior} from '../../ndef';
-import {truncateText} from '../../utils/text';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import IconLine from '../base/IconLine';
@@ -19,7 +18,7 @@ function describeBehavior(records, {action, recordIndex}) {
     return '没有反应';
   }
   const record = records[recordIndex];
-  const title = truncateText(getRecordTitle(record), MAX_TITLE_LENGTH);
+  const title = getRecordTitle(record, MAX_TITLE_LENGTH);
   const verbs = {
     open: RECORD_KINDS[record.kind].tapVerb,
     openApp: '打开应用',

@@ -1,13 +1,8 @@
 import {describeFailure} from '../../constants/nfcFailures';
-import {
-  CURRENT_PASSWORD_FIELDS,
-  parseTagPassword,
-} from '../../forms/passwordForms';
+import {CURRENT_PASSWORD_FIELDS} from '../../forms/passwordForms';
 import useAnnouncement from '../../hooks/useAnnouncement';
-import useFieldsForm from '../../hooks/useFieldsForm';
-import ButtonPair from '../base/ButtonPair';
 import StatusMessage from '../base/StatusMessage';
-import FormFields from '../form/FormFields';
+import PasswordForm from './PasswordForm';
 
 function describePrompt(error, job) {
   if (error.code === 'authFailed') {
@@ -23,21 +18,15 @@ function describePrompt(error, job) {
 
 /** Asks for the tag's current password after `passwordRequired` or `authFailed`. */
 export default function PasswordPrompt({job, error, onSubmit, onClose}) {
-  const {control, handleSubmit} = useFieldsForm(CURRENT_PASSWORD_FIELDS);
   const message = describePrompt(error, job);
   useAnnouncement(message.title);
   return (
     <>
       <StatusMessage {...message} />
-      <FormFields control={control} fields={CURRENT_PASSWORD_FIELDS} />
-      <ButtonPair
-        secondary={{label: '取消', onPress: onClose}}
-        primary={{
-          label: '继续',
-          onPress: handleSubmit(({password}) =>
-            onSubmit(parseTagPassword(password)),
-          ),
-        }}
+      <PasswordForm
+        fields={CURRENT_PASSWORD_FIELDS}
+        onSubmit={onSubmit}
+        onCancel={onClose}
       />
     </>
   );

@@ -64,6 +64,11 @@ export const NTAG_CAPACITIES = NTAG21X_CHIPS.map(chip => ({
   availableBytes: chip.factoryContainerBytes,
 }));
 
+/** Returns the smallest of NTAG_CAPACITIES that takes `requiredBytes`, if any. */
+export function findSmallestChip(requiredBytes) {
+  return NTAG_CAPACITIES.find(chip => chip.availableBytes >= requiredBytes);
+}
+
 /**
  * Returns the chip whose GET_VERSION response matches in all eight bytes, or
  * null. NTAG I2C and clones share the size byte but not the layout.

@@ -1,4 +1,4 @@
-export {NTAG_CAPACITIES} from './chips';
+export {NTAG_CAPACITIES, findSmallestChip} from './chips';
 export {lockTag} from './lockTag';
 export {removePassword, setPassword} from './password';
 export {readTag} from './readTag';
