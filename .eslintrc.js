@@ -26,7 +26,8 @@ module.exports = {
   },
   overrides: [
     restrictImports(['./index.js', 'App.js', 'src/**', 'modules/**'], []),
-    restrictImports(['src/components/**', 'src/hooks/**'], ['screens']),
+    restrictImports(['src/components/**'], ['screens']),
+    restrictImports(['src/hooks/**'], ['screens', 'components']),
     restrictImports(
       [...SERVICE_LAYERS, 'constants', 'forms'].map(name => `src/${name}/**`),
       UI_LAYERS,

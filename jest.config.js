@@ -7,14 +7,25 @@ const UNTRANSPILED_PACKAGES = [
   'yocto-queue',
 ];
 
-function createProject(platform) {
+// These render the app, and so depend on `Platform.OS`.
+const PLATFORM_TESTS = [
+  '<rootDir>/__tests__/{acceptance,screens}/**/*.test.js',
+  '<rootDir>/__tests__/nfc/realLibrary.test.js',
+  '<rootDir>/__tests__/billing/storeBilling.test.js',
+];
+const OTHER_TESTS = [
+  '<rootDir>/__tests__/**/*.test.js',
+  ...PLATFORM_TESTS.map(pattern => `!${pattern}`),
+];
+
+function createProject(displayName, platform, testMatch) {
   return {
-    displayName: platform,
+    displayName,
     preset: `jest-expo/${platform}`,
     resolver: '<rootDir>/__tests__/support/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/failOnConsole.js'],
-    testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+    testMatch,
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-worklets/plugin/',
@@ -24,6 +35,10 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [
+    createProject('logic', 'ios', OTHER_TESTS),
+    createProject('ios', 'ios', PLATFORM_TESTS),
+    createProject('android', 'android', PLATFORM_TESTS),
+  ],
   testTimeout: 60000,
 };

@@ -65,17 +65,17 @@ for (const platform of ['ios', 'android']) {
       await phone.tap('工具');
       await phone.tap(/^设置密码/);
       await phone.tap('继续');
-      await phone.type('密码', PASSWORD);
-      await phone.type('再输一次', PASSWORD);
+      await phone.enterText('密码', PASSWORD);
+      await phone.enterText('再输一次', PASSWORD);
       await phone.tap('设置密码');
       await phone.tap('完成');
 
       await phone.tap(/^移除密码/);
       await phone.tap('继续');
-      await phone.type('当前密码', '00000000');
+      await phone.enterText('当前密码', '00000000');
       await phone.tap('移除密码');
       await phone.expectText('密码错误');
-      await phone.type('当前密码', PASSWORD);
+      await phone.enterText('当前密码', PASSWORD);
       await phone.tap('继续');
       await phone.expectText('密码已移除');
       await phone.tap('完成');

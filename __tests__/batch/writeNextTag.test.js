@@ -110,7 +110,7 @@ test('does not write a finished tag again', async () => {
 
 test.each([
   ['no UID', null, {}, {code: 'incompatible', reason: 'noUid'}],
-  ['other content', '0A', OTHER_CONTENT, {code: 'hasContent', uid: '0A'}],
+  ['other content', '0A', OTHER_CONTENT, {code: 'hasContent'}],
   ['damaged content', '0A', {messageBytes: null}, {code: 'hasContent'}],
   [
     'a locked configuration',

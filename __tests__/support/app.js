@@ -116,7 +116,7 @@ export async function swipeLeft(name) {
 }
 
 /** Types into the field with `label` and leaves it. */
-export async function type(label, text) {
+export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');
   await advanceTime();
@@ -133,7 +133,7 @@ export async function addRecord(title, values) {
   await tap('添加记录');
   await tap(title);
   for (const [label, text] of Object.entries(values)) {
-    await type(label, text);
+    await enterText(label, text);
   }
   await tap('保存');
 }

@@ -32,7 +32,7 @@ test('a collection of 200 tags moves to a new phone', async ({phone}) => {
   await phone.expectText('已保存为“example.com/menu”，内容没有变化');
   await phone.tap('返回');
   await phone.tap('已保存 201 个标签');
-  await phone.type('搜索名称', '137');
+  await phone.enterText('搜索名称', '137');
   await phone.tap(/^137 号房/);
   await phone.tap('显示密码');
   await phone.expectText('welcome137');

@@ -79,10 +79,10 @@ test('a read-protected tag', async ({phone, capture}) => {
   await phone.launch({tagId: 'passwordWholeTag'});
   await phone.tap('扫描');
   await capture('password-prompt', '这个标签需要密码');
-  await phone.type('当前密码', '00000000');
+  await phone.enterText('当前密码', '00000000');
   await phone.tap('继续');
   await capture('password-wrong', '密码错误');
-  await phone.type('当前密码', '1234abcd');
+  await phone.enterText('当前密码', '1234abcd');
   await phone.tap('继续');
   await capture('result-protected', '读写需密码');
 });

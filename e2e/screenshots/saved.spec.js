@@ -31,10 +31,10 @@ test('the Saved list and detail', async ({phone, capture}) => {
   await phone.tap('替换已有的');
   await phone.tap(/^example.com\/menu/);
   await phone.tap('重命名');
-  await phone.type('名称', `${LONG_NAME}啊`);
+  await phone.enterText('名称', `${LONG_NAME}啊`);
   await phone.tap('保存');
   await capture('saved-rename', '最多 40 个字符');
-  await phone.type('名称', LONG_NAME);
+  await phone.enterText('名称', LONG_NAME);
   await phone.tap('保存');
   await capture('saved-detail', LONG_NAME);
   await phone.tap('返回');
@@ -43,7 +43,7 @@ test('the Saved list and detail', async ({phone, capture}) => {
   await phone.tap('删除空白标签');
   await capture('saved-delete', '删除这个标签？');
   await phone.tap('取消');
-  await phone.type('搜索名称', '没有这个');
+  await phone.enterText('搜索名称', '没有这个');
   await capture('saved-no-match', '没有找到这个名称');
 });
 

@@ -33,11 +33,11 @@ test('passwords', async ({phone, capture}) => {
   await phone.tap(/^设置密码/);
   await capture('password-warning', '忘记密码将无法找回');
   await phone.tap('继续');
-  await phone.type('密码', 'a1b2c3d4');
-  await phone.type('再输一次', 'a1b2c3d');
+  await phone.enterText('密码', 'a1b2c3d4');
+  await phone.enterText('再输一次', 'a1b2c3d');
   await phone.tap('设置密码');
   await capture('password-entry', '两次输入的密码不一样');
-  await phone.type('再输一次', 'a1b2c3d4');
+  await phone.enterText('再输一次', 'a1b2c3d4');
   await phone.tap('设置密码');
   await capture('password-unsupported', '只有 NTAG213');
   await phone.tap('关闭');
@@ -48,7 +48,7 @@ test('passwords', async ({phone, capture}) => {
   await phone.setPanel({tagId: 'passwordWritesOnly', tagFault: 'removal'});
   await phone.tap('设置密码');
   await capture('password-old', '请先输入旧密码');
-  await phone.type('当前密码', '1234ABCD');
+  await phone.enterText('当前密码', '1234ABCD');
   await phone.tap('继续');
   await capture('password-interrupted', '用旧密码重试');
   await phone.setPanel({tagFault: 'none'});
@@ -60,7 +60,7 @@ test('passwords', async ({phone, capture}) => {
   await capture('remove-warning', '标签将不再受保护');
   await phone.tap('继续');
   await capture('remove-entry', '当前密码');
-  await phone.type('当前密码', 'a1b2c3d4');
+  await phone.enterText('当前密码', 'a1b2c3d4');
   await phone.setPanel({tagId: 'url'});
   await phone.tap('移除密码');
   await capture('remove-no-password', '这个标签没有密码');

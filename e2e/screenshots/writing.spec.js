@@ -26,8 +26,8 @@ test('the editors', async ({phone, capture}) => {
     await phone.tap('返回');
   }
   await phone.tap('Wi-Fi');
-  await phone.type('网络名称', '小橙咖啡');
-  await phone.type('密码', '12345');
+  await phone.enterText('网络名称', '小橙咖啡');
+  await phone.enterText('密码', '12345');
   await phone.tap('保存');
   await capture('editor-wifi', '目前 5 个');
   await phone.tap('返回');
@@ -88,15 +88,15 @@ test('a batch', async ({phone, capture}) => {
   await capture('composer-placeholder', '记录里有 {n}');
   await phone.tap('去批量写入');
   await phone.tap('粘贴列表', 'radio');
-  await phone.type('列表', 'A1\nA2\nA1');
+  await phone.enterText('列表', 'A1\nA2\nA1');
   await phone.tap('开始写入');
   await capture('batch-list', '出现了不止一次');
   await phone.tap('自动编号', 'radio');
-  await phone.type('标签数量', '4');
+  await phone.enterText('标签数量', '4');
   await capture('batch-setup', '最大的一个需要');
   await phone.tap('同时设置密码', 'switch');
-  await phone.type('密码', '1234ABCD');
-  await phone.type('再输一次', '1234ABCD');
+  await phone.enterText('密码', '1234ABCD');
+  await phone.enterText('再输一次', '1234ABCD');
   await phone.getText('橙签不保存密码').scrollIntoViewIfNeeded();
   await capture('batch-password', '保护范围');
   await phone.tap('开始写入');
@@ -119,8 +119,8 @@ test('a batch', async ({phone, capture}) => {
   await phone.tap('放弃');
   await phone.tap('继续写入');
   await capture('batch-resume', '再输入这一批的密码');
-  await phone.type('密码', '1234ABCD');
-  await phone.type('再输一次', '1234ABCD');
+  await phone.enterText('密码', '1234ABCD');
+  await phone.enterText('再输一次', '1234ABCD');
   await phone.setPanel({tagId: 'stickerRoll', tagFault: 'none'});
   await phone.tap('继续');
   await capture('batch-done', '全部写好了');

@@ -87,7 +87,7 @@ class Phone {
   }
 
   /** Counts one tap, on the field. */
-  async type(label, text) {
+  async enterText(label, text) {
     this.tapCount += 1;
     await this.page
       .getByLabel(label, {exact: true})
@@ -110,7 +110,7 @@ class Phone {
     await this.tap('添加记录');
     await this.tap(new RegExp(`^${title}`));
     for (const [label, text] of Object.entries(values)) {
-      await this.type(label, text);
+      await this.enterText(label, text);
     }
     await this.tap('保存');
   }

@@ -1,3 +1,5 @@
+import {raceTimeout} from '../utils/timers';
+
 const PRESENTATION_TIMEOUT_MS = 500;
 
 /**
@@ -24,11 +26,5 @@ export function guardAction(action, failureOutcome) {
  * PRESENTATION_TIMEOUT_MS, and otherwise resolves by that time.
  */
 export function waitForPresentation(closePromise) {
-  let timer;
-  const timeout = new Promise(resolve => {
-    timer = setTimeout(resolve, PRESENTATION_TIMEOUT_MS);
-  });
-  return Promise.race([closePromise, timeout]).finally(() =>
-    clearTimeout(timer),
-  );
+  return raceTimeout(closePromise, PRESENTATION_TIMEOUT_MS);
 }

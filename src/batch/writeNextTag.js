@@ -93,7 +93,7 @@ export async function writeNextTag({
     }
     // An assigned tag is checked too: it may have been rewritten since.
     if (uid !== overwriteUid && hasOtherContent(previousState, messageBytes)) {
-      throw createError('hasContent', `uid=${uid} has other content`, {uid});
+      throw createError('hasContent', `uid=${uid} has other content`);
     }
     if (!isAssigned) {
       await accessStorage(() => batchRepository.assignTag(uid, valueIndex));

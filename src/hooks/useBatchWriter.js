@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {writeNextTag} from '../batch';
-import {showErrorToast} from '../components/overlay/toast';
+import {showErrorToast} from '../actions/toast';
 import {getBatchTagName} from '../constants/tagLabels';
 import useExclusiveTask from './useExclusiveTask';
 import useMemberGate from './useMemberGate';

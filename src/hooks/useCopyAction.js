@@ -1,4 +1,4 @@
-import {showSuccessToast} from '../components/overlay/toast';
+import {showSuccessToast} from '../actions/toast';
 import useServices from './useServices';
 
 export default function useCopyAction() {

@@ -1,6 +1,6 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
-import {showErrorToast} from '../components/overlay/toast';
+import {showErrorToast} from '../actions/toast';
 import {describeFailure} from '../constants/nfcFailures';
 import {OPERATIONS, describeStep} from '../constants/nfcOperations';
 import {NFC_STEP} from '../nfc';

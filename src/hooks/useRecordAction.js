@@ -1,5 +1,5 @@
 import {getLinkPolicy} from '../actions';
-import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
+import {showErrorToast, showSuccessToast} from '../actions/toast';
 import {RECORD_KINDS} from '../constants/recordKinds';
 import useConfirmation from './useConfirmation';
 import useExclusiveTask from './useExclusiveTask';

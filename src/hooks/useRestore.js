@@ -1,4 +1,4 @@
-import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
+import {showErrorToast, showSuccessToast} from '../actions/toast';
 import useExclusiveTask from './useExclusiveTask';
 import useServices from './useServices';
 

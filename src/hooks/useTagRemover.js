@@ -1,4 +1,4 @@
-import {showSuccessToast} from '../components/overlay/toast';
+import {showSuccessToast} from '../actions/toast';
 import useConfirmation from './useConfirmation';
 import useServices from './useServices';
 import useStorageWrite from './useStorageWrite';

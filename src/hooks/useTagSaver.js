@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {showSuccessToast} from '../components/overlay/toast';
+import {showSuccessToast} from '../actions/toast';
 import {ROUTES} from '../constants/routes';
 import {getDefaultTagName} from '../constants/tagLabels';
 import useDialog from './useDialog';
@@ -32,9 +32,9 @@ export default function useTagSaver() {
   const showDialog = useDialog();
   const runWrite = useStorageWrite();
 
-  return tag =>
+  return snapshot =>
     runWrite(async () => {
-      const match = await savedTags.findMatch(tag);
+      const match = await savedTags.findMatch(snapshot);
       const choice = match
         ? await showDialog(createDuplicateDialog(match))
         : 'add';
@@ -42,9 +42,9 @@ export default function useTagSaver() {
         return;
       }
       if (choice === 'replace') {
-        await savedTags.replace(match.savedTag.id, tag);
+        await savedTags.replace(match.savedTag.id, snapshot);
       } else {
-        await savedTags.add(tag, getDefaultTagName(tag));
+        await savedTags.add(snapshot, getDefaultTagName(snapshot));
       }
       showSuccessToast('已保存');
       navigation.popTo(ROUTES.savedList);

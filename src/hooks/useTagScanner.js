@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {ROUTES} from '../constants/routes';
 import {createReadJob} from '../nfc/jobs';
-import useScanSession from './useScanSession';
+import useScanAttempt from './useScanAttempt';
 
-/** Returns an NFC session whose `scanTag` ends on the Scan Result screen. */
+/** Returns an attempt whose `scanTag` ends on the Scan Result screen. */
 export default function useTagScanner() {
   const navigation = useNavigation();
-  const session = useScanSession(scan =>
+  const attempt = useScanAttempt(scan =>
     navigation.navigate(ROUTES.scanResult, {scan}),
   );
-  return {session, scanTag: () => session.startJob(createReadJob())};
+  return {attempt, scanTag: () => attempt.startJob(createReadJob())};
 }

@@ -1,5 +1,5 @@
 /** Returns the plain JSON form of `tagState` that screens show and storage saves. */
-function serializeTag(tagState, records) {
+export function createSnapshot(tagState, records) {
   const {uid, tagType, capacityBytes, usedBytes} = tagState;
   const {writable, locked, passwordScope} = tagState;
   return {
@@ -15,7 +15,7 @@ function serializeTag(tagState, records) {
 }
 
 /**
- * Returns `{tag, problem, pages, pageCount}` for the outcome of a read job, or
+ * Returns `{snapshot, problem, pages, pageCount}` for the outcome of a read job, or
  * null when it learned nothing about the tag. `problem` is 'damaged',
  * 'unformatted', 'notNdef' or undefined.
  */
@@ -25,7 +25,7 @@ export function createScan({result, error}) {
     return null;
   }
   return {
-    tag: serializeTag(tagState, records),
+    snapshot: createSnapshot(tagState, records),
     problem: error?.code === 'malformed' ? 'damaged' : error?.reason,
     pages: tagState.pages,
     pageCount: tagState.pageCount,

@@ -13,7 +13,7 @@ import HeaderAction from '../components/header/HeaderAction';
 import {ROUTES} from '../constants/routes';
 import useDialog from '../hooks/useDialog';
 import useLoadedData from '../hooks/useLoadedData';
-import useNfcSession from '../hooks/useNfcSession';
+import useAttempt from '../hooks/useAttempt';
 import useServices from '../hooks/useServices';
 import {createWriteJob} from '../nfc/jobs';
 
@@ -38,7 +38,7 @@ export default function ComposerScreen({navigation}) {
   const loaded = useLoadedData(
     useCallback(() => loadComposer(storage), [storage]),
   );
-  const session = useNfcSession();
+  const attempt = useAttempt();
   const showDialog = useDialog();
 
   if (!loaded.data) {
@@ -64,7 +64,7 @@ export default function ComposerScreen({navigation}) {
       ? await showDialog(PLACEHOLDER_DIALOG)
       : 'write';
     if (choice === 'write') {
-      session.startJob(createWriteJob(selectedRecords, {isDraft: true}));
+      attempt.startJob(createWriteJob(selectedRecords, {isDraft: true}));
     } else if (choice === 'batch') {
       openBatch();
     }
@@ -118,7 +118,7 @@ export default function ComposerScreen({navigation}) {
           }}
         />
       )}
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -21,7 +21,7 @@ export default function HomeScreen({navigation}) {
   const {settings, membership, nfc} = useServices();
   const insets = useSafeAreaInsets();
   const availability = useNfcAvailability();
-  const {session, scanTag} = useTagScanner();
+  const {attempt, scanTag} = useTagScanner();
   const [isGuideSeen, setIsGuideSeen] = useState(true);
   const hasReader = availability !== 'unsupported';
 
@@ -101,7 +101,7 @@ export default function HomeScreen({navigation}) {
         />
       </ScreenLayout>
       <ScanGuide isVisible={hasReader && !isGuideSeen} onClose={closeGuide} />
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </View>
   );
 }

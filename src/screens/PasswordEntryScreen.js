@@ -14,7 +14,7 @@ import {
 } from '../forms/passwordForms';
 import useFieldsForm from '../hooks/useFieldsForm';
 import useGoBack from '../hooks/useGoBack';
-import useNfcSession from '../hooks/useNfcSession';
+import useAttempt from '../hooks/useAttempt';
 import {createRemovePasswordJob, createSetPasswordJob} from '../nfc/jobs';
 
 export default function PasswordEntryScreen({route}) {
@@ -24,14 +24,14 @@ export default function PasswordEntryScreen({route}) {
     ? [...NEW_PASSWORD_FIELDS, SCOPE_FIELD]
     : CURRENT_PASSWORD_FIELDS;
   const {control, handleSubmit} = useFieldsForm(fields);
-  const session = useNfcSession({onSuccessClose: useGoBack()});
+  const attempt = useAttempt({onSuccessClose: useGoBack()});
 
   function startTool(values) {
     const password = parseTagPassword(values.password);
     if (isSetting) {
-      session.startJob(createSetPasswordJob(password, values.scope));
+      attempt.startJob(createSetPasswordJob(password, values.scope));
     } else {
-      session.startJob(createRemovePasswordJob(), {password});
+      attempt.startJob(createRemovePasswordJob(), {password});
     }
   }
 
@@ -54,7 +54,7 @@ export default function PasswordEntryScreen({route}) {
             : '密码是 8 位十六进制字符。在其他应用里用文字设置的密码，需要先换算成十六进制。'
         }
       />
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -8,7 +8,7 @@ import HeaderAction from '../components/header/HeaderAction';
 import MemberBenefits from '../components/membership/MemberBenefits';
 import PlanOption from '../components/membership/PlanOption';
 import RenewalTerms from '../components/membership/RenewalTerms';
-import {showSuccessToast} from '../components/overlay/toast';
+import {showSuccessToast} from '../actions/toast';
 import {NO_STORE_MESSAGES, PLANS} from '../constants/plans';
 import {ROUTES} from '../constants/routes';
 import useExclusiveTask from '../hooks/useExclusiveTask';

@@ -8,7 +8,7 @@ import EmptyState from '../components/base/EmptyState';
 import IconTile from '../components/base/IconTile';
 import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
-import {showErrorToast, showSuccessToast} from '../components/overlay/toast';
+import {showErrorToast, showSuccessToast} from '../actions/toast';
 import QrImage, {MAX_QR_BYTES} from '../components/tag/QrImage';
 import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';

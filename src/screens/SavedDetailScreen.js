@@ -15,7 +15,7 @@ import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
 import useLoadedData from '../hooks/useLoadedData';
 import useNfcAvailability from '../hooks/useNfcAvailability';
-import useNfcSession from '../hooks/useNfcSession';
+import useAttempt from '../hooks/useAttempt';
 import useServices from '../hooks/useServices';
 import useStorageWrite from '../hooks/useStorageWrite';
 import useTagRemover from '../hooks/useTagRemover';
@@ -28,14 +28,14 @@ export default function SavedDetailScreen({navigation, route}) {
   const loaded = useLoadedData(
     useCallback(() => savedTags.get(id), [savedTags, id]),
   );
-  const session = useNfcSession();
+  const attempt = useAttempt();
   const hasReader = useNfcAvailability() !== 'unsupported';
   const runWrite = useStorageWrite();
   const removeTag = useTagRemover(() => navigation.popTo(ROUTES.savedList));
   const [isRenaming, setIsRenaming] = useState(false);
   const openRename = () => setIsRenaming(true);
   const closeRename = () => setIsRenaming(false);
-  const tag = loaded.data;
+  const savedTag = loaded.data;
 
   const renameTag = name =>
     runWrite(async () => {
@@ -44,7 +44,7 @@ export default function SavedDetailScreen({navigation, route}) {
       closeRename();
     });
 
-  if (!tag) {
+  if (!savedTag) {
     return <LoadState {...loaded} />;
   }
 
@@ -52,11 +52,11 @@ export default function SavedDetailScreen({navigation, route}) {
     <ScreenLayout
       footer={
         hasReader &&
-        tag.records.length > 0 && (
+        savedTag.records.length > 0 && (
           <AppButton
             label="写入这些记录"
             icon="nfc-variant"
-            onPress={() => session.startJob(createWriteJob(tag.records))}
+            onPress={() => attempt.startJob(createWriteJob(savedTag.records))}
           />
         )
       }>
@@ -67,23 +67,25 @@ export default function SavedDetailScreen({navigation, route}) {
             icon: 'chip',
             color: 'slate',
             onPress: () =>
-              navigation.navigate(ROUTES.tagDetails, {scan: {tag}}),
+              navigation.navigate(ROUTES.tagDetails, {
+                scan: {snapshot: savedTag},
+              }),
           },
           {
             title: '删除',
             icon: 'trash-can-outline',
             color: 'error',
-            onPress: () => removeTag(tag),
+            onPress: () => removeTag(savedTag),
           },
         ]}
       />
       <Row style={styles.header}>
         <View style={styles.titles}>
           <AppText variant="heading" role="heading">
-            {tag.name}
+            {savedTag.name}
           </AppText>
           <AppText variant="caption">
-            {`保存于 ${formatDateTime(tag.updatedAt)}`}
+            {`保存于 ${formatDateTime(savedTag.updatedAt)}`}
           </AppText>
         </View>
         <AppIconButton
@@ -94,19 +96,19 @@ export default function SavedDetailScreen({navigation, route}) {
           onPress={openRename}
         />
       </Row>
-      <TagSummaryCard tag={tag} />
-      <RecordList records={tag.records} />
+      <TagSummaryCard snapshot={savedTag} />
+      <RecordList records={savedTag.records} />
       <Sheet
         isVisible={isRenaming}
         isBackdropClosing={false}
         onClose={closeRename}>
         <RenameForm
-          name={tag.name}
+          name={savedTag.name}
           onSubmit={renameTag}
           onCancel={closeRename}
         />
       </Sheet>
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -21,7 +21,7 @@ export default function SavedListScreen({navigation}) {
   const [query, setQuery] = useState('');
   const list = useSavedTagPages(query);
   const removeTag = useTagRemover(list.reload);
-  const {session, scanTag} = useTagScanner();
+  const {attempt, scanTag} = useTagScanner();
   const hasReader = useNfcAvailability() !== 'unsupported';
   const {rows} = list;
   const isCollectionEmpty = rows?.length === 0 && list.query === '';
@@ -93,7 +93,7 @@ export default function SavedListScreen({navigation}) {
         <SearchField label="搜索名称" text={query} onChangeText={setQuery} />
       )}
       {renderContent()}
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -9,18 +9,18 @@ import RecognitionNotice from '../components/tag/RecognitionNotice';
 import RecordList from '../components/tag/RecordList';
 import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
-import useNfcSession from '../hooks/useNfcSession';
+import useAttempt from '../hooks/useAttempt';
 import useServices from '../hooks/useServices';
 import useTagSaver from '../hooks/useTagSaver';
 import useTagScanner from '../hooks/useTagScanner';
 import {createWriteJob} from '../nfc/jobs';
 
-function describeProblem({problem, tag}, platform) {
+function describeProblem({problem, snapshot}, platform) {
   if (problem === 'damaged') {
     return {
       icon: 'file-alert-outline',
       title: '标签内容已损坏',
-      description: tag.writable
+      description: snapshot.writable
         ? '读不出里面的记录。擦除或重新写入后，标签可以继续使用。'
         : '读不出里面的记录。标签是只读的，无法修复，请换一个标签。',
     };
@@ -44,16 +44,16 @@ function describeProblem({problem, tag}, platform) {
 
 export default function ScanResultScreen({navigation, route}) {
   const {scan} = route.params;
-  const {tag, problem} = scan;
+  const {snapshot, problem} = scan;
   const {platform} = useServices();
-  const {session: scanSession, scanTag} = useTagScanner();
-  const writeSession = useNfcSession();
+  const {attempt: scanAttempt, scanTag} = useTagScanner();
+  const writeAttempt = useAttempt();
   const saveTag = useTagSaver();
   const isDamaged = problem === 'damaged';
 
   function renderFooter() {
     const scanButton = {label: '再扫一次', onPress: scanTag};
-    if (problem && !(isDamaged && tag.writable)) {
+    if (problem && !(isDamaged && snapshot.writable)) {
       return <AppButton {...scanButton} />;
     }
     const mainButton = isDamaged
@@ -66,7 +66,7 @@ export default function ScanResultScreen({navigation, route}) {
       : {
           label: '保存',
           icon: 'bookmark-plus-outline',
-          onPress: () => saveTag(tag),
+          onPress: () => saveTag(snapshot),
         };
     return <ButtonPair secondary={scanButton} primary={mainButton} />;
   }
@@ -75,11 +75,12 @@ export default function ScanResultScreen({navigation, route}) {
     <>
       <HeaderMenu
         items={[
-          tag.records.length > 0 && {
+          snapshot.records.length > 0 && {
             title: '写入这些记录',
             caption: '原样复制到另一个标签',
             icon: 'content-duplicate',
-            onPress: () => writeSession.startJob(createWriteJob(tag.records)),
+            onPress: () =>
+              writeAttempt.startJob(createWriteJob(snapshot.records)),
           },
           {
             title: '技术详情',
@@ -90,9 +91,12 @@ export default function ScanResultScreen({navigation, route}) {
         ]}
       />
       {/* Another tag starts from the top, where its recognition is shown. */}
-      <ScreenLayout key={tag.uid} footer={renderFooter()}>
-        <RecognitionNotice tag={tag} isUnreadable={Boolean(problem)} />
-        <TagSummaryCard tag={tag} problem={problem} />
+      <ScreenLayout key={snapshot.uid} footer={renderFooter()}>
+        <RecognitionNotice
+          snapshot={snapshot}
+          isUnreadable={Boolean(problem)}
+        />
+        <TagSummaryCard snapshot={snapshot} problem={problem} />
         {problem ? (
           <AppCard>
             <StatusMessage
@@ -101,11 +105,11 @@ export default function ScanResultScreen({navigation, route}) {
             />
           </AppCard>
         ) : (
-          <RecordList records={tag.records} />
+          <RecordList records={snapshot.records} />
         )}
       </ScreenLayout>
-      <NfcSheet session={scanSession} />
-      <NfcSheet session={writeSession} />
+      <NfcSheet attempt={scanAttempt} />
+      <NfcSheet attempt={writeAttempt} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import {
   TAG_TYPE_LABELS,
   formatUid,
 } from '../constants/tagLabels';
-import useScanSession from '../hooks/useScanSession';
+import useScanAttempt from '../hooks/useScanAttempt';
 import {createReadJob} from '../nfc/jobs';
 import {formatHex} from '../utils/bytes';
 
@@ -28,22 +28,26 @@ const TNF_NAMES = [
   '保留',
 ];
 
-function getTagFields({tag, problem}) {
+function getTagFields({snapshot, problem}) {
   const identityFields = [
-    {label: '芯片', value: TAG_TYPE_LABELS[tag.tagType]},
-    {label: 'UID', value: tag.uid ? formatUid(tag.uid) : '无', isCode: true},
+    {label: '芯片', value: TAG_TYPE_LABELS[snapshot.tagType]},
+    {
+      label: 'UID',
+      value: snapshot.uid ? formatUid(snapshot.uid) : '无',
+      isCode: true,
+    },
   ];
   if (problem && problem !== 'damaged') {
     return identityFields;
   }
-  const usedSize = problem ? '未知' : tag.usedBytes;
+  const usedSize = problem ? '未知' : snapshot.usedBytes;
   return [
     ...identityFields,
-    {label: '容量', value: `${usedSize} / ${tag.capacityBytes} 字节`},
-    {label: '锁定', value: tag.locked ? '已锁定' : '未锁定'},
+    {label: '容量', value: `${usedSize} / ${snapshot.capacityBytes} 字节`},
+    {label: '锁定', value: snapshot.locked ? '已锁定' : '未锁定'},
     {
       label: '密码',
-      value: PASSWORD_SCOPE_LABELS[tag.passwordScope] ?? '无密码',
+      value: PASSWORD_SCOPE_LABELS[snapshot.passwordScope] ?? '无密码',
     },
   ];
 }
@@ -70,12 +74,14 @@ function renderFields(fields) {
 
 export default function TagDetailsScreen({navigation, route}) {
   const {scan} = route.params;
-  const {tag, pages, pageCount} = scan;
-  const session = useScanSession(fullScan =>
+  const {snapshot, pages, pageCount} = scan;
+  const attempt = useScanAttempt(fullScan =>
     navigation.setParams({scan: fullScan}),
   );
   const readAllPages = () =>
-    session.startJob(createReadJob({isFullRead: true}), {expectedUid: tag.uid});
+    attempt.startJob(createReadJob({isFullRead: true}), {
+      expectedUid: snapshot.uid,
+    });
 
   return (
     <ScreenLayout
@@ -89,7 +95,7 @@ export default function TagDetailsScreen({navigation, route}) {
         )
       }>
       {renderFields(getTagFields(scan))}
-      {tag.records.map((record, index) => (
+      {snapshot.records.map((record, index) => (
         <Fragment key={index}>
           <SectionLabel>
             {`记录 ${index + 1} · ${RECORD_KINDS[record.kind].label}`}
@@ -103,7 +109,7 @@ export default function TagDetailsScreen({navigation, route}) {
           <PageMap pages={pages} pageCount={pageCount} />
         </>
       )}
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -15,7 +15,7 @@ import {TOOLS} from '../constants/tools';
 import useDialog from '../hooks/useDialog';
 import useGoBack from '../hooks/useGoBack';
 import useMemberGate from '../hooks/useMemberGate';
-import useNfcSession from '../hooks/useNfcSession';
+import useAttempt from '../hooks/useAttempt';
 import {createEraseJob, createLockJob} from '../nfc/jobs';
 
 const ACKNOWLEDGEMENT = '我已了解锁定后无法恢复';
@@ -40,7 +40,7 @@ const LOCK_DIALOGS = [
 export default function ToolWarningScreen({navigation, route}) {
   const {operation} = route.params;
   const {icon, warning, points, supportedTags} = TOOLS[operation];
-  const session = useNfcSession({onSuccessClose: useGoBack()});
+  const attempt = useAttempt({onSuccessClose: useGoBack()});
   const runAsMember = useMemberGate();
   const showDialog = useDialog();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
@@ -52,14 +52,14 @@ export default function ToolWarningScreen({navigation, route}) {
         return;
       }
     }
-    session.startJob(createLockJob());
+    attempt.startJob(createLockJob());
   }
 
   function continueTool() {
     if (isLock) {
       lockTag();
     } else if (operation === 'erase') {
-      session.startJob(createEraseJob());
+      attempt.startJob(createEraseJob());
     } else {
       navigation.replace(ROUTES.passwordEntry, {operation});
     }
@@ -110,7 +110,7 @@ export default function ToolWarningScreen({navigation, route}) {
           ))}
         </Row>
       </AppCard>
-      <NfcSheet session={session} />
+      <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

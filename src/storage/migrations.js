@@ -70,6 +70,10 @@ const MIGRATIONS = [
     is_finished INTEGER NOT NULL DEFAULT 0
   );
   `,
+  `
+  ALTER TABLE operation_log ADD COLUMN error_code TEXT;
+  ALTER TABLE operation_log ADD COLUMN uid TEXT;
+  `,
 ];
 
 /** Applies the pending migrations in one transaction. */

@@ -1,6 +1,28 @@
-/** Returns an Error that carries a machine-readable `code` and `details`. */
-export function createError(code, message, details = {}) {
-  return Object.assign(new Error(message), details, {code});
+/**
+ * The app's one error type. An error without a `code` is a programming error.
+ * The fields are read-only: to add context, throw a new error with a `cause`.
+ *
+ * @property {string} code What happened. docs/tags.md and docs/data.md list the values.
+ * @property {unknown} [cause] The error that led to this one.
+ * @property {string} [reason] Narrows `code`, such as why a tag is `incompatible`.
+ * @property {import('../nfc/tagState').TagState} [tagState] What is known of the tag.
+ * @property {number} [requiredBytes] For `capacity`: the size of the message.
+ * @property {number} [availableBytes] For `capacity`: the most that a write may use.
+ * @property {number} [tagIndex] For `damagedFile`: the backup entry at fault.
+ */
+export class AppError extends Error {
+  constructor(code, message, details) {
+    super(message);
+    this.name = 'AppError';
+    for (const [name, value] of Object.entries({...details, code})) {
+      Object.defineProperty(this, name, {value, enumerable: true});
+    }
+  }
+}
+
+/** Returns an AppError. `details` holds its other fields. */
+export function createError(code, message, details) {
+  return new AppError(code, message, details);
 }
 
 /** For a call whose failure changes nothing for the user, such as a release. */

@@ -1,4 +1,4 @@
-import {getButton, scanTag, tap, type} from '../../support/app';
+import {getButton, scanTag, tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   LINK,
@@ -13,7 +13,7 @@ import {readLink, readRecords} from '../../support/writingDevice';
 
 test('a counter numbers each tag in one contact', async () => {
   const phone = await launchBatchSetup(2);
-  await type('起始编号', '09');
+  await enterText('起始编号', '09');
 
   await startBatch();
 
@@ -26,7 +26,7 @@ test('a counter numbers each tag in one contact', async () => {
 test('a pasted list gives each tag one line', async () => {
   const phone = await launchBatchSetup(5);
   await tap('粘贴列表', 'radio');
-  await type('列表', 'A1\r\n\r\nB2\r\n');
+  await enterText('列表', 'A1\r\n\r\nB2\r\n');
 
   await startBatch();
 
@@ -37,7 +37,7 @@ test('a pasted list gives each tag one line', async () => {
 test('records without a placeholder are the same on every tag', async () => {
   const phone = await launchComposer([LINK], {tagId: 'stickerRoll'});
   await tap('批量');
-  await type('标签数量', '2');
+  await enterText('标签数量', '2');
 
   await startBatch();
 
@@ -66,7 +66,7 @@ test('a list of 1,001 lines is refused', async () => {
   await launchBatchSetup(1);
   await tap('粘贴列表', 'radio');
 
-  await type('列表', [...Array(1001).keys()].join('\n'));
+  await enterText('列表', [...Array(1001).keys()].join('\n'));
 
   expectText('列表需要 1–1000 行，目前 1001 行');
 });
@@ -74,7 +74,7 @@ test('a list of 1,001 lines is refused', async () => {
 test('a value that fits no NTAG is questioned before the first tag', async () => {
   const phone = await launchBatchSetup(1);
   await tap('粘贴列表', 'radio');
-  await type('列表', `1\n${'a'.repeat(900)}`);
+  await enterText('列表', `1\n${'a'.repeat(900)}`);
 
   await tap('开始写入');
 
@@ -117,7 +117,7 @@ test('leaving a filled setup asks first', async () => {
 test('a counter cannot fill a placeholder that is the whole link', async () => {
   const phone = await launchComposer([createLink('https://{n}')]);
   await tap('批量');
-  await type('标签数量', '2');
+  await enterText('标签数量', '2');
 
   await tap('开始写入');
 

@@ -1,4 +1,10 @@
-import {advanceTime, doubleTap, getButton, tap, type} from '../../support/app';
+import {
+  advanceTime,
+  doubleTap,
+  getButton,
+  tap,
+  enterText,
+} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   BATCH_DELAY_MS,
@@ -40,7 +46,7 @@ test('a double tap in the password prompt sends the password once', async () => 
   const phone = await launchComposer([LINK], {tagId: 'passwordWritesOnly'});
   const passwords = recordPasswords(phone, 'passwordWritesOnly');
   await tap('写入');
-  await type('当前密码', '00000000');
+  await enterText('当前密码', '00000000');
 
   await doubleTap('继续');
 
@@ -51,7 +57,7 @@ test('double taps on the way to a new record add one draft', async () => {
   await launchComposer([]);
   await doubleTap('添加记录');
   await doubleTap('文本');
-  await type('文本', '甲');
+  await enterText('文本', '甲');
 
   await doubleTap('保存');
 

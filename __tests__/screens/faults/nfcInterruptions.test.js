@@ -1,5 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {IS_IOS, advanceTime, getButton, tap, type} from '../../support/app';
+import {
+  IS_IOS,
+  advanceTime,
+  getButton,
+  tap,
+  enterText,
+} from '../../support/app';
 import {expectNoText, expectText} from '../../support/assertions';
 import {
   LINK,
@@ -167,7 +173,7 @@ if (IS_IOS) {
     test('asks before it leaves an edited record', async () => {
       await launchComposer([createText('甲')]);
       await tap(/^甲，/);
-      await type('文本', '乙');
+      await enterText('文本', '乙');
 
       await pressAndroidBack();
 

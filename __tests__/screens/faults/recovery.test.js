@@ -6,7 +6,7 @@ import {
   scanTag,
   startApp,
   tap,
-  type,
+  enterText,
 } from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
@@ -97,7 +97,7 @@ test('a failed replace can be retried', async () => {
 test('a failed rename is retried with the typed name', async () => {
   const phone = await openDetail();
   await tap('重命名');
-  await type('名称', '大堂');
+  await enterText('名称', '大堂');
   phone.libraries.sqlite.failStatements(/UPDATE saved_tags/);
   await tap('保存');
   expectText(WRITE_FAILURE);

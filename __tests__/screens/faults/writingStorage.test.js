@@ -1,4 +1,4 @@
-import {addRecord, tap, type} from '../../support/app';
+import {addRecord, tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   LINK,
@@ -20,7 +20,7 @@ async function tapMenuItem(title) {
 
 async function editDraft() {
   await tap(/^甲，/);
-  await type('文本', '丙');
+  await enterText('文本', '丙');
   await tap('保存');
 }
 

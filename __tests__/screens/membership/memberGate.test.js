@@ -5,7 +5,7 @@ import {
   getButton,
   launchApp,
   tap,
-  type,
+  enterText,
 } from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
@@ -72,7 +72,7 @@ describe('a non-member', () => {
   test('has the batch start after a purchase', async () => {
     const phone = await launchFreeComposer({tagId: 'stickerRoll'});
     await tap('批量');
-    await type('标签数量', '1');
+    await enterText('标签数量', '1');
     await tap('开始写入');
     expectPaywallWithoutContact(phone);
 

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {tap, type} from '../../support/app';
+import {tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   getSavedNames,
@@ -15,7 +15,7 @@ async function openDetail() {
 
 async function renameTag(name) {
   await tap('重命名');
-  await type('名称', name);
+  await enterText('名称', name);
   await tap('保存');
 }
 
@@ -60,7 +60,7 @@ test.each([
 test('a cancelled rename keeps the name', async () => {
   await openDetail();
   await tap('重命名');
-  await type('名称', '大堂');
+  await enterText('名称', '大堂');
 
   await tap('取消');
 

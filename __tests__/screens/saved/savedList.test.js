@@ -6,7 +6,7 @@ import {
   launchApp,
   swipeLeft,
   tap,
-  type,
+  enterText,
 } from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
 import {getSavedNames, openSavedList} from '../../support/reading';
@@ -90,14 +90,14 @@ describe('search', () => {
   test('filters by name', async () => {
     await openSavedList(NAMES);
 
-    await type('搜索名称', '会议');
+    await enterText('搜索名称', '会议');
 
     expect(getSavedNames()).toEqual(['会议室 B', '会议室 A']);
   });
 
   test('without a match says so, and clearing it restores the list', async () => {
     await openSavedList(NAMES);
-    await type('搜索名称', '仓库');
+    await enterText('搜索名称', '仓库');
     expectText('没有找到这个名称');
 
     await tap('清除搜索');
@@ -162,7 +162,7 @@ describe('paging', () => {
     await openSavedList(names);
     await reachEnd();
 
-    await type('搜索名称', '标签');
+    await enterText('搜索名称', '标签');
 
     expect(getLoadedRowCount()).toBe(PAGE_SIZE);
   });

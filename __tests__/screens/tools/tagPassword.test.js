@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {Buffer} from 'buffer';
 import {DATABASE_NAME} from '../../../src/storage/database';
-import {advanceTime, tap, type} from '../../support/app';
+import {advanceTime, tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {
   LINK,
@@ -38,8 +38,8 @@ async function openPasswordEntry(settings) {
 describe('password entry', () => {
   test('starts no NFC session while the two passwords differ', async () => {
     const phone = await openPasswordEntry();
-    await type('密码', NEW_PASSWORD);
-    await type('再输一次', SAMPLE_PASSWORD);
+    await enterText('密码', NEW_PASSWORD);
+    await enterText('再输一次', SAMPLE_PASSWORD);
 
     await tap('设置密码');
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {createRecord} from '../../../src/ndef';
-import {addRecord, getButton, tap, type} from '../../support/app';
+import {addRecord, getButton, tap, enterText} from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
 import {
   LINK,
@@ -55,7 +55,7 @@ test('drafts and their selection survive a restart', async () => {
 test('an edited draft keeps its index', async () => {
   await launchComposer(TEXTS);
   await tap(/^甲，/);
-  await type('文本', '丙');
+  await enterText('文本', '丙');
 
   await tap('保存');
 

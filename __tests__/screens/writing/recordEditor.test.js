@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createRecord} from '../../../src/ndef';
-import {getButton, tap, type} from '../../support/app';
+import {getButton, tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
 import {LINK, createText, launchComposer} from '../../support/writing';
 
@@ -25,7 +25,7 @@ test.each([
   async (title, label, text, repairedText) => {
     await openEditor(title);
 
-    await type(label, text);
+    await enterText(label, text);
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue(repairedText);
   },
@@ -48,7 +48,7 @@ test.each([
   async (title, label, text, message) => {
     await openEditor(title);
 
-    await type(label, text);
+    await enterText(label, text);
 
     expectText(message);
   },
@@ -74,8 +74,8 @@ test('a value is repaired when Save is tapped with its field still focused', asy
 
 test('an open network does not keep a password typed earlier', async () => {
   const phone = await openEditor('Wi-Fi');
-  await type('网络名称', '小橙');
-  await type('密码', '123');
+  await enterText('网络名称', '小橙');
+  await enterText('密码', '123');
   await tap('无密码', 'radio');
 
   await tap('保存');
@@ -86,7 +86,7 @@ test('an open network does not keep a password typed earlier', async () => {
 
 test('the mini-program preset adds the link, then the WeChat app record', async () => {
   const phone = await openEditor('微信小程序');
-  await type('小程序链接', 'weixin://dl/business/?t=abc');
+  await enterText('小程序链接', 'weixin://dl/business/?t=abc');
 
   await tap('保存');
 
@@ -142,7 +142,7 @@ describe('leaving the editor', () => {
 
   test('keeps the typed text on 继续编辑', async () => {
     await openEditor('文本');
-    await type('文本', '甲');
+    await enterText('文本', '甲');
     await tap('返回');
 
     await tap('继续编辑');
@@ -154,7 +154,7 @@ describe('leaving the editor', () => {
   test('leaves the draft unchanged on 放弃', async () => {
     await launchComposer([createText('甲')]);
     await tap(/^甲，/);
-    await type('文本', '乙');
+    await enterText('文本', '乙');
     await tap('返回');
 
     await tap('放弃');

@@ -19,11 +19,11 @@ test.each(Object.keys(SAMPLE_TAGS))(
   async tagId => {
     const source = await openTestStorage();
     const target = await openTestStorage();
-    const {tag} = await scanSample(tagId);
-    const id = await source.savedTags.add(tag, tagId);
+    const {snapshot} = await scanSample(tagId);
+    const id = await source.savedTags.add(snapshot, tagId);
 
     await importText(target, await source.backup.exportText());
 
-    expect(await target.savedTags.get(id)).toMatchObject(tag);
+    expect(await target.savedTags.get(id)).toMatchObject(snapshot);
   },
 );

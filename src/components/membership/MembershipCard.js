@@ -9,7 +9,7 @@ import useServices from '../../hooks/useServices';
 import {formatDate} from '../../utils/dates';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
-import {showErrorToast} from '../overlay/toast';
+import {showErrorToast} from '../../actions/toast';
 
 function describeMembership({status, productId, expiresAt}, platform) {
   if (status === 'never') {

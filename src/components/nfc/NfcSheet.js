@@ -51,8 +51,8 @@ function renderOutcome(session) {
   );
 }
 
-/** Shows a `session` of useNfcSession. On iOS the system sheet shows the progress. */
-export default function NfcSheet({session}) {
+/** Shows a `session` of useAttempt. On iOS the system sheet shows the progress. */
+export default function NfcSheet({attempt: session}) {
   const {platform} = useServices();
   const {job, result, error, step, isCancellable} = session;
   const hasOutcome = Boolean(result ?? error);

@@ -4,19 +4,19 @@ import useServices from '../../hooks/useServices';
 import Notice from '../base/Notice';
 
 /** Says whether `tag` was saved before, and whether its content has changed. */
-export default function RecognitionNotice({tag, isUnreadable}) {
+export default function RecognitionNotice({snapshot, isUnreadable}) {
   const {savedTags} = useServices().storage;
   const {data, error} = useLoadedData(
     useCallback(
-      async () => ({tag, match: await savedTags.findMatch(tag)}),
-      [savedTags, tag],
+      async () => ({snapshot, match: await savedTags.findMatch(snapshot)}),
+      [savedTags, snapshot],
     ),
   );
   if (error) {
     return <Notice text="没能与已保存的标签比对。" />;
   }
   // The answer for the previous scan stays loaded until this one's arrives.
-  if (data?.tag !== tag || !data.match) {
+  if (data?.snapshot !== snapshot || !data.match) {
     return null;
   }
   const {savedTag, isContentEqual} = data.match;

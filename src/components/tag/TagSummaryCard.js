@@ -30,9 +30,9 @@ function getStatusChips({writable, locked, passwordScope}) {
 }
 
 /** `problem` is a scan's. Of an incompatible tag only the type and UID are known. */
-export default function TagSummaryCard({tag, problem}) {
+export default function TagSummaryCard({snapshot, problem}) {
   const copyText = useCopyAction();
-  const {uid, tagType, usedBytes, capacityBytes, records} = tag;
+  const {uid, tagType, usedBytes, capacityBytes, records} = snapshot;
   const isDamaged = problem === 'damaged';
   return (
     <AppCard>
@@ -74,7 +74,7 @@ export default function TagSummaryCard({tag, problem}) {
             <CapacityBar records={records} capacityBytes={capacityBytes} />
           </View>
           <Row gap={6} isWrapping>
-            {getStatusChips(tag).map(chip => (
+            {getStatusChips(snapshot).map(chip => (
               <StatusChip key={chip.label} {...chip} />
             ))}
           </Row>

@@ -1,9 +1,9 @@
 import {createScan} from '../nfc/scan';
-import useNfcSession from './useNfcSession';
+import useAttempt from './useAttempt';
 
 /** Returns an NFC session for read jobs, which passes each scan to `onScan`. */
-export default function useScanSession(onScan) {
-  return useNfcSession({
+export default function useScanAttempt(onScan) {
+  return useAttempt({
     onOutcome(outcome) {
       const scan = createScan(outcome);
       if (scan) {

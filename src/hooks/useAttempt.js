@@ -9,7 +9,7 @@ import useNfcRunner from './useNfcRunner';
  * undo. Render the returned object with NfcSheet. `onOutcome` may take over an
  * outcome by returning true. `onSuccessClose` follows the Done sheet.
  */
-export default function useNfcSession({onOutcome, onSuccessClose} = {}) {
+export default function useAttempt({onOutcome, onSuccessClose} = {}) {
   const {runJob, ...runner} = useNfcRunner();
   const {runTask} = useExclusiveTask();
   const runAsMember = useMemberGate();
