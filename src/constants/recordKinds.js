@@ -1,10 +1,11 @@
 import {Buffer} from 'buffer';
 import {formatHex} from '../utils/bytes';
-import {truncateText} from '../utils/text';
+import {truncateLink, truncateText} from '../utils/text';
 
 const WIFI_AUTH_LABELS = {open: '无密码', wpa2: 'WPA2', wpa3: 'WPA3'};
 const APP_NAMES = new Map([['com.tencent.mm', '微信']]);
 const PREVIEW_BYTE_COUNT = 24;
+const SUMMARY_LENGTH = 30;
 
 function joinLines(values) {
   return values.filter(Boolean).join('\n');
@@ -21,7 +22,7 @@ function getPayloadFields(data, {rawPayload}) {
 }
 
 /**
- * How each record kind is shown. `getTitle` gives the main value; `getFields`
+ * How each record kind is shown. `getMainValue` gives the main value; `getFields`
  * the others, as `{label, value, isSecret}`; `getQualifiers` words that follow
  * the label; `getCopyText` what Copy takes instead of the QR text. `action` is
  * the card's main button, and `tapVerb` what a phone offers on touching the tag.
@@ -31,7 +32,7 @@ export const RECORD_KINDS = {
     label: '网址',
     icon: 'link-variant',
     color: 'blue',
-    getTitle: ({url}) => url.replace(/^https?:\/\//i, ''),
+    getMainValue: ({url}) => url,
     action: {label: '打开', icon: 'open-in-new'},
     tapVerb: '打开链接',
     qrCaption: '用相机扫一扫即可打开',
@@ -40,13 +41,13 @@ export const RECORD_KINDS = {
     label: '文本',
     icon: 'text',
     color: 'slate',
-    getTitle: ({text}) => text,
+    getMainValue: ({text}) => text,
   },
   wifi: {
     label: 'Wi-Fi',
     icon: 'wifi',
     color: 'teal',
-    getTitle: ({ssid}) => ssid,
+    getMainValue: ({ssid}) => ssid,
     getQualifiers: ({auth, hidden}) => [
       WIFI_AUTH_LABELS[auth],
       hidden && '隐藏网络',
@@ -63,7 +64,7 @@ export const RECORD_KINDS = {
     label: '联系人',
     icon: 'account-box-outline',
     color: 'violet',
-    getTitle: ({name}) => name,
+    getMainValue: ({name}) => name,
     getFields: ({phone, email, org, title, website}) => [
       {label: '电话', value: phone},
       {label: '邮箱', value: email},
@@ -81,7 +82,7 @@ export const RECORD_KINDS = {
     label: '电话',
     icon: 'phone-outline',
     color: 'green',
-    getTitle: ({number}) => number,
+    getMainValue: ({number}) => number,
     getCopyText: ({number}) => number,
     action: {label: '拨打', icon: 'phone-outline'},
     tapVerb: '拨打',
@@ -90,7 +91,7 @@ export const RECORD_KINDS = {
     label: '短信',
     icon: 'message-text-outline',
     color: 'sky',
-    getTitle: ({number}) => number,
+    getMainValue: ({number}) => number,
     getFields: ({body}) => [{label: '内容', value: body}],
     getCopyText: ({number, body}) => joinLines([number, body]),
     action: {label: '发短信', icon: 'message-text-outline'},
@@ -100,7 +101,7 @@ export const RECORD_KINDS = {
     label: '邮件',
     icon: 'email-outline',
     color: 'pink',
-    getTitle: ({to}) => to,
+    getMainValue: ({to}) => to,
     getFields: ({subject, body}) => [
       {label: '主题', value: subject},
       {label: '正文', value: body},
@@ -113,7 +114,7 @@ export const RECORD_KINDS = {
     label: 'FaceTime',
     icon: 'video-outline',
     color: 'lime',
-    getTitle: ({handle}) => handle,
+    getMainValue: ({handle}) => handle,
     getQualifiers: ({audioOnly}) => [audioOnly ? '语音' : '视频'],
     getCopyText: ({handle}) => handle,
     action: {label: '呼叫', icon: 'video-outline'},
@@ -123,7 +124,7 @@ export const RECORD_KINDS = {
     label: '蓝牙',
     icon: 'bluetooth',
     color: 'indigo',
-    getTitle: ({mac, deviceName}) => deviceName || mac,
+    getMainValue: ({mac, deviceName}) => deviceName || mac,
     getFields: ({mac, deviceName}) => [
       {label: '地址', value: deviceName && mac},
     ],
@@ -134,7 +135,7 @@ export const RECORD_KINDS = {
     label: '安卓应用',
     icon: 'android',
     color: 'green',
-    getTitle: ({packageName}) => APP_NAMES.get(packageName) ?? packageName,
+    getMainValue: ({packageName}) => APP_NAMES.get(packageName) ?? packageName,
     getFields: ({packageName}) => [
       {label: '包名', value: APP_NAMES.has(packageName) && packageName},
     ],
@@ -149,12 +150,67 @@ export const RECORD_KINDS = {
   },
 };
 
-/** Returns the main value of `record` on one line, cut to `maxLength`; never empty. */
-export function getRecordTitle({kind, data, rawType}, maxLength = Infinity) {
-  const {getTitle, label} = RECORD_KINDS[kind];
-  const title = getTitle ? getTitle(data) : rawType;
-  const line = title.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  return truncateText(line || label, maxLength);
+/** Returns the main value of `record` as it was written. */
+function getMainValue({kind, data, rawType}) {
+  return RECORD_KINDS[kind].getMainValue?.(data) ?? rawType;
+}
+
+/**
+ * Returns the main value of `record` on one line of at most `maxLength` code
+ * points; never empty. A link is cut in the middle, so that links which differ
+ * at the end stay distinct.
+ */
+export function getRecordTitle(record, maxLength = Infinity) {
+  const line =
+    getMainValue(record)
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim() || RECORD_KINDS[record.kind].label;
+  return record.kind === 'url'
+    ? truncateLink(line.replace(/^https?:\/\/(?=.)/i, ''), maxLength)
+    : truncateText(line, maxLength);
+}
+
+/** Returns the title of `record` at the length that a list row shows. */
+export function getRecordSummary(record) {
+  return getRecordTitle(record, SUMMARY_LENGTH);
+}
+
+/** Returns the kind's label, followed by qualifiers such as WPA2. */
+export function getRecordCaption({kind, data}) {
+  const {label, getQualifiers} = RECORD_KINDS[kind];
+  return [label, ...(getQualifiers?.(data) ?? [])].filter(Boolean).join(' · ');
+}
+
+/** Returns the non-empty values of `record` other than the main one. */
+export function getRecordFields(record) {
+  const fields = RECORD_KINDS[record.kind].getFields?.(record.data, record);
+  return (fields ?? []).filter(({value}) => value);
+}
+
+// The bytes of an unknown record may be a Wi-Fi password too.
+function getPublicFields(record) {
+  return getRecordFields(record).filter(
+    ({isSecret, isCode}) => !isSecret && !isCode,
+  );
+}
+
+/** Returns every value that the card of `record` shows, without Wi-Fi passwords. */
+export function getRecordSearchText(record) {
+  const values = getPublicFields(record).map(({value}) => value);
+  return joinLines([getMainValue(record), ...values]);
+}
+
+/**
+ * Returns all of `record` as labelled lines, without Wi-Fi passwords. A link or
+ * text has no label, so that its spreadsheet cell can be used as it is.
+ */
+export function getRecordExportText(record) {
+  const isLabelled = record.kind !== 'url' && record.kind !== 'text';
+  const prefix = isLabelled ? `${getRecordCaption(record)}：` : '';
+  return joinLines([
+    prefix + getMainValue(record),
+    ...getPublicFields(record).map(({label, value}) => `${label}：${value}`),
+  ]);
 }
 
 /** The tiles of the type picker, by their key in RECORD_FORMS. */

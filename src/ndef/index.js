@@ -6,6 +6,19 @@ import {decodeUriRecord} from './uriRecord';
 export {getTapBehavior} from './tapBehavior';
 export {splitUrl} from './uriSyntax';
 
+/**
+ * One NDEF record as plain JSON. docs/records.md lists the `data` of each kind.
+ *
+ * @typedef {object} TagRecord
+ * @property {string} kind A key of CODECS, or 'unknown'.
+ * @property {object} data The decoded fields.
+ * @property {number} rawTnf
+ * @property {string} rawType The type bytes in Latin-1.
+ * @property {string} rawId The ID bytes in base64.
+ * @property {string} rawPayload The payload bytes in base64.
+ */
+
+const RAW_FIELD_NAMES = ['rawPayload', 'rawTnf', 'rawType', 'rawId'];
 const MAX_SHORT_TLV_LENGTH = 254;
 const TERMINATOR_SIZE = 1;
 
@@ -38,6 +51,44 @@ export function decodeMessage(bytes) {
       ...decodeContent(rawRecord),
       ...getRawFields(rawRecord),
     }));
+}
+
+/**
+ * Decodes `kind` and `data` again from the raw fields, so that a record stored
+ * by an earlier version gains the current fields. Of the stored `data` it keeps
+ * only what the tag format cannot hold. Other properties, such as `id`, stay.
+ *
+ * @param {TagRecord} storedRecord
+ * @returns {TagRecord}
+ */
+export function restoreRecord(storedRecord) {
+  const {kind, data} = decodeContent(getRawRecord(storedRecord));
+  const appOnlyData = CODECS[kind]?.getAppOnlyData?.(data, storedRecord.data);
+  return {...storedRecord, kind, data: {...data, ...appOnlyData}};
+}
+
+/** Returns whether two records have the same bytes on a tag. */
+export function areRecordsEqual(leftRecord, rightRecord) {
+  return RAW_FIELD_NAMES.every(name => leftRecord[name] === rightRecord[name]);
+}
+
+/**
+ * Returns `scannedRecords`, where each record whose bytes equal those of a saved
+ * record has that record's app-only data: WPA3 and `hidden`.
+ *
+ * @param {TagRecord[]} scannedRecords
+ * @param {TagRecord[]} savedRecords
+ * @returns {TagRecord[]}
+ */
+export function keepAppOnlyData(scannedRecords, savedRecords) {
+  return scannedRecords.map(record => {
+    const savedRecord = savedRecords.find(candidate =>
+      areRecordsEqual(candidate, record),
+    );
+    return savedRecord
+      ? restoreRecord({...record, data: savedRecord.data})
+      : record;
+  });
 }
 
 /** Encodes from the raw fields, so a copy keeps what `data` does not hold. */

@@ -10,3 +10,26 @@ export function truncateText(text, maxLength) {
     ? `${characters.slice(0, maxLength - 1).join('')}…`
     : text;
 }
+
+const MAX_HEAD_FRACTION = 0.6;
+const MAX_SKIPPED_TAIL_FRACTION = 0.25;
+
+/**
+ * Returns `link` cut to `maxLength` code points by an ellipsis in the middle.
+ * It keeps the host, and the end from a `/`, `?`, `&` or `#` if one is near.
+ */
+export function truncateLink(link, maxLength) {
+  const characters = Array.from(link);
+  if (characters.length <= maxLength) {
+    return link;
+  }
+  const [host] = /^(?:[^/]*\/\/)?[^/?#]*\/?/.exec(link);
+  const head = Array.from(host).slice(0, maxLength * MAX_HEAD_FRACTION);
+  const tail = characters.slice(
+    characters.length - maxLength + head.length + 1,
+  );
+  const delimiterIndex = tail
+    .slice(0, tail.length * MAX_SKIPPED_TAIL_FRACTION + 1)
+    .findIndex(character => '/?&#'.includes(character));
+  return [...head, '…', ...tail.slice(Math.max(delimiterIndex, 0))].join('');
+}

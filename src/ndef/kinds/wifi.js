@@ -131,4 +131,12 @@ function getShareText({data: {ssid, auth, password = '', hidden}}) {
   return `WIFI:${fields.filter(Boolean).join(';')};;`;
 }
 
-export default {decode, encode, getShareText};
+function getAppOnlyData(data, storedData) {
+  const isWpa3 = data.auth === 'wpa2' && storedData.auth === 'wpa3';
+  return {
+    auth: isWpa3 ? 'wpa3' : data.auth,
+    hidden: storedData.hidden === true,
+  };
+}
+
+export default {decode, encode, getShareText, getAppOnlyData};
