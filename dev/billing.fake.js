@@ -100,7 +100,7 @@ export function createBilling(device) {
 
     addListener(listener) {
       let previousPurchase = device.settings.storePurchase;
-      return device.subscribe(() => {
+      const remove = device.subscribe(() => {
         const {storePurchase, isPurchaseSynced} = device.settings;
         const isChanged = storePurchase !== previousPurchase;
         previousPurchase = storePurchase;
@@ -108,6 +108,7 @@ export function createBilling(device) {
           listener();
         }
       });
+      return {remove};
     },
   };
 }

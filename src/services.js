@@ -5,18 +5,44 @@ import {openStorage} from './storage';
 import {createSettings} from './storage/settings';
 
 /**
- * Builds the app's services on `libraries`, the modules that only a phone has.
- * It reads local data only and never waits on the store.
+ * @typedef {object} Services What `useServices` returns.
+ * @property {'ios' | 'android'} platform
+ * @property {import('react-native').AppState} appState
+ * @property {Awaited<ReturnType<typeof openStorage>>} storage
+ * @property {ReturnType<typeof createMembership>} membership
+ * @property {ReturnType<typeof createSettings>} settings
+ * @property {ReturnType<typeof createNfc>} nfc
+ * @property {ReturnType<typeof createActions>} actions
  */
-export async function createServices(libraries) {
+
+/**
+ * Builds and starts the app's services, which last as long as the process.
+ * It reads local data only and never waits on the store.
+ *
+ * @param {object} libraries The modules that only a phone has; see index.js.
+ * @param {{onProgress: (fraction: number) => void}} options `onProgress`
+ *   follows a database migration.
+ * @returns {Promise<Services>}
+ */
+export async function createServices(libraries, {onProgress}) {
   const {platform, appState, billing, network, settingsStore} = libraries;
-  const storage = await openStorage(libraries);
+  const storage = await openStorage(libraries, {onProgress});
+  const actions = createActions(libraries);
   const membership = createMembership({
     billing,
     network,
     entitlementRepository: storage.entitlement,
   });
   await membership.load();
+
+  actions.deleteExportedBackups();
+  membership.refresh();
+  appState.addEventListener('change', state => {
+    if (state === 'active') {
+      membership.refresh();
+    }
+  });
+
   return {
     platform,
     appState,
@@ -24,6 +50,6 @@ export async function createServices(libraries) {
     membership,
     settings: createSettings(settingsStore),
     nfc: createNfc(libraries),
-    actions: createActions(libraries),
+    actions,
   };
 }

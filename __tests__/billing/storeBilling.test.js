@@ -80,9 +80,9 @@ test("restore lists the account's purchases", async () => {
 test('a listener receives transaction updates until it unsubscribes', () => {
   const {billing, emitEvent} = createTestStore(Platform.OS);
   const listener = jest.fn();
-  const unsubscribe = billing.addListener(listener);
+  const subscription = billing.addListener(listener);
   emitEvent('onPurchasesChanged');
-  unsubscribe();
+  subscription.remove();
   emitEvent('onPurchasesChanged');
   expect(listener).toHaveBeenCalledTimes(1);
 });

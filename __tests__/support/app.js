@@ -3,6 +3,7 @@ import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
+import {createAppProcess} from '../../dev/appProcess';
 import {createDevice} from '../../dev/device';
 import {createSettingsStore} from '../../dev/settingsStore.fake';
 import {createStandIns} from '../../dev/standIns';
@@ -62,14 +63,26 @@ export async function createPhone(settings) {
   };
 }
 
-/** Starts the app on `phone`; call `screen.unmount()` first to restart it. */
-export async function startApp({libraries}) {
+async function renderApp({appProcess}) {
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <App libraries={libraries} />
+      <App libraries={appProcess.libraries} />
     </SafeAreaProvider>,
   );
   await advanceTime();
+}
+
+/** Starts the app on `phone`; call `screen.unmount()` first to restart it. */
+export async function startApp(phone) {
+  phone.appProcess?.exit();
+  phone.appProcess = createAppProcess(phone.libraries);
+  await renderApp(phone);
+}
+
+/** Mounts the running app again, as Android does for a new activity. */
+export async function recreateActivity(phone) {
+  screen.unmount();
+  await renderApp(phone);
 }
 
 /** Starts the app on Home, past the Scan guide, and resolves to its phone. */

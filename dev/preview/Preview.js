@@ -9,7 +9,7 @@ export default function Preview() {
   useEffect(() => {
     createSimulatedPhone().then(newPhone => {
       setPhone(newPhone);
-      setLibraries(newPhone.createLibraries());
+      setLibraries(newPhone.startApp());
     });
   }, []);
 
@@ -18,7 +18,7 @@ export default function Preview() {
     setLibraries(null);
     await phone.stopApp();
     await changePhone?.();
-    setLibraries(phone.createLibraries());
+    setLibraries(phone.startApp());
   }
 
   return (

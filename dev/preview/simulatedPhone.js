@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
 import {DATABASE_NAME, openStorage} from '../../src/storage';
+import {createAppProcess} from '../appProcess';
 import {createDevice} from '../device';
 import {createStandIns} from '../standIns';
 import {addSampleCollection} from './sampleCollection';
@@ -29,6 +30,7 @@ export async function createSimulatedPhone() {
   const device = await loadDevice();
   const standIns = createStandIns(device);
   const connections = [];
+  let appProcess;
 
   function assertStorageAvailable() {
     if (device.settings.isStorageFailing) {
@@ -57,13 +59,20 @@ export async function createSimulatedPhone() {
   return {
     device,
     standIns,
-    createLibraries: () => ({
-      ...standIns,
-      platform: device.settings.platform,
-      sqlite,
-      settingsStore: AsyncStorage,
-    }),
-    stopApp: closeConnections,
+    /** Returns the `libraries` of a new run of the app. */
+    startApp() {
+      appProcess = createAppProcess({
+        ...standIns,
+        platform: device.settings.platform,
+        sqlite,
+        settingsStore: AsyncStorage,
+      });
+      return appProcess.libraries;
+    },
+    async stopApp() {
+      appProcess.exit();
+      await closeConnections();
+    },
     async addSampleTags() {
       const storage = await openStorage({sqlite, crypto: standIns.crypto});
       await addSampleCollection(storage.savedTags);

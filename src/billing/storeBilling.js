@@ -128,11 +128,7 @@ export function createStoreBilling({nativeModule, platform}) {
       ),
     restore: () => restorePurchases().catch(throwBillingError),
     getEntitlement: () => queryEntitlement().catch(throwBillingError),
-    addListener(listener) {
-      const subscription = nativeModule.addListener('onPurchasesChanged', () =>
-        listener(),
-      );
-      return () => subscription.remove();
-    },
+    addListener: listener =>
+      nativeModule.addListener('onPurchasesChanged', () => listener()),
   };
 }

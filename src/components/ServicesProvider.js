@@ -1,39 +1,20 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useSyncExternalStore} from 'react';
 import {ServicesContext} from '../hooks/useServices';
-import {createServices} from '../services';
+import {getStartup} from '../startup';
 import LoadState from './base/LoadState';
+import MigrationProgress from './MigrationProgress';
 
 export default function ServicesProvider({libraries, children}) {
-  const [{services, error}, setState] = useState({});
+  const {start, subscribe, getState} = getStartup(libraries);
+  const {services, progress, error} = useSyncExternalStore(subscribe, getState);
 
-  const loadServices = useCallback(async () => {
-    setState({});
-    try {
-      setState({services: await createServices(libraries)});
-    } catch (loadError) {
-      setState({error: loadError});
-    }
-  }, [libraries]);
+  useEffect(start, [start]);
 
-  useEffect(() => {
-    loadServices();
-  }, [loadServices]);
-
-  useEffect(() => {
-    if (services) {
-      const {actions, membership, appState} = services;
-      actions.deleteExportedBackups();
-      membership.refresh();
-      const subscription = appState.addEventListener(
-        'change',
-        state => state === 'active' && membership.refresh(),
-      );
-      return () => subscription.remove();
-    }
-  }, [services]);
-
-  if (!services) {
-    return <LoadState error={error} reload={loadServices} />;
+  if (services) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
   }
-  return <ServicesContext value={services}>{children}</ServicesContext>;
+  if (progress !== undefined) {
+    return <MigrationProgress fraction={progress} />;
+  }
+  return <LoadState error={error} reload={start} />;
 }
