@@ -13,14 +13,57 @@ export function normalizeMessage(messageBytes) {
     : messageBytes;
 }
 
-/** Returns a complete tag state; a field that is not given is unknown. */
+/**
+ * What was read from a physical tag.
+ *
+ * @typedef {object} TagState
+ * @property {?string} uid Upper-case hexadecimal.
+ * @property {string} tagType The specification's chip or family. A variant or clone has that of its NTAG21x.
+ * @property {?string} chipName The display name of an identified Type 2 chip.
+ * @property {?('damaged'|'unformatted'|'notNdef'|'protected')} problem Why the content is unusable. `protected` is a scheme that the app does not support.
+ * @property {?Uint8Array} messageBytes The NDEF message; null if it cannot be read or delimited.
+ * @property {number} capacityBytes User memory.
+ * @property {number} availableBytes The most that a write may use.
+ * @property {number} usedBytes The message with its TLV header and terminator; 0 if empty.
+ * @property {boolean} writable The container and the lock bits allow writing, whatever the password.
+ * @property {boolean} locked The lock is complete. With neither this nor `writable`, readable content is partly locked.
+ * @property {'raw'|'system'} lockMethod Whether `openType2Tag` or the system's NDEF call locks this tag.
+ * @property {boolean} isConfigLocked CFGLCK is set. `locked` does not depend on it.
+ * @property {?('wholeTag'|'writesOnly')} passwordScope
+ * @property {boolean} isPasswordSupported The app can set and remove a password on this chip.
+ * @property {?Array<{index: number, hex: string, role: string}>} pages Type 2 only: the pages read so far.
+ * @property {?number} pageCount Type 2 only.
+ */
+
+function isWellFormed(messageBytes) {
+  try {
+    splitRecords(messageBytes);
+    return true;
+  } catch (error) {
+    if (error.code !== 'malformed') {
+      throw error;
+    }
+    return false;
+  }
+}
+
+/**
+ * @param {Partial<TagState>} fields A field that is not given is unknown.
+ *   `problem` defaults to `damaged` unless `messageBytes` is well formed, and
+ *   `locked` to `writable === false`.
+ * @returns {TagState}
+ */
 export function createTagState({
   messageBytes: storedBytes = null,
+  problem = storedBytes && isWellFormed(storedBytes) ? null : 'damaged',
   writable,
+  locked = writable === false,
   ...fields
 }) {
   const messageBytes = normalizeMessage(storedBytes);
   return {
+    chipName: null,
+    lockMethod: 'system',
     capacityBytes: 0,
     availableBytes: 0,
     passwordScope: null,
@@ -29,10 +72,11 @@ export function createTagState({
     pages: null,
     pageCount: null,
     ...fields,
+    problem,
     messageBytes,
     usedBytes: messageBytes?.length ? getStoredSize(messageBytes.length) : 0,
     writable: writable === true,
-    locked: writable === false,
+    locked,
   };
 }
 
@@ -42,6 +86,13 @@ export function createIncompatibleError(reason, tagState) {
     `tagType=${tagState.tagType} is incompatible: reason=${reason}`,
     {reason, tagState},
   );
+}
+
+/** Throws `incompatible`, with `problem` as the reason, unless a write could repair the tag. */
+export function assertNdef(tagState) {
+  if (tagState.problem && tagState.problem !== 'damaged') {
+    throw createIncompatibleError(tagState.problem, tagState);
+  }
 }
 
 /** Throws `malformed` when the tag's message could not be delimited. */

@@ -26,12 +26,12 @@ const isAcknowledgement = response =>
 export function createChannel(connection, onProgress) {
   let provenPassword = null;
   let hasVersion = false;
-  let hasWritten = false;
+  let writeCount = 0;
 
   async function transceive(command, isValid) {
     const response = await connection
       .transceive(Uint8Array.from(command))
-      .catch(() => null);
+      .catch(error => (error.code === 'lost' ? null : Promise.reject(error)));
     return response && isValid(response) ? response : null;
   }
 
@@ -69,7 +69,10 @@ export function createChannel(connection, onProgress) {
 
   return {
     reactivate,
-    hasWritten: () => hasWritten,
+    hasWritten: () => writeCount > 0,
+    resetWriteCount() {
+      writeCount = 0;
+    },
     isAuthenticated: () => provenPassword !== null,
 
     async getVersion() {
@@ -89,9 +92,8 @@ export function createChannel(connection, onProgress) {
 
     /** Throws `readOnly` if the first WRITE is refused, else `verifyFailed`. */
     async write(page, bytes) {
-      const isFirstWrite = !hasWritten;
+      const isFirstWrite = writeCount++ === 0;
       if (isFirstWrite) {
-        hasWritten = true;
         onProgress?.(NFC_STEP.WRITING);
       }
       if (!(await sendCommand([WRITE, page, ...bytes], isAcknowledgement))) {

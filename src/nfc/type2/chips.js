@@ -11,6 +11,7 @@ export const FIRST_USER_ADDRESS = FIRST_USER_PAGE * PAGE_SIZE;
 const NTAG21X_CHIPS = [
   {
     versions: ['0004040201000F03'],
+    chipName: 'NTAG213',
     tagType: 'ntag213',
     capacityBytes: 144,
     factoryContainerBytes: 144,
@@ -20,6 +21,7 @@ const NTAG21X_CHIPS = [
   },
   {
     versions: ['0004040201001103'],
+    chipName: 'NTAG215',
     tagType: 'ntag215',
     capacityBytes: 504,
     factoryContainerBytes: 496,
@@ -29,6 +31,7 @@ const NTAG21X_CHIPS = [
   },
   {
     versions: ['0004040201001303'],
+    chipName: 'NTAG216',
     tagType: 'ntag216',
     capacityBytes: 888,
     factoryContainerBytes: 872,

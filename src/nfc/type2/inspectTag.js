@@ -8,7 +8,7 @@ import {
   isNtag21x,
 } from './chips';
 import {readConfig} from './config';
-import {isWritable} from './lockBits';
+import {isWritable, listPendingLockWrites} from './lockBits';
 import {createPageMap} from './pageMap';
 import {listAddresses, readLayout} from './tlv';
 
@@ -102,12 +102,19 @@ export async function inspectTag(tag, {isFullRead = false} = {}) {
     availableBytes: await countAvailableBytes(tag, layout, dataEndAddress),
     writable: await isWritable(tag, layout),
   };
+  if (contentFields?.writable === false && isNtag21x(chip)) {
+    contentFields.locked =
+      !tag.isConfigWithheld && (await listPendingLockWrites(tag)).length === 0;
+  }
   if (isFullRead) {
     await readUserPages(memory, userEndAddress);
   }
   const state = createTagState({
     uid,
     tagType: chip?.tagType ?? 'ultralight',
+    chipName: chip?.chipName ?? null,
+    problem: incompatibleReason,
+    lockMethod: isNtag21x(chip) ? 'raw' : 'system',
     capacityBytes,
     passwordScope: getPasswordScope(tag, config),
     isPasswordSupported: isNtag21x(chip),

@@ -4,11 +4,10 @@ import {assertLockable, createIncompatibleError} from '../tagState';
 import {isNtag21x} from './chips';
 import {readOperationResult, inspectNdefTag} from './inspectTag';
 import {listPendingLockWrites} from './lockBits';
-import {authenticate, openTag} from './openTag';
+import {authenticate} from './openTag';
 
 /** Makes an NTAG21x permanently read-only, or completes a partial lock. */
-export async function lockTag(connection, {password, onProgress} = {}) {
-  const tag = await openTag(connection, {password, onProgress});
+export async function lockTag(tag, password) {
   const {state, config} = await inspectNdefTag(tag);
   if (state.writable) {
     assertLockable(state);
@@ -21,13 +20,13 @@ export async function lockTag(connection, {password, onProgress} = {}) {
     return readOperationResult(tag);
   }
   if (config.isProtected) {
-    await authenticate(tag);
+    await authenticate(tag, password);
   }
   for (const [page, bytes] of writes) {
     await tag.channel.write(page, bytes);
   }
 
-  onProgress?.(NFC_STEP.VERIFYING);
+  tag.onProgress?.(NFC_STEP.VERIFYING);
   tag.memory.clearCache();
   const pendingPages = (await listPendingLockWrites(tag)).map(([page]) => page);
   if (pendingPages.length > 0) {

@@ -54,6 +54,10 @@ export function createMemory(channel, chip, createRefusalError) {
     evictPage: page => pages.delete(page),
     clearCache: () => pages.clear(),
 
+    enableBlockReads() {
+      blockPageCount = chip ? FAST_READ_PAGE_COUNT : READ_PAGE_COUNT;
+    },
+
     /** Fetches single pages, for a tag whose protection starts inside a block. */
     disableBlockReads() {
       blockPageCount = 1;

@@ -17,13 +17,17 @@ function createRefusalError(uid, chip, page) {
   // its own. One that withholds the first pages is not a Type 2 tag.
   const [reason, tagType] =
     page >= FIRST_USER_PAGE
-      ? ['passwordUnsupported', 'ultralight']
+      ? ['protected', 'ultralight']
       : ['notNdef', 'unknown'];
-  return createIncompatibleError(reason, createTagState({uid, tagType}));
+  return createIncompatibleError(
+    reason,
+    createTagState({uid, tagType, problem: reason}),
+  );
 }
 
-/** Proves the caller's password to the tag, unless that is already done. */
-export async function authenticate({uid, channel, password}) {
+/** Proves `password` to the tag, unless one is already proven. */
+export async function authenticate(tag, password) {
+  const {uid, channel, memory} = tag;
   if (channel.isAuthenticated()) {
     return;
   }
@@ -33,17 +37,12 @@ export async function authenticate({uid, channel, password}) {
   if (!(await channel.authenticate(password))) {
     throw createError('authFailed', `tag uid=${uid} refused the password`);
   }
+  tag.isConfigWithheld = false;
+  memory.enableBlockReads();
 }
 
-/**
- * Identifies the chip and resolves to `{uid, chip, channel, memory, password}`,
- * where `chip` is null if unidentified. A tag that withholds its configuration
- * is authenticated, unless `isPasswordOptional` and there is no password.
- */
-export async function openTag(
-  connection,
-  {password, onProgress, isPasswordOptional = false},
-) {
+/** Identifies the chip, which is null if unknown, and reads its configuration. */
+export async function openTag(connection, onProgress) {
   const {uid} = connection;
   const channel = createChannel(connection, onProgress);
   const version = await channel.getVersion();
@@ -51,15 +50,11 @@ export async function openTag(
   const memory = createMemory(channel, chip, page =>
     createRefusalError(uid, chip, page),
   );
-  const tag = {uid, chip, channel, memory, password};
-  if (!chip || (await readConfig(tag))) {
-    return tag;
-  }
-  if (isPasswordOptional && !password) {
+  const tag = {uid, chip, channel, memory, onProgress};
+  tag.isConfigWithheld = Boolean(chip) && !(await readConfig(tag));
+  if (tag.isConfigWithheld) {
     // Another app may have set AUTH0 beyond the end of the message.
     memory.disableBlockReads();
-    return {...tag, isConfigWithheld: true};
   }
-  await authenticate(tag);
   return tag;
 }

@@ -11,7 +11,7 @@ import {
   writeAuth0,
 } from './config';
 import {readOperationResult, inspectTag} from './inspectTag';
-import {authenticate, openTag} from './openTag';
+import {authenticate} from './openTag';
 
 const PASSWORD_SIZE = 4;
 const FACTORY_PASSWORD = [0xff, 0xff, 0xff, 0xff];
@@ -23,19 +23,18 @@ const SCOPES = {
   writesOnly: {auth0: 0, isReadProtected: false},
 };
 
-async function openNtag21x(connection, options) {
-  const tag = await openTag(connection, options);
+async function inspectNtag21x(tag) {
   const inspection = await inspectTag(tag);
   if (!isNtag21x(tag.chip)) {
     throw createIncompatibleError('passwordUnsupported', inspection.state);
   }
-  return {tag, ...inspection};
+  return inspection;
 }
 
 /** An interrupted WRITE of PWD under protection leaves an unknown password. */
-async function disableProtection(tag, config) {
+async function disableProtection(tag, config, password) {
   if (config.isProtected) {
-    await authenticate(tag);
+    await authenticate(tag, password);
     await writeAuth0(tag, AUTH0_DISABLED);
     tag.channel.discardPassword();
   }
@@ -63,47 +62,41 @@ async function verifyPassword(tag, password) {
 }
 
 /** Sets or replaces the password. Protection starts only once it is proven. */
-export async function setPassword(connection, newPassword, options = {}) {
-  const {password, onProgress, scope = 'wholeTag'} = options;
+export async function setPassword(tag, newPassword, options) {
+  const {password, scope = 'wholeTag'} = options;
   if (newPassword.length !== PASSWORD_SIZE || !SCOPES[scope]) {
     throw new RangeError(
       `invalid newPassword.length=${newPassword.length} or scope=${scope}`,
     );
   }
-  const {tag, state, config, incompatibleReason} = await openNtag21x(
-    connection,
-    {
-      password,
-      onProgress,
-    },
-  );
+  const {state, config, incompatibleReason} = await inspectNtag21x(tag);
   if (incompatibleReason) {
     throw createIncompatibleError(incompatibleReason, state);
   }
   assertConfigUnlocked(tag, config);
 
-  await disableProtection(tag, config);
+  await disableProtection(tag, config, password);
   await writePassword(tag, newPassword);
   await writeAccess(tag, SCOPES[scope].isReadProtected);
-  onProgress?.(NFC_STEP.VERIFYING);
+  tag.onProgress?.(NFC_STEP.VERIFYING);
   await verifyPassword(tag, newPassword);
   await writeAuth0(tag, SCOPES[scope].auth0);
   return readOperationResult(tag);
 }
 
 /** Restores the factory AUTH0, PROT, PWD and PACK, whichever still differ. */
-export async function removePassword(connection, {password, onProgress} = {}) {
-  const {tag, config} = await openNtag21x(connection, {password, onProgress});
+export async function removePassword(tag, password) {
+  const {config} = await inspectNtag21x(tag);
   if (config.isLocked && !config.isProtected) {
     return readOperationResult(tag);
   }
   assertConfigUnlocked(tag, config);
 
-  await disableProtection(tag, config);
+  await disableProtection(tag, config, password);
   await writeAccess(tag, false);
   if (config.isProtected || !(await isPasswordStored(tag, FACTORY_PASSWORD))) {
     await writePassword(tag, FACTORY_PASSWORD);
-    onProgress?.(NFC_STEP.VERIFYING);
+    tag.onProgress?.(NFC_STEP.VERIFYING);
     await verifyPassword(tag, FACTORY_PASSWORD);
   }
   return readOperationResult(tag);

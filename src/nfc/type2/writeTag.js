@@ -6,7 +6,7 @@ import {assertWritable} from '../tagState';
 import {FIRST_USER_ADDRESS, PAGE_SIZE, getPageIndex} from './chips';
 import {assertConfigUnlocked, disableMirror} from './config';
 import {readOperationResult, inspectNdefTag} from './inspectTag';
-import {authenticate, openTag} from './openTag';
+import {authenticate} from './openTag';
 import {NDEF_TLV, TERMINATOR_TLV, encodeMessageTlv, listAddresses} from './tlv';
 
 /** Returns a Map from address to byte: the TLV, then zeros to memory's end. */
@@ -100,7 +100,7 @@ async function verifyWrites(memory, image, writes, messageBytes) {
 }
 
 /** Throws unless the tag's configuration lets this caller write user memory. */
-async function authorizeWrite(tag, {config, userEndAddress}) {
+async function authorizeWrite(tag, {config, userEndAddress}, password) {
   if (config?.isMirrorEnabled) {
     assertConfigUnlocked(tag, config);
   }
@@ -108,7 +108,7 @@ async function authorizeWrite(tag, {config, userEndAddress}) {
     config?.isProtected &&
     (config.auth0 < getPageIndex(userEndAddress) || config.isMirrorEnabled);
   if (isPasswordRequired) {
-    await authenticate(tag);
+    await authenticate(tag, password);
   }
 }
 
@@ -116,13 +116,11 @@ async function authorizeWrite(tag, {config, userEndAddress}) {
  * Stores `messageBytes`, zeroes the rest of user memory and reads it back.
  * `onBeforeWrite(state)` runs after every check and may throw to abort.
  */
-export async function writeTag(connection, messageBytes, options = {}) {
-  const {password, onProgress, onBeforeWrite} = options;
-  const tag = await openTag(connection, {password, onProgress});
-  const {channel, memory} = tag;
+export async function writeTag(tag, messageBytes, {password, onBeforeWrite}) {
+  const {channel, memory, onProgress} = tag;
   const inspection = await inspectNdefTag(tag);
   assertWritable(inspection.state, messageBytes);
-  await authorizeWrite(tag, inspection);
+  await authorizeWrite(tag, inspection, password);
   const image = createImage(messageBytes, inspection);
   let writes = await planWrites(memory, image);
   await onBeforeWrite?.(inspection.state);
@@ -141,8 +139,4 @@ export async function writeTag(connection, messageBytes, options = {}) {
     await verifyWrites(memory, image, writes, messageBytes);
   }
   return readOperationResult(tag);
-}
-
-export function eraseTag(connection, options) {
-  return writeTag(connection, new Uint8Array(0), options);
 }
