@@ -73,6 +73,8 @@ const MIGRATIONS = [
   `
   ALTER TABLE operation_log ADD COLUMN error_code TEXT;
   ALTER TABLE operation_log ADD COLUMN uid TEXT;
+  ALTER TABLE entitlement ADD COLUMN inactive_reason TEXT;
+  ALTER TABLE entitlement ADD COLUMN clock_offset_ms INTEGER NOT NULL DEFAULT 0;
   `,
 ];
 
