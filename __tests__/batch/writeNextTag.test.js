@@ -196,7 +196,8 @@ test('saves no tag unless the plan asks for it', async () => {
 
 describe('with shouldSaveTags', () => {
   const records = [createTextRecord('桌号 01')];
-  const findMatch = () => storage.savedTags.findMatch({uid: '0A', records});
+  const findMatch = async () =>
+    (await storage.savedTags.listMatches({uid: '0A', records}))[0];
 
   beforeEach(() => startBatch({shouldSaveTags: true}));
 
@@ -216,7 +217,9 @@ describe('with shouldSaveTags', () => {
   });
 
   test('updates a saved tag with that UID and keeps its name', async () => {
-    const id = await storage.savedTags.add(createTag({uid: '0A'}), '靠窗');
+    const id = await storage.savedTags.add(createTag({uid: '0A'}), {
+      name: '靠窗',
+    });
 
     await writeTag(createSessionTag('0A'));
 

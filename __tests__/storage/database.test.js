@@ -10,7 +10,7 @@ import {
 
 test('refuses a database from a newer app version untouched', async () => {
   const {sqlite, savedTags} = await openTestStorage();
-  await savedTags.add(createTag(), '门禁');
+  await savedTags.add(createTag(), {name: '门禁'});
   const connection = await sqlite.openDatabaseAsync(DATABASE_NAME);
   await connection.execAsync('PRAGMA user_version = 999');
   const expectedBytes = sqlite.getFileBytes(DATABASE_NAME);
@@ -23,13 +23,15 @@ test('refuses a database from a newer app version untouched', async () => {
 });
 
 test.each([
-  ['removed', (savedTags, id) => savedTags.remove(id)],
+  ['removed', (savedTags, id) => savedTags.remove([id])],
   ['replaced', (savedTags, id) => savedTags.replace(id, createTag())],
 ])('leaves no Wi-Fi password of a %s tag in the file', async (_, change) => {
   const {sqlite, savedTags} = await openTestStorage();
   const password = 'orange-secret';
   const record = createRecord('wifi', {ssid: 'cafe', auth: 'wpa2', password});
-  const id = await savedTags.add(createTag({records: [record]}), '店里');
+  const id = await savedTags.add(createTag({records: [record]}), {
+    name: '店里',
+  });
   await addNamedTags(savedTags, createNames(3));
 
   await change(savedTags, id);

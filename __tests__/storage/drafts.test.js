@@ -73,7 +73,7 @@ test('keeps order and selection after a restart', async () => {
 });
 
 test('does not list the records of saved tags', async () => {
-  await storage.savedTags.add(createTag(), '门禁');
+  await storage.savedTags.add(createTag(), {name: '门禁'});
 
   expect(await listTexts()).toEqual(['a', 'b', 'c']);
 });

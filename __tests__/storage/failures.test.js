@@ -27,6 +27,7 @@ const ENTITLEMENT = {
 
 let storage;
 let tagId;
+let groupId;
 let draftId;
 let backupTags;
 
@@ -50,13 +51,14 @@ async function isRejectedAt(sqlite, skipCount, task) {
 
 beforeAll(async () => {
   const {savedTags, backup} = await openTestStorage();
-  await addNamedTags(savedTags, createNames(250));
+  await addNamedTags(savedTags, createNames(260));
   ({tags: backupTags} = await backup.parseText(await backup.exportText()));
 });
 
 beforeEach(async () => {
   storage = await openTestStorage();
-  tagId = await storage.savedTags.add(createTag(), '门禁');
+  tagId = await storage.savedTags.add(createTag(), {name: '门禁'});
+  ({id: groupId} = await storage.groups.findOrCreate('客房'));
   await storage.drafts.add(['a', 'b'].map(createTextRecord));
   [{id: draftId}] = await storage.drafts.list();
   await storage.batch.start(PLAN);
@@ -65,12 +67,19 @@ beforeEach(async () => {
 
 describe.each(
   Object.entries({
-    'savedTags.add': () => storage.savedTags.add(NEW_TAG, '新'),
+    'savedTags.add': () => storage.savedTags.add(NEW_TAG, {name: '新'}),
     'savedTags.replace': () => storage.savedTags.replace(tagId, NEW_TAG),
-    'savedTags.rename': () => storage.savedTags.rename(tagId, '新'),
-    'savedTags.remove': () => storage.savedTags.remove(tagId),
+    'savedTags.updateDetails': () =>
+      storage.savedTags.updateDetails(tagId, {name: '新'}),
+    'savedTags.remove': () => storage.savedTags.remove([tagId]),
     'savedTags.updateProtection': () =>
       storage.savedTags.updateProtection(createTag({locked: true})),
+    'savedTags.move': () => storage.savedTags.move([tagId], groupId),
+    'savedTags.recordInspection': () =>
+      storage.savedTags.recordInspection([tagId], 'intact'),
+    'groups.findOrCreate': () => storage.groups.findOrCreate('新'),
+    'groups.rename': () => storage.groups.rename(groupId, '新'),
+    'groups.remove': () => storage.groups.remove(groupId),
     'drafts.add': () => storage.drafts.add([RECORD, RECORD]),
     'drafts.update': () => storage.drafts.update(draftId, RECORD),
     'drafts.remove': () => storage.drafts.remove(draftId),
@@ -118,7 +127,7 @@ test('a failed write does not undo a concurrent one', async () => {
   storage.sqlite.failStatements(/operation_log/);
 
   await Promise.allSettled([
-    storage.savedTags.add(NEW_TAG, '新'),
+    storage.savedTags.add(NEW_TAG, {name: '新'}),
     storage.operationLog.add('read', 'ok'),
   ]);
 

@@ -23,6 +23,7 @@ export function createTag(overrides = {}) {
   return {
     uid: '04A2241B2C3D80',
     tagType: 'ntag213',
+    chipName: null,
     capacityBytes: 144,
     usedBytes: 16,
     writable: true,
@@ -37,7 +38,7 @@ export function createTag(overrides = {}) {
 export function addNamedTags(savedTags, names) {
   return Promise.all(
     names.map((name, index) =>
-      savedTags.add(createTag({uid: String(index).padStart(14, '0')}), name),
+      savedTags.add(createTag({uid: String(index).padStart(14, '0')}), {name}),
     ),
   );
 }

@@ -27,6 +27,6 @@ export async function addSampleCollection(savedTags) {
       passwordScope: null,
       records: [record],
     };
-    await savedTags.add(tag, `${roomNumber} 号房`);
+    await savedTags.add(tag, {name: `${roomNumber} 号房`});
   }
 }

@@ -1,6 +1,5 @@
-import {MAX_NAME_LENGTH} from '../storage';
+import {getDefaultTagName} from '../storage';
 import {formatHex, parseHex} from '../utils/bytes';
-import {getRecordTitle} from './recordKinds';
 
 export const TAG_TYPE_LABELS = {
   ntag213: 'NTAG213',
@@ -22,12 +21,12 @@ export function formatUid(uid) {
   return formatHex(parseHex(uid), ':');
 }
 
-export function getDefaultTagName({records}) {
-  const record = records.find(({kind}) => kind !== 'unknown') ?? records[0];
-  return record ? getRecordTitle(record, MAX_NAME_LENGTH) : '空白标签';
+/** Returns the name of the chip variant of a snapshot, else that of its type. */
+export function getChipLabel({chipName, tagType}) {
+  return chipName ?? TAG_TYPE_LABELS[tagType];
 }
 
 /** Returns a name that tells one tag of a batch from the others, even when cut short. */
 export function getBatchTagName(records, value) {
-  return `${value} · ${getDefaultTagName({records})}`;
+  return `${value} · ${getDefaultTagName(records)}`;
 }

@@ -10,7 +10,7 @@ async function appendPages(savedTags, query, list, minRowCount) {
   let cursor = list.nextCursor;
   do {
     const page = await savedTags.listPage({query, cursor});
-    rows.push(...page.rows);
+    rows.push(...page.savedTags);
     cursor = page.nextCursor;
   } while (cursor && rows.length < minRowCount);
   return {rows, nextCursor: cursor};

@@ -18,7 +18,7 @@ export default function useTagRemover(onRemoved) {
     });
     if (isConfirmed) {
       await runWrite(async () => {
-        await savedTags.remove(id);
+        await savedTags.remove([id]);
         showSuccessToast('已删除');
         onRemoved();
       });

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {showSuccessToast} from '../actions/toast';
 import {ROUTES} from '../constants/routes';
-import {getDefaultTagName} from '../constants/tagLabels';
 import useDialog from './useDialog';
 import useServices from './useServices';
 import useStorageWrite from './useStorageWrite';
@@ -11,7 +10,7 @@ function createDuplicateDialog({isContentEqual, savedTag}) {
     ? ['这个标签已经保存过', `内容与“${savedTag.name}”相同。`, '替换已有的']
     : [
         '标签内容有变化',
-        `更新后，“${savedTag.name}”里原来的记录会换成这次扫描到的，名称不变。`,
+        `更新后，“${savedTag.name}”里原来的记录会换成这次扫描到的。`,
         '更新已保存的',
       ];
   return {
@@ -34,7 +33,7 @@ export default function useTagSaver() {
 
   return snapshot =>
     runWrite(async () => {
-      const match = await savedTags.findMatch(snapshot);
+      const [match] = await savedTags.listMatches(snapshot);
       const choice = match
         ? await showDialog(createDuplicateDialog(match))
         : 'add';
@@ -44,7 +43,7 @@ export default function useTagSaver() {
       if (choice === 'replace') {
         await savedTags.replace(match.savedTag.id, snapshot);
       } else {
-        await savedTags.add(snapshot, getDefaultTagName(snapshot));
+        await savedTags.add(snapshot);
       }
       showSuccessToast('已保存');
       navigation.popTo(ROUTES.savedList);

@@ -39,7 +39,7 @@ export default function SavedDetailScreen({navigation, route}) {
 
   const renameTag = name =>
     runWrite(async () => {
-      await savedTags.rename(id, name);
+      await savedTags.updateDetails(id, {name});
       await loaded.reload();
       closeRename();
     });

@@ -1,8 +1,8 @@
 import {createError} from '../utils/errors';
 import {truncateText} from '../utils/text';
-import {computeFingerprint} from './fingerprint';
 import {MAX_NAME_LENGTH} from './names';
-import {addTag, replaceTag, selectMatchingTag} from './savedTagRows';
+import {selectSavedTagsByUid} from './savedTagQueries';
+import {addSavedTag, replaceSavedTag} from './savedTagWrites';
 
 const DELETE_BATCH = 'DELETE FROM batch_tags; DELETE FROM batch';
 
@@ -32,12 +32,14 @@ async function selectBatch(connection) {
   };
 }
 
-async function addOrReplaceTag(connection, tag, name) {
-  const savedTag = await selectMatchingTag(connection, tag);
+async function addOrReplaceTag(connection, crypto, {name, ...snapshot}) {
+  const [savedTag] = await selectSavedTagsByUid(connection, snapshot.uid);
   if (savedTag) {
-    await replaceTag(connection, savedTag.id, tag);
+    await replaceSavedTag(connection, crypto, savedTag.id, snapshot);
   } else {
-    await addTag(connection, tag, truncateText(name, MAX_NAME_LENGTH));
+    await addSavedTag(connection, crypto, snapshot, {
+      name: truncateText(name, MAX_NAME_LENGTH),
+    });
   }
 }
 
@@ -80,9 +82,7 @@ export function createBatchRepository(database, crypto) {
           throw createError('notFound', `uid=${uid} is not in the batch`);
         }
         if (tagToSave) {
-          const {name, ...tag} = tagToSave;
-          const fingerprint = computeFingerprint(crypto, tag);
-          await addOrReplaceTag(connection, {...tag, fingerprint}, name);
+          await addOrReplaceTag(connection, crypto, tagToSave);
         }
       }),
 

@@ -1,5 +1,6 @@
 import {createError} from '../utils/errors';
 import {getRecordColumns, insertRecords, parseRecordRow} from './recordRows';
+import {updateRow} from './statements';
 
 const IS_DRAFT = 'saved_tag_id IS NULL';
 
@@ -25,15 +26,8 @@ async function appendDrafts(connection, records) {
 }
 
 async function updateDraft(connection, id, record) {
-  const {kind, data, rawTnf, rawType, rawId, rawPayload} =
-    getRecordColumns(record);
-  const {changes} = await connection.runAsync(
-    `UPDATE tag_records SET kind = ?, data = ?, raw_tnf = ?, raw_type = ?,
-       raw_id = ?, raw_payload = ?
-     WHERE id = ?`,
-    [kind, data, rawTnf, rawType, rawId, rawPayload, id],
-  );
-  if (changes === 0) {
+  const columns = getRecordColumns(record);
+  if (!(await updateRow(connection, 'tag_records', id, columns))) {
     throw createError('notFound', `no draft has id=${id}`);
   }
 }

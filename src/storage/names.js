@@ -1,16 +1,23 @@
+import {getRecordTitle} from '../constants/recordKinds';
 import {createError} from '../utils/errors';
 import {countCharacters} from '../utils/text';
 
 export const MAX_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 500;
 
-/** Returns `name` trimmed and without NUL, at which SQLite's bindings cut text. */
-export function normalizeName(name) {
-  return name.replaceAll('\0', ' ').trim();
+/** Returns `text` trimmed and without NUL, at which SQLite's bindings cut text. */
+export function normalizeText(text) {
+  return text.replaceAll('\0', ' ').trim();
 }
 
+/** The rule for the name of a saved tag and of a group. */
 export function isValidName(name) {
-  const length = countCharacters(normalizeName(name));
+  const length = countCharacters(normalizeText(name));
   return length >= 1 && length <= MAX_NAME_LENGTH;
+}
+
+export function isValidNote(note) {
+  return countCharacters(normalizeText(note)) <= MAX_NOTE_LENGTH;
 }
 
 /** Returns the name to store, or throws `invalidName`. */
@@ -21,10 +28,29 @@ export function parseName(name) {
       `name must have 1 to ${MAX_NAME_LENGTH} code points after trimming`,
     );
   }
-  return normalizeName(name);
+  return normalizeText(name);
 }
 
-/** Returns `text` without differences of case, width and surrounding spaces. */
-export function getSearchText(text) {
-  return normalizeName(text).normalize('NFKC').toLowerCase();
+/** Returns the note to store, or throws `invalidNote`. */
+export function parseNote(note) {
+  if (!isValidNote(note)) {
+    throw createError(
+      'invalidNote',
+      `note must have at most ${MAX_NOTE_LENGTH} code points after trimming`,
+    );
+  }
+  return normalizeText(note);
+}
+
+/** Returns the name of a saved tag with `records` until the user types one. */
+export function getDefaultTagName(records) {
+  const record = records.find(({kind}) => kind !== 'unknown') ?? records[0];
+  return record ? getRecordTitle(record, MAX_NAME_LENGTH) : '空白标签';
+}
+
+/** Returns `{name, isNameTyped}`. A blank `typedName` gives the default name. */
+export function resolveName(typedName, records) {
+  const isNameTyped = normalizeText(typedName ?? '') !== '';
+  const name = isNameTyped ? parseName(typedName) : getDefaultTagName(records);
+  return {name, isNameTyped};
 }

@@ -1,115 +1,113 @@
-import {createError} from '../utils/errors';
 import {computeFingerprint} from './fingerprint';
-import {getSearchText, parseName} from './names';
+import {selectFilteredIds, selectPage} from './savedTagPages';
 import {
+  NEEDS_ATTENTION,
   NEWEST_FIRST,
-  addTag,
-  deleteTag,
-  replaceTag,
-  selectMatchingTag,
-  selectNewestTag,
-  selectTagCount,
-} from './savedTagRows';
+  selectMatchingTags,
+  selectSavedTag,
+  selectSavedTags,
+  selectSavedTagsByUid,
+} from './savedTagQueries';
+import {
+  addSavedTag,
+  recordInspection,
+  replaceSavedTag,
+  updateSavedProtection,
+  updateSavedTagDetails,
+} from './savedTagWrites';
+import {IN_JSON_ARRAY} from './statements';
 
-const PAGE_SIZE = 50;
+/**
+ * A saved tag that a scanned one may be.
+ *
+ * @typedef {object} TagMatch
+ * @property {import('./savedTagRows').SavedTag} savedTag
+ * @property {boolean} isContentEqual
+ */
 
-async function selectPage(connection, query, cursor) {
-  // One extra row tells whether another page follows.
-  const rows = await connection.getAllAsync(
-    `SELECT id, name, tag_type, updated_at, sequence,
-       (SELECT COUNT(*) FROM tag_records
-        WHERE saved_tag_id = saved_tags.id) AS record_count,
-       (SELECT kind FROM tag_records
-        WHERE saved_tag_id = saved_tags.id AND order_index = 0) AS first_kind
-     FROM saved_tags
-     WHERE instr(search_name, ?) > 0
-       ${cursor ? 'AND (updated_at, sequence) < (?, ?)' : ''}
-     ${NEWEST_FIRST} LIMIT ${PAGE_SIZE + 1}`,
-    [getSearchText(query), ...(cursor ?? [])],
+function selectSummary(connection) {
+  return connection.getFirstAsync(
+    `SELECT
+       (SELECT tag_count FROM saved_tag_count) AS count,
+       (SELECT count(*) FROM tag_groups) AS groupCount,
+       (SELECT count(*) FROM saved_tags WHERE ${NEEDS_ATTENTION}) AS attentionCount,
+       (SELECT name FROM saved_tags ORDER BY ${NEWEST_FIRST} LIMIT 1) AS latestName`,
   );
-  const lastRow = rows[PAGE_SIZE - 1];
-  return {
-    rows: rows.slice(0, PAGE_SIZE).map(row => ({
-      id: row.id,
-      name: row.name,
-      tagType: row.tag_type,
-      recordCount: row.record_count,
-      firstKind: row.first_kind,
-      updatedAt: row.updated_at,
-    })),
-    nextCursor:
-      rows.length > PAGE_SIZE ? [lastRow.updated_at, lastRow.sequence] : null,
-  };
 }
 
-export function createSavedTagRepository(database, crypto) {
-  const addFingerprint = tag => ({
-    ...tag,
-    fingerprint: computeFingerprint(crypto, tag),
+async function selectMatches(connection, crypto, snapshot) {
+  const fingerprint = computeFingerprint(crypto, snapshot);
+  const savedTags = await selectMatchingTags(connection, {
+    uid: snapshot.uid,
+    fingerprint,
   });
+  return savedTags.map(savedTag => ({
+    savedTag,
+    isContentEqual: savedTag.fingerprint === fingerprint,
+  }));
+}
 
+/** The functions that it calls document the arguments and the results. */
+export function createSavedTagRepository(database, crypto) {
   return {
-    getSummary: () =>
-      database.read(async connection => {
-        const latestRow = await connection.getFirstAsync(
-          `SELECT name FROM saved_tags ${NEWEST_FIRST} LIMIT 1`,
-        );
-        return {
-          count: await selectTagCount(connection),
-          latestName: latestRow?.name ?? null,
-        };
-      }),
+    /** Resolves to `{count, groupCount, attentionCount, latestName}`. */
+    getSummary: () => database.read(selectSummary),
 
-    /** Resolves to `{rows, nextCursor}`; `cursor` is a previous `nextCursor`. */
-    listPage: ({query = '', cursor = null} = {}) =>
-      database.read(connection => selectPage(connection, query, cursor)),
+    get: id => database.read(connection => selectSavedTag(connection, id)),
 
-    get: id =>
-      database.read(connection => selectNewestTag(connection, 'id', id)),
+    list: selection =>
+      database.read(connection => selectSavedTags(connection, selection)),
 
-    /** Resolves to `{isContentEqual, savedTag}`, or null for an unknown tag. */
-    findMatch: tag =>
-      database.read(async connection => {
-        const scannedTag = addFingerprint(tag);
-        const savedTag = await selectMatchingTag(connection, scannedTag);
-        return (
-          savedTag && {
-            isContentEqual: savedTag.fingerprint === scannedTag.fingerprint,
-            savedTag,
-          }
-        );
-      }),
+    listByUid: uid =>
+      database.read(connection => selectSavedTagsByUid(connection, uid)),
 
-    add: (tag, name) =>
+    /** Resolves to the TagMatches of `snapshot`, the preferred one first. */
+    listMatches: snapshot =>
+      database.read(connection => selectMatches(connection, crypto, snapshot)),
+
+    /** `cursor` is the `nextCursor` of the previous page. */
+    listPage: ({cursor, ...filter} = {}) =>
+      database.read(connection => selectPage(connection, filter, cursor)),
+
+    listIds: filter =>
+      database.read(connection => selectFilteredIds(connection, filter)),
+
+    add: (snapshot, details) =>
       database.write(connection =>
-        addTag(connection, addFingerprint(tag), name),
+        addSavedTag(connection, crypto, snapshot, details),
       ),
 
-    /** Replaces the content, keeping the id, the name and `createdAt`. */
-    replace: (id, tag) =>
+    replace: (id, snapshot, options) =>
       database.write(connection =>
-        replaceTag(connection, id, addFingerprint(tag)),
+        replaceSavedTag(connection, crypto, id, snapshot, options),
       ),
 
-    rename: (id, name) =>
-      database.write(async connection => {
-        const {changes} = await connection.runAsync(
-          'UPDATE saved_tags SET name = ?, search_name = ? WHERE id = ?',
-          [parseName(name), getSearchText(name), id],
-        );
-        if (changes === 0) {
-          throw createError('notFound', `no saved tag has id=${id}`);
-        }
-      }),
+    updateDetails: (id, details) =>
+      database.write(connection =>
+        updateSavedTagDetails(connection, id, details),
+      ),
 
-    remove: id => database.write(connection => deleteTag(connection, id)),
+    updateProtection: tagState =>
+      database.write(connection => updateSavedProtection(connection, tagState)),
 
-    updateProtection: ({uid, writable, locked, passwordScope}) =>
+    recordInspection: (ids, result) =>
+      database.write(connection => recordInspection(connection, ids, result)),
+
+    /** A null `groupId` takes the tags out of their groups. */
+    move: (ids, groupId) =>
       database.write(async connection => {
         await connection.runAsync(
-          `UPDATE saved_tags SET writable = ?, locked = ?, password_scope = ?
-           WHERE uid = ?`,
-          [writable, locked, passwordScope, uid],
+          `UPDATE saved_tags SET group_id = ? WHERE id ${IN_JSON_ARRAY}`,
+          [groupId, JSON.stringify(ids)],
+        );
+      }),
+
+    /** The records of the tags follow through the foreign key. */
+    remove: ids =>
+      database.write(async connection => {
+        await connection.runAsync(
+          `DELETE FROM saved_tags WHERE id ${IN_JSON_ARRAY}`,
+          [JSON.stringify(ids)],
         );
       }),
   };

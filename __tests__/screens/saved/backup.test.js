@@ -78,7 +78,7 @@ describe('export', () => {
   });
 
   test('shows progress and disables both buttons meanwhile', async () => {
-    await openBackup(createNames(400));
+    await openBackup(createNames(500));
 
     await pressUntilFirstChunk('导出备份');
 
@@ -108,7 +108,7 @@ describe('import', () => {
   });
 
   test('shows progress', async () => {
-    await pickFile({text: await createBackupText(createNames(400))});
+    await pickFile({text: await createBackupText(createNames(500))});
 
     await pressUntilFirstChunk('导入');
 
@@ -175,7 +175,7 @@ describe('import', () => {
     ],
     [
       'newer',
-      text => ({text: text.replace('"version":1', '"version":2')}),
+      text => ({text: text.replace('"version":2', '"version":3')}),
       /来自更新版本的橙签/,
     ],
     [

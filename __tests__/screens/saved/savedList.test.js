@@ -32,6 +32,9 @@ async function importTags({storage}, tagCount) {
     createTag({
       id: name,
       name,
+      isNameTyped: true,
+      note: '',
+      groupName: null,
       fingerprint: name,
       createdAt: now,
       updatedAt: now,
@@ -169,9 +172,9 @@ describe('paging', () => {
 
   test('a page requested during a reload does not bring back a deleted tag', async () => {
     const phone = await openSavedList(names);
-    const [newestRow] = (await phone.storage.savedTags.listPage()).rows;
+    const [newestRow] = (await phone.storage.savedTags.listPage()).savedTags;
     await tap(/^标签 118，/);
-    await phone.storage.savedTags.remove(newestRow.id);
+    await phone.storage.savedTags.remove([newestRow.id]);
 
     fireEvent.press(getButton('返回'));
     await reachEnd();

@@ -80,7 +80,7 @@ describe('a duplicate', () => {
   });
 });
 
-test('a UID match updates the records and keeps the name', async () => {
+test('a UID match updates the records and the default name', async () => {
   const phone = await openScanResult(RECORDS);
   await saveResult();
   await scanRecords(phone, [createTextRecord('新内容')]);
@@ -88,9 +88,7 @@ test('a UID match updates the records and keeps the name', async () => {
 
   await tap('更新已保存的');
 
-  expect(getSavedNames()).toEqual(['前台']);
-  await tap(/^前台，/);
-  expectText('新内容');
+  expect(getSavedNames()).toEqual(['新内容']);
 });
 
 describe('tags without a UID', () => {

@@ -47,7 +47,7 @@ test('the next tag does not inherit the notice', async () => {
 
 test('a failed lookup is reported beside the records', async () => {
   const phone = await saveTag();
-  phone.libraries.sqlite.failStatements(/WHERE fingerprint/);
+  phone.libraries.sqlite.failStatements(/fingerprint = /);
 
   await scanRecords(phone, RECORDS);
 

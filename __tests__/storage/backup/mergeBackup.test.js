@@ -13,14 +13,14 @@ let firstId;
 let text;
 
 async function listNames({savedTags}) {
-  return (await savedTags.listPage()).rows.map(row => row.name).sort();
+  return (await savedTags.list({})).map(tag => tag.name).sort();
 }
 
 beforeEach(async () => {
   source = await openTestStorage();
   target = await openTestStorage();
-  firstId = await source.savedTags.add(createTag(), 'A');
-  await source.savedTags.add(createTag(), 'B');
+  firstId = await source.savedTags.add(createTag(), {name: 'A'});
+  await source.savedTags.add(createTag(), {name: 'B'});
   text = await source.backup.exportText();
 });
 
@@ -48,7 +48,7 @@ test('adds nothing when one preview is imported twice at once', async () => {
 });
 
 test('the preview counts new tags and duplicates', async () => {
-  await target.savedTags.add(createTag(), '本机');
+  await target.savedTags.add(createTag(), {name: '本机'});
 
   expect(await target.backup.parseText(text)).toMatchObject({
     exportedAt: JSON.parse(text).exportedAt,
@@ -64,7 +64,7 @@ test('the preview stores nothing', async () => {
 });
 
 test('keeps the local name of a renamed tag', async () => {
-  await source.savedTags.rename(firstId, 'C');
+  await source.savedTags.updateDetails(firstId, {name: 'C'});
 
   await importText(source, text);
 
@@ -72,7 +72,7 @@ test('keeps the local name of a renamed tag', async () => {
 });
 
 test('restores the copy that was deleted', async () => {
-  await source.savedTags.remove(firstId);
+  await source.savedTags.remove([firstId]);
 
   await importText(source, text);
 
@@ -80,7 +80,7 @@ test('restores the copy that was deleted', async () => {
 });
 
 test('skips the copy that was saved separately under the same name', async () => {
-  await target.savedTags.add(createTag(), 'B');
+  await target.savedTags.add(createTag(), {name: 'B'});
 
   await importText(target, text);
 

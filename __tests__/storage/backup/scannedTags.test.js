@@ -20,7 +20,7 @@ test.each(Object.keys(SAMPLE_TAGS))(
     const source = await openTestStorage();
     const target = await openTestStorage();
     const {snapshot} = await scanSample(tagId);
-    const id = await source.savedTags.add(snapshot, tagId);
+    const id = await source.savedTags.add(snapshot, {name: tagId});
 
     await importText(target, await source.backup.exportText());
 

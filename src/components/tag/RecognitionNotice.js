@@ -8,7 +8,10 @@ export default function RecognitionNotice({snapshot, isUnreadable}) {
   const {savedTags} = useServices().storage;
   const {data, error} = useLoadedData(
     useCallback(
-      async () => ({snapshot, match: await savedTags.findMatch(snapshot)}),
+      async () => ({
+        snapshot,
+        match: (await savedTags.listMatches(snapshot))[0],
+      }),
       [savedTags, snapshot],
     ),
   );

@@ -19,7 +19,7 @@ export default function SavedTagRow({row, isFirst, isLast, onOpen, onDelete}) {
   const swipeableRef = useRef(null);
   // The release that ends a swipe can also count as a press.
   const [isSwiped, setIsSwiped] = useState(false);
-  const {icon, color} = RECORD_KINDS[row.firstKind] ?? BLANK_TAG_TILE;
+  const {icon, color} = RECORD_KINDS[row.records[0]?.kind] ?? BLANK_TAG_TILE;
 
   const renderDeleteButton = () => (
     <Touchable
@@ -57,7 +57,7 @@ export default function SavedTagRow({row, isFirst, isLast, onOpen, onDelete}) {
           icon={icon}
           color={color}
           title={row.name}
-          caption={`${TAG_TYPE_LABELS[row.tagType]} · ${row.recordCount} 条记录`}
+          caption={`${TAG_TYPE_LABELS[row.tagType]} · ${row.records.length} 条记录`}
           value={formatRelativeDate(row.updatedAt)}
           numberOfLines={1}
           trailing={null}

@@ -1,8 +1,13 @@
 import {Buffer} from 'buffer';
 import {createError} from '../../utils/errors';
-import {selectSavedTags, selectTagCount} from '../savedTagRows';
-import {processInChunks} from './chunks';
-import {BACKUP_FORMAT, BACKUP_VERSION, MAX_BACKUP_BYTES} from './format';
+import {processInChunks} from '../chunks';
+import {loadSavedTags, selectTagCount, selectTagRows} from '../savedTagQueries';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_BACKUP_BYTES,
+  createBackupEntry,
+} from './format';
 
 /** Resolves to the JSON text of every saved tag, one tag a line, oldest first. */
 export async function exportBackup(connection, onProgress) {
@@ -23,19 +28,22 @@ export async function exportBackup(connection, onProgress) {
   appendText(
     `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${exportedAt}","tags":[`,
   );
-  let lastId = null;
+  let lastSequence = 0;
   const tagCount = await selectTagCount(connection);
   await processInChunks(tagCount, onProgress, async (startIndex, endIndex) => {
-    const savedTags = await selectSavedTags(
+    const tagRows = await selectTagRows(
       connection,
-      `WHERE sequence > coalesce((SELECT sequence FROM saved_tags WHERE id = ?), 0)
-       ORDER BY sequence LIMIT ?`,
-      [lastId, endIndex - startIndex],
+      'WHERE sequence > ? ORDER BY sequence LIMIT ?',
+      [lastSequence, endIndex - startIndex],
     );
-    for (const savedTag of savedTags) {
-      appendText(`${lastId ? ',' : ''}\n${JSON.stringify(savedTag)}`);
-      lastId = savedTag.id;
-    }
+    lastSequence = tagRows.at(-1).sequence;
+    const savedTags = await loadSavedTags(connection, tagRows);
+    savedTags.forEach((savedTag, index) => {
+      const separator = startIndex + index > 0 ? ',' : '';
+      appendText(
+        `${separator}\n${JSON.stringify(createBackupEntry(savedTag))}`,
+      );
+    });
   });
   appendText('\n]}\n');
   return parts.join('');

@@ -1,8 +1,12 @@
+// The fields of a backup file. They are listed here, and not taken from the
+// database, so that only a new BACKUP_VERSION can change them.
 import * as v from 'valibot';
-import {isValidName, normalizeName} from '../names';
+import {TNF} from '../../ndef/framing';
+import {isValidName, isValidNote, normalizeText} from '../names';
+import {INSPECTION_RESULTS} from '../savedTagRows';
 
 export const BACKUP_FORMAT = 'chengqian-backup';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
 
 const TAG_TYPES = [
@@ -25,18 +29,25 @@ const dateSchema = v.pipe(
   v.check(text => new Date(text).toJSON() === text),
 );
 
+const nameSchema = v.pipe(
+  v.string(),
+  v.check(isValidName),
+  v.transform(normalizeText),
+);
+
+// A record header has one byte each for the lengths of the type and the ID.
 const recordSchema = v.strictObject({
   kind: v.string(),
   data: v.looseObject({}),
-  rawTnf: v.pipe(countSchema, v.maxValue(7)),
-  rawType: v.string(),
-  rawId: v.string(),
-  rawPayload: v.string(),
+  rawTnf: v.pipe(countSchema, v.maxValue(7), v.notValue(TNF.unchanged)),
+  rawType: v.pipe(v.string(), v.regex(/^[^\u0100-\uffff]{0,255}$/)),
+  rawId: v.pipe(v.string(), v.base64(), v.maxLength((255 / 3) * 4)),
+  rawPayload: v.pipe(v.string(), v.regex(/^[A-Za-z0-9+/]*={0,2}$/)),
 });
 
-export const tagSchema = v.strictObject({
+const VERSION_1_FIELDS = {
   id: v.pipe(v.string(), v.uuid()),
-  name: v.pipe(v.string(), v.check(isValidName), v.transform(normalizeName)),
+  name: nameSchema,
   uid: v.nullable(v.pipe(v.string(), v.regex(/^([0-9A-F]{2}){1,32}$/))),
   tagType: v.picklist(TAG_TYPES),
   capacityBytes: countSchema,
@@ -48,11 +59,47 @@ export const tagSchema = v.strictObject({
   createdAt: dateSchema,
   updatedAt: dateSchema,
   records: v.array(recordSchema),
-});
+};
+
+const VERSION_2_FIELDS = {
+  ...VERSION_1_FIELDS,
+  isNameTyped: v.boolean(),
+  groupName: v.nullable(nameSchema),
+  note: v.pipe(v.string(), v.check(isValidNote), v.transform(normalizeText)),
+  chipName: v.nullable(nameSchema),
+  inspectedAt: v.nullable(dateSchema),
+  inspectionResult: v.nullable(v.picklist(INSPECTION_RESULTS)),
+  lastIntactAt: v.nullable(dateSchema),
+};
+
+/** The schema of one tag, by the file's version. */
+export const TAG_SCHEMAS = {
+  1: v.strictObject(VERSION_1_FIELDS),
+  2: v.pipe(
+    v.strictObject(VERSION_2_FIELDS),
+    v.check(tag => Boolean(tag.inspectedAt) === Boolean(tag.inspectionResult)),
+  ),
+};
 
 export const fileSchema = v.strictObject({
   format: v.literal(BACKUP_FORMAT),
-  version: v.literal(BACKUP_VERSION),
+  version: v.picklist([1, BACKUP_VERSION]),
   exportedAt: dateSchema,
   tags: v.array(v.unknown()),
 });
+
+function pickFields(object, fieldSchemas) {
+  return Object.fromEntries(
+    Object.keys(fieldSchemas).map(name => [name, object[name]]),
+  );
+}
+
+/** Returns the entry of `savedTag` in a file of BACKUP_VERSION. */
+export function createBackupEntry(savedTag) {
+  return {
+    ...pickFields(savedTag, VERSION_2_FIELDS),
+    records: savedTag.records.map(record =>
+      pickFields(record, recordSchema.entries),
+    ),
+  };
+}

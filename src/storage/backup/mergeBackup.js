@@ -1,6 +1,7 @@
 import uuid from 'react-native-uuid';
-import {insertSavedTags} from '../savedTagRows';
-import {processInChunks} from './chunks';
+import {processInChunks} from '../chunks';
+import {findOrCreateGroup} from '../groups';
+import {insertSavedTags} from '../savedTagWrites';
 
 // From the closest match to the loosest, so that of two copies with equal
 // content the one that is missing locally gets imported.
@@ -12,6 +13,9 @@ const MATCH_KEY_GETTERS = [
 
 /** Pairs tags one to one by `getKey` and returns the rest of both sides. */
 function removeMatches({fileTags, localTags}, getKey) {
+  if (localTags.length === 0) {
+    return {fileTags, localTags};
+  }
   const localTagsByKey = new Map(localTags.map(tag => [getKey(tag), []]));
   localTags.forEach(tag => localTagsByKey.get(getKey(tag)).push(tag));
   const unmatchedFileTags = [];
@@ -42,9 +46,27 @@ export async function selectNewTags(connection, fileTags) {
   );
 }
 
+/** Resolves to `tags` with the `groupId` of their `groupName`. */
+async function assignGroups(connection, tags) {
+  const groupIdsByName = new Map([[null, null]]);
+  for (const {groupName} of tags) {
+    if (!groupIdsByName.has(groupName)) {
+      const {id} = await findOrCreateGroup(connection, groupName);
+      groupIdsByName.set(groupName, id);
+    }
+  }
+  return tags.map(tag => ({
+    ...tag,
+    groupId: groupIdsByName.get(tag.groupName),
+  }));
+}
+
 /** Inserts the `fileTags` that are not saved yet and resolves to their count. */
 export async function mergeBackup(connection, fileTags, onProgress) {
-  const newTags = await selectNewTags(connection, fileTags);
+  const newTags = await assignGroups(
+    connection,
+    await selectNewTags(connection, fileTags),
+  );
   await processInChunks(newTags.length, onProgress, (startIndex, endIndex) =>
     insertSavedTags(connection, newTags.slice(startIndex, endIndex)),
   );

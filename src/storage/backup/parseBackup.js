@@ -1,12 +1,15 @@
 import * as v from 'valibot';
-import {decodeMessage, encodeMessage} from '../../ndef';
+import {restoreRecord} from '../../ndef';
 import {createError} from '../../utils/errors';
+import {processInChunks} from '../chunks';
 import {computeFingerprint} from '../fingerprint';
-import {processInChunks} from './chunks';
-import {BACKUP_FORMAT, BACKUP_VERSION, fileSchema, tagSchema} from './format';
+import {upgradeVersion1Name} from '../version1Names';
+import {BACKUP_FORMAT, BACKUP_VERSION, TAG_SCHEMAS, fileSchema} from './format';
 
 // Twice the 64 KB that the largest tags hold.
 const MAX_MESSAGE_BYTES = 128 * 1024;
+const BYTES_PER_BASE64_CHARACTER = 3 / 4;
+const MIN_HEADER_BYTES = 3;
 
 /** Valibot's own messages quote the input, which may be a Wi-Fi password. */
 function parseWithSchema(schema, input) {
@@ -46,37 +49,44 @@ function parseFile(text) {
   return parseWithSchema(fileSchema, file);
 }
 
-/** The tag format stores WPA3 as WPA2 and has no hidden flag. */
-function restoreWifiFields(record, fileData) {
-  const isWpa3 = record.data.auth === 'wpa2' && fileData.auth === 'wpa3';
-  const auth = isWpa3 ? 'wpa3' : record.data.auth;
-  const hidden = fileData.hidden === true;
-  return {...record, data: {...record.data, auth, hidden}};
-}
-
-/**
- * Decodes `kind` and `data` again from the raw fields, so that a screen never
- * shows one thing while a copy of the record writes another.
- */
-function decodeRecords(fileRecords) {
-  const messageBytes = encodeMessage(fileRecords);
-  if (messageBytes.length > MAX_MESSAGE_BYTES) {
-    throw new Error(`messageLength=${messageBytes.length} fits no tag`);
-  }
-  return decodeMessage(messageBytes).map((record, index) =>
-    record.kind === 'wifi'
-      ? restoreWifiFields(record, fileRecords[index].data)
-      : record,
+function assertMessageSize(records) {
+  const byteCount = records.reduce(
+    (sum, {rawType, rawId, rawPayload}) =>
+      sum +
+      MIN_HEADER_BYTES +
+      rawType.length +
+      (rawId.length + rawPayload.length) * BYTES_PER_BASE64_CHARACTER,
+    0,
   );
+  if (byteCount > MAX_MESSAGE_BYTES) {
+    throw new Error(`message of byteCount=${byteCount} fits no tag`);
+  }
 }
 
-function parseTag(crypto, entry) {
-  const fields = parseWithSchema(tagSchema, entry);
-  const tag = {...fields, records: decodeRecords(fields.records)};
+function upgradeVersion1Tag(tag, records) {
+  return {
+    ...tag,
+    ...upgradeVersion1Name(tag.name, tag.records, records),
+    groupName: null,
+    note: '',
+    chipName: null,
+    inspectedAt: null,
+    inspectionResult: null,
+    lastIntactAt: null,
+    records,
+  };
+}
+
+function parseTag(crypto, version, entry) {
+  const tag = parseWithSchema(TAG_SCHEMAS[version], entry);
+  assertMessageSize(tag.records);
   if (computeFingerprint(crypto, tag) !== tag.fingerprint) {
     throw new Error('fingerprint does not match uid and records');
   }
-  return tag;
+  // `kind` and `data` come from the raw fields, so that a screen never shows
+  // one thing while a copy of the record writes another.
+  const records = tag.records.map(restoreRecord);
+  return version === 1 ? upgradeVersion1Tag(tag, records) : {...tag, records};
 }
 
 /**
@@ -84,12 +94,12 @@ function parseTag(crypto, entry) {
  * or `damagedFile`, which has a `tagIndex` when one entry is the cause.
  */
 export async function parseBackup(crypto, text, onProgress) {
-  const {exportedAt, tags: entries} = parseFile(text);
+  const {version, exportedAt, tags: entries} = parseFile(text);
   const tagsById = new Map();
 
   function addEntry(tagIndex) {
     try {
-      const tag = parseTag(crypto, entries[tagIndex]);
+      const tag = parseTag(crypto, version, entries[tagIndex]);
       if (tagsById.has(tag.id)) {
         throw new Error(`id=${tag.id} is repeated`);
       }

@@ -1,0 +1,186 @@
+// Changes to saved tags. They take the connection of a running task, so that
+// any repository can use them in its own transaction.
+import uuid from 'react-native-uuid';
+import {areRecordsEqual, keepAppOnlyData} from '../ndef';
+import {createError} from '../utils/errors';
+import {computeFingerprint} from './fingerprint';
+import {getDefaultTagName, parseNote, resolveName} from './names';
+import {insertRecords} from './recordRows';
+import {selectSavedTag} from './savedTagQueries';
+import {INSPECTION_RESULTS, getTagColumns} from './savedTagRows';
+import {IN_JSON_ARRAY, insertRows, updateRow} from './statements';
+
+const NO_INSPECTION = {inspectedAt: null, inspectionResult: null};
+
+function getSnapshotFields(crypto, snapshot) {
+  return {
+    uid: snapshot.uid,
+    tagType: snapshot.tagType,
+    chipName: snapshot.chipName ?? null,
+    capacityBytes: snapshot.capacityBytes,
+    usedBytes: snapshot.usedBytes,
+    writable: snapshot.writable,
+    locked: snapshot.locked,
+    passwordScope: snapshot.passwordScope,
+    records: snapshot.records,
+    fingerprint: computeFingerprint(crypto, snapshot),
+    updatedAt: new Date().toISOString(),
+  };
+}
+
+function insertTagRecords(connection, savedTags) {
+  const entries = savedTags.flatMap(({id, records}) =>
+    records.map((record, orderIndex) => ({record, savedTagId: id, orderIndex})),
+  );
+  return insertRecords(connection, entries);
+}
+
+async function selectExistingTag(connection, id) {
+  const savedTag = await selectSavedTag(connection, id);
+  if (!savedTag) {
+    throw createError('notFound', `no saved tag has id=${id}`);
+  }
+  return savedTag;
+}
+
+function areRecordListsEqual(leftRecords, rightRecords) {
+  return (
+    leftRecords.length === rightRecords.length &&
+    leftRecords.every((record, index) =>
+      areRecordsEqual(record, rightRecords[index]),
+    )
+  );
+}
+
+/** Inserts complete SavedTags, many to a statement. */
+export async function insertSavedTags(connection, savedTags) {
+  await insertRows(connection, 'saved_tags', savedTags.map(getTagColumns));
+  await insertTagRecords(connection, savedTags);
+}
+
+/**
+ * Saves `snapshot` as a new entry and resolves to its id. Without a `name`, or
+ * with a blank one, the entry gets a default name.
+ */
+export async function addSavedTag(
+  connection,
+  crypto,
+  snapshot,
+  {name, note = '', groupId = null} = {},
+) {
+  const snapshotFields = getSnapshotFields(crypto, snapshot);
+  const savedTag = {
+    ...snapshotFields,
+    ...resolveName(name, snapshot.records),
+    ...NO_INSPECTION,
+    id: uuid.v4(),
+    note: parseNote(note),
+    groupId,
+    createdAt: snapshotFields.updatedAt,
+    lastIntactAt: null,
+  };
+  await insertSavedTags(connection, [savedTag]);
+  return savedTag.id;
+}
+
+/**
+ * Gives the entry `id` the content, state and UID of `snapshot`, and clears an
+ * inspection problem. The group, the note and a typed name stay.
+ *
+ * A record with unchanged bytes keeps its app-only data (WPA3 and `hidden`),
+ * which a scan cannot know. With `isEdited`, `snapshot.records` come from the
+ * user's edit and their `data` is stored as given.
+ */
+export async function replaceSavedTag(
+  connection,
+  crypto,
+  id,
+  snapshot,
+  {isEdited = false} = {},
+) {
+  const previousTag = await selectExistingTag(connection, id);
+  const records = isEdited
+    ? snapshot.records
+    : keepAppOnlyData(snapshot.records, previousTag.records);
+  const isNameKept =
+    previousTag.isNameTyped ||
+    areRecordListsEqual(records, previousTag.records);
+  const savedTag = {
+    ...previousTag,
+    ...getSnapshotFields(crypto, {...snapshot, records}),
+    ...(previousTag.inspectionResult !== 'intact' && NO_INSPECTION),
+    name: isNameKept ? previousTag.name : getDefaultTagName(records),
+  };
+  // The sequence orders the tags that were saved within one millisecond.
+  const {sequence} = await connection.getFirstAsync(
+    'SELECT max(sequence) + 1 AS sequence FROM saved_tags',
+  );
+  await updateRow(connection, 'saved_tags', id, {
+    ...getTagColumns(savedTag),
+    sequence,
+  });
+  await connection.runAsync('DELETE FROM tag_records WHERE saved_tag_id = ?', [
+    id,
+  ]);
+  await insertTagRecords(connection, [savedTag]);
+}
+
+/**
+ * Changes those of `name`, `note` and `groupId` that are given. A blank `name`
+ * returns to the default name, and a null `groupId` to no group.
+ */
+export async function updateSavedTagDetails(
+  connection,
+  id,
+  {name, note, groupId},
+) {
+  const previousTag = await selectExistingTag(connection, id);
+  const savedTag = {
+    ...previousTag,
+    ...(name !== undefined && resolveName(name, previousTag.records)),
+    ...(note !== undefined && {note: parseNote(note)}),
+    ...(groupId !== undefined && {groupId}),
+  };
+  await updateRow(connection, 'saved_tags', id, getTagColumns(savedTag));
+}
+
+/**
+ * Stores `result` as the last inspection of the entries `ids`.
+ *
+ * @param {string[]} ids Those that no longer exist are skipped.
+ * @param {import('./savedTagRows').InspectionResult} result
+ */
+export async function recordInspection(connection, ids, result) {
+  if (!INSPECTION_RESULTS.includes(result)) {
+    throw new TypeError(`result=${result} is not an InspectionResult`);
+  }
+  const now = new Date().toISOString();
+  await connection.runAsync(
+    `UPDATE saved_tags SET inspected_at = ?, inspection_result = ?,
+       last_intact_at = coalesce(?, last_intact_at)
+     WHERE id ${IN_JSON_ARRAY}`,
+    [now, result, result === 'intact' ? now : null, JSON.stringify(ids)],
+  );
+}
+
+/**
+ * Gives every entry of `uid` the protection that the tag has now. Protecting
+ * it clears the inspection result `unprotected`.
+ */
+export async function updateSavedProtection(
+  connection,
+  {uid, writable, locked, passwordScope},
+) {
+  await connection.runAsync(
+    `UPDATE saved_tags SET writable = ?, locked = ?, password_scope = ?
+     WHERE uid = ?`,
+    [writable, locked, passwordScope, uid],
+  );
+  if (locked || passwordScope) {
+    await connection.runAsync(
+      `UPDATE saved_tags SET inspected_at = NULL, inspection_result = NULL
+       WHERE uid = ? AND inspection_result = 'unprotected'`,
+      [uid],
+    );
+  }
+}
