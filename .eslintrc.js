@@ -34,7 +34,7 @@ module.exports = {
       ['react'],
     ),
     restrictImports(
-      ['src/ndef/**', 'src/utils/**', 'src/nfc/type2/**'],
+      ['src/ndef/**', 'src/table/**', 'src/utils/**', 'src/nfc/type2/**'],
       [...UI_LAYERS, ...SERVICE_LAYERS],
       ['react', 'react-native'],
     ),

@@ -4,6 +4,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   'p-limit',
+  'saxen',
   'yocto-queue',
 ];
 

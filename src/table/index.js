@@ -1,0 +1,4 @@
+export {MAX_FILE_BYTES, MAX_ROW_COUNT} from './limits';
+export {describeCellProblem, describeTableError} from './messages';
+export {parsePastedTable} from './pastedText';
+export {readTableFile} from './tableFile';
