@@ -3,4 +3,4 @@
 Error.stackTraceLimit = 10;
 
 // React Native's preset makes this a `jest.fn`, which keeps every call.
-performance.now = Date.now;
+global.performance.now = Date.now;
