@@ -5,6 +5,7 @@ import {File, Paths} from 'expo-file-system';
 import * as KeepAwake from 'expo-keep-awake';
 import * as MediaLibrary from 'expo-media-library/legacy';
 import * as Network from 'expo-network';
+import {printToFileAsync} from 'expo-print';
 import * as SQLite from 'expo-sqlite';
 import {AppState, Linking, Platform} from 'react-native';
 import Contacts from 'react-native-contacts';
@@ -38,6 +39,7 @@ const libraries = {
   mediaLibrary: MediaLibrary,
   network: Network,
   nfcLibrary: NfcLibrary,
+  print: {printToFileAsync},
   settingsStore: AsyncStorage,
   share: Share,
   sqlite: SQLite,

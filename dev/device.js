@@ -14,7 +14,7 @@ const DEFAULT_SETTINGS = {
   hasUrlHandler: true,
   // Android 10 or older, which has no add-network panel.
   isLegacyAndroid: false,
-  // What the file picker returns: {name, text, size}, or null for a cancel.
+  // What the file picker returns: {name, text or bytes, size}, or null for a cancel.
   pickedFile: null,
   // iOS's NFC sheet: {message, status}, or null while it is closed.
   systemSheet: null,

@@ -7,34 +7,18 @@ import {createFileSystem} from './fileSystem.fake';
 export function createShare(device) {
   const {File} = createFileSystem(device);
 
-  function getDataUriFilename({type, filename, useInternalStorage}) {
-    if (device.settings.platform === 'ios') {
-      return filename;
-    }
-    if (!useInternalStorage) {
-      throw new Error('The file provider excludes the external cache.');
-    }
-    return `${filename}.${type.split('/')[1]}`;
-  }
-
   return {
-    async open(options) {
-      const {url, type, failOnCancel = true} = options;
+    async open({url, type, failOnCancel = true}) {
       if (device.settings.isPermissionDenied) {
         if (failOnCancel) {
           throw new Error('User did not share');
         }
         return {success: false, dismissedAction: true, message: ''};
       }
-      if (url.startsWith('data:')) {
-        const filename = getDataUriFilename(options);
-        device.recordEvent('share', {filename, type});
-      } else {
-        const file = new File(url);
-        const pickedFile = {name: file.name, text: await file.text()};
-        device.updateSettings({pickedFile});
-        device.recordEvent('share', {filename: file.name, type});
-      }
+      const file = new File(url);
+      const pickedFile = {name: file.name, bytes: await file.bytes()};
+      device.updateSettings({pickedFile});
+      device.recordEvent('share', {filename: file.name, type});
       return {success: true, message: ''};
     },
   };

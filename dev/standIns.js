@@ -11,6 +11,7 @@ import {createLinking} from './linking.fake';
 import {createMediaLibrary} from './mediaLibrary.fake';
 import {createNetwork} from './network.fake';
 import {createNfcLibrary} from './nfcManager.fake';
+import {createPrint} from './print.fake';
 import {createShare} from './share.fake';
 import {createViewShot} from './viewShot.fake';
 import {createWifi} from './wifi.fake';
@@ -33,6 +34,7 @@ export function createStandIns(device) {
     mediaLibrary: createMediaLibrary(device),
     network: createNetwork(device),
     nfcLibrary: createNfcLibrary(device),
+    print: createPrint(device),
     share: createShare(device),
     viewShot: createViewShot(device),
     wifi: createWifi(device),

@@ -1,5 +1,5 @@
-const PIXEL_DATA_URI =
-  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=';
+const PIXEL_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAQAAAC1HAwCAAAAC0lEQVR42mNkYAAAAAYAAjCB0C8AAAAASUVORK5CYII=';
 
 /** Returns a stand-in for react-native-view-shot that captures one pixel. */
 export function createViewShot(device) {
@@ -8,8 +8,8 @@ export function createViewShot(device) {
       if (!viewRef || viewRef.current === null) {
         throw new Error('ref.current is null');
       }
-      if (result === 'data-uri') {
-        return PIXEL_DATA_URI;
+      if (result === 'base64') {
+        return PIXEL_BASE64;
       }
       // iOS returns a path and Android a URI.
       const path = `/tmp/snapshot.${format}`;

@@ -35,10 +35,11 @@ export async function createServices(libraries, {onProgress}) {
   });
   await membership.load();
 
-  actions.deleteExportedBackups();
+  actions.deleteExportedFiles();
   membership.refresh();
   appState.addEventListener('change', state => {
     if (state === 'active') {
+      actions.deleteExpiredFiles();
       membership.refresh();
     }
   });

@@ -1,146 +1,203 @@
+import {getDeviceFiles} from '../../dev/fileSystem.fake';
 import {createTestActions, rejectCall} from '../support/createTestActions';
 
 const VIEW_REF = {current: {}};
 const UNMOUNTED_VIEW_REF = {current: null};
-const BACKUP_TEXT = '{"name":"咖啡"}';
-const MAX_BYTE_COUNT = 100;
+const TEXT = '{"name":"咖啡"}';
+const BYTES = Uint8Array.of(0x50, 0x4b, 0xff, 0x00);
+const MINUTE_MS = 60 * 1000;
 
-describe('shareImage', () => {
-  test('shares a PNG file with one extension', async () => {
-    const {actions, device} = createTestActions();
-    expect(await actions.shareImage(VIEW_REF)).toBe('shared');
-    expect(device.events).toEqual([
-      {
-        type: 'share',
-        detail: {filename: 'chengqian-qr.png', type: 'image/png'},
-      },
-    ]);
+const listFileUris = device => [...getDeviceFiles(device).keys()];
+
+beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 10, 12)}));
+afterEach(() => jest.useRealTimers());
+
+describe.each([
+  ['shareImage', VIEW_REF, 'chengqian-qr-2027-01-10.png', 'image/png'],
+  ['shareBackup', TEXT, 'chengqian-backup-2027-01-10.json', 'application/json'],
+  ['shareWorkbook', BYTES, 'chengqian-tags-2027-01-10.xlsx', 'spreadsheetml'],
+  ['sharePdf', '<p>', 'chengqian-cards-2027-01-10.pdf', 'application/pdf'],
+])('%s', (actionName, content, filename, type) => {
+  async function shareContent(settings) {
+    const {actions, device} = createTestActions(settings);
+    return {actions, device, outcome: await actions[actionName](content)};
+  }
+
+  test('shares a file named with the local date', async () => {
+    const {device, outcome} = await shareContent();
+
+    expect(outcome).toBe('shared');
+    expect(device.events.at(-1).detail).toEqual({
+      filename,
+      type: expect.stringContaining(type),
+    });
   });
 
   test('reports a dismissed sheet', async () => {
-    const {actions} = createTestActions({isPermissionDenied: true});
-    expect(await actions.shareImage(VIEW_REF)).toBe('cancelled');
+    const {outcome} = await shareContent({isPermissionDenied: true});
+
+    expect(outcome).toBe('cancelled');
   });
 
-  test('fails when the view cannot be captured', async () => {
-    const {actions} = createTestActions();
-    expect(await actions.shareImage(UNMOUNTED_VIEW_REF)).toBe('failed');
+  test('leaves no file on iOS', async () => {
+    const {device} = await shareContent({platform: 'ios'});
+
+    expect(listFileUris(device)).toEqual([]);
+  });
+
+  test('leaves only the latest file on Android', async () => {
+    const {actions, device} = await shareContent({platform: 'android'});
+    await actions.shareBackup(TEXT);
+
+    await actions[actionName](content);
+
+    expect(listFileUris(device)).toEqual([`file:///cache/${filename}`]);
+  });
+
+  test('fails when the file cannot be written', async () => {
+    const {actions, device} = createTestActions();
+    getDeviceFiles(device).set = () => {
+      throw new Error('No space left on device.');
+    };
+
+    expect(await actions[actionName](content)).toBe('failed');
   });
 });
 
-describe('saveImage', () => {
-  test('adds the image to the photo library', async () => {
-    const {actions, device} = createTestActions();
-    expect(await actions.saveImage(VIEW_REF)).toBe('saved');
-    expect(device.events).toMatchObject([{type: 'savedImage'}]);
-  });
+test('sharePdf renders A4 pages', async () => {
+  const {actions, device} = createTestActions();
 
-  test('saves once on a double tap', async () => {
+  await actions.sharePdf('<p>');
+
+  expect(device.events[0].detail).toEqual({width: 595, height: 842});
+});
+
+test.each(['shareImage', 'saveImage'])(
+  '%s fails when the view cannot be captured',
+  async actionName => {
+    const {actions} = createTestActions();
+
+    expect(await actions[actionName](UNMOUNTED_VIEW_REF)).toBe('failed');
+  },
+);
+
+describe('saveImage', () => {
+  test('adds the image to the photo library once on a double tap', async () => {
     const {actions, device} = createTestActions();
-    await Promise.all([
+
+    const outcomes = await Promise.all([
       actions.saveImage(VIEW_REF),
       actions.saveImage(VIEW_REF),
     ]);
-    expect(device.events).toHaveLength(1);
+
+    expect(outcomes).toEqual(['saved', 'saved']);
+    expect(device.events).toMatchObject([{type: 'savedImage'}]);
+  });
+
+  test('leaves no file', async () => {
+    const {actions, device} = createTestActions({platform: 'android'});
+
+    await actions.saveImage(VIEW_REF);
+
+    expect(listFileUris(device)).toEqual([]);
   });
 
   test('reports a denied permission', async () => {
     const {actions} = createTestActions({isPermissionDenied: true});
+
     expect(await actions.saveImage(VIEW_REF)).toBe('denied');
   });
-
-  test('fails when the view cannot be captured', async () => {
-    const {actions} = createTestActions();
-    expect(await actions.saveImage(UNMOUNTED_VIEW_REF)).toBe('failed');
-  });
 });
 
-describe('shareBackup', () => {
-  const listCache = ({fileSystem}) =>
-    fileSystem.Paths.cache.list().map(file => file.name);
+test('deleteExportedFiles deletes an unshared PDF and keeps other files', async () => {
+  const {actions, device, libraries} = createTestActions();
+  const {File, Paths} = libraries.fileSystem;
+  new File(Paths.cache, 'other.json').write('{}');
+  await libraries.print.printToFileAsync({html: '<p>'});
 
-  beforeEach(() => jest.useFakeTimers({now: new Date(2027, 0, 10, 12)}));
-  afterEach(() => jest.useRealTimers());
+  await actions.deleteExportedFiles();
 
-  test('shares a JSON file named with the local date', async () => {
-    const {actions, device} = createTestActions();
-    expect(await actions.shareBackup(BACKUP_TEXT)).toBe('shared');
-    expect(device.events[0].detail).toEqual({
-      filename: 'chengqian-backup-2027-01-10.json',
-      type: 'application/json',
-    });
-  });
-
-  test('keeps only the latest backup in the cache', async () => {
-    const {actions, libraries} = createTestActions();
-    await actions.shareBackup(BACKUP_TEXT);
-    jest.setSystemTime(new Date(2027, 0, 11, 12));
-    await actions.shareBackup(BACKUP_TEXT);
-    expect(listCache(libraries)).toEqual(['chengqian-backup-2027-01-11.json']);
-  });
-
-  test('keeps other cache files', async () => {
-    const {actions, libraries} = createTestActions();
-    const {File, Paths} = libraries.fileSystem;
-    new File(Paths.cache, 'other.json').write('{}');
-    await actions.shareBackup(BACKUP_TEXT);
-    expect(listCache(libraries)).toContain('other.json');
-  });
-
-  test('reports a dismissed sheet', async () => {
-    const {actions} = createTestActions({isPermissionDenied: true});
-    expect(await actions.shareBackup(BACKUP_TEXT)).toBe('cancelled');
-  });
-
-  test('fails when the file cannot be written', async () => {
-    const {actions, libraries} = createTestActions();
-    libraries.fileSystem.File.prototype.write = () => {
-      throw new Error('No space left on device.');
-    };
-    expect(await actions.shareBackup(BACKUP_TEXT)).toBe('failed');
-  });
+  expect(listFileUris(device)).toEqual(['file:///cache/other.json']);
 });
 
-describe('pickBackup', () => {
-  const createPicker = size =>
+test.each([
+  [9, 1],
+  [10, 0],
+])(
+  'deleteExpiredFiles after %i minutes leaves %i files',
+  async (minuteCount, expectedCount) => {
+    const {actions, device} = createTestActions({platform: 'android'});
+    await actions.shareBackup(TEXT);
+    jest.advanceTimersByTime(minuteCount * MINUTE_MS);
+
+    await actions.deleteExpiredFiles();
+
+    expect(listFileUris(device)).toHaveLength(expectedCount);
+  },
+);
+
+describe('pickFile', () => {
+  const OPTIONS = {maxByteCount: 100};
+  const createPicker = (size, platform = 'ios') =>
     createTestActions({
-      pickedFile: {name: 'backup.json', text: BACKUP_TEXT, size},
+      platform,
+      pickedFile: {name: 'a.xlsx', bytes: BYTES, size},
     });
+
+  test('reads the name and bytes of a file of exactly maxByteCount', async () => {
+    const {actions} = createPicker(100);
+
+    expect(await actions.pickFile(OPTIONS)).toEqual({
+      outcome: 'picked',
+      name: 'a.xlsx',
+      bytes: BYTES,
+    });
+  });
 
   test('reads back the text of a shared backup', async () => {
     const {actions} = createTestActions();
-    await actions.shareBackup(BACKUP_TEXT);
-    expect(await actions.pickBackup(MAX_BYTE_COUNT)).toEqual({
-      outcome: 'picked',
-      text: BACKUP_TEXT,
-    });
+    await actions.shareBackup(TEXT);
+
+    expect((await actions.pickFile({...OPTIONS, isText: true})).text).toBe(
+      TEXT,
+    );
   });
 
   test('reports a dismissed picker', async () => {
     const {actions} = createTestActions();
-    expect(await actions.pickBackup(MAX_BYTE_COUNT)).toEqual({
-      outcome: 'cancelled',
-    });
-  });
 
-  test('accepts a file of exactly maxByteCount', async () => {
-    const {actions} = createPicker(MAX_BYTE_COUNT);
-    expect((await actions.pickBackup(MAX_BYTE_COUNT)).outcome).toBe('picked');
+    expect(await actions.pickFile(OPTIONS)).toEqual({outcome: 'cancelled'});
   });
 
   test('refuses a larger file without reading it', async () => {
-    const {actions, libraries} = createPicker(MAX_BYTE_COUNT + 1);
-    libraries.fileSystem.File.prototype.text = rejectCall;
-    expect(await actions.pickBackup(MAX_BYTE_COUNT)).toEqual({
-      outcome: 'fileTooLarge',
-    });
+    const {actions, libraries} = createPicker(101);
+    libraries.fileSystem.File.prototype.bytes = rejectCall;
+
+    expect((await actions.pickFile(OPTIONS)).outcome).toBe('fileTooLarge');
   });
 
   test('fails when the file cannot be read', async () => {
     const {actions, libraries} = createPicker(1);
-    libraries.fileSystem.File.prototype.text = rejectCall;
-    expect(await actions.pickBackup(MAX_BYTE_COUNT)).toEqual({
-      outcome: 'failed',
-    });
+    libraries.fileSystem.File.prototype.bytes = rejectCall;
+
+    expect(await actions.pickFile(OPTIONS)).toEqual({outcome: 'failed'});
+  });
+
+  test.each([1, 101])(
+    'deletes the copy of %i bytes that iOS made',
+    async size => {
+      const {actions, device} = createPicker(size, 'ios');
+
+      await actions.pickFile(OPTIONS);
+
+      expect(listFileUris(device)).toEqual([]);
+    },
+  );
+
+  test("keeps the user's original on Android", async () => {
+    const {actions} = createPicker(1, 'android');
+    await actions.pickFile(OPTIONS);
+
+    expect((await actions.pickFile(OPTIONS)).outcome).toBe('picked');
   });
 });

@@ -2,11 +2,14 @@ import uuid from 'react-native-uuid';
 import {ignoreError} from '../utils/errors';
 import {addContact} from './contacts';
 import {
-  deleteExportedBackups,
-  pickBackup,
+  deleteExpiredFiles,
+  deleteExportedFiles,
+  pickFile,
   saveImage,
   shareBackup,
   shareImage,
+  sharePdf,
+  shareWorkbook,
 } from './files';
 import {openRecord} from './links';
 import {guardAction} from './promises';
@@ -49,9 +52,14 @@ export function createActions(libraries) {
     saveImage: bindAction(saveImage),
     /** 'shared', 'cancelled' or 'failed'. */
     shareBackup: bindAction(shareBackup),
-    deleteExportedBackups: bindAction(deleteExportedBackups),
-    /** `outcome` is 'picked' (with `text`), 'cancelled', 'fileTooLarge' or 'failed'. */
-    pickBackup: bindAction(pickBackup, {outcome: 'failed'}),
+    /** 'shared', 'cancelled' or 'failed'. */
+    shareWorkbook: bindAction(shareWorkbook),
+    /** 'shared', 'cancelled' or 'failed'. */
+    sharePdf: bindAction(sharePdf),
+    deleteExportedFiles: bindAction(deleteExportedFiles),
+    deleteExpiredFiles: bindAction(deleteExpiredFiles),
+    /** `outcome` is 'picked' (with `name` and `bytes`), 'cancelled', 'fileTooLarge' or 'failed'. */
+    pickFile: bindAction(pickFile, {outcome: 'failed'}),
     /** 'opened' or 'failed'. */
     openAppSettings: bindAction(openAppSettings),
     /** 'opened' or 'failed'. */

@@ -54,7 +54,11 @@ export default function useBackup(onImported) {
 
   async function pickFile() {
     setState({});
-    const {outcome, text} = await actions.pickBackup(MAX_BACKUP_BYTES);
+    // No MIME filter: chat apps often store a forwarded JSON file as another type.
+    const {outcome, text} = await actions.pickFile({
+      maxByteCount: MAX_BACKUP_BYTES,
+      isText: true,
+    });
     if (outcome === 'picked') {
       await storage.backup
         .parseText(text, trackProgress('正在检查文件'))

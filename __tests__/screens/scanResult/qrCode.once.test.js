@@ -19,7 +19,10 @@ test('Share opens the share sheet once with a PNG, even on a double tap', async 
   await doubleTap('分享');
 
   expect(phone.getEvents('share')).toEqual([
-    {filename: 'chengqian-qr.png', type: 'image/png'},
+    {
+      filename: expect.stringMatching(/^chengqian-qr.*\.png$/),
+      type: 'image/png',
+    },
   ]);
 });
 
