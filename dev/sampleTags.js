@@ -3,6 +3,8 @@ import {getSampleMessage} from './tags/sampleMessages';
 import {createType2Tag} from './tags/type2Tag';
 
 const SAMPLE_PASSWORD = '1234ABCD';
+// The first four bytes of the MD5 of the text 1234.
+const TEXT_PASSWORD = '81DC9BDB';
 
 const getMessageBytes = name => (name ? getSampleMessage(name) : []);
 
@@ -71,8 +73,35 @@ export const SAMPLE_TAGS = {
   },
   readOnly: defineType2('已锁定（NTAG213）', 'ntag213', '04C4286A51F780', {
     message: 'url',
-    pages: {2: '4C48FFFFE110120F', 0x28: 'FF0F3FBD'},
+    pages: {2: '4C48FFFFE110120F', 0x28: 'FF0F3FBD', 0x2a: '40'},
   }),
+  lockedWithOpenConfig: defineType2(
+    '已锁定，配置未冻结（NTAG213）',
+    'ntag213',
+    '04C5296B52F880',
+    {
+      message: 'url',
+      pages: {2: '4148FFFFE110120F', 0x28: 'FF0F3FBD'},
+    },
+  ),
+  partlyLocked: defineType2(
+    '锁定中断（NTAG213）',
+    'ntag213',
+    '04C62A6C53F980',
+    {
+      message: 'url',
+      pages: {3: 'E110120F'},
+    },
+  ),
+  partlyLockedEv1: defineType2(
+    '锁定了一页（Ultralight EV1）',
+    'ultralightEv1',
+    '04C72B6D54FA80',
+    {
+      message: 'url',
+      pages: {2: '43482000'},
+    },
+  ),
   // The NDEF TLV claims more bytes than the chip has.
   damaged: defineType2('内容损坏（NTAG213）', 'ntag213', '04D9703A86E481', {
     message: 'url',
@@ -95,6 +124,47 @@ export const SAMPLE_TAGS = {
       message: 'url',
       password: SAMPLE_PASSWORD,
       passwordScope: 'writesOnly',
+    },
+  ),
+  passwordFromPage4: defineType2(
+    `读写都要密码 ${SAMPLE_PASSWORD}，从第 04 页起（NTAG213）`,
+    'ntag213',
+    '046C5F13F1AA80',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      auth0: 0x04,
+    },
+  ),
+  // The message ends before the protection starts.
+  partlyProtected: defineType2(
+    `后半部分要密码 ${SAMPLE_PASSWORD}（NTAG215）`,
+    'ntag215',
+    '046D6014F2AB80',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      auth0: 0x40,
+    },
+  ),
+  passwordText: defineType2(
+    '写入要文本密码 1234（NTAG213）',
+    'ntag213',
+    '046E6115F3AC80',
+    {
+      message: 'url',
+      password: TEXT_PASSWORD,
+      passwordScope: 'writesOnly',
+    },
+  ),
+  passwordLocked: defineType2(
+    `已锁定，读取要密码 ${SAMPLE_PASSWORD}（NTAG213）`,
+    'ntag213',
+    '046F6216F4AD80',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      pages: {2: 'CF48FFFFE110120F', 0x28: 'FF0F3FBD'},
     },
   ),
   configLocked: defineType2(
@@ -123,6 +193,85 @@ export const SAMPLE_TAGS = {
   clone: defineType2('不报告型号的兼容芯片', 'clone', '1D8A46E3057100', {
     message: 'url',
   }),
+  ntag213f: defineType2('NTAG213F', 'ntag213f', '04F1307B28C480', {
+    message: 'url',
+  }),
+  ntag212: defineType2('NTAG212', 'ntag212', '04F2317C29C580', {
+    message: 'url',
+  }),
+  feiju: defineType2('飞聚 213', 'feiju213', '53A1B27C3D0001', {
+    message: 'url',
+  }),
+  fudan: defineType2('复旦 FM11NT021', 'fudan', '1D8B47E4067200', {
+    message: 'url',
+  }),
+  feijuProtected: defineType2(
+    `写入要密码 ${SAMPLE_PASSWORD}（飞聚 213）`,
+    'feiju213',
+    '53A2B37D3E0001',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      passwordScope: 'writesOnly',
+    },
+  ),
+  fudanProtected: defineType2(
+    `读写都要密码 ${SAMPLE_PASSWORD}（复旦 FM11NT021）`,
+    'fudan',
+    '1D8C48E5077300',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+    },
+  ),
+  ignoresPassword: defineType2(
+    '密码不起作用的兼容芯片',
+    'feiju213',
+    '53A3B47E3F0001',
+    {
+      message: 'url',
+      chipTraits: {isAuth0Ignored: true},
+    },
+  ),
+  ignoresReadProtection: defineType2(
+    '只能保护写入的兼容芯片',
+    'feiju213',
+    '53A4B57F400001',
+    {
+      message: 'url',
+      chipTraits: {isProtIgnored: true},
+    },
+  ),
+  noFastRead: defineType2(
+    '不支持快速读取（NTAG213）',
+    'ntag213',
+    '04F3327D2AC680',
+    {
+      message: 'url',
+      chipTraits: {hasFastRead: false},
+    },
+  ),
+  unsupportedProtected: defineType2(
+    '读写都受保护的未知芯片',
+    'unknown213',
+    'AA31C8E2B47180',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+    },
+  ),
+  // Accepts the first WRITEs of a message, and refuses the rest.
+  unsupportedWriteProtected: defineType2(
+    '从第 08 页起禁止写入的未知芯片',
+    'unknown213',
+    'AA32C9E3B57280',
+    {
+      message: 'url',
+      password: SAMPLE_PASSWORD,
+      passwordScope: 'writesOnly',
+      auth0: 0x08,
+    },
+  ),
   iso7816: defineNdef('ISO 7816', 'iso7816', '045A81C2F36D80', {
     message: 'contact',
     capacity: 2046,

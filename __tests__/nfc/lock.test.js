@@ -14,9 +14,9 @@ describe.each(PLATFORMS)('locking on %s', platform => {
     createPhone(platform, tag).runSession(found => found.lock(options));
 
   test.each([
-    ['blank213', 0x28, 'FF0F3FBD'],
-    ['blank215', 0x82, 'FF000FBD'],
-    ['blank216', 0xe2, 'FF3F7FBD'],
+    ['url', 0x28, 'FF0F3FBD'],
+    ['cafe', 0x82, 'FF000FBD'],
+    ['allKinds', 0xe2, 'FF3F7FBD'],
   ])(
     'sets the container and every lock bit of %s',
     async (tagId, dynamicLockPage, expectedHex) => {
@@ -58,6 +58,7 @@ describe.each(PLATFORMS)('locking on %s', platform => {
       chipName: 'ntag213',
       uid: UID,
       pages: {3: 'E110120F'},
+      messageBytes: createMessage(20),
     });
     expect((await lockTag(tag)).isChanged).toBe(true);
   });
@@ -67,6 +68,7 @@ describe.each(PLATFORMS)('locking on %s', platform => {
       chipName: 'ntag213',
       uid: UID,
       pages: {2: '00480800'},
+      messageBytes: createMessage(20),
     });
     expect((await lockTag(tag)).locked).toBe(true);
   });
@@ -108,6 +110,7 @@ describe.each(PLATFORMS)('locking on %s', platform => {
       uid: UID,
       capacity: 512,
       isLockRefused: true,
+      messageBytes: createMessage(20),
     });
     await expect(lockTag(tag)).rejects.toMatchObject({code: 'verifyFailed'});
   });

@@ -1,6 +1,7 @@
 import {parseHex} from '../../src/utils/bytes';
 import {CHIPS} from './chips';
 import {createType2Commands} from './type2Commands';
+import {createType2Memory} from './type2Memory';
 
 const USER_ADDRESS = 16;
 
@@ -33,19 +34,22 @@ function findMessage(bytes) {
 
 /**
  * Returns a byte-level Type 2 tag in its factory state, holding `messageBytes`.
+ * `chipTraits` overrides fields of `CHIPS[chipName]`.
  * `pages` maps a page index to hexadecimal bytes that are stored from there on.
  */
 export function createType2Tag({
   chipName,
-  chip = CHIPS[chipName],
+  chipTraits = {},
   uid,
   messageBytes = [],
   isFormatted = true,
   password = null,
   passwordScope = 'wholeTag',
+  auth0 = passwordScope === 'wholeTag' ? 0x02 : 0x00,
   pages = {},
   transformUserBytes = bytes => bytes,
 }) {
+  const chip = {...CHIPS[chipName], ...chipTraits};
   const {pageCount, configPage, dynamicLockPage} = chip;
   const memory = new Uint8Array(pageCount * 4);
   const getPage = page => memory.subarray(page * 4, page * 4 + 4);
@@ -80,13 +84,40 @@ export function createType2Tag({
     getPage(dynamicLockPage)[3] = 0xbd;
   }
   if (password) {
-    const isWholeTag = passwordScope === 'wholeTag';
-    getPage(configPage)[3] = isWholeTag ? 0x04 : 0x00;
-    getPage(configPage + 1)[0] = isWholeTag ? 0x80 : 0x00;
+    getPage(configPage)[3] = auth0;
+    getPage(configPage + 1)[0] = passwordScope === 'wholeTag' ? 0x80 : 0x00;
     getPage(configPage + 2).set(parseHex(password));
   }
   for (const [page, hex] of Object.entries(pages)) {
     memory.set(parseHex(hex), page * 4);
+  }
+
+  const chipMemory = createType2Memory({
+    chip,
+    uid,
+    getPage,
+    transformUserBytes,
+  });
+  const commands = createType2Commands(chip, chipMemory);
+
+  function isContainerReadable() {
+    const config = chipMemory.getStoredConfig();
+    return !config.isReadProtected || config.auth0 > 3;
+  }
+
+  /**
+   * Locks as a system does: without a password, and with the dynamic lock bytes
+   * after the declared data area, which is inside user memory on NTAG215 and 216.
+   */
+  function makeReadOnly() {
+    const [magic, version, size] = getPage(3);
+    const dynamicWrites = size > 6 ? [[4 + size * 2, 0xff, 0xff, 0, 0]] : [];
+    commands.reselect();
+    return [
+      [3, magic, version, size, 0x0f],
+      [2, 0, 0, 0xff, 0xff],
+      ...dynamicWrites,
+    ].every(parameters => commands.executeCommand([0xa2, ...parameters]));
   }
 
   return {
@@ -94,18 +125,16 @@ export function createType2Tag({
     uid,
     memory,
     getPage,
-    ...createType2Commands({chip, uid, getPage, transformUserBytes}),
-    hasNdef: () => getPage(3)[0] === 0xe1,
-    isFormattable: () => getPage(3).every(byte => byte === 0),
+    ...commands,
+    hasNdef: () => isContainerReadable() && getPage(3)[0] === 0xe1,
+    // Android may list a tag as formattable when its NDEF check fails.
+    isFormattable: () =>
+      !isContainerReadable() || getPage(3).every(byte => byte === 0),
     isReadOnly: () => getPage(3)[3] !== 0,
     getCapacity: () => getPage(3)[2] * 8 - 4,
     getMessageBytes: () =>
       findMessage(memory.slice(USER_ADDRESS, userEndAddress)),
     format,
-    makeReadOnly() {
-      getPage(3)[3] = 0x0f;
-      getPage(2).set([0xff, 0xff], 2);
-      return true;
-    },
+    makeReadOnly,
   };
 }

@@ -1,4 +1,4 @@
-import {getStoredSize} from '../ndef';
+import {decodeMessage, getStoredSize} from '../ndef';
 import {splitRecords} from '../ndef/framing';
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
@@ -80,12 +80,17 @@ export function createTagState({
   };
 }
 
-export function createIncompatibleError(reason, tagState) {
+export function createIncompatibleError(reason, tagState, details) {
   return createError(
     'incompatible',
     `tagType=${tagState.tagType} is incompatible: reason=${reason}`,
-    {reason, tagState},
+    {reason, tagState, ...details},
   );
+}
+
+function createMalformedError(tagState) {
+  const message = `tag uid=${tagState.uid} holds no well-formed NDEF message`;
+  return createError('malformed', message, {tagState});
 }
 
 /** Throws `incompatible`, with `problem` as the reason, unless a write could repair the tag. */
@@ -98,18 +103,18 @@ export function assertNdef(tagState) {
 /** Throws `malformed` when the tag's message could not be delimited. */
 export function assertIntact(tagState) {
   if (tagState.messageBytes === null) {
-    throw createError(
-      'malformed',
-      `tag uid=${tagState.uid} holds no well-formed NDEF container`,
-      {tagState},
-    );
+    throw createMalformedError(tagState);
   }
 }
 
-/** Throws `malformed` for damaged content, which a lock would make permanent. */
+/** Throws `malformed` or `incompatible` for content that must not become permanent. */
 export function assertLockable(tagState) {
-  assertIntact(tagState);
-  splitRecords(tagState.messageBytes);
+  if (tagState.problem === 'damaged') {
+    throw createMalformedError(tagState);
+  }
+  if (decodeMessage(tagState.messageBytes).length === 0) {
+    throw createIncompatibleError('blank', tagState);
+  }
 }
 
 /** Throws `readOnly` or `capacity` unless the tag can take `messageBytes`. */

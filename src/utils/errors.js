@@ -6,6 +6,7 @@
  * @property {unknown} [cause] The error that led to this one.
  * @property {string} [reason] Narrows `code`, such as why a tag is `incompatible`.
  * @property {import('../nfc/tagState').TagState} [tagState] What is known of the tag.
+ * @property {boolean} [isRestored] After a failed change: whether the tag read back as it was before.
  * @property {number} [requiredBytes] For `capacity`: the size of the message.
  * @property {number} [availableBytes] For `capacity`: the most that a write may use.
  * @property {number} [tagIndex] For `damagedFile`: the backup entry at fault.

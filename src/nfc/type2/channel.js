@@ -1,122 +1,150 @@
 import {createError} from '../../utils/errors';
-import {NFC_STEP} from '../steps';
-import {PAGE_SIZE} from './chips';
-
-const GET_VERSION = 0x60;
-const READ = 0x30;
-const FAST_READ = 0x3a;
-const WRITE = 0xa2;
-const PWD_AUTH = 0x1b;
-const ACK = 0x0a;
-const VERSION_SIZE = 8;
-const PACK_SIZE = 2;
-export const READ_PAGE_COUNT = 4;
-
-// Android reports a NAK as one byte, no bytes or an exception, so a response is
-// judged by its length. An empty response to WRITE is left to the read-back.
-const hasLength = length => response => response.length === length;
-const isAcknowledgement = response =>
-  response.length === 0 || (response.length === 1 && response[0] === ACK);
+import {
+  GET_VERSION_COMMAND,
+  createAuthCommand,
+  createFastReadCommand,
+  createReadCommand,
+  createWriteCommand,
+  removeRollOver,
+  splitPages,
+} from './commands';
 
 /**
- * Returns the Type 2 commands over `connection`. A phone reports a NAK, a brief
- * signal drop and a removed tag alike; here a removed tag throws `lost`, a drop
- * is recovered, and a command that the tag refuses resolves to null.
+ * A phone reports a NAK, a signal drop and a removed tag alike. The channel
+ * tells them apart: a removed tag throws `lost`, and a command counts as refused
+ * only after it has failed twice, with a response to another command in between.
+ *
+ * @param {import('./type2Tag').Connection} connection
+ * @param {() => void} onWrite Called before each WRITE that changes the tag.
+ * @returns {object} The Type 2 commands.
  */
-export function createChannel(connection, onProgress) {
-  let provenPassword = null;
-  let hasVersion = false;
-  let writeCount = 0;
+export function createChannel(connection, onWrite) {
+  let authenticatedPassword = null;
+  // A command that this tag has answered without a password.
+  let presenceCommand = null;
 
-  async function transceive(command, isValid) {
+  /** Resolves to the response, or to null once the tag is reselected. */
+  async function sendOrReconnect({bytes, isValid}) {
     const response = await connection
-      .transceive(Uint8Array.from(command))
+      .transceive(Uint8Array.from(bytes))
       .catch(error => (error.code === 'lost' ? null : Promise.reject(error)));
-    return response && isValid(response) ? response : null;
+    if (response && isValid(response)) {
+      return response;
+    }
+    await connection.reconnect();
+    return null;
   }
 
-  async function assertResponse(command, responseSize) {
-    if (!(await transceive(command, hasLength(responseSize)))) {
+  async function assertResponse(command) {
+    if (!(
+      (await sendOrReconnect(command)) ?? (await sendOrReconnect(command))
+    )) {
       throw createError(
         'lost',
-        `tag uid=${connection.uid} sent no response to opcode=${command[0]}`,
+        `tag uid=${connection.uid} sent no response to opcode=${command.bytes[0]}`,
       );
     }
   }
 
-  /** Reselects the tag, which applies its configuration, and reauthenticates. */
-  async function reactivate() {
-    await connection.reconnect();
-    if (provenPassword) {
-      await assertResponse([PWD_AUTH, ...provenPassword], PACK_SIZE);
+  async function restoreAuthentication() {
+    if (authenticatedPassword) {
+      await assertResponse(createAuthCommand(authenticatedPassword));
     }
   }
 
-  async function sendCommand(command, isValid, attemptCount = 2) {
-    for (let attempt = 0; attempt < attemptCount; attempt++) {
-      const response = await transceive(command, isValid);
+  /** Resolves to the response, or to null if every attempt fails. */
+  async function sendCommand(command, attemptCount = 2) {
+    for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {
+      const response = await sendOrReconnect(command);
       if (response) {
         return response;
       }
-      await reactivate();
-    }
-    // Android can report a reconnection before it notices that the tag is gone.
-    if (hasVersion) {
-      await assertResponse([GET_VERSION], VERSION_SIZE);
+      await restoreAuthentication();
+      // Android can report a reconnection before it notices that the tag is gone.
+      if (!authenticatedPassword && presenceCommand) {
+        await assertResponse(presenceCommand);
+      }
     }
     return null;
   }
 
   return {
-    reactivate,
-    hasWritten: () => writeCount > 0,
-    resetWriteCount() {
-      writeCount = 0;
-    },
-    isAuthenticated: () => provenPassword !== null,
+    getAuthenticatedPassword: () => authenticatedPassword,
 
+    /** The first command of a contact. Resolves to null on a chip without it. */
     async getVersion() {
-      const version = await sendCommand([GET_VERSION], hasLength(VERSION_SIZE));
-      hasVersion = version !== null;
+      let version = await sendOrReconnect(GET_VERSION_COMMAND);
+      if (!version) {
+        const readCommand = createReadCommand(0);
+        presenceCommand = (await sendOrReconnect(readCommand)) && readCommand;
+        version = await sendOrReconnect(GET_VERSION_COMMAND);
+      }
+      if (version) {
+        presenceCommand = GET_VERSION_COMMAND;
+      }
       return version;
     },
 
-    read: page =>
-      sendCommand([READ, page], hasLength(READ_PAGE_COUNT * PAGE_SIZE)),
+    /** Resolves to up to four pages, and to none if the tag refuses `page`. */
+    async read(page) {
+      const response = await sendCommand(createReadCommand(page));
+      return removeRollOver(splitPages(response ?? []), connection.uid);
+    },
 
-    fastRead: (firstPage, lastPage) =>
-      sendCommand(
-        [FAST_READ, firstPage, lastPage],
-        hasLength((lastPage - firstPage + 1) * PAGE_SIZE),
-      ),
+    /** Resolves to the pages, or to none. Sent once, as READ is the fallback. */
+    async fastRead(firstPage, lastPage) {
+      const command = createFastReadCommand(firstPage, lastPage);
+      return splitPages((await sendCommand(command, 1)) ?? []);
+    },
 
-    /** Throws `readOnly` if the first WRITE is refused, else `verifyFailed`. */
+    /** Resolves to false if the tag refuses the WRITE. */
     async write(page, bytes) {
-      const isFirstWrite = writeCount++ === 0;
-      if (isFirstWrite) {
-        onProgress?.(NFC_STEP.WRITING);
-      }
-      if (!(await sendCommand([WRITE, page, ...bytes], isAcknowledgement))) {
-        const code = isFirstWrite ? 'readOnly' : 'verifyFailed';
-        throw createError(code, `tag refused WRITE of page=${page}`);
-      }
+      onWrite();
+      return (await sendCommand(createWriteCommand(page, bytes))) !== null;
     },
 
     /**
-     * Resolves to PACK, or to null for a wrong password. It is sent once,
-     * because a tag may count failed attempts.
+     * Resolves to whether the tag accepts one WRITE of a page's `storedBytes`.
+     * A NAK that looks like an ACK deselects the tag, so a READ must follow.
+     */
+    async probeWrite(page, storedBytes) {
+      return Boolean(
+        (await sendCommand(createWriteCommand(page, storedBytes), 1)) &&
+        (await sendCommand(createReadCommand(page), 1)),
+      );
+    },
+
+    /**
+     * Resolves to PACK, or to null for a wrong password or a signal drop. It is
+     * sent once, because a tag may count failed attempts.
      */
     async authenticate(password) {
-      provenPassword = null;
-      const command = [PWD_AUTH, ...password];
-      const pack = await sendCommand(command, hasLength(PACK_SIZE), 1);
-      provenPassword = pack && password;
+      authenticatedPassword = null;
+      const pack = await sendCommand(createAuthCommand(password), 1);
+      authenticatedPassword = pack && password;
       return pack;
     },
 
     /** Stops reauthenticating, for a password that is about to be replaced. */
     discardPassword() {
-      provenPassword = null;
+      authenticatedPassword = null;
+    },
+
+    /** Reselects the tag, which applies its configuration, and reauthenticates. */
+    async reactivate() {
+      await connection.reconnect();
+      await restoreAuthentication();
+    },
+
+    /** Resolves to the result of `sendCommands`, sent as another phone would. */
+    async runUnauthenticated(sendCommands) {
+      const password = authenticatedPassword;
+      authenticatedPassword = null;
+      await connection.reconnect();
+      const result = await sendCommands();
+      authenticatedPassword = password;
+      await restoreAuthentication();
+      return result;
     },
   };
 }

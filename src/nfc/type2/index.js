@@ -2,6 +2,7 @@ import {assertIntact, assertNdef} from '../tagState';
 import {openType2Tag} from './type2Tag';
 
 export {NTAG_CAPACITIES, findSmallestChip} from './chips';
+export {isFactoryPassword} from './password';
 export {openType2Tag};
 
 // Each function below is one operation of `openType2Tag` in a contact of its own.

@@ -1,151 +1,145 @@
 import {areBytesEqual} from '../../utils/bytes';
-import {createIncompatibleError, createTagState} from '../tagState';
+import {createError} from '../../utils/errors';
+import {createTagState} from '../tagState';
 import {
-  CONTAINER_PAGE,
   FIRST_USER_ADDRESS,
   FIRST_USER_PAGE,
   getPageIndex,
-  isNtag21x,
-} from './chips';
+  listAddresses,
+  listRange,
+} from './addresses';
+import {findVersionCapacity} from './chips';
 import {readConfig} from './config';
-import {isWritable, listPendingLockWrites} from './lockBits';
+import {readContainer} from './container';
+import {readLockState} from './lockBits';
 import {createPageMap} from './pageMap';
-import {listAddresses, readLayout} from './tlv';
+import {CONTROL_TLV_SIZE, readLayout} from './tlv';
 
-const CONTAINER_MAGIC = 0xe1;
-const CONTAINER_MAJOR_VERSION = 1;
-const CONTAINER_SIZE_UNIT = 8;
 // NTAG I2C 2K declares more, but has its lock and configuration pages here.
 const MAX_UNIDENTIFIED_CAPACITY = 888;
 const NTAG213_LOCK_CONTROL_TLV = [0x01, 0x03, 0xa0, 0x0c, 0x34];
 
-/** Resolves to the container's size, and to the reason if it is unusable. */
-async function readContainer(memory) {
-  const bytes = await memory.readPage(CONTAINER_PAGE);
-  const [magic, version, size] = bytes;
-  if (
-    magic === CONTAINER_MAGIC &&
-    version >> 4 === CONTAINER_MAJOR_VERSION &&
-    size > 0
-  ) {
-    return {containerBytes: size * CONTAINER_SIZE_UNIT};
-  }
-  const isBlank = bytes.every(byte => byte === 0);
-  return {
-    containerBytes: 0,
-    incompatibleReason: isBlank ? 'unformatted' : 'notNdef',
-  };
+/**
+ * A tag's state, with what a change needs besides. The last three fields are
+ * absent unless the TLVs could be read.
+ *
+ * @typedef {object} Inspection
+ * @property {import('../tagState').TagState} state
+ * @property {?import('./config').Config} config
+ * @property {number} userEndAddress The end of user memory, as far as it is known.
+ * @property {import('./tlv').Layout} [layout]
+ * @property {number} [dataEndAddress] The end of the area that a message may use.
+ * @property {number} [minStartAddress] The lowest address at which a message may start.
+ */
+
+function getCapacity({chip, version}, containerByteCount) {
+  const maxCapacity = findVersionCapacity(version) ?? MAX_UNIDENTIFIED_CAPACITY;
+  return chip?.capacityBytes ?? Math.min(containerByteCount, maxCapacity);
 }
 
 /** The factory TLV only restates the default, so a message may replace it. */
 async function hasRedundantControlTlv({chip, memory}, layout) {
-  const tlvEndAddress = FIRST_USER_ADDRESS + NTAG213_LOCK_CONTROL_TLV.length;
+  const tlvEndAddress = FIRST_USER_ADDRESS + CONTROL_TLV_SIZE;
   if (
     chip?.tagType !== 'ntag213' ||
-    layout.controlEndAddress !== tlvEndAddress
+    layout.prefixEndAddress !== tlvEndAddress
   ) {
     return false;
   }
   const bytes = [
     ...(await memory.readPage(FIRST_USER_PAGE)),
-    await memory.readByte(tlvEndAddress - 1),
+    await memory.findByte(tlvEndAddress - 1),
   ];
   return areBytesEqual(bytes, NTAG213_LOCK_CONTROL_TLV);
 }
 
-async function countAvailableBytes(tag, layout, dataEndAddress) {
-  const startAddress = (await hasRedundantControlTlv(tag, layout))
-    ? FIRST_USER_ADDRESS
-    : layout.controlEndAddress;
-  return listAddresses(startAddress, dataEndAddress, layout.reservedAddresses)
-    .length;
+function getDataEndAddress({chip}, layout, declaredByteCount) {
+  // A container can be too large, and configuration pages follow the lock bytes.
+  const lockAddresses = chip ? [] : layout.lockAreas.map(area => area.address);
+  return Math.min(
+    FIRST_USER_ADDRESS + declaredByteCount,
+    ...lockAddresses.filter(address => address >= FIRST_USER_ADDRESS),
+  );
 }
 
-function getPasswordScope(tag, config) {
-  if (tag.isConfigWithheld) {
-    return 'wholeTag';
+/** Resolves to the content's part of an Inspection, with its TagState `fields`. */
+async function readContent(contact, containerByteCount, capacityBytes) {
+  // Other apps write past the declared area, so reading covers all user memory.
+  const userEndAddress = FIRST_USER_ADDRESS + capacityBytes;
+  const layout = await readLayout(contact.memory, userEndAddress);
+  if (layout.isReadRefused) {
+    return {fields: {problem: 'protected'}};
   }
-  if (!config?.isProtected) {
+  const declaredByteCount = Math.min(containerByteCount, capacityBytes);
+  const dataEndAddress = getDataEndAddress(contact, layout, declaredByteCount);
+  const minStartAddress = (await hasRedundantControlTlv(contact, layout))
+    ? FIRST_USER_ADDRESS
+    : layout.prefixEndAddress;
+  const {messageBytes, reservedAddresses} = layout;
+  const fields = {
+    messageBytes,
+    availableBytes: listAddresses(
+      minStartAddress,
+      dataEndAddress,
+      reservedAddresses,
+    ).length,
+    ...(await readLockState(contact, layout, capacityBytes)),
+  };
+  return {fields, layout, dataEndAddress, minStartAddress};
+}
+
+function getPasswordScope(chip, config) {
+  if (!config) {
+    // An identified chip refuses its configuration only under PROT.
+    return chip ? 'wholeTag' : null;
+  }
+  if (!config.isProtected) {
     return null;
   }
   return config.isReadProtected ? 'wholeTag' : 'writesOnly';
 }
 
-/** Reads user memory up to its end, or to the first page that is withheld. */
-async function readUserPages(memory, userEndAddress) {
-  let page = 0;
-  while (page < getPageIndex(userEndAddress) && (await memory.findPage(page))) {
-    page++;
-  }
-}
-
 /**
- * Resolves to the tag's `state` and to what a change needs besides: `config`,
- * the TLV `layout`, the end addresses of user memory and of the data area that
- * the container declares, and `incompatibleReason` if it is unusable.
+ * Reads the tag with the authentication that the contact has. On an identified
+ * chip, the problem `protected` means that the content needs the password.
+ *
+ * @param {import('./contact').Contact} contact
+ * @param {{isFullRead?: boolean}} [options] Reads every user page that the tag allows.
+ * @returns {Promise<Inspection>}
  */
-export async function inspectTag(tag, {isFullRead = false} = {}) {
-  const {uid, chip, memory} = tag;
-  const config = tag.isConfigWithheld ? null : await readConfig(tag);
-  const {containerBytes, incompatibleReason} = await readContainer(memory);
-  const capacityBytes =
-    chip?.capacityBytes ?? Math.min(containerBytes, MAX_UNIDENTIFIED_CAPACITY);
-  const userEndAddress = FIRST_USER_ADDRESS + capacityBytes;
-  const dataEndAddress =
-    FIRST_USER_ADDRESS + Math.min(containerBytes, capacityBytes);
-  // Other apps write past the declared area, so reading covers all user memory.
-  const layout = incompatibleReason
-    ? null
-    : await readLayout(memory, userEndAddress);
-  const contentFields = layout && {
-    messageBytes: layout.messageBytes,
-    availableBytes: await countAvailableBytes(tag, layout, dataEndAddress),
-    writable: await isWritable(tag, layout),
-  };
-  if (contentFields?.writable === false && isNtag21x(chip)) {
-    contentFields.locked =
-      !tag.isConfigWithheld && (await listPendingLockWrites(tag)).length === 0;
+export async function inspectTag(contact, {isFullRead = false} = {}) {
+  const {uid, version, chip, memory} = contact;
+  const {containerByteCount, problem} = await readContainer(memory);
+  const config = await readConfig(contact);
+  if (!chip && !version && memory.getCachedPages().size === 0) {
+    // It has answered no Type 2 command.
+    const state = createTagState({uid, tagType: 'unknown', problem: 'notNdef'});
+    return {state, config, userEndAddress: FIRST_USER_ADDRESS};
   }
-  if (isFullRead) {
-    await readUserPages(memory, userEndAddress);
+  const capacityBytes = getCapacity(contact, containerByteCount);
+  const userEndAddress = FIRST_USER_ADDRESS + capacityBytes;
+  const {fields, ...content} = problem
+    ? {fields: {problem}}
+    : await readContent(contact, containerByteCount, capacityBytes);
+  if (fields.problem === 'protected' && config) {
+    // CFG1 follows user memory, so no protection explains the refusal.
+    throw createError('lost', `tag uid=${uid} refused READ of a user page`);
+  }
+  const fullReadPageCount = isFullRead ? getPageIndex(userEndAddress) : 0;
+  for (const page of listRange(0, fullReadPageCount)) {
+    await memory.findPage(page);
   }
   const state = createTagState({
     uid,
     tagType: chip?.tagType ?? 'ultralight',
     chipName: chip?.chipName ?? null,
-    problem: incompatibleReason,
-    lockMethod: isNtag21x(chip) ? 'raw' : 'system',
     capacityBytes,
-    passwordScope: getPasswordScope(tag, config),
-    isPasswordSupported: isNtag21x(chip),
+    lockMethod: chip ? 'raw' : 'system',
     isConfigLocked: config?.isLocked ?? false,
-    ...contentFields,
-    ...createPageMap(tag, layout, userEndAddress),
+    passwordScope: getPasswordScope(chip, config),
+    isPasswordSupported: chip?.isPasswordSupported ?? false,
+    ...fields,
+    ...createPageMap(contact, content.layout, userEndAddress),
   });
-  return {
-    state,
-    config,
-    layout,
-    userEndAddress,
-    dataEndAddress,
-    incompatibleReason,
-  };
-}
-
-/** Like `inspectTag`, but throws `incompatible` for an unusable container. */
-export async function inspectNdefTag(tag, options) {
-  const inspection = await inspectTag(tag, options);
-  if (inspection.incompatibleReason) {
-    throw createIncompatibleError(
-      inspection.incompatibleReason,
-      inspection.state,
-    );
-  }
-  return inspection;
-}
-
-/** Resolves to an operation's result: the state, and whether it wrote. */
-export async function readOperationResult(tag) {
-  const {state} = await inspectTag(tag);
-  return {...state, isChanged: tag.channel.hasWritten()};
+  return {state, config, userEndAddress, ...content};
 }

@@ -1,37 +1,43 @@
 import {createError} from '../../utils/errors';
-import {NFC_STEP} from '../steps';
-import {assertLockable, createIncompatibleError} from '../tagState';
-import {isNtag21x} from './chips';
-import {readOperationResult, inspectNdefTag} from './inspectTag';
-import {listPendingLockWrites} from './lockBits';
-import {authenticate} from './openTag';
+import {assertLockable, assertNdef, createIncompatibleError} from '../tagState';
+import {authenticate} from './contact';
+import {inspectTag} from './inspectTag';
+import {hasFrozenClearLockBit, listPendingLockWrites} from './lockBits';
 
-/** Makes an NTAG21x permanently read-only, or completes a partial lock. */
-export async function lockTag(tag, password) {
-  const {state, config} = await inspectNdefTag(tag);
-  if (state.writable) {
+/**
+ * Makes an identified chip permanently read-only, or completes its lock.
+ *
+ * @param {import('./contact').Contact} contact
+ * @param {Uint8Array} [password]
+ */
+export async function lockTag(contact, password) {
+  const {state, config} = await inspectTag(contact);
+  assertNdef(state);
+  if (!state.locked) {
     assertLockable(state);
   }
-  if (!isNtag21x(tag.chip)) {
+  if (!contact.chip) {
     throw createIncompatibleError('lockUnsupported', state);
   }
-  const writes = await listPendingLockWrites(tag);
+  if (await hasFrozenClearLockBit(contact)) {
+    throw createIncompatibleError('lockBitsFrozen', state);
+  }
+  const writes = await listPendingLockWrites(contact, config);
   if (writes.length === 0) {
-    return readOperationResult(tag);
+    return;
   }
   if (config.isProtected) {
-    await authenticate(tag, password);
+    await authenticate(contact, password);
   }
   for (const [page, bytes] of writes) {
-    await tag.channel.write(page, bytes);
+    await contact.memory.writePage(page, bytes);
   }
 
-  tag.onProgress?.(NFC_STEP.VERIFYING);
-  tag.memory.clearCache();
-  const pendingPages = (await listPendingLockWrites(tag)).map(([page]) => page);
-  if (pendingPages.length > 0) {
-    const message = `lock bits of pages=${pendingPages} read back clear`;
+  contact.onVerify();
+  const pendingWrites = await listPendingLockWrites(contact, config);
+  if (pendingWrites.length > 0) {
+    const pages = pendingWrites.map(([page]) => page);
+    const message = `lock bits of pages=${pages} read back clear`;
     throw createError('verifyFailed', message);
   }
-  return readOperationResult(tag);
 }

@@ -4,10 +4,11 @@ import {
   PAGE_SIZE,
   STATIC_LOCK_PAGE,
   getPageIndex,
-} from './chips';
+} from './addresses';
 import {PACK_PAGE_OFFSET, PASSWORD_PAGE_OFFSET} from './config';
+import {listLockAddresses} from './tlv';
 
-// The chip never reveals PWD and PACK: both read as zeros.
+// PWD and PACK read as zeros on NXP's chips, and are never shown on a clone.
 const PASSWORD_PAGE_HEX = '00000000';
 
 function getHeaderRole(page) {
@@ -20,7 +21,7 @@ function getHeaderRole(page) {
 function getUserRole(page, layout) {
   const address = page * PAGE_SIZE;
   if (
-    address + PAGE_SIZE <= layout.controlEndAddress ||
+    address + PAGE_SIZE <= layout.prefixEndAddress ||
     layout.reservedAddresses.has(address)
   ) {
     return 'control';
@@ -38,7 +39,7 @@ function getRole(page, {chip, layout, userEndPage}) {
   }
   const lockPages = chip
     ? [chip.dynamicLockPage]
-    : (layout?.lockAddresses.map(getPageIndex) ?? []);
+    : (layout?.lockAreas.flatMap(listLockAddresses).map(getPageIndex) ?? []);
   if (lockPages.includes(page)) {
     return 'dynamicLock';
   }
@@ -48,7 +49,12 @@ function getRole(page, {chip, layout, userEndPage}) {
   return layout && page < userEndPage ? getUserRole(page, layout) : 'other';
 }
 
-/** Returns `{pages, pageCount}`, where `pages` lists those read so far. */
+/**
+ * @param {import('./contact').Contact} contact
+ * @param {import('./tlv').Layout} [layout]
+ * @param {number} userEndAddress
+ * @returns {object} The `pages` and `pageCount` of a TagState.
+ */
 export function createPageMap({chip, memory}, layout, userEndAddress) {
   const userEndPage = getPageIndex(userEndAddress);
   const cachedPages = memory.getCachedPages();
@@ -64,7 +70,7 @@ export function createPageMap({chip, memory}, layout, userEndAddress) {
     const pages = readPages.filter(
       ({index, role}) => index < userEndPage || role === 'dynamicLock',
     );
-    const pageCount = Math.max(userEndPage, pages.at(-1).index + 1);
+    const pageCount = Math.max(userEndPage, (pages.at(-1)?.index ?? 0) + 1);
     return {pages, pageCount};
   }
   const passwordOffsets = cachedPages.has(chip.configPage)
@@ -76,7 +82,12 @@ export function createPageMap({chip, memory}, layout, userEndAddress) {
     role: 'password',
   }));
   return {
-    pages: [...readPages, ...passwordPages],
+    pages: [
+      ...readPages.filter(
+        ({index}) => index < chip.configPage + PASSWORD_PAGE_OFFSET,
+      ),
+      ...passwordPages,
+    ],
     pageCount: chip.configPage + PACK_PAGE_OFFSET + 1,
   };
 }

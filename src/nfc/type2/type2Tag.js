@@ -1,8 +1,9 @@
-import {readConfig} from './config';
+import {NFC_STEP} from '../steps';
+import {isConfigReadProtected, readConfig} from './config';
+import {authenticate, openContact} from './contact';
 import {inspectTag} from './inspectTag';
 import {lockTag} from './lockTag';
-import {authenticate, openTag} from './openTag';
-import {removePassword, setPassword} from './password';
+import {createProtection, removePassword, setPassword} from './password';
 import {writeTag} from './writeTag';
 
 /**
@@ -39,55 +40,82 @@ import {writeTag} from './writeTag';
  * @returns {Type2Tag}
  */
 export function openType2Tag(connection, {onProgress} = {}) {
-  let tag = null;
+  let contact = null;
+  let isChanged = false;
 
-  async function getTag() {
-    tag ??= await openTag(connection, onProgress);
-    return tag;
+  function onWrite() {
+    if (!isChanged) {
+      isChanged = true;
+      onProgress?.(NFC_STEP.WRITING);
+    }
   }
 
-  async function startChange(password) {
-    if ((await getTag()).isConfigWithheld) {
-      await authenticate(tag, password);
+  async function prepareContact(password) {
+    contact ??= await openContact(connection, {
+      onWrite,
+      onVerify: () => onProgress?.(NFC_STEP.VERIFYING),
+    });
+    // A password suggests a protected tag, where FAST_READ would draw a NAK.
+    if (password && contact.chip) {
+      await contact.memory.probeHeader();
     }
-    tag.channel.resetWriteCount();
-    return tag;
   }
 
   async function inspect({password, isFullRead} = {}) {
-    if ((await getTag()).isConfigWithheld && isFullRead) {
-      await authenticate(tag, password);
-    }
-    try {
-      return (await inspectTag(tag, {isFullRead})).state;
-    } catch (error) {
-      if (error.code === 'incompatible') {
-        return error.tagState;
-      }
-      if (error.code !== 'passwordRequired') {
-        throw error;
+    await prepareContact(password);
+    if (await isConfigReadProtected(contact)) {
+      // Another app may have set AUTH0 beyond the end of the message.
+      const isPasswordRequired =
+        isFullRead || (await inspectTag(contact)).state.problem === 'protected';
+      if (isPasswordRequired) {
+        await authenticate(contact, password);
       }
     }
-    await authenticate(tag, password);
-    return (await inspectTag(tag, {isFullRead})).state;
+    return (await inspectTag(contact, {isFullRead})).state;
+  }
+
+  /** Every change depends on the configuration, so it has to be readable. */
+  async function runChange(password, changeTag) {
+    await prepareContact(password);
+    if (await isConfigReadProtected(contact)) {
+      await authenticate(contact, password);
+    }
+    isChanged = false;
+    await changeTag();
+    return {...(await inspectTag(contact)).state, isChanged};
   }
 
   return {
     inspect,
+
     async authenticate(password) {
-      const {isConfigWithheld} = await getTag();
-      if (isConfigWithheld || (await readConfig(tag))?.isProtected) {
-        await authenticate(tag, password);
+      await prepareContact(password);
+      if (
+        (await isConfigReadProtected(contact)) ||
+        (await readConfig(contact))?.isProtected
+      ) {
+        await authenticate(contact, password);
       }
     },
-    write: async (messageBytes, options = {}) =>
-      writeTag(await startChange(options.password), messageBytes, options),
-    lock: async ({password} = {}) =>
-      lockTag(await startChange(password), password),
-    setPassword: async (newPassword, options = {}) =>
-      setPassword(await startChange(options.password), newPassword, options),
-    removePassword: async ({password} = {}) =>
-      removePassword(await startChange(password), password),
-    clearCache: () => tag?.memory.clearCache(),
+
+    write: (messageBytes, {password, onBeforeWrite} = {}) =>
+      runChange(password, () =>
+        writeTag(contact, messageBytes, password, onBeforeWrite),
+      ),
+
+    lock: ({password} = {}) =>
+      runChange(password, () => lockTag(contact, password)),
+
+    async setPassword(newPassword, {password, scope} = {}) {
+      const protection = createProtection(newPassword, scope);
+      return runChange(password, () =>
+        setPassword(contact, protection, password),
+      );
+    },
+
+    removePassword: ({password} = {}) =>
+      runChange(password, () => removePassword(contact, password)),
+
+    clearCache: () => contact?.memory.clearCache(),
   };
 }
