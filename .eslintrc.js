@@ -1,5 +1,9 @@
 const UI_LAYERS = ['screens', 'components', 'hooks'];
 const SERVICE_LAYERS = ['nfc', 'storage', 'billing', 'actions', 'batch'];
+const FONT_SIZE_LITERAL = {
+  selector: 'Property[key.name="fontSize"] > Literal',
+  message: 'Use a font of src/constants/theme.js.',
+};
 
 /** Returns an override that forbids `files` to import `directories` or dev/. */
 function restrictImports(files, directories, packageNames = []) {
@@ -29,15 +33,21 @@ module.exports = {
     restrictImports(['src/components/**'], ['screens']),
     restrictImports(['src/hooks/**'], ['screens', 'components']),
     restrictImports(
-      [...SERVICE_LAYERS, 'constants', 'forms'].map(name => `src/${name}/**`),
+      [...SERVICE_LAYERS, 'constants'].map(name => `src/${name}/**`),
       UI_LAYERS,
       ['react'],
     ),
+    restrictImports(['src/forms/**'], [...UI_LAYERS, 'batch'], ['react']),
     restrictImports(
       ['src/ndef/**', 'src/table/**', 'src/utils/**', 'src/nfc/type2/**'],
       [...UI_LAYERS, ...SERVICE_LAYERS],
       ['react', 'react-native'],
     ),
+    {
+      files: ['App.js', 'src/**'],
+      excludedFiles: ['src/constants/theme.js'],
+      rules: {'no-restricted-syntax': ['error', FONT_SIZE_LITERAL]},
+    },
     {files: ['__tests__/**'], env: {jest: true}},
     {files: ['bench/**', 'e2e/**', 'scripts/**'], env: {node: true}},
     {files: ['e2e/**'], rules: {'jest/valid-expect': 'off'}},

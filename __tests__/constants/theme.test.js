@@ -6,7 +6,7 @@ const MIN_TEXT_CONTRAST = 4.5;
 // The backgrounds on which each text token is drawn. WCAG exempts disabled controls.
 const BACKGROUNDS_BY_TEXT = {
   onSurface: ['background', 'surface', 'surfaceVariant', 'surfaceSelected'],
-  onSurfaceVariant: ['background', 'surface'],
+  onSurfaceVariant: ['background', 'surface', 'surfaceTrack'],
   inverseOnSurface: ['inverseSurface'],
   primary: ['surface'],
   onPrimary: ['primary'],

@@ -1,11 +1,11 @@
 /* eslint-env browser */
 
-// Icons, which are aria-hidden, keep their size on a phone.
+// Icons, which are aria-hidden or images, keep their size on a phone.
 const TEXT_SELECTOR = [
   ':is([dir], [dir] span, [data-testid=button-text], input, textarea)',
-  ':not(html, [aria-hidden=true], [data-scaled], [data-testid=panel] *)',
+  ':not(html, [aria-hidden=true], [role=img], [data-scaled], [data-testid=panel] *)',
 ].join('');
-// MAX_FONT_SCALE of AppButton.
+// MAX_FONT_SCALE.button of the theme.
 const MAX_BUTTON_SCALE = 1.4;
 
 /** Imitates the system's text size, which react-native-web ignores. */

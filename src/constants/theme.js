@@ -5,15 +5,32 @@ import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 export const SCREEN_PADDING = 16;
 export const GAP = 12;
 export const MIN_TOUCH_SIZE = 44;
-export const RADIUS = {card: 18, button: 16, field: 14, sheet: 30};
+export const RADIUS = {
+  card: 18,
+  button: 16,
+  field: 14,
+  chip: 10,
+  sheet: 30,
+  pill: 999,
+};
+// Larger text leaves no room above a pinned footer, and truncates the one-line
+// label of a Paper button.
+export const MAX_FONT_SCALE = {text: 2, button: 1.4};
 export const BRAND_GRADIENT = ['#F58340', '#D9500B'];
 
-const FONTS = {
+export const FONTS = {
   display: {fontSize: 28, lineHeight: 36, fontWeight: '700'},
   heading: {fontSize: 20, lineHeight: 28, fontWeight: '700'},
+  header: {fontSize: 17, fontWeight: '700'},
   title: {fontSize: 16, lineHeight: 23, fontWeight: '700'},
+  value: {fontSize: 16, lineHeight: 23},
+  // A line height misplaces the text of an iOS input.
+  input: {fontSize: 16},
   body: {fontSize: 15, lineHeight: 22},
+  label: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
+  labelBold: {fontSize: 14, lineHeight: 20, fontWeight: '700'},
   caption: {fontSize: 13, lineHeight: 19},
+  footnote: {fontSize: 12, lineHeight: 19},
   code: {
     fontSize: 13,
     lineHeight: 19,
@@ -26,6 +43,7 @@ const COLORS = {
   background: ['#F7F5F2', '#141210'],
   surface: ['#FFFFFF', '#211E1B'],
   surfaceVariant: ['#F1EDE8', '#2C2824'],
+  surfaceTrack: ['#ECE7E1', '#332E2A'],
   surfaceSelected: ['#FFFFFF', '#4A443E'],
   onSurface: ['#1F1A17', '#F3EFEA'],
   onSurfaceVariant: ['#6E665F', '#A9A19A'],

@@ -5,6 +5,7 @@ import BackButton from '../components/header/BackButton';
 import {LEGAL_DOCUMENTS} from '../constants/legalDocuments';
 import {RECORD_FORM_TILES} from '../constants/recordKinds';
 import {ROUTES} from '../constants/routes';
+import {FONTS} from '../constants/theme';
 import {TOOLS} from '../constants/tools';
 import AboutScreen from './AboutScreen';
 import BackupScreen from './BackupScreen';
@@ -71,7 +72,7 @@ function getScreenOptions({route}) {
     title: typeof title === 'function' ? title(route.params) : title,
     headerShown: route.name !== ROUTES.home,
     headerTitleAlign: 'center',
-    headerTitleStyle: {fontSize: 17, fontWeight: '700'},
+    headerTitleStyle: FONTS.header,
     headerShadowVisible: false,
     headerBackVisible: false,
     // A native modal presentation would cover the app's sheets and toasts.

@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Button, useTheme} from 'react-native-paper';
-import {MIN_TOUCH_SIZE, RADIUS} from '../../constants/theme';
+import {MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS} from '../../constants/theme';
 import AppIcon from './AppIcon';
 
 const VARIANTS = {
@@ -10,9 +10,6 @@ const VARIANTS = {
   neutral: {color: 'onSurface', background: 'surfaceVariant'},
   link: {color: 'onPrimaryContainer'},
 };
-
-// Paper keeps a label on one line, so a larger scale would truncate it.
-const MAX_FONT_SCALE = 1.4;
 
 export default function AppButton({
   label,
@@ -43,11 +40,11 @@ export default function AppButton({
       textColor={colors[color]}
       disabled={isDisabled}
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.button}
       onPress={() => onPress()}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
-      labelStyle={[fonts.title, isCompact && styles.compactLabel]}>
+      labelStyle={isCompact ? fonts.labelBold : fonts.title}>
       {label}
     </Button>
   );
@@ -58,5 +55,4 @@ const styles = StyleSheet.create({
   compactButton: {borderRadius: RADIUS.field},
   content: {minHeight: 52, paddingHorizontal: 8},
   compactContent: {minHeight: MIN_TOUCH_SIZE},
-  compactLabel: {fontSize: 14},
 });

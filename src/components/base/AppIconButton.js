@@ -1,31 +1,38 @@
 import {StyleSheet} from 'react-native';
-import {useTheme} from 'react-native-paper';
-import {RADIUS} from '../../constants/theme';
-import AppIcon from './AppIcon';
-import Touchable from './Touchable';
+import {IconButton, useTheme} from 'react-native-paper';
+import {MIN_TOUCH_SIZE, RADIUS} from '../../constants/theme';
 
+/** `color` and `background` are color tokens of the theme. */
 export default function AppIconButton({
+  label,
   icon,
-  size,
-  color,
+  size = 22,
+  color = 'onSurfaceVariant',
   background,
+  isDisabled = false,
+  onPress,
   style,
-  ...touchableProps
 }) {
   const {colors} = useTheme();
   return (
-    <Touchable
-      style={[styles.button, {backgroundColor: colors[background]}, style]}
-      {...touchableProps}>
-      <AppIcon name={icon} size={size} color={color} />
-    </Touchable>
+    <IconButton
+      accessibilityLabel={label}
+      icon={icon}
+      size={size}
+      iconColor={colors[color]}
+      containerColor={colors[background]}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   button: {
-    alignItems: 'center',
-    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    margin: 0,
     borderRadius: RADIUS.field,
   },
 });

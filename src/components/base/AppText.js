@@ -1,7 +1,6 @@
 import {Text, useTheme} from 'react-native-paper';
+import {MAX_FONT_SCALE} from '../../constants/theme';
 
-// Beyond this a pinned footer leaves no room for the content above it.
-const MAX_FONT_SCALE = 2;
 const SECONDARY_VARIANTS = ['caption', 'code'];
 
 /** `variant` is a font of the theme and `color` one of its color tokens. */
@@ -18,7 +17,7 @@ export default function AppText({
   return (
     <Text
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE.text}
       style={[{color: colors[color], textAlign: align}, style]}
       {...textProps}
     />

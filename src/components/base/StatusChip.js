@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
-import {TONES} from '../../constants/theme';
+import {RADIUS, TONES} from '../../constants/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Row from './Row';
@@ -11,7 +11,7 @@ export default function StatusChip({label, icon, tone = 'neutral'}) {
   return (
     <Row gap={4} style={[styles.chip, {backgroundColor: colors[background]}]}>
       {icon && <AppIcon name={icon} size={14} color={color} />}
-      <AppText variant="caption" color={color} style={styles.label}>
+      <AppText variant="footnote" color={color} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -19,6 +19,6 @@ export default function StatusChip({label, icon, tone = 'neutral'}) {
 }
 
 const styles = StyleSheet.create({
-  chip: {borderRadius: 9, paddingHorizontal: 8, paddingVertical: 3},
-  label: {fontSize: 12, flexShrink: 1},
+  chip: {borderRadius: RADIUS.chip, paddingHorizontal: 8, paddingVertical: 3},
+  label: {flexShrink: 1},
 });

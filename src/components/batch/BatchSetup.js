@@ -6,7 +6,7 @@ import {
   OPTION_FIELDS,
   createBatchPlan,
   createValueFields,
-} from '../../forms/batchForm';
+} from '../../batch/batchForm';
 import {parseTagPassword} from '../../forms/passwordForms';
 import useConfirmation from '../../hooks/useConfirmation';
 import useDebouncedValue from '../../hooks/useDebouncedValue';

@@ -1,7 +1,9 @@
 import {StyleSheet} from 'react-native';
-import AppIcon from '../base/AppIcon';
+import {Checkbox as PaperCheckbox, useTheme} from 'react-native-paper';
+import Decoration from '../base/Decoration';
 import Touchable from '../base/Touchable';
 
+/** `children` are shown beside the box, and are part of the touch target. */
 export default function Checkbox({
   label,
   isChecked,
@@ -9,6 +11,7 @@ export default function Checkbox({
   onChange,
   children,
 }) {
+  const {colors} = useTheme();
   return (
     <Touchable
       role="checkbox"
@@ -16,11 +19,13 @@ export default function Checkbox({
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
       style={styles.checkbox}>
-      <AppIcon
-        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        size={24}
-        color={isChecked ? color : 'onSurfaceVariant'}
-      />
+      <Decoration>
+        {/* Paper's iOS checkbox draws nothing while it is unchecked. */}
+        <PaperCheckbox.Android
+          status={isChecked ? 'checked' : 'unchecked'}
+          color={colors[color]}
+        />
+      </Decoration>
       {children}
     </Touchable>
   );
@@ -30,7 +35,7 @@ const styles = StyleSheet.create({
   checkbox: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
-    paddingHorizontal: 10,
+    gap: 4,
+    paddingHorizontal: 4,
   },
 });

@@ -12,7 +12,7 @@ function InputWithInitialText({text, ...inputProps}) {
  * `value` or `maxLength`, because either breaks Pinyin composition on iOS.
  */
 export default function UncontrolledInput({style, ...inputProps}) {
-  const {colors, dark} = useTheme();
+  const {colors, dark, fonts} = useTheme();
   const {fontScale} = useWindowDimensions();
   return (
     <InputWithInitialText
@@ -20,12 +20,12 @@ export default function UncontrolledInput({style, ...inputProps}) {
       key={`${dark}:${fontScale}`}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}
-      style={[styles.input, {color: colors.onSurface}, style]}
+      style={[styles.input, fonts.input, {color: colors.onSurface}, style]}
       {...inputProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: {flex: 1, minWidth: 0, fontSize: 16},
+  input: {flex: 1, minWidth: 0},
 });

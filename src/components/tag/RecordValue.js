@@ -32,7 +32,7 @@ export default function RecordValue({record}) {
       <AppText
         selectable
         color={host ? 'onSurfaceVariant' : 'onSurface'}
-        style={styles.value}>
+        variant="value">
         {collapseText(prefix)}
         {Boolean(host) && <AppText variant="title">{host}</AppText>}
         {collapseText(suffix)}
@@ -50,6 +50,5 @@ export default function RecordValue({record}) {
 }
 
 const styles = StyleSheet.create({
-  value: {fontSize: 16, lineHeight: 23},
   toggle: {alignSelf: 'flex-start', marginLeft: -8, marginBottom: -8},
 });

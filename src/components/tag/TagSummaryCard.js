@@ -39,9 +39,7 @@ export default function TagSummaryCard({snapshot, problem}) {
       <Row>
         <IconTile icon="nfc-variant" />
         <View style={styles.identity}>
-          <AppText variant="title" style={styles.type}>
-            {TAG_TYPE_LABELS[tagType]}
-          </AppText>
+          <AppText variant="title">{TAG_TYPE_LABELS[tagType]}</AppText>
           <AppText variant={uid ? 'code' : 'caption'}>
             {uid ? formatUid(uid) : '没有序列号'}
           </AppText>
@@ -86,7 +84,6 @@ export default function TagSummaryCard({snapshot, problem}) {
 
 const styles = StyleSheet.create({
   identity: {flex: 1},
-  type: {fontSize: 18},
   copyButton: {marginHorizontal: -10},
   capacity: {gap: 6},
   used: {fontWeight: '700'},

@@ -4,11 +4,11 @@ import {
   findInvalidValue,
   hasPlaceholder,
   parseValueList,
-} from '../batch';
+} from '.';
 import {truncateText} from '../utils/text';
-import {VERBATIM, createTextField} from './fields';
-import {NEW_PASSWORD_FIELDS, SCOPE_FIELD} from './passwordForms';
-import {repairIdentifier} from './repair';
+import {VERBATIM, createTextField} from '../forms/fields';
+import {NEW_PASSWORD_FIELDS, SCOPE_FIELD} from '../forms/passwordForms';
+import {repairIdentifier} from '../forms/repair';
 
 const MAX_START_LENGTH = 20;
 const MAX_LIST_LENGTH = 200000;
