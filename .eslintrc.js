@@ -20,6 +20,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  globals: {performance: 'readonly'},
   ignorePatterns: ['/android', '/ios', '/dist', '/coverage', '/test-results'],
   rules: {
     // Tag commands and record headers are bit fields.

@@ -6,6 +6,8 @@ const DEFAULT_SETTINGS = {
   tagId: 'cafe',
   // 'none', 'removal' (mid-write), 'readRemoval' (mid-read) or 'noTag'.
   tagFault: 'none',
+  // iOS only: 'none', 'terminated' (error 202), 'busy' (error 203) or 'hung'.
+  readerFault: 'none',
   tagDelayMs: 1000,
   commandDelayMs: 10,
   // Permission prompts and the Wi-Fi confirmation are refused.

@@ -11,6 +11,7 @@ const NfcTech = {
   Ndef: 'Ndef',
   NdefFormatable: 'NdefFormatable',
   NfcA: 'NfcA',
+  MifareClassic: 'MifareClassic',
   MifareIOS: 'mifare',
 };
 const NdefStatus = {NotSupported: 1, ReadWrite: 2, ReadOnly: 3};
@@ -90,6 +91,11 @@ function createAndroidManager(native) {
       makeReadOnly: native.makeReadOnly,
     },
     ndefFormatableHandlerAndroid: {formatNdef: native.formatNdef},
+    mifareClassicHandlerAndroid: {
+      mifareClassicGetSectorCount: native.mifareClassicGetSectorCount,
+      mifareClassicAuthenticateA: native.mifareClassicAuthenticateA,
+      mifareClassicReadSector: native.mifareClassicReadSector,
+    },
   };
 }
 
@@ -107,8 +113,10 @@ export function createNfcLibrary(device) {
   const ios = createIosNative({
     device,
     field,
-    // The library reports a cancel, the only close simulated here, as null.
-    emitEvent: name => listeners[name]?.(null),
+    emitEvent(name, payload) {
+      const error = buildError(payload.error);
+      listeners[name]?.(error instanceof NfcError.UserCancel ? null : error);
+    },
   });
   const android = createAndroidNative({
     device,

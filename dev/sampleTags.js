@@ -1,3 +1,4 @@
+import {createMifareClassicTag} from './tags/mifareClassicTag';
 import {createNdefTag} from './tags/ndefTag';
 import {getSampleMessage} from './tags/sampleMessages';
 import {createType2Tag} from './tags/type2Tag';
@@ -286,6 +287,18 @@ export const SAMPLE_TAGS = {
     '6E3FA1D4',
     {message: 'url', capacity: 716},
   ),
+  blankClassic: {
+    label: '空白 MIFARE Classic（仅 Android）',
+    createTag: () => createMifareClassicTag({uid: '5B21C7E0'}),
+  },
+  doorCard: {
+    label: '门禁卡（MIFARE Classic，仅 Android）',
+    createTag: () =>
+      createMifareClassicTag({
+        uid: '93D04A17',
+        sectors: {5: {keyHex: '2A6F10C4B7E3', dataHex: '0803'}},
+      }),
+  },
   noUid: defineNdef('没有 UID（ISO 7816）', 'iso7816', null, {
     message: 'note',
     capacity: 2046,

@@ -1,6 +1,11 @@
 import {writeNextTag} from '../../src/batch';
 import {createRecord, decodeMessage} from '../../src/ndef';
-import {NEW_PASSWORD, PLATFORMS, createPhone} from '../support/nfcPhone';
+import {
+  NEW_PASSWORD,
+  PLATFORMS,
+  createPhone,
+  readTagState,
+} from '../support/nfcPhone';
 import {openTestStorage} from '../support/storage';
 
 const TAG_IDS = ['sticker1', 'sticker2', 'sticker3'];
@@ -12,8 +17,8 @@ describe.each(PLATFORMS)('on %s', platform => {
   let storage;
 
   async function startBatch(passwordScope) {
-    phone = createPhone(platform, TAG_IDS[0]);
     storage = await openTestStorage();
+    phone = createPhone(platform, TAG_IDS[0]);
     await storage.batch.start({
       records: [createRecord('url', {url: `${URL_PREFIX}{n}`})],
       values: VALUES,
@@ -24,7 +29,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
   function presentTag(tagId, operation) {
     phone.device.updateSettings({tagId});
-    return phone.runSession(operation);
+    return phone.runTask(operation);
   }
 
   function writeTag(tagId) {
@@ -42,8 +47,8 @@ describe.each(PLATFORMS)('on %s', platform => {
   async function readTags() {
     const contents = [];
     for (const tagId of TAG_IDS) {
-      const {messageBytes, passwordScope} = await presentTag(tagId, tag =>
-        tag.read({password: NEW_PASSWORD}),
+      const {messageBytes, passwordScope} = await presentTag(tagId, tagHandle =>
+        readTagState(tagHandle, {password: NEW_PASSWORD}),
       );
       contents.push([decodeMessage(messageBytes)[0].data.url, passwordScope]);
     }

@@ -22,8 +22,9 @@ function createSessionTag(uid, overrides) {
   const tag = {
     uid,
     writtenMessages: [],
-    write: jest.fn(async (messageBytes, {onBeforeWrite}) => {
-      await onBeforeWrite(state);
+    inspect: async () => state,
+    async authenticate() {},
+    write: jest.fn(async messageBytes => {
       tag.writtenMessages.push(messageBytes);
       return Object.assign(state, {messageBytes, usedBytes: 17});
     }),

@@ -1,6 +1,6 @@
 import {PLATFORMS, createPhone} from '../support/nfcPhone';
 
-const flushTasks = () => new Promise(resolve => setTimeout(resolve, 0));
+const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
 test.each([
   ['ios', 'on', 'available'],

@@ -1,5 +1,10 @@
 import {createNdefTag} from '../../dev/tags/ndefTag';
-import {UID, createMessage, createPhone} from '../support/nfcPhone';
+import {
+  UID,
+  createMessage,
+  createPhone,
+  readTagState,
+} from '../support/nfcPhone';
 
 function createIphoneWithDamagedTag() {
   const messageBytes = createMessage(40).slice(0, 20);
@@ -10,21 +15,25 @@ function createIphoneWithDamagedTag() {
 }
 
 test('iOS reads a damaged system NDEF tag as malformed', async () => {
-  const {runSession} = createIphoneWithDamagedTag();
-  await expect(runSession(tag => tag.read())).rejects.toMatchObject({
+  const {runTask} = createIphoneWithDamagedTag();
+  await expect(
+    runTask(tagHandle => readTagState(tagHandle)),
+  ).rejects.toMatchObject({
     code: 'malformed',
   });
 });
 
 test('iOS can rewrite a damaged system NDEF tag', async () => {
-  const {runSession} = createIphoneWithDamagedTag();
-  const {messageBytes} = await runSession(tag => tag.write(createMessage(30)));
+  const {runTask} = createIphoneWithDamagedTag();
+  const {messageBytes} = await runTask(tagHandle =>
+    tagHandle.write(createMessage(30)),
+  );
   expect(messageBytes).toEqual(createMessage(30));
 });
 
 test('iOS does not mistake a signal drop for damage', async () => {
-  const {runSession, simulator} = createPhone('ios', 'iso7816');
+  const {runTask, simulator} = createPhone('ios', 'iso7816');
   simulator.dropSignalAtCommand(1);
-  const {usedBytes} = await runSession(tag => tag.read());
+  const {usedBytes} = await runTask(tagHandle => readTagState(tagHandle));
   expect(usedBytes).toBeGreaterThan(0);
 });

@@ -1,6 +1,12 @@
+import {createMifareClassicTag} from '../../dev/tags/mifareClassicTag';
 import {createNdefTag} from '../../dev/tags/ndefTag';
 import {createType2Tag} from '../../dev/tags/type2Tag';
-import {UID, createMessage, createPhone} from '../support/nfcPhone';
+import {
+  EMPTY_MESSAGE,
+  UID,
+  createMessage,
+  createPhone,
+} from '../support/nfcPhone';
 
 const MESSAGE = createMessage(30);
 
@@ -22,25 +28,57 @@ describe.each([
   ],
 ])('an unformatted %s tag', (_, createTag) => {
   test('is formatted, written and read back on Android', async () => {
-    const {runSession} = createPhone('android', createTag());
-    expect(await runSession(tag => tag.write(MESSAGE))).toMatchObject({
+    const {runTask} = createPhone('android', createTag());
+    expect(await runTask(tagHandle => tagHandle.write(MESSAGE))).toMatchObject({
       messageBytes: MESSAGE,
       isChanged: true,
     });
   });
 
-  test('runs onBeforeWrite once on Android', async () => {
-    const onBeforeWrite = jest.fn();
-    const {runSession} = createPhone('android', createTag());
-    await runSession(tag => tag.write(MESSAGE, {onBeforeWrite}));
-    expect(onBeforeWrite).toHaveBeenCalledTimes(1);
-  });
-
   test('is incompatible on iOS', async () => {
-    const {runSession} = createPhone('ios', createTag());
-    await expect(runSession(tag => tag.write(MESSAGE))).rejects.toMatchObject({
+    const {runTask} = createPhone('ios', createTag());
+    await expect(
+      runTask(tagHandle => tagHandle.write(MESSAGE)),
+    ).rejects.toMatchObject({
       code: 'incompatible',
       isTagChanged: false,
     });
+  });
+});
+
+describe('a MIFARE Classic card on Android', () => {
+  const USED_CARDS = [
+    ['another key in its last sector', {15: {keyHex: 'A0A1A2A3A4A5'}}],
+    ['data under the factory key', {7: {dataHex: '01'}}],
+    ['data beside its manufacturer block', {0: {dataHex: '01'}}],
+  ];
+  const createCardPhone = sectors =>
+    createPhone('android', createMifareClassicTag({uid: '93D04A17', sectors}));
+
+  test('is formatted and written in its factory state', async () => {
+    const {runTask} = createCardPhone({});
+    expect(await runTask(tagHandle => tagHandle.write(MESSAGE))).toMatchObject({
+      messageBytes: MESSAGE,
+    });
+  });
+
+  describe.each(USED_CARDS)('with %s', (_, sectors) => {
+    test.each([
+      ['a write', MESSAGE],
+      ['an erase', EMPTY_MESSAGE],
+    ])('is not formatted by %s', async (__, messageBytes) => {
+      const {runTask} = createCardPhone(sectors);
+      await expect(
+        runTask(tagHandle => tagHandle.write(messageBytes)),
+      ).rejects.toMatchObject({reason: 'notNdef', isTagChanged: false});
+    });
+  });
+
+  test('is not formatted when it leaves during the check', async () => {
+    const {runTask, simulator} = createCardPhone({});
+    simulator.removeTagAtCommand(9);
+    await expect(
+      runTask(tagHandle => tagHandle.write(MESSAGE)),
+    ).rejects.toMatchObject({code: 'lost', isTagChanged: false});
   });
 });

@@ -9,6 +9,7 @@ import {
   UID,
   createMessage,
   createPhone,
+  readTagState,
 } from '../support/nfcPhone';
 
 const OLD_MESSAGE = createMessage(40);
@@ -37,13 +38,15 @@ const createSystemTag = () =>
     messageBytes: OLD_MESSAGE,
   });
 
-const read = (tag, password) => tag.read({password});
-const write = (tag, password) => tag.write(NEW_MESSAGE, {password});
-const erase = (tag, password) => tag.erase({password});
-const lock = (tag, password) => tag.lock({password});
-const setPassword = (tag, password) =>
-  tag.setPassword(NEW_PASSWORD, {password});
-const removePassword = (tag, password) => tag.removePassword({password});
+const read = (tagHandle, password) => readTagState(tagHandle, {password});
+const write = (tagHandle, password) => tagHandle.write(NEW_MESSAGE, {password});
+const erase = (tagHandle, password) =>
+  tagHandle.write(EMPTY_MESSAGE, {password});
+const lock = (tagHandle, password) => tagHandle.lock({password});
+const setPassword = (tagHandle, password) =>
+  tagHandle.setPassword(NEW_PASSWORD, {password});
+const removePassword = (tagHandle, password) =>
+  tagHandle.removePassword({password});
 
 const SCENARIOS = [
   ['read', createPlainTag, read],
@@ -52,7 +55,7 @@ const SCENARIOS = [
   [
     'write over the Lock Control TLV',
     createPlainTag,
-    tag => tag.write(createMessage(140)),
+    tagHandle => tagHandle.write(createMessage(140)),
   ],
   ['write with a header across two pages', createPaddedTag, write],
   ['write protected', createProtectedTag, write],
@@ -71,16 +74,16 @@ const SCENARIOS = [
 ];
 
 /** Returns the password that the app may be given: the old or the new one. */
-function getActivePassword(storedTag) {
+function getActivePassword(simulatedTag) {
   const storedHex = formatHex(
-    storedTag.getPage?.(NTAG213_CONFIG_PAGE + 2) ?? [],
+    simulatedTag.getPage?.(NTAG213_CONFIG_PAGE + 2) ?? [],
   );
   return storedHex === formatHex(NEW_PASSWORD) ? NEW_PASSWORD : OLD_PASSWORD;
 }
 
-function getSnapshot(storedTag) {
-  const hex = formatHex(storedTag.memory ?? storedTag.getMessageBytes());
-  return `${hex} isReadOnly=${storedTag.isReadOnly()}`;
+function getSnapshot(simulatedTag) {
+  const hex = formatHex(simulatedTag.memory ?? simulatedTag.getMessageBytes());
+  return `${hex} isReadOnly=${simulatedTag.isReadOnly()}`;
 }
 
 describe.each(PLATFORMS)('on %s', platform => {
@@ -88,8 +91,10 @@ describe.each(PLATFORMS)('on %s', platform => {
     let expectedTag;
     let commandCount;
     let removals;
-    const runOperation = ({runSession, storedTag}) =>
-      runSession(tag => operation(tag, getActivePassword(storedTag)));
+    const runOperation = ({runTask, simulatedTag}) =>
+      runTask(tagHandle =>
+        operation(tagHandle, getActivePassword(simulatedTag)),
+      );
 
     /** Resolves to the outcome of each fault that can hit the operation. */
     async function sweepFaults(faultName) {
@@ -102,12 +107,12 @@ describe.each(PLATFORMS)('on %s', platform => {
             () => null,
             rejection => rejection,
           );
-          const messageBytes = phone.storedTag.getMessageBytes();
-          const snapshot = getSnapshot(phone.storedTag);
+          const messageBytes = phone.simulatedTag.getMessageBytes();
+          const snapshot = getSnapshot(phone.simulatedTag);
           if (error) {
             await runOperation(phone);
           }
-          const finalSnapshot = getSnapshot(phone.storedTag);
+          const finalSnapshot = getSnapshot(phone.simulatedTag);
           outcomes.push({error, messageBytes, snapshot, finalSnapshot});
         }
       }
@@ -117,7 +122,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     beforeAll(async () => {
       const phone = createPhone(platform, createTag());
       await runOperation(phone);
-      expectedTag = phone.storedTag;
+      expectedTag = phone.simulatedTag;
       commandCount = phone.simulator.getCommandCount();
       removals = await sweepFaults('removeTagAtCommand');
     });
@@ -163,9 +168,9 @@ describe.each(PLATFORMS)('on %s', platform => {
   test.each([0, 1, 2, 3, 4, 5])(
     'a write recovers from a signal drop at command %i',
     async commandIndex => {
-      const {runSession, simulator} = createPhone(platform, createPlainTag());
+      const {runTask, simulator} = createPhone(platform, createPlainTag());
       simulator.dropSignalAtCommand(commandIndex);
-      expect(await runSession(write)).toMatchObject({
+      expect(await runTask(write)).toMatchObject({
         tagType: 'ntag213',
         messageBytes: NEW_MESSAGE,
       });
@@ -173,10 +178,10 @@ describe.each(PLATFORMS)('on %s', platform => {
   );
 
   test('a protected write authenticates again after a signal drop', async () => {
-    const {runSession, simulator} = createPhone(platform, createProtectedTag());
+    const {runTask, simulator} = createPhone(platform, createProtectedTag());
     simulator.dropSignalAtCommand(10);
     expect(
-      (await runSession(tag => write(tag, OLD_PASSWORD))).messageBytes,
+      (await runTask(tagHandle => write(tagHandle, OLD_PASSWORD))).messageBytes,
     ).toEqual(NEW_MESSAGE);
   });
 
@@ -184,20 +189,20 @@ describe.each(PLATFORMS)('on %s', platform => {
     'the device setting tagFault on %s',
     tagId => {
       test('interrupts a write with removal', async () => {
-        const {runSession} = createPhone(platform, tagId, {
+        const {runTask} = createPhone(platform, tagId, {
           tagFault: 'removal',
         });
-        await expect(runSession(write)).rejects.toMatchObject({
+        await expect(runTask(write)).rejects.toMatchObject({
           code: 'lost',
           isTagChanged: true,
         });
       });
 
       test('interrupts a scan with readRemoval', async () => {
-        const {runSession} = createPhone(platform, tagId, {
+        const {runTask} = createPhone(platform, tagId, {
           tagFault: 'readRemoval',
         });
-        await expect(runSession(read)).rejects.toMatchObject({
+        await expect(runTask(read)).rejects.toMatchObject({
           code: 'lost',
           isTagChanged: false,
         });

@@ -11,7 +11,7 @@ import {
 
 describe.each(PLATFORMS)('locking on %s', platform => {
   const lockTag = (tag, options) =>
-    createPhone(platform, tag).runSession(found => found.lock(options));
+    createPhone(platform, tag).runTask(tagHandle => tagHandle.lock(options));
 
   test.each([
     ['url', 0x28, 'FF0F3FBD'],
@@ -20,12 +20,12 @@ describe.each(PLATFORMS)('locking on %s', platform => {
   ])(
     'sets the container and every lock bit of %s',
     async (tagId, dynamicLockPage, expectedHex) => {
-      const {runSession, storedTag} = createPhone(platform, tagId);
-      await runSession(tag => tag.lock());
+      const {runTask, simulatedTag} = createPhone(platform, tagId);
+      await runTask(tagHandle => tagHandle.lock());
       expect({
-        staticLock: formatHex(storedTag.getPage(2).slice(2)),
-        access: storedTag.getPage(3)[3],
-        dynamicLock: formatHex(storedTag.getPage(dynamicLockPage)),
+        staticLock: formatHex(simulatedTag.getPage(2).slice(2)),
+        access: simulatedTag.getPage(3)[3],
+        dynamicLock: formatHex(simulatedTag.getPage(dynamicLockPage)),
       }).toEqual({staticLock: 'FFFF', access: 0x0f, dynamicLock: expectedHex});
     },
   );
@@ -33,10 +33,10 @@ describe.each(PLATFORMS)('locking on %s', platform => {
   test.each(['url', 'ultralight', 'clone', 'iso7816'])(
     'makes %s refuse a later write',
     async tagId => {
-      const {runSession} = createPhone(platform, tagId);
-      await runSession(tag => tag.lock());
+      const {runTask} = createPhone(platform, tagId);
+      await runTask(tagHandle => tagHandle.lock());
       await expect(
-        runSession(tag => tag.write(createMessage(20))),
+        runTask(tagHandle => tagHandle.write(createMessage(20))),
       ).rejects.toMatchObject({code: 'readOnly'});
     },
   );
@@ -44,9 +44,9 @@ describe.each(PLATFORMS)('locking on %s', platform => {
   test.each(['url', 'ultralight', 'iso7816'])(
     'reports no change when %s is locked again',
     async tagId => {
-      const {runSession} = createPhone(platform, tagId);
-      await runSession(tag => tag.lock());
-      expect(await runSession(tag => tag.lock())).toMatchObject({
+      const {runTask} = createPhone(platform, tagId);
+      await runTask(tagHandle => tagHandle.lock());
+      expect(await runTask(tagHandle => tagHandle.lock())).toMatchObject({
         locked: true,
         isChanged: false,
       });
@@ -97,10 +97,12 @@ describe.each(PLATFORMS)('locking on %s', platform => {
   });
 
   test('leaves the password of a locked tag removable', async () => {
-    const {runSession} = createPhone(platform, 'passwordWholeTag');
-    await runSession(tag => tag.lock({password: OLD_PASSWORD}));
+    const {runTask} = createPhone(platform, 'passwordWholeTag');
+    await runTask(tagHandle => tagHandle.lock({password: OLD_PASSWORD}));
     expect(
-      await runSession(tag => tag.removePassword({password: OLD_PASSWORD})),
+      await runTask(tagHandle =>
+        tagHandle.removePassword({password: OLD_PASSWORD}),
+      ),
     ).toMatchObject({locked: true, passwordScope: null});
   });
 
@@ -117,8 +119,8 @@ describe.each(PLATFORMS)('locking on %s', platform => {
 });
 
 test('Android refuses a tag that it cannot make read-only', async () => {
-  const {runSession} = createPhone('android', 'mifareClassic');
-  await expect(runSession(tag => tag.lock())).rejects.toMatchObject({
+  const {runTask} = createPhone('android', 'mifareClassic');
+  await expect(runTask(tagHandle => tagHandle.lock())).rejects.toMatchObject({
     code: 'incompatible',
     reason: 'lockUnsupported',
   });

@@ -20,11 +20,11 @@ describe.each(PLATFORMS)('passwords on %s', platform => {
     ['wholeTag', '04000002 80050000 0F1E2D3C 00000000'],
     ['writesOnly', '04000000 00050000 0F1E2D3C 00000000'],
   ])('scope %s stores its configuration', async (scope, expectedHex) => {
-    const {runSession, storedTag} = createPhone(platform, 'blank216');
-    const state = await runSession(tag =>
-      tag.setPassword(NEW_PASSWORD, {scope}),
+    const {runTask, simulatedTag} = createPhone(platform, 'blank216');
+    const state = await runTask(tagHandle =>
+      tagHandle.setPassword(NEW_PASSWORD, {scope}),
     );
-    expect([state.passwordScope, getConfigHex(storedTag)]).toEqual([
+    expect([state.passwordScope, getConfigHex(simulatedTag)]).toEqual([
       scope,
       expectedHex,
     ]);
@@ -36,49 +36,51 @@ describe.each(PLATFORMS)('passwords on %s', platform => {
       uid: UID,
       pages: {0x2a: '13'},
     });
-    await createPhone(platform, countingTag).runSession(tag =>
-      tag.setPassword(NEW_PASSWORD),
+    await createPhone(platform, countingTag).runTask(tagHandle =>
+      tagHandle.setPassword(NEW_PASSWORD),
     );
     expect(countingTag.getPage(0x2a)[0]).toBe(0x90);
   });
 
   test('changing asks for the old password', async () => {
-    const {runSession} = createPhone(platform, 'passwordWritesOnly');
+    const {runTask} = createPhone(platform, 'passwordWritesOnly');
     await expect(
-      runSession(tag => tag.setPassword(NEW_PASSWORD)),
+      runTask(tagHandle => tagHandle.setPassword(NEW_PASSWORD)),
     ).rejects.toMatchObject({code: 'passwordRequired', isTagChanged: false});
   });
 
   test('one contact writes a message and then protects it', async () => {
-    const {runSession} = createPhone(platform, 'blank213');
+    const {runTask} = createPhone(platform, 'blank213');
     const messageBytes = createMessage(40);
-    const state = await runSession(async tag => {
-      await tag.write(messageBytes);
-      return tag.setPassword(NEW_PASSWORD, {scope: 'writesOnly'});
+    const state = await runTask(async tagHandle => {
+      await tagHandle.write(messageBytes);
+      return tagHandle.setPassword(NEW_PASSWORD, {scope: 'writesOnly'});
     });
     expect(state).toMatchObject({messageBytes, passwordScope: 'writesOnly'});
   });
 
   test('removing restores the factory configuration', async () => {
-    const {runSession, storedTag} = createPhone(platform, 'passwordWholeTag');
-    await runSession(tag => tag.removePassword({password: OLD_PASSWORD}));
-    expect(getConfigHex(storedTag)).toBe(
+    const {runTask, simulatedTag} = createPhone(platform, 'passwordWholeTag');
+    await runTask(tagHandle =>
+      tagHandle.removePassword({password: OLD_PASSWORD}),
+    );
+    expect(getConfigHex(simulatedTag)).toBe(
       getConfigHex(SAMPLE_TAGS.blank215.createTag()),
     );
   });
 
   test('removing from an unprotected tag changes nothing', async () => {
-    const {runSession} = createPhone(platform, 'url');
-    expect((await runSession(tag => tag.removePassword())).isChanged).toBe(
-      false,
-    );
+    const {runTask} = createPhone(platform, 'url');
+    expect(
+      (await runTask(tagHandle => tagHandle.removePassword())).isChanged,
+    ).toBe(false);
   });
 
   test('a wrong password is sent once', async () => {
-    const {runSession, storedTag} = createPhone(platform, 'passwordWholeTag');
-    const executeCommand = jest.spyOn(storedTag, 'executeCommand');
+    const {runTask, simulatedTag} = createPhone(platform, 'passwordWholeTag');
+    const executeCommand = jest.spyOn(simulatedTag, 'executeCommand');
     await expect(
-      runSession(tag => tag.removePassword({password: NEW_PASSWORD})),
+      runTask(tagHandle => tagHandle.removePassword({password: NEW_PASSWORD})),
     ).rejects.toMatchObject({code: 'authFailed', isTagChanged: false});
     expect(
       executeCommand.mock.calls.filter(([[opcode]]) => opcode === 0x1b),
@@ -86,22 +88,29 @@ describe.each(PLATFORMS)('passwords on %s', platform => {
   });
 
   test('protection stays off when the tag does not accept the new password', async () => {
-    const {runSession, storedTag} = createPhone(platform, 'blank213');
+    const {runTask, simulatedTag} = createPhone(platform, 'blank213');
     const onStep = step =>
-      step === 'verifying' && storedTag.getPage(0x2b).fill(0x55);
+      step === 'verifying' && simulatedTag.getPage(0x2b).fill(0x55);
     await expect(
-      runSession(tag => tag.setPassword(NEW_PASSWORD), {onStep}),
+      runTask(tagHandle => tagHandle.setPassword(NEW_PASSWORD), {onStep}),
     ).rejects.toMatchObject({code: 'verifyFailed'});
-    expect(storedTag.getPage(0x29)[3]).toBe(0xff);
+    expect(simulatedTag.getPage(0x29)[3]).toBe(0xff);
   });
 
   describe.each([
-    ['setting', tag => tag.setPassword(NEW_PASSWORD, {password: OLD_PASSWORD})],
-    ['removing', tag => tag.removePassword({password: OLD_PASSWORD})],
+    [
+      'setting',
+      tagHandle =>
+        tagHandle.setPassword(NEW_PASSWORD, {password: OLD_PASSWORD}),
+    ],
+    [
+      'removing',
+      tagHandle => tagHandle.removePassword({password: OLD_PASSWORD}),
+    ],
   ])('%s', (_, operation) => {
     test('refuses a frozen configuration', async () => {
-      const {runSession} = createPhone(platform, 'configLocked');
-      await expect(runSession(operation)).rejects.toMatchObject({
+      const {runTask} = createPhone(platform, 'configLocked');
+      await expect(runTask(operation)).rejects.toMatchObject({
         code: 'configLocked',
         isTagChanged: false,
       });
@@ -110,8 +119,8 @@ describe.each(PLATFORMS)('passwords on %s', platform => {
     test.each(['ultralight', 'clone', 'iso7816'])(
       'is unsupported on %s',
       async tagId => {
-        const {runSession} = createPhone(platform, tagId);
-        await expect(runSession(operation)).rejects.toMatchObject({
+        const {runTask} = createPhone(platform, tagId);
+        await expect(runTask(operation)).rejects.toMatchObject({
           code: 'incompatible',
           reason: 'passwordUnsupported',
         });

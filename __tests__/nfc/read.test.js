@@ -10,11 +10,14 @@ import {
   UID,
   createMessage,
   createPhone,
+  readTagState,
 } from '../support/nfcPhone';
 
 describe.each(PLATFORMS)('reading on %s', platform => {
   const readTag = (tag, options) =>
-    createPhone(platform, tag).runSession(found => found.read(options));
+    createPhone(platform, tag).runTask(tagHandle =>
+      readTagState(tagHandle, options),
+    );
 
   test('reports the chip, its sizes and its protection', async () => {
     expect(await readTag('cafe')).toMatchObject({
@@ -50,9 +53,9 @@ describe.each(PLATFORMS)('reading on %s', platform => {
   });
 
   test('leaves the memory as it was', async () => {
-    const {runSession, storedTag} = createPhone(platform, 'cafe');
-    await runSession(tag => tag.read({isFullRead: true}));
-    expect(storedTag.memory).toEqual(SAMPLE_TAGS.cafe.createTag().memory);
+    const {runTask, simulatedTag} = createPhone(platform, 'cafe');
+    await runTask(tagHandle => readTagState(tagHandle, {isFullRead: true}));
+    expect(simulatedTag.memory).toEqual(SAMPLE_TAGS.cafe.createTag().memory);
   });
 
   test('reports a missing UID as null', async () => {
@@ -192,8 +195,10 @@ describe.each(PLATFORMS)('reading on %s', platform => {
 });
 
 test('Android reads MIFARE Classic through system NDEF', async () => {
-  const {runSession} = createPhone('android', 'mifareClassic');
-  expect((await runSession(tag => tag.read())).tagType).toBe('mifareClassic');
+  const {runTask} = createPhone('android', 'mifareClassic');
+  expect((await runTask(tagHandle => readTagState(tagHandle))).tagType).toBe(
+    'mifareClassic',
+  );
 });
 
 test('Android reports a damaged system NDEF tag as malformed', async () => {
@@ -203,8 +208,10 @@ test('Android reports a damaged system NDEF tag as malformed', async () => {
     capacity: 512,
     messageBytes: [0xd1, 1, 99],
   });
-  const {runSession} = createPhone('android', damagedTag);
-  await expect(runSession(tag => tag.read())).rejects.toMatchObject({
+  const {runTask} = createPhone('android', damagedTag);
+  await expect(
+    runTask(tagHandle => readTagState(tagHandle)),
+  ).rejects.toMatchObject({
     code: 'malformed',
   });
 });

@@ -10,9 +10,13 @@ import {createNfc} from '../../src/nfc';
 import {
   NEW_PASSWORD,
   OLD_PASSWORD,
-  SHEET_MESSAGES,
+  createContactRunners,
   createMessage,
+  readTagState,
+  EMPTY_MESSAGE,
 } from '../support/nfcPhone';
+
+jest.useFakeTimers();
 
 const MESSAGE = createMessage(30);
 const isIos = Platform.OS === 'ios';
@@ -53,9 +57,11 @@ const nfc = createNfc({
   appState: createAppState(),
 });
 
-function runSession(tagId, operation, options) {
+const runners = createContactRunners(nfc);
+
+function runTask(tagId, task) {
   device.updateSettings({tagId});
-  return nfc.runSession(operation, {messages: SHEET_MESSAGES, ...options});
+  return runners.runTask(task);
 }
 
 beforeEach(() => {
@@ -71,22 +77,28 @@ test.each(['blank215', 'clone', 'iso7816', 'iso15693'])(
   'writes and reads back %s',
   async tagId => {
     expect(
-      (await runSession(tagId, tag => tag.write(MESSAGE))).messageBytes,
+      (await runTask(tagId, tagHandle => tagHandle.write(MESSAGE)))
+        .messageBytes,
     ).toEqual(MESSAGE);
   },
 );
 
 test.each(['url', 'ultralight', 'iso7816'])('locks %s', async tagId => {
-  expect((await runSession(tagId, tag => tag.lock())).locked).toBe(true);
+  expect((await runTask(tagId, tagHandle => tagHandle.lock())).locked).toBe(
+    true,
+  );
 });
 
 test('erases a system NDEF tag', async () => {
-  expect((await runSession('iso7816', tag => tag.erase())).usedBytes).toBe(0);
+  expect(
+    (await runTask('iso7816', tagHandle => tagHandle.write(EMPTY_MESSAGE)))
+      .usedBytes,
+  ).toBe(0);
 });
 
 test('changes a password', async () => {
-  const state = await runSession('passwordWholeTag', tag =>
-    tag.setPassword(NEW_PASSWORD, {
+  const state = await runTask('passwordWholeTag', tagHandle =>
+    tagHandle.setPassword(NEW_PASSWORD, {
       password: OLD_PASSWORD,
       scope: 'writesOnly',
     }),
@@ -96,31 +108,52 @@ test('changes a password', async () => {
 
 test('tells a wrong password from a removed tag', async () => {
   await expect(
-    runSession('passwordWholeTag', tag => tag.read({password: NEW_PASSWORD})),
+    runTask('passwordWholeTag', tagHandle =>
+      readTagState(tagHandle, {password: NEW_PASSWORD}),
+    ),
   ).rejects.toMatchObject({code: 'authFailed'});
 });
 
 test('reports a tag removed during a write', async () => {
   device.updateSettings({tagFault: 'removal'});
   await expect(
-    runSession('url', tag => tag.write(MESSAGE)),
+    runTask('url', tagHandle => tagHandle.write(MESSAGE)),
   ).rejects.toMatchObject({code: 'lost', isTagChanged: true});
 });
 
 test('formats a tag only on Android', async () => {
-  const outcome = await runSession('unformatted', tag =>
-    tag.write(MESSAGE),
+  const outcome = await runTask('unformatted', tagHandle =>
+    tagHandle.write(MESSAGE),
   ).catch(error => error);
   expect(outcome).toMatchObject(
     isIos ? {reason: 'unformatted'} : {messageBytes: MESSAGE},
   );
 });
 
+test('finds a tag that already lies on the phone', async () => {
+  device.updateSettings({tagId: 'url'});
+  field.controls.placeTag();
+  expect((await runners.runTask(readTagState)).tagType).toBe('ntag213');
+});
+
+test.each([
+  ['blankClassic', 'unformatted'],
+  ['doorCard', 'notNdef'],
+])(
+  'inspects the MIFARE Classic sample %s only on Android',
+  async (tagId, problem) => {
+    const outcome = await runTask(tagId, tagHandle =>
+      tagHandle.inspect(),
+    ).catch(error => error);
+    expect(outcome).toMatchObject(isIos ? {code: 'timeout'} : {problem});
+  },
+);
+
 test('ends on the system event of the platform', async () => {
   const emitSystemEvent = isIos
     ? native.cancelSystemSheet
     : () => device.updateSettings({nfcState: 'off'});
-  const outcome = runSession('url', () => new Promise(() => emitSystemEvent()));
+  const outcome = runTask('url', () => new Promise(() => emitSystemEvent()));
   await expect(outcome).rejects.toMatchObject({
     code: isIos ? 'cancelled' : 'disabled',
   });
@@ -130,17 +163,17 @@ test('is released after an abort at any moment of its start', async () => {
   for (let tickCount = 0; tickCount < 60; tickCount++) {
     device.updateSettings({tagFault: 'noTag'});
     const controller = new AbortController();
-    const outcome = runSession('url', tag => tag.read(), {
+    const outcome = runners.startContact(readTagState, {
       signal: controller.signal,
-    }).catch(error => error);
+    });
     for (let tick = 0; tick < tickCount; tick++) {
       await Promise.resolve();
     }
     controller.abort();
     await outcome;
     device.updateSettings({tagFault: 'none'});
-    expect((await runSession('url', tag => tag.read())).tagType).toBe(
-      'ntag213',
-    );
+    expect(
+      (await runTask('url', tagHandle => readTagState(tagHandle))).tagType,
+    ).toBe('ntag213');
   }
 });

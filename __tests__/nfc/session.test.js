@@ -1,13 +1,13 @@
 import {NFC_STEP} from '../../src/nfc';
-import {PLATFORMS, createMessage, createPhone} from '../support/nfcPhone';
+import {
+  PLATFORMS,
+  createMessage,
+  createPhone,
+  readTagState,
+} from '../support/nfcPhone';
 
-const read = tag => tag.read();
-const write = tag => tag.write(createMessage(100));
+const writeMessage = tagHandle => tagHandle.write(createMessage(100));
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
-const getOutcome = promise => promise.catch(error => error);
-
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 const COMMON_EXITS = [
   ['an abort', 'cancelled', ({controller}) => controller.abort()],
@@ -32,18 +32,16 @@ const PLATFORM_EXITS = {
 };
 
 describe.each(PLATFORMS)('an NFC session on %s', platform => {
-  async function startSession(operation, settings) {
+  async function startSession(task, settings) {
     const phone = createPhone(platform, 'blank213', settings);
     const controller = new AbortController();
-    const outcome = getOutcome(
-      phone.runSession(operation, {signal: controller.signal}),
-    );
+    const outcome = phone.startContact(task, {signal: controller.signal});
     await flushTasks();
     return {...phone, controller, outcome};
   }
 
   async function startWriting() {
-    const context = await startSession(write, {commandDelayMs: 10});
+    const context = await startSession(writeMessage, {commandDelayMs: 10});
     await jest.advanceTimersByTimeAsync(75);
     return context;
   }
@@ -51,21 +49,21 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
   describe.each([...COMMON_EXITS, PLATFORM_EXITS[platform]])(
     'ended by %s',
     (_, code, exit) => {
-      test(`rejects as ${code} while waiting`, async () => {
-        const context = await startSession(read, {tagFault: 'noTag'});
+      test(`gives ${code} while waiting`, async () => {
+        const context = await startSession(readTagState, {tagFault: 'noTag'});
         exit(context);
         expect(await context.outcome).toMatchObject({
-          code,
-          uid: null,
+          error: {code},
+          uid: undefined,
           isTagChanged: false,
         });
       });
 
-      test('rejects as lost after a WRITE', async () => {
+      test('gives lost after a WRITE', async () => {
         const context = await startWriting();
         exit(context);
         expect(await context.outcome).toMatchObject({
-          code: 'lost',
+          error: {code: 'lost'},
           isTagChanged: true,
         });
       });
@@ -79,162 +77,156 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
       });
 
       test('is released for the next one', async () => {
-        const context = await startSession(read, {tagFault: 'noTag'});
+        const context = await startSession(readTagState, {tagFault: 'noTag'});
         exit(context);
         await context.outcome;
         context.appState.setState('active');
         context.device.updateSettings({tagFault: 'none', nfcState: 'on'});
-        expect((await context.runSession(read)).tagType).toBe('ntag213');
+        expect((await context.runTask(readTagState)).tagType).toBe('ntag213');
       });
     },
   );
 
   test('is released after an abort at any moment of its start', async () => {
-    const {runSession, device} = createPhone(platform, 'url');
-    for (let tickCount = 0; tickCount < 40; tickCount++) {
+    const {startContact, runTask, device} = createPhone(platform, 'url');
+    for (let tickCount = 0; tickCount < 60; tickCount++) {
+      await jest.advanceTimersByTimeAsync(2000);
       device.updateSettings({tagFault: 'noTag'});
       const controller = new AbortController();
-      const outcome = getOutcome(runSession(read, {signal: controller.signal}));
+      const outcome = startContact(readTagState, {signal: controller.signal});
       for (let tick = 0; tick < tickCount; tick++) {
         await Promise.resolve();
       }
       controller.abort();
       await outcome;
       device.updateSettings({tagFault: 'none'});
-      expect((await runSession(read)).tagType).toBe('ntag213');
+      expect((await runTask(readTagState)).tagType).toBe('ntag213');
     }
   });
 
+  test('does not wait without end for a release', async () => {
+    const {runTask, runContact, nfcLibrary} = createPhone(platform, 'url');
+    await runTask(async () => {
+      jest
+        .spyOn(nfcLibrary.default, 'cancelTechnologyRequest')
+        .mockReturnValueOnce(new Promise(() => {}));
+    });
+    const startTime = performance.now();
+    await runContact(readTagState);
+    expect(performance.now() - startTime).toBeLessThan(10000);
+  });
+
   test('finds no tag with a signal that is already aborted', async () => {
-    const {runSession, device} = createPhone(platform, 'url');
+    const {runContact, device} = createPhone(platform, 'url');
     const controller = new AbortController();
     controller.abort();
-    await expect(
-      runSession(read, {signal: controller.signal}),
-    ).rejects.toMatchObject({code: 'cancelled'});
+    const {error} = await runContact(readTagState, {signal: controller.signal});
+    expect(error.code).toBe('cancelled');
     expect(device.events).toEqual([]);
   });
 
   test('continues while the app is inactive', async () => {
-    const {appState, device, outcome} = await startSession(read, {
+    const {appState, device, outcome} = await startSession(readTagState, {
       tagFault: 'noTag',
     });
     appState.setState('inactive');
     device.updateSettings({tagFault: 'none'});
-    expect((await outcome).tagType).toBe('ntag213');
+    expect((await outcome).result.tagType).toBe('ntag213');
+  });
+
+  test('finishes a write that starts just before the wait would end', async () => {
+    const {runTask} = createPhone(platform, 'blank213', {
+      tagDelayMs: platform === 'ios' ? 54900 : 59900,
+      commandDelayMs: 100,
+    });
+    expect((await runTask(writeMessage)).isChanged).toBe(true);
   });
 
   test('reports each step of a write once', async () => {
     const onStep = jest.fn();
-    await createPhone(platform, 'url').runSession(write, {onStep});
-    expect(onStep.mock.calls.flat()).toEqual(Object.values(NFC_STEP));
+    await createPhone(platform, 'url').runTask(writeMessage, {onStep});
+    expect(onStep.mock.calls.flat()).toEqual([
+      NFC_STEP.WAITING,
+      NFC_STEP.READING,
+      NFC_STEP.WRITING,
+      NFC_STEP.VERIFYING,
+    ]);
   });
 
-  test('refuses a second call while one runs', async () => {
-    const {runSession} = await startSession(read, {tagFault: 'noTag'});
-    await expect(runSession(read)).rejects.toMatchObject({code: 'busy'});
-  });
-
-  test('can be looped over a roll of tags', async () => {
-    const {runSession} = createPhone(platform, 'stickerRoll', {
-      tagDelayMs: 1000,
+  test('reports no change after an abort just before the first WRITE', async () => {
+    const controller = new AbortController();
+    const outcome = await createPhone(platform, 'url').runContact(
+      writeMessage,
+      {
+        signal: controller.signal,
+        onStep: step => step === NFC_STEP.WRITING && controller.abort(),
+      },
+    );
+    expect(outcome).toMatchObject({
+      error: {code: 'cancelled'},
+      isTagChanged: false,
     });
-    const writeRoll = async () => [
-      await runSession(write),
-      await runSession(write),
-      await runSession(write),
-    ];
-    const statesPromise = writeRoll();
-    await jest.advanceTimersByTimeAsync(10000);
-    expect(new Set((await statesPromise).map(state => state.uid)).size).toBe(3);
+  });
+
+  test('cancels a second session while one is open', async () => {
+    const {startContact} = await startSession(readTagState, {
+      tagFault: 'noTag',
+    });
+    expect((await startContact(readTagState)).error.code).toBe('cancelled');
   });
 
   test('refuses another tag than expectedUid before any command', async () => {
-    const {runSession, simulator, storedTag} = createPhone(platform, 'url');
+    const {runTask, simulator, simulatedTag} = createPhone(platform, 'url');
     await expect(
-      runSession(write, {expectedUid: '04000000000000'}),
-    ).rejects.toMatchObject({code: 'uidMismatch', uid: storedTag.uid});
+      runTask(writeMessage, {expectedUid: '04000000000000'}),
+    ).rejects.toMatchObject({code: 'uidMismatch', uid: simulatedTag.uid});
     expect(simulator.getCommandCount()).toBe(0);
   });
 
   test('stops when a reconnection finds another tag', async () => {
-    const {runSession, simulator, nfcLibrary} = createPhone(platform, 'url');
+    const {runTask, simulator, nfcLibrary} = createPhone(platform, 'url');
     simulator.dropSignalAtCommand(0);
-    const outcome = runSession(tag => {
+    const result = runTask(async tagHandle => {
       jest
         .spyOn(nfcLibrary.default, 'getTag')
-        .mockResolvedValue({id: '04000000000000'});
-      return getOutcome(write(tag)).then(() => write(tag));
+        .mockResolvedValue({id: '04000000000000', tech: 'mifare'});
+      await Promise.allSettled([writeMessage(tagHandle)]);
+      return writeMessage(tagHandle);
     });
-    await expect(outcome).rejects.toMatchObject({
+    await expect(result).rejects.toMatchObject({
       code: 'lost',
       isTagChanged: false,
     });
     expect(simulator.getCommandCount()).toBe(1);
   });
 
-  test('rejects as unsupported without a reader', async () => {
-    const {outcome} = await startSession(read, {nfcState: 'absent'});
-    expect((await outcome).code).toBe('unsupported');
+  test('gives unsupported without a reader', async () => {
+    const {outcome} = await startSession(readTagState, {nfcState: 'absent'});
+    expect((await outcome).error.code).toBe('unsupported');
   });
 
-  test('leaves no timer behind', async () => {
-    await createPhone(platform, 'clone').runSession(read);
+  test('leaves no timer running', async () => {
+    await createPhone(platform, 'clone').runTask(readTagState);
     await flushTasks();
     expect(jest.getTimerCount()).toBe(0);
   });
-});
 
-describe('the iOS system sheet', () => {
-  async function listSheets(tagId, operation) {
-    const {runSession, device} = createPhone('ios', tagId);
-    const sheets = new Set();
-    device.subscribe(() => {
-      const {systemSheet} = device.settings;
-      sheets.add(
-        systemSheet ? `${systemSheet.status} ${systemSheet.message}` : 'closed',
-      );
+  describe('a programming error', () => {
+    const cause = new TypeError('injected');
+
+    test('in the task is unexpected and keeps its cause', async () => {
+      const {runContact} = createPhone(platform, 'url');
+      const {error} = await runContact(() => Promise.reject(cause));
+      expect(error).toMatchObject({code: 'unexpected', cause});
     });
-    await getOutcome(runSession(operation));
-    await flushTasks();
-    return [...sheets];
-  }
 
-  test('shows each step and then the success', async () => {
-    expect(await listSheets('url', write)).toEqual([
-      'active step:waiting',
-      'active step:reading',
-      'active step:writing',
-      'active step:verifying',
-      'active success',
-      'success success',
-      'closed',
-    ]);
-  });
-
-  test('shows the message of a failure', async () => {
-    expect(await listSheets('readOnly', write)).toContain(
-      'error failure:readOnly',
-    );
-  });
-
-  test('gives a removed tag 2 s to return', async () => {
-    const {runSession} = createPhone('ios', 'url', {
-      tagFault: 'readRemoval',
-      tagDelayMs: 1,
+    test('in transceive is not taken for a response of the tag', async () => {
+      const {runContact, nfcLibrary} = createPhone(platform, 'url');
+      jest
+        .spyOn(nfcLibrary.default.nfcAHandler, 'transceive')
+        .mockRejectedValue(cause);
+      const {error} = await runContact(readTagState);
+      expect(error).toMatchObject({code: 'unexpected', cause});
     });
-    const outcome = getOutcome(runSession(read));
-    await jest.advanceTimersByTimeAsync(2001);
-    expect((await outcome).code).toBe('lost');
-  });
-
-  test('is requested again while the system is busy', async () => {
-    const {runSession, nfcLibrary} = createPhone('ios', 'url');
-    jest
-      .spyOn(nfcLibrary.default, 'requestTechnology')
-      .mockRejectedValueOnce(new nfcLibrary.NfcError.SystemBusy());
-    const statePromise = runSession(read);
-    await jest.advanceTimersByTimeAsync(500);
-    expect((await statePromise).tagType).toBe('ntag213');
   });
 });

@@ -25,7 +25,9 @@ describe.each(PLATFORMS)('writing on %s', platform => {
     const phone = createPhone(platform, tag);
     return {
       ...phone,
-      result: phone.runSession(found => found.write(messageBytes, options)),
+      result: phone.runTask(tagHandle =>
+        tagHandle.write(messageBytes, options),
+      ),
     };
   }
 
@@ -39,24 +41,24 @@ describe.each(PLATFORMS)('writing on %s', platform => {
     'iso15693',
     'noUid',
   ])('stores the message on %s', async tagId => {
-    const {result, storedTag} = startWrite(tagId);
+    const {result, simulatedTag} = startWrite(tagId);
     expect(await result).toMatchObject({
       messageBytes: MESSAGE,
       isChanged: true,
     });
-    expect(storedTag.getMessageBytes()).toEqual(MESSAGE);
+    expect(simulatedTag.getMessageBytes()).toEqual(MESSAGE);
   });
 
   test.each([
     [254, 257],
     [255, 260],
   ])('a %i-byte message uses %i bytes', async (byteCount, usedBytes) => {
-    const {result, storedTag} = startWrite(
+    const {result, simulatedTag} = startWrite(
       'blank215',
       createMessage(byteCount),
     );
     expect((await result).usedBytes).toBe(usedBytes);
-    expect(storedTag.getMessageBytes()).toEqual(createMessage(byteCount));
+    expect(simulatedTag.getMessageBytes()).toEqual(createMessage(byteCount));
   });
 
   describe.each([
@@ -84,9 +86,12 @@ describe.each(PLATFORMS)('writing on %s', platform => {
   });
 
   test('stores 8 KB on a system NDEF tag', async () => {
-    const {result, storedTag} = startWrite('longContent', createMessage(8192));
+    const {result, simulatedTag} = startWrite(
+      'longContent',
+      createMessage(8192),
+    );
     await result;
-    expect(storedTag.getMessageBytes()).toEqual(createMessage(8192));
+    expect(simulatedTag.getMessageBytes()).toEqual(createMessage(8192));
   });
 
   test('stores the message on a blank system NDEF tag', async () => {
@@ -99,9 +104,9 @@ describe.each(PLATFORMS)('writing on %s', platform => {
   test.each(['cafe', 'iso7816'])(
     'changes nothing when %s already holds the message',
     async tagId => {
-      const {runSession, storedTag} = createPhone(platform, tagId);
-      const state = await runSession(tag =>
-        tag.write(storedTag.getMessageBytes()),
+      const {runTask, simulatedTag} = createPhone(platform, tagId);
+      const state = await runTask(tagHandle =>
+        tagHandle.write(simulatedTag.getMessageBytes()),
       );
       expect(state.isChanged).toBe(false);
     },
@@ -169,9 +174,9 @@ describe.each(PLATFORMS)('writing on %s', platform => {
   });
 
   test('erasing zeroes all user memory after the terminator', async () => {
-    const {runSession, storedTag} = createPhone(platform, 'cafe');
-    await runSession(tag => tag.erase());
-    expect([...storedTag.memory.slice(16, 520)]).toEqual([
+    const {runTask, simulatedTag} = createPhone(platform, 'cafe');
+    await runTask(tagHandle => tagHandle.write(EMPTY_MESSAGE));
+    expect([...simulatedTag.memory.slice(16, 520)]).toEqual([
       0x03,
       0x00,
       0xfe,
@@ -180,8 +185,10 @@ describe.each(PLATFORMS)('writing on %s', platform => {
   });
 
   test('erasing a system NDEF tag leaves an empty message', async () => {
-    const {runSession} = createPhone(platform, 'iso7816');
-    expect(await runSession(tag => tag.erase())).toMatchObject({
+    const {runTask} = createPhone(platform, 'iso7816');
+    expect(
+      await runTask(tagHandle => tagHandle.write(EMPTY_MESSAGE)),
+    ).toMatchObject({
       messageBytes: EMPTY_MESSAGE,
       usedBytes: 0,
       isChanged: true,

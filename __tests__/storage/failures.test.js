@@ -86,7 +86,7 @@ describe.each(
     'drafts.setSelected': () => storage.drafts.setSelected(draftId, false),
     'drafts.move': () => storage.drafts.move(draftId, 1),
     'entitlement.save': () => storage.entitlement.save(ENTITLEMENT),
-    'operationLog.add': () => storage.operationLog.add('read', 'ok'),
+    'operationLog.add': () => storage.operationLog.add({op: 'read', result: 'ok'}),
     'batch.start': () => storage.batch.start(PLAN),
     'batch.assignTag': () => storage.batch.assignTag('03', 1),
     'batch.finishTag': () =>
@@ -128,7 +128,7 @@ test('a failed write does not undo a concurrent one', async () => {
 
   await Promise.allSettled([
     storage.savedTags.add(NEW_TAG, {name: '新'}),
-    storage.operationLog.add('read', 'ok'),
+    storage.operationLog.add({op: 'read', result: 'ok'}),
   ]);
 
   expect((await storage.savedTags.getSummary()).count).toBe(2);

@@ -2,8 +2,8 @@ import {openTestStorage} from '../support/storage';
 
 test('lists the newest entry first', async () => {
   const {operationLog} = await openTestStorage();
-  await operationLog.add('read', 'ok');
-  await operationLog.add('write', 'lost');
+  await operationLog.add({op: 'read', result: 'ok'});
+  await operationLog.add({op: 'write', result: 'lost'});
 
   expect(await operationLog.list()).toEqual([
     {id: 2, op: 'write', result: 'lost', at: expect.any(String)},
@@ -16,7 +16,7 @@ test('keeps only the last 50 entries', async () => {
   const expectedOps = Array(50).fill('read');
 
   await Promise.all(
-    ['lock', ...expectedOps].map(op => operationLog.add(op, 'ok')),
+    ['lock', ...expectedOps].map(op => operationLog.add({op, result: 'ok'})),
   );
 
   expect((await operationLog.list()).map(({op}) => op)).toEqual(expectedOps);

@@ -2,6 +2,7 @@ import {createAppState} from '../../dev/appState.fake';
 import {createDevice} from '../../dev/device';
 import {createNfcLibrary} from '../../dev/nfcManager.fake';
 import {createNfc} from '../../src/nfc';
+import {createReadJob} from '../../src/nfc/jobs';
 import {parseHex} from '../../src/utils/bytes';
 
 export const PLATFORMS = ['ios', 'android'];
@@ -9,11 +10,6 @@ export const UID = '04112233445566';
 export const OLD_PASSWORD = parseHex('1234ABCD');
 export const NEW_PASSWORD = parseHex('0F1E2D3C');
 export const EMPTY_MESSAGE = new Uint8Array(0);
-export const SHEET_MESSAGES = {
-  getStepMessage: step => `step:${step}`,
-  successMessage: 'success',
-  getFailureMessage: error => `failure:${error.code}`,
-};
 
 /** Returns a one-record URI message of exactly `byteCount` bytes. */
 export function createMessage(byteCount, fillCharacter = 'a') {
@@ -26,11 +22,68 @@ export function createMessage(byteCount, fillCharacter = 'a') {
   return Uint8Array.from([...header, 0x55, 0x04, ...uriBytes]);
 }
 
+/** Advances the fake clock until `promise` settles, and resolves as it does. */
+export async function runUntilSettled(promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => {
+    isSettled = true;
+  });
+  await jest.advanceTimersByTimeAsync(0);
+  while (!isSettled) {
+    if (jest.getTimerCount() === 0) {
+      throw new Error('promise is pending, and no timer is left to settle it');
+    }
+    await jest.advanceTimersToNextTimerAsync();
+  }
+  return promise;
+}
+
+/** Reads as a scan does: unusable content rejects. */
+export async function readTagState(tagHandle, {password, isFullRead} = {}) {
+  const job = createReadJob({isFullRead});
+  return (await job.run(tagHandle, {password})).tagState;
+}
+
+/** Returns the ways in which tests run `task(tagHandle)` on the service `nfc`. */
+export function createContactRunners(nfc) {
+  /** Resolves to the Outcome of a session with one contact. The caller advances the clock. */
+  async function startContact(task, {signal, ...options} = {}) {
+    const session = nfc.openSession({signal});
+    const outcome = await session.runContact(task, {
+      getStepMessage: step => `step:${step}`,
+      ...options,
+    });
+    const {error} = outcome;
+    session.close({
+      message: error?.code ?? 'success',
+      isFailure: Boolean(error),
+    });
+    return outcome;
+  }
+
+  const runContact = (task, options) =>
+    runUntilSettled(startContact(task, options));
+
+  return {
+    startContact,
+    runContact,
+    /** Resolves to the result, or rejects with the fields of the error and the Outcome. */
+    async runTask(task, options) {
+      const {result, error, ...outcome} = await runContact(task, options);
+      if (error) {
+        throw Object.assign(new Error(error.message), error, outcome);
+      }
+      return result;
+    },
+  };
+}
+
 /**
- * Returns the NFC service on a simulated phone without delays. `tag` is the id
- * of a sample, or a simulated tag.
+ * Returns the NFC service on a simulated phone without delays, and starts the
+ * fake clock. `tag` is the id of a sample, or a simulated tag.
  */
 export function createPhone(platform, tag, settings = {}) {
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
   const tagId = typeof tag === 'string' ? tag : 'custom';
   const device = createDevice({
     platform,
@@ -52,8 +105,7 @@ export function createPhone(platform, tag, settings = {}) {
     device,
     appState,
     simulator,
-    storedTag: simulator.getTag(tagId),
-    runSession: (operation, options) =>
-      nfc.runSession(operation, {messages: SHEET_MESSAGES, ...options}),
+    simulatedTag: simulator.getTag(tagId),
+    ...createContactRunners(nfc),
   };
 }

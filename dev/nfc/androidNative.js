@@ -5,14 +5,17 @@ const UNSUPPORTED_API = 'unsupported tag api';
 const MULTIPLE_REQUESTS = 'You can only issue one request at a time';
 const TAG_LOST = 'android.nfc.TagLostException: Tag was lost.';
 const NAK = [0x00];
+const REDISCOVERY_DELAY_MS = 100;
 
 /** Imitates the library's Java module. A failure rejects with a string. */
 export function createAndroidNative({device, field, emitEvent}) {
   let registration = null;
-  // {tech, cancel}, from requestTechnology or connect until it is closed.
+  // {tech}, from requestTechnology or connect until it is closed. While it
+  // waits for a discovery it is {techs, resolve, reject}.
   let request = null;
+  // The tag discovered last, and what the system recorded about it then.
+  let discoveredTag = null;
   let tagInfo = null;
-  let isRediscoveryDue = false;
   let hasReadBlankTag = false;
   let {nfcState} = device.settings;
 
@@ -25,14 +28,35 @@ export function createAndroidNative({device, field, emitEvent}) {
     }
   });
 
+  // Reader mode with no flag selects no tag.
+  const isReaderModeOn = () => registration?.readerModeFlags > 0;
+
   function connectTech(techs) {
-    const {tag, isPresent} = field.getContact();
-    tag.activate();
+    if (!discoveredTag || discoveredTag !== field.getPresentTag()) {
+      return null;
+    }
+    discoveredTag.activate();
     hasReadBlankTag = false;
     const isListed = tech =>
       tagInfo.techTypes.includes(`android.nfc.tech.${tech}`);
-    return (isPresent && techs.find(isListed)) || null;
+    return techs.find(isListed) ?? null;
   }
+
+  /** Only a discovery resolves a request: a tag that is already there does not. */
+  function discoverTag(simulatedTag) {
+    if (!isReaderModeOn()) {
+      return;
+    }
+    discoveredTag = simulatedTag;
+    tagInfo = createTagInfo(simulatedTag);
+    if (request?.resolve) {
+      const {techs, resolve} = request;
+      field.setPolling(null);
+      request = {tech: connectTech(techs)};
+      resolve(request.tech);
+    }
+  }
+  field.watchArrivals(discoverTag);
 
   function assertRequest() {
     if (!request) {
@@ -41,7 +65,8 @@ export function createAndroidNative({device, field, emitEvent}) {
   }
 
   function closeRequest() {
-    request?.cancel?.();
+    field.setPolling(null);
+    request?.reject?.('cancelled');
     request = null;
   }
 
@@ -54,7 +79,7 @@ export function createAndroidNative({device, field, emitEvent}) {
     if (request.tech !== tech) {
       throw UNSUPPORTED_API;
     }
-    const result = await field.sendCommand(execute, {isWrite});
+    const result = await field.sendCommand(discoveredTag, execute, {isWrite});
     if (!result) {
       throw lostMessage;
     }
@@ -78,13 +103,20 @@ export function createAndroidNative({device, field, emitEvent}) {
     },
 
     async registerTagEvent(options) {
+      const isPollingRestarted = registration === null;
       registration = options;
+      // New polling discovers a tag that is still in the field, a moment later.
+      if (isPollingRestarted && field.getPresentTag()) {
+        setTimeout(() => {
+          if (field.getPresentTag()) {
+            discoverTag(field.getPresentTag());
+          }
+        }, REDISCOVERY_DELAY_MS);
+      }
     },
 
     async unregisterTagEvent() {
       registration = null;
-      // Polling starts anew, and finds the tag that is still in the field.
-      isRediscoveryDue = true;
     },
 
     async requestTechnology(techs) {
@@ -92,27 +124,8 @@ export function createAndroidNative({device, field, emitEvent}) {
         throw request ? MULTIPLE_REQUESTS : 'you should requestTagEvent first';
       }
       return new Promise((resolve, reject) => {
-        const pendingRequest = {cancel: () => reject('cancelled')};
-        const handleTag = tag => {
-          tagInfo = createTagInfo(tag);
-          pendingRequest.tech = connectTech(techs);
-          resolve(pendingRequest.tech);
-        };
-        request = pendingRequest;
-        if (isRediscoveryDue) {
-          isRediscoveryDue = false;
-          handleTag(field.getContact().tag);
-          return;
-        }
-        // Reader mode with no flag selects no tag.
-        const stopPolling = field.waitForTag(
-          () => registration?.readerModeFlags > 0,
-          handleTag,
-        );
-        pendingRequest.cancel = () => {
-          stopPolling();
-          reject('cancelled');
-        };
+        request = {techs, resolve, reject};
+        field.setPolling(isReaderModeOn);
       });
     },
 
@@ -129,7 +142,7 @@ export function createAndroidNative({device, field, emitEvent}) {
       }
       const tech = connectTech(techs);
       if (!tech) {
-        throw UNSUPPORTED_API;
+        throw discoveredTag ? UNSUPPORTED_API : 'no reference available';
       }
       request = {tech};
     },
@@ -142,7 +155,7 @@ export function createAndroidNative({device, field, emitEvent}) {
     async transceive(bytes) {
       const response = await sendCommand(
         'NfcA',
-        tag => tag.executeCommand(bytes),
+        simulatedTag => simulatedTag.executeCommand(bytes),
         {
           isWrite: bytes[0] === 0xa2,
           lostMessage: 'transceive fail',
@@ -166,21 +179,60 @@ export function createAndroidNative({device, field, emitEvent}) {
     },
 
     async writeNdefMessage(bytes) {
-      if (hasReadBlankTag || field.getContact().tag.isReadOnly()) {
+      if (hasReadBlankTag || discoveredTag.isReadOnly()) {
         throw 'java.io.IOException: Tag is not ndef';
       }
-      await sendCommand('Ndef', tag => tag.writeMessage(bytes), {
-        isWrite: true,
-      });
+      await sendCommand(
+        'Ndef',
+        simulatedTag => simulatedTag.writeMessage(bytes),
+        {
+          isWrite: true,
+        },
+      );
     },
 
     makeReadOnly: () =>
-      sendCommand('Ndef', tag => tag.makeReadOnly(), {isWrite: true}),
+      sendCommand('Ndef', simulatedTag => simulatedTag.makeReadOnly(), {
+        isWrite: true,
+      }),
 
     async formatNdef(bytes) {
-      await sendCommand('NdefFormatable', tag => tag.format(bytes), {
-        isWrite: true,
-      });
+      await sendCommand(
+        'NdefFormatable',
+        simulatedTag => simulatedTag.format(bytes),
+        {
+          isWrite: true,
+        },
+      );
+    },
+
+    async mifareClassicGetSectorCount() {
+      assertRequest();
+      return discoveredTag.sectorCount;
+    },
+
+    async mifareClassicAuthenticateA(sectorIndex, key) {
+      const isAccepted = await sendCommand(
+        'MifareClassic',
+        simulatedTag => simulatedTag.authenticateSector(sectorIndex, key),
+        {lostMessage: 'mifareClassicAuthenticate fail: TAG_LOST'},
+      );
+      return (
+        isAccepted ||
+        Promise.reject('mifareClassicAuthenticate fail: AUTH_FAIL')
+      );
+    },
+
+    async mifareClassicReadSector(sectorIndex) {
+      const bytes = await sendCommand(
+        'MifareClassic',
+        simulatedTag => simulatedTag.readSector(sectorIndex),
+        {lostMessage: 'mifareClassicReadSector fail: TAG_LOST'},
+      );
+      return (
+        bytes ??
+        Promise.reject('mifareClassicReadSector fail: java.io.IOException')
+      );
     },
   };
 

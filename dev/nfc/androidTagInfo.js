@@ -1,5 +1,5 @@
 import {formatHex} from '../../src/utils/bytes';
-import {listRecords} from './field';
+import {listRecords} from './listRecords';
 
 const FAMILIES = {
   type2: {techs: ['NfcA', 'MifareUltralight'], sak: 0x00},
@@ -8,30 +8,32 @@ const FAMILIES = {
   iso15693: {techs: ['NfcV']},
 };
 
-/** Returns the records of `tag` with hexadecimal IDs, or null if damaged. */
-export function listAndroidRecords(tag) {
-  const records = listRecords(tag);
+/** Returns the records of `simulatedTag` with hexadecimal IDs, or null if damaged. */
+export function listAndroidRecords(simulatedTag) {
+  const records = listRecords(simulatedTag);
   return (
     records && records.map(record => ({...record, id: formatHex(record.id)}))
   );
 }
 
-/** Returns what Android records about `tag` at discovery, and never updates. */
-export function createTagInfo(tag) {
-  const {techs, sak} = FAMILIES[tag.family];
-  const records = tag.hasNdef() ? listAndroidRecords(tag) : null;
+/** Returns what Android records about `simulatedTag` at discovery, and never updates. */
+export function createTagInfo(simulatedTag) {
+  const {techs, sak} = FAMILIES[simulatedTag.family];
+  const records = simulatedTag.hasNdef()
+    ? listAndroidRecords(simulatedTag)
+    : null;
   return {
-    id: tag.uid ?? '',
+    id: simulatedTag.uid ?? '',
     sak,
     techTypes: [
       ...techs,
-      ...(tag.hasNdef() ? ['Ndef'] : []),
-      ...(tag.isFormattable() ? ['NdefFormatable'] : []),
+      ...(simulatedTag.hasNdef() ? ['Ndef'] : []),
+      ...(simulatedTag.isFormattable() ? ['NdefFormatable'] : []),
     ].map(tech => `android.nfc.tech.${tech}`),
-    ...(tag.hasNdef() && {
-      maxSize: tag.getCapacity(),
-      isWritable: !tag.isReadOnly(),
-      canMakeReadOnly: tag.family !== 'mifareClassic',
+    ...(simulatedTag.hasNdef() && {
+      maxSize: simulatedTag.getCapacity(),
+      isWritable: !simulatedTag.isReadOnly(),
+      canMakeReadOnly: simulatedTag.family !== 'mifareClassic',
     }),
     ...(records?.length > 0 && {ndefMessage: records}),
   };

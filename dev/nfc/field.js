@@ -1,70 +1,79 @@
-import {splitRecords} from '../../src/ndef/framing';
-import {SAMPLE_TAGS} from '../sampleTags';
+import {scheduleCallback, waitForDelay} from './scheduleCallback';
+import {createTagSupply} from './tagSupply';
 
-const STICKER_ID_PATTERN = /^sticker(\d+)$/;
+// A tag that left during a command stays away longer than a reconnection waits.
+const RETURN_DELAY_MS = 2500;
 
-/** Runs `callback` after `durationMs`, with no timer at 0. Returns its cancel. */
-export function scheduleCallback(durationMs, callback) {
-  if (durationMs > 0) {
-    const timer = setTimeout(callback, durationMs);
-    return () => clearTimeout(timer);
-  }
-  let isCancelled = false;
-  Promise.resolve().then(() => isCancelled || callback());
-  return () => {
-    isCancelled = true;
-  };
-}
-
-/** Returns the records of `tag` as both systems list them, or null if damaged. */
-export function listRecords(tag) {
-  try {
-    return splitRecords(tag.getMessageBytes()).map(record => ({
-      tnf: record.tnf,
-      type: [...record.type],
-      id: [...record.id],
-      payload: [...record.payload],
-    }));
-  } catch {
-    return null;
-  }
-}
-
-/** Returns the space in front of the antenna: which tag is there, and when. */
+/**
+ * Returns the space in front of the antenna, and the user who fills it. The
+ * user presents a tag when the phone polls for one, and leaves it there until
+ * the `tagId` setting changes. The tags of a roll or a queue are each lifted
+ * when the phone vibrates.
+ */
 export function createField(device) {
-  const tags = new Map();
-  let stickerCount = 0;
-  let nextFault = null;
-  let contact = {tag: null, isPresent: false, commandCount: 0, writeCount: 0};
+  const supply = createTagSupply(device);
+  const arrivalListeners = new Set();
+  let presentTag = null;
+  let commandCount = 0;
+  let writeCount = 0;
+  let fault = null;
+  let returnTime = 0;
+  // The tags that the phone polls for, or null while it does not poll.
+  let canDetect = null;
+  let cancelArrival = null;
+  let {settings: previousSettings, events: previousEvents} = device;
 
-  function getTag(tagId) {
-    if (!tags.has(tagId)) {
-      const [, stickerNumber] = STICKER_ID_PATTERN.exec(tagId) ?? [];
-      const tag = stickerNumber
-        ? SAMPLE_TAGS.stickerRoll.createTag(Number(stickerNumber))
-        : SAMPLE_TAGS[tagId].createTag();
-      tags.set(tagId, tag);
+  function placeTag() {
+    presentTag = supply.takeTag();
+    commandCount = 0;
+    writeCount = 0;
+    presentTag.activate();
+    device.recordEvent('tagContact', {uid: presentTag.uid});
+    arrivalListeners.forEach(listener => listener(presentTag));
+  }
+
+  function updateArrival() {
+    const {tagFault, nfcState, tagDelayMs} = device.settings;
+    const nextTag = canDetect && !presentTag && supply.peekTag();
+    if (
+      nextTag &&
+      canDetect(nextTag) &&
+      tagFault !== 'noTag' &&
+      nfcState === 'on'
+    ) {
+      const delayMs = Math.max(tagDelayMs, returnTime - performance.now());
+      cancelArrival ??= scheduleCallback(delayMs, placeTag);
+    } else {
+      cancelArrival?.();
+      cancelArrival = null;
     }
-    return tags.get(tagId);
   }
 
-  function startContact() {
-    const {tagId} = device.settings;
-    const tag = getTag(
-      tagId === 'stickerRoll' ? `sticker${++stickerCount}` : tagId,
-    );
-    contact = {
-      tag,
-      isPresent: true,
-      commandCount: 0,
-      writeCount: 0,
-      fault: nextFault,
-    };
-    nextFault = null;
-    tag.activate();
-    device.recordEvent('tagContact', {uid: tag.uid});
-    return tag;
+  function liftTag({returnDelayMs = 0} = {}) {
+    presentTag = null;
+    returnTime = performance.now() + returnDelayMs;
+    cancelArrival?.();
+    cancelArrival = null;
+    updateArrival();
   }
+
+  device.subscribe(() => {
+    const {settings, events} = device;
+    const hasChanged = name => settings[name] !== previousSettings[name];
+    const hasVibrated =
+      events !== previousEvents && events.at(-1).type === 'haptic';
+    if (hasChanged('tagId')) {
+      supply.setQueue(null);
+    }
+    if (hasChanged('tagId') || hasChanged('tagFault')) {
+      liftTag();
+    } else if (hasVibrated && presentTag && supply.isSequence()) {
+      liftTag();
+    }
+    previousSettings = settings;
+    previousEvents = events;
+    updateArrival();
+  });
 
   /**
    * Whether `tagFault` takes the tag away before the next command: 'removal'
@@ -74,80 +83,85 @@ export function createField(device) {
   function isRemovalDue(isWrite) {
     const {tagFault} = device.settings;
     if (tagFault === 'removal') {
-      return contact.writeCount >= (isWrite ? 2 : 1);
+      return writeCount >= (isWrite ? 2 : 1);
     }
     return tagFault === 'readRemoval';
   }
 
-  return {
-    getContact: () => contact,
+  /** Returns the fault that is due at this command, if any. */
+  function takeFault(isWrite) {
+    if (isRemovalDue(isWrite)) {
+      return {isRemoval: true, isCommandApplied: false};
+    }
+    if (!fault || fault.remainingCommandCount-- > 0) {
+      return null;
+    }
+    const dueFault = fault;
+    fault = null;
+    return dueFault;
+  }
 
-    /** Calls `onTag` once a tag that `canDetect` accepts arrives. Returns its cancel. */
-    waitForTag(canDetect, onTag) {
-      let cancelArrival = null;
-      function updateArrival() {
-        const {tagFault, nfcState, tagId, tagDelayMs} = device.settings;
-        if (
-          tagFault === 'noTag' ||
-          nfcState !== 'on' ||
-          !canDetect(getTag(tagId))
-        ) {
-          cancelArrival?.();
-          cancelArrival = null;
-        } else {
-          cancelArrival ??= scheduleCallback(tagDelayMs, () => {
-            unsubscribe();
-            onTag(startContact());
-          });
-        }
-      }
-      const unsubscribe = device.subscribe(updateArrival);
+  function scheduleFault(commandIndex, {isCommandApplied = false}, isRemoval) {
+    fault = {remainingCommandCount: commandIndex, isCommandApplied, isRemoval};
+  }
+
+  return {
+    getPresentTag: () => presentTag,
+
+    /** Calls `listener(simulatedTag)` whenever a tag enters the field. */
+    watchArrivals: listener => arrivalListeners.add(listener),
+
+    /** Asks the user for a tag that `predicate` accepts; null stops asking. */
+    setPolling(predicate) {
+      canDetect = predicate;
       updateArrival();
-      return () => {
-        unsubscribe();
-        cancelArrival?.();
-      };
     },
 
-    /** Resolves to `{response}` of `execute(tag)`, or to null without a signal. */
-    async sendCommand(execute, {isWrite = false} = {}) {
-      const currentContact = contact;
-      const {tag, fault} = contact;
-      const hasFault = fault?.commandIndex === contact.commandCount;
-      contact.isPresent &&= !isRemovalDue(isWrite);
-      const isApplied =
-        contact.isPresent && (!hasFault || fault.isCommandApplied);
-      const response = isApplied ? execute(tag) : null;
-      contact.commandCount++;
-      contact.writeCount += Number(isWrite);
-      if (hasFault) {
-        tag.deselect();
-        contact.isPresent &&= !fault.isRemoval;
+    /** Resolves to `{response}` of `execute(simulatedTag)`, or to null without a signal. */
+    async sendCommand(simulatedTag, execute, {isWrite = false} = {}) {
+      const isPresent = simulatedTag === presentTag;
+      const dueFault = isPresent && takeFault(isWrite);
+      const isApplied = isPresent && (!dueFault || dueFault.isCommandApplied);
+      const response = isApplied ? execute(simulatedTag) : null;
+      commandCount++;
+      writeCount += Number(isWrite);
+      if (dueFault) {
+        simulatedTag.deselect();
       }
-      await new Promise(resolve =>
-        scheduleCallback(device.settings.commandDelayMs, resolve),
-      );
-      return currentContact.isPresent && !hasFault ? {response} : null;
+      if (dueFault?.isRemoval) {
+        liftTag({returnDelayMs: RETURN_DELAY_MS});
+      }
+      await waitForDelay(device.settings.commandDelayMs);
+      return simulatedTag === presentTag && !dueFault ? {response} : null;
     },
 
     controls: {
-      getTag,
-      /** Presents a custom tag under `tagId`. */
-      setTag: (tagId, tag) => tags.set(tagId, tag),
+      getTag: supply.getTag,
+      /** Registers a custom tag under `tagId`. */
+      setTag(tagId, simulatedTag) {
+        supply.setTag(tagId, simulatedTag);
+        liftTag();
+      },
       resetTags() {
-        tags.clear();
-        stickerCount = 0;
+        supply.reset();
+        liftTag();
       },
-      /** Counts the commands of the latest contact, system NDEF calls included. */
-      getCommandCount: () => contact.commandCount,
-      /** In the next contact, the tag leaves at the 0-based `commandIndex`. */
-      removeTagAtCommand(commandIndex, {isCommandApplied = false} = {}) {
-        nextFault = {commandIndex, isCommandApplied, isRemoval: true};
+      /** Presents each of `tagIds` once, in order. */
+      presentTags(tagIds) {
+        supply.setQueue(tagIds);
+        liftTag();
       },
-      /** In the next contact, one command fails but the tag stays. */
-      dropSignalAtCommand(commandIndex, {isCommandApplied = false} = {}) {
-        nextFault = {commandIndex, isCommandApplied, isRemoval: false};
-      },
+      /** Lays the selected tag on the phone, whether or not the app asks for it. */
+      placeTag,
+      liftTag: () => liftTag(),
+      /** Counts the commands since the tag arrived, system NDEF calls included. */
+      getCommandCount: () => commandCount,
+      /** The tag leaves at the command with the 0-based `commandIndex` from now. */
+      removeTagAtCommand: (commandIndex, options = {}) =>
+        scheduleFault(commandIndex, options, true),
+      /** That command fails, but the tag stays. */
+      dropSignalAtCommand: (commandIndex, options = {}) =>
+        scheduleFault(commandIndex, options, false),
     },
   };
 }

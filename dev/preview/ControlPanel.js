@@ -8,6 +8,7 @@ const FOREIGN_FILE = {name: 'notes.json', text: '{"notes": []}'};
 
 export default function ControlPanel({phone, settings, onRestart}) {
   const {device, standIns} = phone;
+  const {simulator} = standIns.nfcLibrary;
 
   function changeSetting(name, value) {
     device.updateSettings({[name]: value});
@@ -31,7 +32,9 @@ export default function ControlPanel({phone, settings, onRestart}) {
     重启应用: () => onRestart(),
     重新安装: () => onRestart(phone.uninstallApp),
     '存入 200 个标签': () => onRestart(phone.addSampleTags),
-    还原所有标签: standIns.nfcLibrary.simulator.resetTags,
+    把标签放在手机上: simulator.placeTag,
+    拿开标签: simulator.liftTag,
+    还原所有标签: simulator.resetTags,
     下次选到别的文件: () => device.updateSettings({pickedFile: FOREIGN_FILE}),
   };
 

@@ -33,6 +33,11 @@ export const PANEL_SETTINGS = [
     readRemoval: '读到一半移开',
     noTag: '不出现（60 秒超时）',
   }),
+  createSetting('readerFault', 'NFC 读卡器（仅 iOS）', {
+    none: '正常',
+    terminated: '意外终止',
+    busy: '系统忙',
+  }),
   {
     name: 'tagDelayMs',
     title: '标签多久出现',

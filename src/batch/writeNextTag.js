@@ -1,4 +1,5 @@
 import {encodeMessage} from '../ndef';
+import {assertCanWrite} from '../nfc/content';
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
 import {fillRecords} from './template';
@@ -102,10 +103,15 @@ export async function writeNextTag({
 
   // Only this batch's own tags can have its password. On any other tag the
   // attempt would count against the chip's limit of failed authentications.
-  let tagState = await tag.write(messageBytes, {
-    password: isAssigned ? password : undefined,
-    onBeforeWrite,
+  const currentPassword = isAssigned ? password : undefined;
+  const foundState = await tag.inspect({
+    password: currentPassword,
+    isBeforeWrite: true,
   });
+  await assertCanWrite(tag, foundState, messageBytes);
+  await tag.authenticate(currentPassword);
+  await onBeforeWrite(foundState);
+  let tagState = await tag.write(messageBytes, {password: currentPassword});
   if (passwordScope) {
     tagState = await tag.setPassword(password, {
       password,

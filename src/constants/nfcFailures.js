@@ -1,3 +1,4 @@
+import {hasUnfinishedChange, isInterruption} from '../nfc/attempt';
 import {getCapacityAdvice} from './capacityAdvice';
 import {OPERATIONS} from './nfcOperations';
 
@@ -20,101 +21,134 @@ const INTERRUPTED_ADVICE = {
   removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
 };
 
-function describeChange({code, isTagChanged, interruption}) {
+const AVAILABILITY_FAILURES = {
+  unsupported: {
+    icon: 'cellphone-nfc-off',
+    title: '设备不支持',
+    advice: '这部手机没有 NFC，无法读写标签。已保存的标签仍可查看。',
+  },
+  disabled: {
+    icon: 'cellphone-nfc-off',
+    title: 'NFC 已关闭',
+    advice: '请在系统设置中打开 NFC，再回来继续。',
+  },
+};
+
+/** Says what the last contact did to the tag. */
+function describeChange(state) {
+  const {error, isTagChanged, job} = state;
   if (!isTagChanged) {
-    return interruption ? '这次没有改动标签。' : '标签内容没有改动。';
+    return state.change ? '这次没有改动标签。' : '标签内容没有改动。';
+  }
+  if (isInterruption(state)) {
+    return INTERRUPTED_ADVICE[job.operation];
+  }
+  if (error.isRestored) {
+    return '已恢复原来的内容。';
   }
   // Android learns a tag's capacity only by formatting it.
-  return code === 'capacity'
+  return error.code === 'capacity'
     ? '标签已格式化，但还没有写入内容。'
     : '标签已被改动，但操作没有完成。';
 }
 
 const FAILURES = {
-  readOnly: error => ({
+  readOnly: state => ({
     icon: 'lock-outline',
     title: '标签是只读的',
     // After a WRITE, readOnly means that the tag refused the first one.
-    advice: error.isTagChanged
+    advice: state.isTagChanged
       ? '标签拒绝了写入，内容没有改动。它可能被锁定或有其他保护，请换一个标签。'
-      : `${describeChange(error)}它已被锁定，无法再修改，请换一个标签。`,
+      : `${describeChange(state)}它已被锁定，无法再修改，请换一个标签。`,
   }),
-  capacity: (error, job) => ({
-    icon: 'database-alert-outline',
-    title: '标签容量不足',
-    detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
-    advice:
-      describeChange(error) +
-      getCapacityAdvice(error, job.isDraft ? job.records : []),
-  }),
-  incompatible: error => ({
+  capacity(state) {
+    const {error, job} = state;
+    return {
+      icon: 'database-alert-outline',
+      title: '标签容量不足',
+      detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
+      advice:
+        describeChange(state) +
+        getCapacityAdvice(error, job.isDraft ? job.records : []),
+    };
+  },
+  incompatible: state => ({
     icon: 'tag-off-outline',
     title: '标签不兼容',
     advice:
-      describeChange(error) +
-      (INCOMPATIBLE_REASONS[error.reason] ?? '请换一个标签。'),
+      describeChange(state) +
+      (INCOMPATIBLE_REASONS[state.error.reason] ?? '请换一个标签。'),
   }),
-  malformed: error => ({
+  malformed: state => ({
     icon: 'file-alert-outline',
     title: '标签内容已损坏',
-    advice: `${describeChange(error)}请先擦除或重新写入。`,
+    advice: `${describeChange(state)}请先擦除或重新写入。`,
   }),
-  configLocked: error => ({
+  configLocked: state => ({
     icon: 'cog-off-outline',
     title: '密码设置已被冻结',
-    advice: `${describeChange(error)}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
+    advice: `${describeChange(state)}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
   }),
-  lost: (error, job) => ({
+  contentChanged: () => ({
+    icon: 'file-replace-outline',
+    title: '标签上的内容和预想的不同',
+    advice: '标签内容没有改动。覆盖前，请确认不再需要它现在的内容。',
+  }),
+  lost: state => ({
     icon: 'access-point-off',
     title: '连接中断',
-    advice: error.isTagChanged
-      ? INTERRUPTED_ADVICE[job.operation]
+    advice: state.isTagChanged
+      ? describeChange(state)
       : '这次没有改动标签。请让标签贴近手机顶部，保持不动后重试。',
   }),
-  verifyFailed: (error, job) => ({
+  verifyFailed: state => ({
     icon: 'file-compare',
-    title: '校验不一致',
-    advice: `回读的结果与预期不同。${INTERRUPTED_ADVICE[job.operation]}如果仍然失败，标签可能已损坏。`,
+    title: '核对不一致',
+    advice: `读回来的结果和预期不同。${describeChange(state)}如果仍然失败，标签可能已损坏。`,
   }),
   uidMismatch: () => ({
     icon: 'swap-horizontal',
     title: '不是同一个标签',
     advice: '这个标签没有改动。请靠近刚才的那个标签再试。',
   }),
-  passwordRequired: error => ({
+  passwordRequired: state => ({
     icon: 'key-outline',
-    title: '标签有密码保护',
-    advice: `${describeChange(error)}请先在“工具”中移除密码，或换一个标签。`,
+    title: '这个标签需要密码',
+    advice: `${describeChange(state)}输入密码后，请再靠近它。`,
   }),
-  authFailed: error => ({
+  // A phone reports a refused password and a signal drop alike.
+  authFailed: state => ({
     icon: 'key-alert-outline',
-    title: '密码错误',
-    advice: `${describeChange(error)}有些标签输错多次会永久拒绝密码，请核对后再试。`,
+    title: '密码没有通过',
+    advice: `${describeChange(state)}可能是密码错误，也可能是标签刚好没贴稳。有些标签输错多次会永久拒绝密码，请核对后再试。`,
   }),
-  unsupported: () => ({
-    icon: 'cellphone-nfc-off',
-    title: '设备不支持',
-    advice: '这部手机没有 NFC，无法读写标签。已保存的标签仍可查看。',
+  readerFailed: () => ({
+    icon: 'cellphone-remove',
+    title: '手机的 NFC 暂时不可用',
+    advice:
+      '这次没有改动标签。请等几秒再试；如果一直这样，请重启手机后再打开橙签。',
   }),
-  disabled: () => ({
-    icon: 'cellphone-nfc-off',
-    title: 'NFC 已关闭',
-    advice: '请在系统设置中打开 NFC，再回来继续。',
+  unexpected: state => ({
+    icon: 'bug-outline',
+    title: '橙签出了点问题',
+    advice: `${describeChange(state)}这不是标签的问题；如果重试后仍然这样，请重新打开橙签。`,
   }),
-  hasContent: error => ({
+  unsupported: () => AVAILABILITY_FAILURES.unsupported,
+  disabled: () => AVAILABILITY_FAILURES.disabled,
+  hasContent: state => ({
     icon: 'file-replace-outline',
     title: '标签已有其他内容',
-    advice: `${describeChange(error)}覆盖后，原来的内容无法恢复。`,
+    advice: `${describeChange(state)}覆盖后，原来的内容无法恢复。`,
   }),
-  alreadyWritten: ({value}) => ({
+  alreadyWritten: ({error: {value}}) => ({
     icon: 'tag-check-outline',
     title: '这个标签已经写好了',
     advice: `它是这一批的“${value}”。没有重复写入，请换下一个标签。`,
   }),
-  unfinishedTags: error => ({
+  unfinishedTags: state => ({
     icon: 'tag-arrow-left-outline',
     title: '还有标签没写完',
-    advice: `${describeChange(error)}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
+    advice: `${describeChange(state)}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
   }),
   storageFailed: () => ({
     icon: 'database-alert-outline',
@@ -123,16 +157,33 @@ const FAILURES = {
   }),
 };
 
-/**
- * Returns `{icon, title, detail, advice}` for an NFC session's `error`: what
- * happened, whether the tag changed, and what to do next.
- */
-export function describeFailure(error, job) {
-  const failure = (FAILURES[error.code] ?? FAILURES.lost)(error, job);
-  if (!error.interruption || error.isTagChanged) {
-    return failure;
+/** Returns `{icon, title, advice}` for a phone whose NFC is 'unsupported' or 'disabled'. */
+export function describeAvailability(availability) {
+  return AVAILABILITY_FAILURES[availability];
+}
+
+function getReminders(state) {
+  if (!hasUnfinishedChange(state)) {
+    return [];
   }
-  const {label} = OPERATIONS[job.operation];
-  const reminder = `之前那次${label}没有完成：${INTERRUPTED_ADVICE[job.operation]}`;
-  return {...failure, advice: `${failure.advice}\n${reminder}`};
+  const {operation} = state.job;
+  const {label} = OPERATIONS[operation];
+  return [
+    !isInterruption(state) &&
+      `之前那次${label}没有完成：${INTERRUPTED_ADVICE[operation]}`,
+    state.change.uid === null &&
+      '这个标签没有序列号，橙签认不出它。请关闭后重新操作。',
+  ].filter(Boolean);
+}
+
+/**
+ * Returns `{icon, title, detail, advice}` for an AttemptState with an `error`:
+ * what happened, whether the tag changed, and what to do next.
+ */
+export function describeFailure(state) {
+  const failure = (FAILURES[state.error.code] ?? FAILURES.unexpected)(state);
+  return {
+    ...failure,
+    advice: [failure.advice, ...getReminders(state)].join('\n'),
+  };
 }

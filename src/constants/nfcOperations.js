@@ -31,45 +31,67 @@ export const OPERATIONS = {
   },
 };
 
-export const LOG_RESULT_LABELS = {
+const LOG_RESULT_LABELS = {
   ok: '成功',
   readOnly: '标签只读',
   capacity: '容量不足',
   incompatible: '不兼容',
   lost: '连接中断',
-  authFailed: '密码错误',
+  authFailed: '密码没有通过',
   cancelled: '已取消',
 };
 
+// These error codes share a `result` with others.
+const LOG_ERROR_LABELS = {
+  malformed: '内容已损坏',
+  configLocked: '设置已冻结',
+  verifyFailed: '核对不一致',
+  uidMismatch: '不是同一个标签',
+  readerFailed: 'NFC 不可用',
+  unexpected: '应用出错',
+  timeout: '等待超时',
+};
+
+export function getLogLabel({result, errorCode}) {
+  return LOG_ERROR_LABELS[errorCode] ?? LOG_RESULT_LABELS[result];
+}
+
 export function describeStep(job, step) {
   const {label, verb} = OPERATIONS[job.operation];
-  if (step === NFC_STEP.WAITING) {
-    return {
-      title: job.waitingTitle ?? `准备${job.isUndo ? '撤销' : label}`,
-      description: `请将手机顶部靠近${job.isUndo ? '刚才的' : ''}标签`,
-    };
+  if (step === NFC_STEP.STARTING) {
+    return {title: '正在启动 NFC', description: '马上就好'};
   }
-  const verbs = {[NFC_STEP.READING]: '读取', [NFC_STEP.VERIFYING]: '校验'};
+  if (step === NFC_STEP.WAITING) {
+    return (
+      job.waitingMessage ?? {
+        title: `准备${job.isUndo ? '撤销' : label}`,
+        description: `请将手机顶部靠近${job.isUndo ? '刚才的' : ''}标签`,
+      }
+    );
+  }
+  const verbs = {[NFC_STEP.READING]: '读取', [NFC_STEP.VERIFYING]: '核对'};
   return {
     title: `正在${verbs[step] ?? verb}`,
     description: '请保持标签不动，直到手机振动',
   };
 }
 
-export function describeSuccess(job, tagState) {
+/** Returns `{title, description}` for an AttemptState that is done. */
+export function describeSuccess({job, result, change}) {
   const {successTitle, unchangedTitle} = OPERATIONS[job.operation];
   if (job.isUndo) {
-    return {title: '已恢复原来的内容', description: '已回读校验，内容一致。'};
+    return {title: '已恢复原来的内容', description: '已核对无误。'};
   }
-  if (!tagState.isChanged && unchangedTitle) {
+  if (!change && unchangedTitle) {
     return {title: unchangedTitle, description: '标签没有改动。'};
   }
+  const {usedBytes, passwordScope} = result.tagState;
   const descriptions = {
-    write: `已回读校验，共 ${job.records?.length} 条记录、${tagState.usedBytes} 字节。`,
-    erase: '已回读确认，标签现在是空的。',
+    write: `已核对无误，共 ${job.records?.length} 条记录、${usedBytes} 字节。`,
+    erase: '已核对无误，标签现在是空的。',
     lock: '标签已变为只读，内容仍可正常读取。',
-    setPwd: `现在${PASSWORD_SCOPE_LABELS[tagState.passwordScope]}。橙签不保存密码，请自己记好。`,
-    removePwd: '已回读确认，读写都不再需要密码。',
+    setPwd: `现在${PASSWORD_SCOPE_LABELS[passwordScope]}。橙签不保存密码，请自己记好。`,
+    removePwd: '已核对无误，读写都不再需要密码。',
   };
   return {title: successTitle, description: descriptions[job.operation]};
 }

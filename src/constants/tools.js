@@ -1,3 +1,15 @@
+import {
+  CURRENT_PASSWORD_FIELDS,
+  NEW_PASSWORD_FIELDS,
+  SCOPE_FIELD,
+} from '../forms/passwordForms';
+import {
+  createEraseJob,
+  createLockJob,
+  createRemovePasswordJob,
+  createSetPasswordJob,
+} from '../nfc/jobs';
+
 const NTAG_CHIPS = ['NTAG213', 'NTAG215', 'NTAG216'];
 
 const createBenefit = text => ({
@@ -16,7 +28,31 @@ const createTip = text => ({
   text,
 });
 
-/** The Tools list and each tool's Warning, by OperationLog `op`. */
+// The buttons change sides, so a double tap on the first dialog cancels.
+const LOCK_DIALOGS = [
+  {
+    title: '锁定这个标签？',
+    description: '请先确认标签上的内容就是你想永久保留的。',
+    buttons: [{label: '取消'}, {label: '锁定', value: true, variant: 'danger'}],
+  },
+  {
+    title: '最后确认',
+    description: '锁定不可逆。接下来靠近的标签将永远无法修改。',
+    buttons: [
+      {label: '永久锁定', value: true, variant: 'danger'},
+      {label: '再想想'},
+    ],
+  },
+];
+
+/**
+ * The tools, by OperationLog `op`. Besides its wording, each has
+ * `start(attempt, {expectedUid, password, scope})`, and may have:
+ * - `acknowledgement`: a checkbox that its Warning requires
+ * - `dialogs`: confirmations that follow the Warning
+ * - `passwordFields`: the form that follows the Warning and supplies `password` and `scope`
+ * - `alternative`: a safer tool that its Warning offers
+ */
 export const TOOLS = {
   erase: {
     title: '擦除标签',
@@ -34,6 +70,9 @@ export const TOOLS = {
       createTip('已锁定的标签无法擦除'),
     ],
     supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可写入的标签'],
+    isDestructive: true,
+    start: (attempt, {expectedUid}) =>
+      attempt.startJob(createEraseJob({expectedUid})),
   },
   lock: {
     title: '锁定标签',
@@ -52,6 +91,12 @@ export const TOOLS = {
       createTip('只想防止他人改动？密码保护可以随时移除'),
     ],
     supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可锁定的标签'],
+    isDestructive: true,
+    acknowledgement: '我已了解锁定后无法恢复',
+    dialogs: LOCK_DIALOGS,
+    alternative: {label: '改用密码保护', operation: 'setPwd'},
+    start: (attempt, {expectedUid}) =>
+      attempt.startJob(createLockJob({expectedUid})),
   },
   setPwd: {
     title: '设置密码',
@@ -69,6 +114,10 @@ export const TOOLS = {
       createTip('标签已有密码时，会先请你输入旧密码'),
     ],
     supportedTags: NTAG_CHIPS,
+    passwordFields: [...NEW_PASSWORD_FIELDS, SCOPE_FIELD],
+    passwordNotice: '请把密码记在安全的地方。橙签不保存密码，忘记后无法找回。',
+    start: (attempt, {expectedUid, password, scope}) =>
+      attempt.startJob(createSetPasswordJob(password, scope, {expectedUid})),
   },
   removePwd: {
     title: '移除密码',
@@ -85,5 +134,10 @@ export const TOOLS = {
       createRisk('有些标签输错多次会永久拒绝密码'),
     ],
     supportedTags: NTAG_CHIPS,
+    passwordFields: CURRENT_PASSWORD_FIELDS,
+    passwordNotice:
+      '密码是 8 位十六进制字符。在其他应用里用文字设置的密码，需要先换算成十六进制。',
+    start: (attempt, {expectedUid, password}) =>
+      attempt.startJob(createRemovePasswordJob({expectedUid}), {password}),
   },
 };

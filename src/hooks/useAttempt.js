@@ -1,58 +1,82 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {createUndoJob} from '../nfc/jobs';
+import {showErrorToast} from '../actions/toast';
+import {describeFailure} from '../constants/nfcFailures';
+import {
+  ATTEMPT_PHASE,
+  IDLE_ATTEMPT,
+  isInterruption,
+  reduceAttempt,
+  requiresMembership,
+} from '../nfc/attempt';
 import useExclusiveTask from './useExclusiveTask';
 import useMemberGate from './useMemberGate';
 import useNfcRunner from './useNfcRunner';
 
 /**
- * Takes a job of src/nfc/jobs.js through its password prompt, retries and
- * undo. Render the returned object with NfcSheet. `onOutcome` may take over an
- * outcome by returning true. `onSuccessClose` follows the Done sheet.
+ * @typedef {object} Attempt
+ * @property {import('../nfc/attempt').AttemptState} state
+ * @property {string} step One of NFC_STEP, while running.
+ * @property {boolean} isCancellable
+ * @property {(job: import('../nfc/jobs').Job, request?: object) => void} startJob
+ * @property {(request: object) => void} retryJob
+ * @property {(password: Uint8Array) => void} submitPassword
+ * @property {() => void} undoJob
+ * @property {() => void} cancelJob
+ * @property {() => void} closeSheet
  */
-export default function useAttempt({onOutcome, onSuccessClose} = {}) {
-  const {runJob, ...runner} = useNfcRunner();
+
+/**
+ * Drives the reducer of src/nfc/attempt.js. Render the result with NfcSheet.
+ *
+ * @param {object} [options]
+ * @param {(state: object) => boolean | Promise<boolean>} [options.onSettle]
+ *   Runs before a settled state is shown. Returning true ends the attempt without a sheet.
+ * @param {(state: object) => void} [options.onSuccessClose] Follows the Done sheet.
+ * @returns {Attempt}
+ */
+export default function useAttempt({onSettle, onSuccessClose} = {}) {
+  const navigation = useNavigation();
+  const {runAttempt, ...runner} = useNfcRunner();
   const {runTask} = useExclusiveTask();
   const runAsMember = useMemberGate();
-  // Null, or {job, attempt} with the `result` or `error` once there is one.
-  const [state, setState] = useState(null);
+  const [state, setState] = useState(IDLE_ATTEMPT);
 
-  function runAttempt(job, attempt = {}) {
-    return runTask(async () => {
-      setState({job, attempt});
-      const interruption = state?.error?.interruption;
-      const outcome = await runJob(job, {...attempt, interruption});
-      if (!outcome.result && !outcome.error) {
-        // An undo offer and a half-written tag stay on screen after a cancel.
-        setState(job.isUndo || interruption ? state : null);
-      } else if (onOutcome?.(outcome)) {
-        setState(null);
-      } else if (outcome.result) {
-        setState({job, result: outcome.result});
-      } else {
-        setState({job, attempt, error: outcome.error});
-      }
-    });
+  async function runUntilSettled(runningState) {
+    setState(runningState);
+    const settledState = await runAttempt(runningState);
+    if (isInterruption(settledState) && !navigation.isFocused()) {
+      const {title} = describeFailure(settledState);
+      showErrorToast(`${title}，请重新操作这个标签`);
+    }
+    const isHandled =
+      settledState !== runningState.fallback &&
+      (await onSettle?.(settledState));
+    setState(isHandled === true ? IDLE_ATTEMPT : settledState);
+  }
+
+  function dispatchRun(action) {
+    const runningState = reduceAttempt(state, action);
+    const run = () => runTask(() => runUntilSettled(runningState));
+    if (requiresMembership(runningState)) {
+      runAsMember(run);
+    } else {
+      run();
+    }
   }
 
   return {
-    ...state,
+    state,
     ...runner,
+    startJob: (job, request) => dispatchRun({type: 'start', job, request}),
+    retryJob: request => dispatchRun({type: 'retry', request}),
+    submitPassword: password => dispatchRun({type: 'submitPassword', password}),
+    undoJob: () => dispatchRun({type: 'undo'}),
     closeSheet() {
-      setState(null);
-      if (state?.result) {
-        onSuccessClose?.();
+      setState(reduceAttempt(state, {type: 'dismiss'}));
+      if (state.phase === ATTEMPT_PHASE.DONE) {
+        onSuccessClose?.(state);
       }
     },
-    // Only the start is gated: a membership that ends meanwhile must not leave
-    // a tag half written.
-    startJob: (job, attempt) =>
-      job.operation === 'read'
-        ? runAttempt(job, attempt)
-        : runAsMember(() => runAttempt(job, attempt)),
-    retryJob: attempt => runAttempt(state.job, attempt),
-    undoJob: () =>
-      runAttempt(createUndoJob(state.result.replacedMessage), {
-        expectedUid: state.result.tagState.uid,
-      }),
   };
 }

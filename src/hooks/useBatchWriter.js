@@ -15,7 +15,7 @@ import useServices from './useServices';
 export default function useBatchWriter(reloadBatch) {
   const navigation = useNavigation();
   const {storage, membership} = useServices();
-  const {runJob, cancelJob, step, isCancellable} = useNfcRunner();
+  const {runAttempt, cancelJob, step, isCancellable} = useNfcRunner();
   const {runTask, isRunning} = useExclusiveTask();
   const runAsMember = useMemberGate();
   const [state, setState] = useState({});
@@ -27,7 +27,10 @@ export default function useBatchWriter(reloadBatch) {
   function createJob({finishedCount, plan}) {
     return {
       operation: 'write',
-      waitingTitle: `第 ${finishedCount + 1} 个，共 ${plan.values.length} 个`,
+      waitingMessage: {
+        title: `第 ${finishedCount + 1} 个，共 ${plan.values.length} 个`,
+        description: '请将手机顶部靠近标签',
+      },
       run: tag =>
         writeNextTag({
           tag,
@@ -59,7 +62,8 @@ export default function useBatchWriter(reloadBatch) {
       }
       const job = createJob(batch);
       setState({job});
-      const {result, error} = await runJob(job);
+      const settledState = await runAttempt({job, request: {}});
+      const {result, error} = settledState;
       if (error?.code === 'authFailed') {
         // A tag of this batch refused it, so no further tag may receive it.
         passwordRef.current = undefined;
@@ -70,7 +74,7 @@ export default function useBatchWriter(reloadBatch) {
       if (isRepeated && !wasRepeated) {
         showErrorToast('这个标签已经写好了，请换下一个');
       } else if (!result) {
-        setState({job, error});
+        setState({job, failure: error && settledState});
         return;
       }
       wasRepeated = isRepeated;

@@ -1,15 +1,15 @@
 import {createScan} from '../nfc/scan';
 import useAttempt from './useAttempt';
 
-/** Returns an NFC session for read jobs, which passes each scan to `onScan`. */
+/** Returns an attempt for read jobs, which passes each scan to `onScan`. */
 export default function useScanAttempt(onScan) {
   return useAttempt({
-    onOutcome(outcome) {
-      const scan = createScan(outcome);
-      if (scan) {
-        onScan(scan);
+    onSettle({result, error}) {
+      const tagState = (result ?? error)?.tagState;
+      if (tagState) {
+        onScan(createScan(tagState));
       }
-      return Boolean(scan);
+      return Boolean(tagState);
     },
   });
 }

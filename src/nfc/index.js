@@ -1,5 +1,5 @@
 import {createAvailability} from './availability';
-import {createSessionRunner} from './sessionRunner';
+import {createSessionOpener} from './session';
 
 export {NFC_STEP} from './steps';
 export {NTAG_CAPACITIES, findSmallestChip} from './type2';
@@ -12,7 +12,7 @@ export function createNfc(libraries) {
   const availability = createAvailability(libraries);
   return {
     ...availability,
-    runSession: createSessionRunner({...libraries, ...availability}),
+    openSession: createSessionOpener({...libraries, ...availability}),
     /** Opens Android's NFC settings. iOS has no switch, so is never disabled. */
     openSettings: () => libraries.nfcLibrary.default.goToNfcSetting(),
   };

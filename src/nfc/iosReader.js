@@ -1,140 +1,143 @@
 import {createError, ignoreError} from '../utils/errors';
+import {raceTimeout, waitMs} from '../utils/timers';
+import {createIosLink, getIosTagInfo} from './iosLink';
 import {mapLibraryError} from './libraryErrors';
-import {assertSameTag} from './session';
 import {NFC_STEP} from './steps';
-import {waitMs, waitForReconnection} from './timing';
 
-const TAG_TYPES = {IsoDep: 'iso7816', iso15693: 'iso15693'};
-const BUSY_RETRY_COUNT = 6;
-const BUSY_RETRY_DELAY_MS = 500;
-const READ_ATTEMPT_COUNT = 2;
-const MESSAGELESS_CODES = ['cancelled', 'timeout'];
+// iOS closes its sheet 60 s after it opens, and 20 s after the first tag connects.
+const SHEET_LIMIT_MS = 60000;
+const CONNECTION_LIMIT_MS = 20000;
+// No tag is accepted later than this before a limit, so that a write can finish.
+const WRITE_RESERVE_MS = 5000;
+// A sheet that opens sooner after the previous one may never call back.
+const SHEET_GAP_MS = 2000;
+const RELEASE_TIMEOUT_MS = 4000;
+// Polling finds an unmoved tag at once. One that takes longer had left.
+const UNMOVED_TAG_POLL_MS = 1000;
+const POLL_INTERVAL_MS = 300;
 
-/** Returns the Core NFC side of one NFC session, with the system sheet. */
-export function createIosReader({nfcLibrary, session, messages}) {
-  const {default: manager, NdefStatus, NfcError, NfcEvents} = nfcLibrary;
-  const {callLibrary} = session;
-  const getTagInfo = () => callLibrary(() => manager.getTag({readNdef: false}));
+/** Returns the Core NFC reader, which keeps one system sheet open across contacts. */
+export function createIosReader(nfcLibrary) {
+  const {default: manager, NfcError, NfcEvents, NfcTech} = nfcLibrary;
+  // {deadline, pendingPoll, onSystemClose}, or null while no sheet is open.
+  let sheet = null;
+  let closedTime = -Infinity;
+  let alertMessage = '';
 
-  /** iOS stays busy for a moment after the previous sheet has closed. */
-  async function requestTag(retryCount = BUSY_RETRY_COUNT) {
-    const alertMessage = messages.getStepMessage(NFC_STEP.WAITING);
-    try {
-      // On iOS, Ndef matches a tag of any family, formatted or not.
-      await callLibrary(() =>
-        manager.requestTechnology([nfcLibrary.NfcTech.Ndef], {alertMessage}),
-      );
-    } catch (error) {
-      if (error.code !== 'busy' || retryCount === 0) {
-        throw error;
-      }
-      await waitMs(BUSY_RETRY_DELAY_MS);
-      await requestTag(retryCount - 1);
-    }
+  function forgetSheet() {
+    sheet = null;
+    closedTime = performance.now();
   }
 
-  function handleSessionClosed(error) {
-    session.exit(
+  manager.setEventListener(NfcEvents.SessionClosed, error => {
+    const onSystemClose = sheet?.onSystemClose;
+    forgetSheet();
+    onSystemClose?.(
       mapLibraryError(nfcLibrary, error ?? new NfcError.UserCancel()),
     );
+  });
+
+  /** Stores the poll on the sheet. It resolves to its duration in milliseconds. */
+  function trackPoll(requestPromise) {
+    const polledSheet = sheet;
+    const startTime = performance.now();
+    polledSheet.pendingPoll = requestPromise.then(() => {
+      const now = performance.now();
+      polledSheet.pendingPoll = null;
+      polledSheet.deadline = Math.min(
+        polledSheet.deadline,
+        now + CONNECTION_LIMIT_MS - WRITE_RESERVE_MS,
+      );
+      return now - startTime;
+    });
+    return polledSheet.pendingPoll;
   }
 
-  async function showOutcome(failure) {
-    if (!failure) {
-      await manager.setAlertMessageIOS(messages.successMessage);
-    } else if (!MESSAGELESS_CODES.includes(failure.code)) {
-      const message = messages.getFailureMessage(failure);
-      await manager.invalidateSessionWithErrorIOS(message);
-    }
+  function openSheet(onSystemClose) {
+    const deadline = performance.now() + SHEET_LIMIT_MS - WRITE_RESERVE_MS;
+    sheet = {deadline, onSystemClose};
+    // On iOS, Ndef matches a tag of any family, formatted or not.
+    return trackPoll(manager.requestTechnology([NfcTech.Ndef], {alertMessage}));
   }
 
-  /** Resolves to `{capacity, isWritable}`, or to null without NDEF. */
-  async function getNdefStatus() {
-    const {status, capacity} = await callLibrary(() =>
-      manager.ndefHandler.getNdefStatus(),
+  /** The library rejects a second poll, so one that is still pending is reused. */
+  function restartPolling() {
+    return (
+      sheet.pendingPoll ?? trackPoll(manager.restartTechnologyRequestIOS())
     );
-    return status === NdefStatus.NotSupported
-      ? null
-      : {capacity, isWritable: status === NdefStatus.ReadWrite};
   }
 
-  /**
-   * Resolves to the records on the tag, or to null if damaged. Damage has no
-   * error of its own: it is a read that fails twice while the tag still responds.
-   */
-  async function readRecords() {
-    for (let attempt = 0; attempt < READ_ATTEMPT_COUNT; attempt++) {
-      try {
-        const {ndefMessage} = await callLibrary(() =>
-          manager.ndefHandler.getNdefMessage(),
-        );
-        return ndefMessage;
-      } catch (error) {
-        if (error.cause instanceof NfcError.ZeroLengthMessage) {
-          return [];
+  async function waitForSheetGap(contact) {
+    const remainingMs = closedTime + SHEET_GAP_MS - performance.now();
+    if (remainingMs > 0) {
+      contact.setStep(NFC_STEP.STARTING);
+      await waitMs(remainingMs);
+    }
+  }
+
+  async function invalidateSheet(sheetResult) {
+    if (sheetResult?.isFailure) {
+      await manager.invalidateSessionWithErrorIOS(sheetResult.message);
+      return;
+    }
+    if (sheetResult) {
+      await manager.setAlertMessageIOS(sheetResult.message);
+    }
+    await manager.cancelTechnologyRequest();
+  }
+
+  async function release(sheetResult) {
+    if (sheet) {
+      forgetSheet();
+      // It rejects when the system has just closed the sheet.
+      const invalidation = invalidateSheet(sheetResult).catch(ignoreError);
+      await raceTimeout(invalidation, RELEASE_TIMEOUT_MS);
+      forgetSheet();
+    }
+  }
+
+  /** Resolves to the poll's duration, or to undefined at the sheet's deadline. */
+  async function pollForTag(contact, onSystemClose) {
+    if (!sheet) {
+      await waitForSheetGap(contact);
+    }
+    contact.setStep(NFC_STEP.WAITING);
+    const poll = sheet ? restartPolling() : openSheet(onSystemClose);
+    const timeoutMs = sheet.deadline - performance.now();
+    return contact.callLibrary(() => raceTimeout(poll, timeoutMs));
+  }
+
+  /** @returns {Promise<import('./tagHandle').TagLink>} */
+  async function findTag(contact, {isSeries, skippedUid, onSystemClose}) {
+    for (;;) {
+      contact.assertActive();
+      if (sheet && performance.now() >= sheet.deadline) {
+        if (!isSeries) {
+          throw createError(
+            'timeout',
+            'no tag before the deadline of the sheet',
+          );
         }
-        if (error.code !== 'lost' || !(await getNdefStatus())) {
-          throw error;
+        await release();
+      }
+      const pollDurationMs = await pollForTag(contact, onSystemClose);
+      if (pollDurationMs !== undefined) {
+        const tagInfo = await getIosTagInfo(nfcLibrary, contact);
+        const isUnmoved = pollDurationMs < UNMOVED_TAG_POLL_MS;
+        if (tagInfo.uid !== skippedUid || !isUnmoved) {
+          return createIosLink({nfcLibrary, contact, tagInfo, restartPolling});
         }
+        await waitMs(POLL_INTERVAL_MS);
       }
     }
-    return null;
   }
 
-  return {
-    async findTag() {
-      await requestTag();
-      // Subscribes only now: until here the request itself rejects, and an
-      // event could still belong to the previous NFC session.
-      await callLibrary(() =>
-        manager.setEventListener(NfcEvents.SessionClosed, handleSessionClosed),
-      );
-      const {tech, id} = await getTagInfo();
-      if (!tech) {
-        throw createError('lost', 'tag disconnected before getTag');
-      }
-      return {
-        uid: id || null,
-        tagType: TAG_TYPES[tech] ?? 'unknown',
-        isType2: tech === nfcLibrary.NfcTech.MifareIOS,
-        isFormattable: false,
-        isLockable: true,
-        isBlank: false,
-      };
-    },
+  function showMessage(message) {
+    alertMessage = message;
+    if (sheet) {
+      manager.setAlertMessageIOS(message).catch(ignoreError);
+    }
+  }
 
-    showStep(step) {
-      if (step !== NFC_STEP.WAITING) {
-        const message = messages.getStepMessage(step);
-        manager.setAlertMessageIOS(message).catch(ignoreError);
-      }
-    },
-
-    transceive: bytes =>
-      callLibrary(() => manager.nfcAHandler.transceive(Array.from(bytes))),
-
-    async reconnect() {
-      await waitForReconnection(
-        callLibrary(() => manager.restartTechnologyRequestIOS()),
-      );
-      assertSameTag(session, (await getTagInfo()).id);
-    },
-
-    getNdefStatus,
-    readRecords,
-
-    writeMessage: bytes =>
-      callLibrary(() =>
-        manager.ndefHandler.writeNdefMessage(Array.from(bytes)),
-      ),
-
-    makeReadOnly: () => callLibrary(() => manager.ndefHandler.makeReadOnly()),
-
-    async release(failure) {
-      manager.setEventListener(NfcEvents.SessionClosed, null);
-      // Rejects when the system has already closed the sheet.
-      await showOutcome(failure).catch(ignoreError);
-      await manager.cancelTechnologyRequest();
-    },
-  };
+  return {findTag, showMessage, release};
 }

@@ -1,94 +1,131 @@
-// A job is {operation, run(tag, {password})}: what one NFC session does to a
-// tag. `run` resolves to an object with the read-back `tagState`.
+import {encodeMessage} from '../ndef';
+import {createError} from '../utils/errors';
+import {
+  assertCanWrite,
+  assertPasswordChangeable,
+  holdsRecords,
+} from './content';
+import {assertNdef} from './tagState';
 
-import {decodeMessage, encodeMessage} from '../ndef';
-import {areBytesEqual} from '../utils/bytes';
+/**
+ * What one contact does to a tag.
+ *
+ * @typedef {object} Job
+ * @property {'read' | 'write' | 'erase' | 'lock' | 'setPwd' | 'removePwd'} operation The OperationLog's `op`.
+ * @property {(tagHandle: import('./tagHandle').TagHandle, request: import('./attempt').Request) => Promise<{tagState: object}>} run
+ * @property {boolean} [isFree] It only reads, so it needs no membership.
+ * @property {string | null} [expectedUid] The only tag that it accepts.
+ * @property {boolean} [isSingleTag] Its confirmation covers the first tag found and no other.
+ * @property {Uint8Array} [newPassword] The password that it sets.
+ * @property {boolean} [isUndo]
+ * @property {{title: string, description: string}} [waitingMessage] Replaces the usual prompt.
+ * @property {object[]} [records] What it writes.
+ * @property {boolean} [isDraft] The user can deselect one of `records` to make them fit.
+ */
 
-export function createReadJob({isFullRead = false} = {}) {
-  async function run(tag, {password}) {
-    const tagState = await tag.read({password, isFullRead});
-    try {
-      return {tagState, records: decodeMessage(tagState.messageBytes)};
-    } catch (error) {
-      throw Object.assign(error, {tagState});
+/** Unusable content rejects with its `tagState`. */
+export function createReadJob({isFullRead = false, expectedUid} = {}) {
+  async function run(tagHandle, {password}) {
+    const tagState = await tagHandle.inspect({password, isFullRead});
+    if (tagState.problem === 'damaged') {
+      const message = `tag uid=${tagState.uid} holds a damaged message`;
+      throw createError('malformed', message, {tagState});
     }
+    assertNdef(tagState);
+    return {tagState};
   }
-  return {operation: 'read', run};
+  return {operation: 'read', isFree: true, expectedUid, run};
 }
 
-/** Returns a `run` that also reports the `replacedMessage`, for undo. */
-function trackReplacedMessage(changeContent) {
-  // A retry finds the tag emptied, so the first state seen for a UID counts.
-  const originalStates = new Map();
-  return async (tag, {password}) => {
-    const tagState = await changeContent(tag, {
-      password,
-      onBeforeWrite(state) {
-        originalStates.set(tag.uid, originalStates.get(tag.uid) ?? state);
-      },
-    });
-    const {usedBytes, messageBytes} = originalStates.get(tag.uid);
-    const canUndo =
-      tag.uid &&
-      usedBytes > 0 &&
-      // Other apps write past the limit that this app keeps to.
-      usedBytes <= tagState.availableBytes &&
-      messageBytes &&
-      !areBytesEqual(messageBytes, tagState.messageBytes);
-    return {tagState, replacedMessage: canUndo ? messageBytes : null};
-  };
-}
-
-/** With `isDraft`, the user can deselect one of `records` to make them fit. */
-export function createWriteJob(records, {isDraft = false} = {}) {
+/**
+ * @param {object[]} records
+ * @param {object} [options]
+ * @param {boolean} [options.isDraft]
+ * @param {string | null} [options.expectedUid]
+ * @param {object[]} [options.expectedRecords] Other content gives `contentChanged`, with the `tagState`.
+ * @param {import('./content').Protection} [options.protection] A password to set after the write.
+ * @returns {Job}
+ */
+export function createWriteJob(records, options = {}) {
+  const {isDraft, expectedUid, expectedRecords, protection} = options;
   const messageBytes = encodeMessage(records);
-  const run = trackReplacedMessage((tag, options) =>
-    tag.write(messageBytes, options),
+
+  const isContentExpected = tagState =>
+    !expectedRecords ||
+    holdsRecords(tagState, expectedRecords) ||
+    holdsRecords(tagState, records);
+
+  async function run(tagHandle, {password, isOverwriteConfirmed}) {
+    const foundState = await tagHandle.inspect({password, isBeforeWrite: true});
+    await assertCanWrite(tagHandle, foundState, messageBytes);
+    if (protection) {
+      assertPasswordChangeable(foundState);
+    }
+    if (!isOverwriteConfirmed && !isContentExpected(foundState)) {
+      const message = `tag uid=${foundState.uid} does not hold expectedRecords`;
+      throw createError('contentChanged', message, {tagState: foundState});
+    }
+    if (!protection) {
+      return {tagState: await tagHandle.write(messageBytes, {password})};
+    }
+    // A password that guards only the configuration is asked for before the write.
+    await tagHandle.authenticate(password);
+    await tagHandle.write(messageBytes, {password});
+    const {scope} = protection;
+    return {
+      tagState: await tagHandle.setPassword(protection.password, {
+        password,
+        scope,
+      }),
+    };
+  }
+
+  const newPassword = protection?.password;
+  return {operation: 'write', records, isDraft, expectedUid, newPassword, run};
+}
+
+/** Returns a job's `run` for `changeTag`, which resolves to the tag's new state. */
+function createRun(changeTag) {
+  return async (tagHandle, {password}) => ({
+    tagState: await changeTag(tagHandle, {password}),
+  });
+}
+
+export function createEraseJob({expectedUid} = {}) {
+  const run = createRun((tagHandle, options) =>
+    tagHandle.write(new Uint8Array(0), options),
   );
-  return {operation: 'write', records, isDraft, run};
+  return {operation: 'erase', expectedUid, run};
 }
 
-export function createEraseJob() {
-  const run = trackReplacedMessage((tag, options) => tag.erase(options));
-  return {operation: 'erase', run};
+export function createUndoJob(messageBytes, expectedUid) {
+  const run = createRun((tagHandle, options) =>
+    tagHandle.write(messageBytes, options),
+  );
+  return {operation: 'write', isUndo: true, expectedUid, run};
 }
 
-export function createUndoJob(messageBytes) {
-  return {
-    operation: 'write',
-    isUndo: true,
-    isUidBound: true,
-    run: async (tag, options) => ({
-      tagState: await tag.write(messageBytes, options),
-    }),
-  };
+export function createLockJob({expectedUid} = {}) {
+  const run = createRun((tagHandle, options) => tagHandle.lock(options));
+  return {operation: 'lock', isSingleTag: true, expectedUid, run};
 }
 
-export function createLockJob() {
-  return {
-    operation: 'lock',
-    isUidBound: true,
-    run: async (tag, options) => ({tagState: await tag.lock(options)}),
-  };
-}
-
-export function createSetPasswordJob(newPassword, scope) {
+export function createSetPasswordJob(newPassword, scope, {expectedUid} = {}) {
+  const run = createRun((tagHandle, options) =>
+    tagHandle.setPassword(newPassword, {...options, scope}),
+  );
   return {
     operation: 'setPwd',
-    isUidBound: true,
+    isSingleTag: true,
+    expectedUid,
     newPassword,
-    run: async (tag, {password}) => ({
-      tagState: await tag.setPassword(newPassword, {password, scope}),
-    }),
+    run,
   };
 }
 
-export function createRemovePasswordJob() {
-  return {
-    operation: 'removePwd',
-    isUidBound: true,
-    run: async (tag, options) => ({
-      tagState: await tag.removePassword(options),
-    }),
-  };
+export function createRemovePasswordJob({expectedUid} = {}) {
+  const run = createRun((tagHandle, options) =>
+    tagHandle.removePassword(options),
+  );
+  return {operation: 'removePwd', isSingleTag: true, expectedUid, run};
 }

@@ -3,15 +3,15 @@ import {createError} from '../utils/errors';
 const CODES_BY_ERROR_CLASS = {
   UserCancel: 'cancelled',
   Timeout: 'timeout',
-  // iOS ends an NFC session this way about 20 s after it connects to a tag.
-  Unexpected: 'timeout',
-  SystemBusy: 'busy',
+  Unexpected: 'readerFailed',
+  SystemBusy: 'readerFailed',
   RadioDisabled: 'disabled',
   UnsupportedFeature: 'unsupported',
   SecurityViolation: 'unsupported',
   TagNotWritable: 'readOnly',
 };
-const BUSY_MESSAGES = [
+// The library still holds an earlier request, whose release never finished.
+const DUPLICATE_REQUEST_MESSAGES = [
   'Duplicated registration',
   'You can only issue one request at a time',
 ];
@@ -23,11 +23,19 @@ function getErrorCode({NfcError}, error) {
   if (className) {
     return CODES_BY_ERROR_CLASS[className];
   }
-  return BUSY_MESSAGES.includes(error.message) ? 'busy' : 'lost';
+  return DUPLICATE_REQUEST_MESSAGES.includes(error.message)
+    ? 'readerFailed'
+    : 'lost';
 }
 
-/** Returns the app's error for a rejection of react-native-nfc-manager. */
+/**
+ * Returns the AppError for a failure that react-native-nfc-manager's native
+ * side reported. Any other error is a programming error and stays as it is.
+ */
 export function mapLibraryError(nfcLibrary, error) {
+  if (!(error instanceof nfcLibrary.NfcError.NfcErrorBase)) {
+    return error;
+  }
   const code = getErrorCode(nfcLibrary, error);
   return createError(code, `NFC library call failed: code=${code}`, {
     cause: error,

@@ -1,71 +1,89 @@
-// An attempt is {password, expectedUid, oldPassword, isPasswordUncertain}: the
-// options of one run of a job. A password goes only to the UID it was typed for.
+import {hasUnfinishedChange} from './attempt';
 
-const CONNECTION_CODES = ['lost', 'verifyFailed', 'uidMismatch'];
-const OTHER_TAG_CODES = [
-  'readOnly',
-  'capacity',
-  'incompatible',
-  'configLocked',
+// The tag itself is unsuitable, so only another one can succeed.
+const REFUSAL_CODES = ['readOnly', 'capacity', 'incompatible', 'configLocked'];
+// The same tag can succeed.
+const TRANSIENT_CODES = [
+  'lost',
+  'verifyFailed',
+  'uidMismatch',
+  'readerFailed',
+  'disabled',
+  'unexpected',
 ];
 
 /**
- * Returns an attempt's outcome as the outcome of the whole job so far.
- * `interruption` is `{uid}` once an attempt has left that tag half changed;
- * each later error carries it on.
+ * @typedef {object} Retry
+ * @property {'sameTag' | 'otherTag' | 'overwrite' | 'newPassword' | 'oldPassword'} type
+ * @property {import('./attempt').Request} request
  */
-export function mergeInterruption({result, error}, interruption) {
-  if (error) {
-    const isInterrupted =
-      error.isTagChanged && CONNECTION_CODES.includes(error.code);
-    error.interruption = isInterrupted ? {uid: error.uid} : interruption;
-    return {error};
+
+/** Returns the only UID that a retry accepts, or undefined for any tag. */
+function getRequiredUid(state) {
+  const {job, request, change, uid} = state;
+  if (hasUnfinishedChange(state)) {
+    return change.uid;
   }
-  // The interrupted attempt may have sent every WRITE and missed the read-back.
-  const {tagState} = result;
-  return interruption?.uid === tagState.uid
-    ? {result: {...result, tagState: {...tagState, isChanged: true}}}
-    : {result};
+  if (request.expectedUid !== undefined) {
+    return request.expectedUid;
+  }
+  return job.isSingleTag ? uid : undefined;
 }
 
-/** Returns the attempt that offers a typed `password` to the tag that asked. */
-export function createPasswordAttempt({attempt, error}, password) {
-  return {password, expectedUid: attempt.expectedUid ?? error.uid};
+function getSameTagRetries(state) {
+  const {job, request, change, error, uid} = state;
+  const isResumed = hasUnfinishedChange(state);
+  const expectedUid = getRequiredUid(state);
+  // Tags without a UID cannot be told apart, so the confirmations start over.
+  if (expectedUid === null) {
+    return [];
+  }
+  const createRetry = (type, password) => ({
+    type,
+    request: {
+      password,
+      expectedUid,
+      skippedUid: error.code === 'uidMismatch' ? uid : undefined,
+      isOverwriteConfirmed: isResumed || request.isOverwriteConfirmed,
+    },
+  });
+  if (!isResumed || !job.newPassword) {
+    return [createRetry('sameTag', request.password)];
+  }
+  // After an interrupted password change, either password may be active.
+  return change.previousPassword
+    ? [
+        createRetry('newPassword', job.newPassword),
+        createRetry('oldPassword', change.previousPassword),
+      ]
+    : [createRetry('sameTag', job.newPassword)];
+}
+
+function getOtherTagRetries(state) {
+  const {job, uid} = state;
+  const isBound =
+    job.isSingleTag ||
+    job.expectedUid !== undefined ||
+    hasUnfinishedChange(state);
+  return isBound ? [] : [{type: 'otherTag', request: {skippedUid: uid}}];
 }
 
 /**
- * Returns the ways to go on after `error`, each `{type, attempt}` with type
- * 'sameTag', 'otherTag', 'newPassword' or 'oldPassword'.
+ * @param {import('./attempt').AttemptState} state An attempt that has failed.
+ * @returns {Retry[]} The ways to go on, the preferred one first.
  */
-export function getRetries({job, attempt, error}) {
-  if (OTHER_TAG_CODES.includes(error.code)) {
-    // A tool's confirmation covers one tag, so another tag starts over.
-    return job.isUidBound ? [] : [{type: 'otherTag', attempt: {}}];
+export function getRetries(state) {
+  const {request, error, uid} = state;
+  if (error.code === 'contentChanged') {
+    const {password} = request;
+    const overwrite = {
+      type: 'overwrite',
+      request: {password, expectedUid: uid, isOverwriteConfirmed: true},
+    };
+    return [...getOtherTagRetries(state), overwrite];
   }
-  if (!CONNECTION_CODES.includes(error.code)) {
-    return [];
+  if (REFUSAL_CODES.includes(error.code)) {
+    return getOtherTagRetries(state);
   }
-  const isUidBound = job.isUidBound || attempt.password || attempt.expectedUid;
-  const expectedUid = isUidBound
-    ? (attempt.expectedUid ?? error.uid)
-    : undefined;
-  const isPasswordUncertain =
-    job.newPassword && (attempt.isPasswordUncertain || error.isTagChanged);
-  if (!isPasswordUncertain) {
-    return [{type: 'sameTag', attempt: {...attempt, expectedUid}}];
-  }
-
-  const oldPassword = attempt.isPasswordUncertain
-    ? attempt.oldPassword
-    : attempt.password;
-  const createRetry = (type, password) => ({
-    type,
-    attempt: {password, expectedUid, oldPassword, isPasswordUncertain: true},
-  });
-  return oldPassword
-    ? [
-        createRetry('newPassword', job.newPassword),
-        createRetry('oldPassword', oldPassword),
-      ]
-    : [createRetry('sameTag', job.newPassword)];
+  return TRANSIENT_CODES.includes(error.code) ? getSameTagRetries(state) : [];
 }

@@ -1,10 +1,39 @@
-/** Returns the plain JSON form of `tagState` that screens show and storage saves. */
-export function createSnapshot(tagState, records) {
-  const {uid, tagType, capacityBytes, usedBytes} = tagState;
+import {getRecords} from './content';
+
+/**
+ * The JSON form of a tag that screens show and storage saves.
+ *
+ * @typedef {object} Snapshot
+ * @property {string | null} uid
+ * @property {string} tagType
+ * @property {string | null} chipName
+ * @property {number} capacityBytes
+ * @property {number} usedBytes
+ * @property {boolean} writable
+ * @property {boolean} locked
+ * @property {'wholeTag' | 'writesOnly' | null} passwordScope
+ * @property {object[]} records
+ *
+ * @typedef {object} Scan A snapshot with what only a fresh read knows.
+ * @property {Snapshot} snapshot
+ * @property {import('./tagState').TagState['problem']} [problem]
+ * @property {boolean} [isPasswordSupported]
+ * @property {object[] | null} [pages]
+ * @property {number | null} [pageCount]
+ */
+
+/**
+ * @param {import('./tagState').TagState} tagState
+ * @param {object[]} [records] Records that were just written, which also hold what the tag cannot.
+ * @returns {Snapshot}
+ */
+export function createSnapshot(tagState, records = getRecords(tagState)) {
+  const {uid, tagType, chipName, capacityBytes, usedBytes} = tagState;
   const {writable, locked, passwordScope} = tagState;
   return {
     uid,
     tagType,
+    chipName,
     capacityBytes,
     usedBytes,
     writable,
@@ -14,20 +43,9 @@ export function createSnapshot(tagState, records) {
   };
 }
 
-/**
- * Returns `{snapshot, problem, pages, pageCount}` for the outcome of a read job, or
- * null when it learned nothing about the tag. `problem` is 'damaged',
- * 'unformatted', 'notNdef' or undefined.
- */
-export function createScan({result, error}) {
-  const {tagState, records = []} = result ?? error;
-  if (!tagState) {
-    return null;
-  }
-  return {
-    snapshot: createSnapshot(tagState, records),
-    problem: error?.code === 'malformed' ? 'damaged' : error?.reason,
-    pages: tagState.pages,
-    pageCount: tagState.pageCount,
-  };
+/** @returns {Scan} */
+export function createScan(tagState) {
+  const {problem, isPasswordSupported, pages, pageCount} = tagState;
+  const snapshot = createSnapshot(tagState);
+  return {snapshot, problem, isPasswordSupported, pages, pageCount};
 }

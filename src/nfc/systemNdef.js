@@ -4,8 +4,8 @@ import {createError} from '../utils/errors';
 import {NFC_STEP} from './steps';
 import {
   EMPTY_RECORD_BYTES,
-  assertIntact,
   assertLockable,
+  assertNdef,
   assertWritable,
   createIncompatibleError,
   createTagState,
@@ -21,40 +21,51 @@ function convertRecord({tnf, type, id, payload}) {
   };
 }
 
-/** Locks any NDEF tag through the system, unless it is read-only already. */
-export async function lockWithSystem(context, state, readState) {
-  const {session, reader, foundTag} = context;
-  if (!state.writable) {
-    return {...state, isChanged: false};
+/**
+ * Locks a tag through the system's NDEF call.
+ *
+ * @param {import('./tagHandle').TagLink} link
+ * @param {import('./tagState').TagState} tagState The tag before the lock.
+ * @param {() => Promise<import('./tagState').TagState>} readBack
+ */
+export async function lockWithSystem(contact, link, tagState, readBack) {
+  assertNdef(tagState);
+  if (tagState.locked) {
+    return {...tagState, isChanged: false};
   }
-  assertLockable(state);
+  assertLockable(tagState);
   // The system's NDEF calls cannot authenticate.
-  if (!foundTag.isLockable || state.passwordScope) {
-    throw createIncompatibleError('lockUnsupported', state);
+  if (!link.isLockable || tagState.passwordScope) {
+    throw createIncompatibleError('lockUnsupported', tagState);
   }
-  session.setStep(NFC_STEP.WRITING);
-  await reader.makeReadOnly();
-  session.setStep(NFC_STEP.VERIFYING);
-  const lockedState = await readState();
+  contact.setStep(NFC_STEP.WRITING);
+  await link.makeReadOnly();
+  contact.setStep(NFC_STEP.VERIFYING);
+  const lockedState = await readBack();
   if (!lockedState.locked) {
-    throw createError('verifyFailed', `tag uid=${state.uid} is still writable`);
+    throw createError('verifyFailed', `tag uid=${link.uid} is not locked`);
   }
   return {...lockedState, isChanged: true};
 }
 
-/** Returns the tag operations over the system's NDEF calls. */
-export function createSystemNdefOperations(context) {
-  const {session, reader, foundTag} = context;
-  const {uid, tagType} = foundTag;
-  let {isBlank} = foundTag;
+/**
+ * Returns the operations of `openType2Tag` over the system's NDEF calls.
+ *
+ * @param {import('./tagHandle').TagLink} link
+ */
+export function createSystemNdefOperations(contact, link) {
+  const {uid, tagType} = link;
+  let {isBlank} = link;
+  let cachedState = null;
 
-  async function readState(readRecords = reader.readRecords) {
-    const status = await reader.getNdefStatus();
+  async function readState({isBeforeWrite = false} = {}) {
+    const status = await link.getNdefStatus();
     if (!status) {
-      const reason = foundTag.isFormattable ? 'unformatted' : 'notNdef';
-      throw createIncompatibleError(reason, createTagState({uid, tagType}));
+      const problem = (await link.canFormat()) ? 'unformatted' : 'notNdef';
+      return createTagState({uid, tagType, problem});
     }
-    const records = await readRecords();
+    // On Android a live read of a blank tag can make the next write fail.
+    const records = isBlank && isBeforeWrite ? [] : await link.readRecords();
     return createTagState({
       uid,
       tagType,
@@ -65,51 +76,51 @@ export function createSystemNdefOperations(context) {
     });
   }
 
-  async function write(messageBytes, {onBeforeWrite}) {
-    // On Android a live read of a blank tag can make the next write fail.
-    const state = await readState(isBlank ? () => [] : undefined);
-    assertWritable(state, messageBytes);
+  async function inspect(options) {
+    cachedState ??= await readState(options);
+    return cachedState;
+  }
+
+  async function write(messageBytes) {
+    const tagState = await inspect({isBeforeWrite: true});
+    assertNdef(tagState);
+    assertWritable(tagState, messageBytes);
     // The system returns records, so the comparison is of their shortest form.
     const expectedBytes = normalizeMessage(
       joinRecords(splitRecords(messageBytes)),
     );
     const hasExpectedMessage = ({messageBytes: storedBytes}) =>
       storedBytes !== null && areBytesEqual(storedBytes, expectedBytes);
-    await onBeforeWrite?.(state);
     // A tag that Android reports as blank may be damaged, so it is written.
-    if (!isBlank && hasExpectedMessage(state)) {
-      return {...state, isChanged: false};
+    if (!isBlank && hasExpectedMessage(tagState)) {
+      return {...tagState, isChanged: false};
     }
 
-    session.setStep(NFC_STEP.WRITING);
-    isBlank = false;
-    await reader.writeMessage(
+    contact.setStep(NFC_STEP.WRITING);
+    await link.writeMessage(
       messageBytes.length > 0 ? messageBytes : EMPTY_RECORD_BYTES,
     );
-    session.setStep(NFC_STEP.VERIFYING);
-    const writtenState = await readState();
-    if (!hasExpectedMessage(writtenState)) {
+    isBlank = false;
+    contact.setStep(NFC_STEP.VERIFYING);
+    cachedState = await readState();
+    if (!hasExpectedMessage(cachedState)) {
       throw createError('verifyFailed', `read-back of uid=${uid} differs`);
     }
-    return {...writtenState, isChanged: true};
+    return {...cachedState, isChanged: true};
   }
 
   async function refusePassword() {
-    throw createIncompatibleError(
-      'passwordUnsupported',
-      createTagState({uid, tagType}),
-    );
+    throw createIncompatibleError('passwordUnsupported', await inspect());
   }
 
   return {
-    async read() {
-      const state = await readState();
-      assertIntact(state);
-      return state;
-    },
+    inspect,
+    async authenticate() {},
     write,
-    lock: async () => lockWithSystem(context, await readState(), readState),
     setPassword: refusePassword,
     removePassword: refusePassword,
+    clearCache() {
+      cachedState = null;
+    },
   };
 }

@@ -11,7 +11,7 @@ import SavedSummary from '../components/home/SavedSummary';
 import ScanButton from '../components/home/ScanButton';
 import NfcSheet from '../components/nfc/NfcSheet';
 import ScanGuide from '../components/nfc/ScanGuide';
-import {describeFailure} from '../constants/nfcFailures';
+import {describeAvailability} from '../constants/nfcFailures';
 import {ROUTES} from '../constants/routes';
 import useNfcAvailability from '../hooks/useNfcAvailability';
 import useServices from '../hooks/useServices';
@@ -46,7 +46,7 @@ export default function HomeScreen({navigation}) {
     if (availability === 'available') {
       return <ScanButton onPress={scanTag} />;
     }
-    const {icon, title, advice} = describeFailure({code: availability});
+    const {icon, title, advice} = describeAvailability(availability);
     return (
       <EmptyState
         icon={icon}

@@ -5,12 +5,23 @@ import LoadState from '../components/base/LoadState';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SectionLabel from '../components/base/SectionLabel';
 import StatusChip from '../components/base/StatusChip';
-import {LOG_RESULT_LABELS, OPERATIONS} from '../constants/nfcOperations';
+import {OPERATIONS, getLogLabel} from '../constants/nfcOperations';
+import {formatUid} from '../constants/tagLabels';
 import useLoadedData from '../hooks/useLoadedData';
 import useServices from '../hooks/useServices';
 import {formatDateTime} from '../utils/dates';
 
-const RESULT_TONES = {ok: 'success', cancelled: 'neutral'};
+function getTone({result, errorCode}) {
+  if (result === 'cancelled') {
+    return errorCode === 'uidMismatch' ? 'warning' : 'neutral';
+  }
+  return result === 'ok' ? 'success' : 'error';
+}
+
+function getCaption({tagName, uid, at}) {
+  const tagLabel = tagName ?? (uid && formatUid(uid));
+  return [tagLabel, formatDateTime(at)].filter(Boolean).join('\n');
+}
 
 export default function OperationLogScreen() {
   const loaded = useLoadedData(useServices().storage.operationLog.list);
@@ -32,16 +43,13 @@ export default function OperationLogScreen() {
     <ScreenLayout>
       <SectionLabel>只保留最近 50 次的结果，不含标签内容</SectionLabel>
       <ListCard>
-        {entries.map(({id, op, result, at}) => (
+        {entries.map(entry => (
           <ListRow
-            key={id}
-            title={OPERATIONS[op].label}
-            caption={formatDateTime(at)}
+            key={entry.id}
+            title={OPERATIONS[entry.op].label}
+            caption={getCaption(entry)}
             trailing={
-              <StatusChip
-                label={LOG_RESULT_LABELS[result]}
-                tone={RESULT_TONES[result] ?? 'error'}
-              />
+              <StatusChip label={getLogLabel(entry)} tone={getTone(entry)} />
             }
           />
         ))}

@@ -61,7 +61,10 @@ export default function ScanResultScreen({navigation, route}) {
           label: '擦除标签',
           icon: 'eraser',
           onPress: () =>
-            navigation.replace(ROUTES.toolWarning, {operation: 'erase'}),
+            navigation.replace(ROUTES.toolWarning, {
+              operation: 'erase',
+              expectedUid: snapshot.uid,
+            }),
         }
       : {
           label: '保存',

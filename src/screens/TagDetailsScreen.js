@@ -79,9 +79,9 @@ export default function TagDetailsScreen({navigation, route}) {
     navigation.setParams({scan: fullScan}),
   );
   const readAllPages = () =>
-    attempt.startJob(createReadJob({isFullRead: true}), {
-      expectedUid: snapshot.uid,
-    });
+    attempt.startJob(
+      createReadJob({isFullRead: true, expectedUid: snapshot.uid}),
+    );
 
   return (
     <ScreenLayout

@@ -16,52 +16,28 @@ import useDialog from '../hooks/useDialog';
 import useGoBack from '../hooks/useGoBack';
 import useMemberGate from '../hooks/useMemberGate';
 import useAttempt from '../hooks/useAttempt';
-import {createEraseJob, createLockJob} from '../nfc/jobs';
 
-const ACKNOWLEDGEMENT = '我已了解锁定后无法恢复';
-
-// The buttons change sides, so a double tap on the first dialog cancels.
-const LOCK_DIALOGS = [
-  {
-    title: '锁定这个标签？',
-    description: '请先确认标签上的内容就是你想永久保留的。',
-    buttons: [{label: '取消'}, {label: '锁定', value: true, variant: 'danger'}],
-  },
-  {
-    title: '最后确认',
-    description: '锁定不可逆。接下来靠近的标签将永远无法修改。',
-    buttons: [
-      {label: '永久锁定', value: true, variant: 'danger'},
-      {label: '再想想'},
-    ],
-  },
-];
-
+/** With `expectedUid` in its params, the tool accepts only that tag. */
 export default function ToolWarningScreen({navigation, route}) {
-  const {operation} = route.params;
-  const {icon, warning, points, supportedTags} = TOOLS[operation];
+  const {operation, expectedUid} = route.params;
+  const tool = TOOLS[operation];
+  const {icon, warning, points, supportedTags} = tool;
+  const {acknowledgement, alternative, dialogs = []} = tool;
   const attempt = useAttempt({onSuccessClose: useGoBack()});
   const runAsMember = useMemberGate();
   const showDialog = useDialog();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
-  const isLock = operation === 'lock';
 
-  async function lockTag() {
-    for (const dialog of LOCK_DIALOGS) {
+  async function continueTool() {
+    for (const dialog of dialogs) {
       if (!(await showDialog(dialog))) {
         return;
       }
     }
-    attempt.startJob(createLockJob());
-  }
-
-  function continueTool() {
-    if (isLock) {
-      lockTag();
-    } else if (operation === 'erase') {
-      attempt.startJob(createEraseJob());
+    if (tool.passwordFields) {
+      navigation.replace(ROUTES.passwordEntry, {operation, expectedUid});
     } else {
-      navigation.replace(ROUTES.passwordEntry, {operation});
+      tool.start(attempt, {expectedUid});
     }
   }
 
@@ -69,21 +45,21 @@ export default function ToolWarningScreen({navigation, route}) {
     <ScreenLayout
       footer={
         <>
-          {isLock && (
+          {acknowledgement && (
             <Checkbox
-              label={ACKNOWLEDGEMENT}
+              label={acknowledgement}
               color="error"
               isChecked={isAcknowledged}
               onChange={setIsAcknowledged}>
               <AppText style={styles.acknowledgement}>
-                {ACKNOWLEDGEMENT}
+                {acknowledgement}
               </AppText>
             </Checkbox>
           )}
           <AppButton
             label="继续"
-            variant={isLock || operation === 'erase' ? 'danger' : 'primary'}
-            isDisabled={isLock && !isAcknowledged}
+            variant={tool.isDestructive ? 'danger' : 'primary'}
+            isDisabled={Boolean(acknowledgement) && !isAcknowledged}
             onPress={() => runAsMember(continueTool)}
           />
         </>
@@ -93,12 +69,14 @@ export default function ToolWarningScreen({navigation, route}) {
         {points.map(point => (
           <IconLine key={point.text} {...point} />
         ))}
-        {isLock && (
+        {alternative && (
           <AppButton
-            label="改用密码保护"
+            label={alternative.label}
             variant="tonal"
             isCompact
-            onPress={() => navigation.setParams({operation: 'setPwd'})}
+            onPress={() =>
+              navigation.setParams({operation: alternative.operation})
+            }
           />
         )}
       </AppCard>

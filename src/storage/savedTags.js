@@ -90,6 +90,15 @@ export function createSavedTagRepository(database, crypto) {
     updateProtection: tagState =>
       database.write(connection => updateSavedProtection(connection, tagState)),
 
+    /** For a tag whose password change was interrupted, and may be unprotected. */
+    clearPasswordScope: uid =>
+      database.write(async connection => {
+        await connection.runAsync(
+          'UPDATE saved_tags SET password_scope = NULL WHERE uid = ?',
+          [uid],
+        );
+      }),
+
     recordInspection: (ids, result) =>
       database.write(connection => recordInspection(connection, ids, result)),
 

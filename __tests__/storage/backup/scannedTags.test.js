@@ -1,5 +1,4 @@
 import {SAMPLE_TAGS} from '../../../dev/sampleTags';
-import {createReadJob} from '../../../src/nfc/jobs';
 import {createScan} from '../../../src/nfc/scan';
 import {OLD_PASSWORD, createPhone} from '../../support/nfcPhone';
 import {importText, openTestStorage} from '../../support/storage';
@@ -7,11 +6,8 @@ import {importText, openTestStorage} from '../../support/storage';
 // Android reads every sample; iOS does not detect MIFARE Classic.
 function scanSample(tagId) {
   return createPhone('android', tagId)
-    .runSession(tag => createReadJob().run(tag, {password: OLD_PASSWORD}))
-    .then(
-      result => createScan({result}),
-      error => createScan({error}),
-    );
+    .runTask(tagHandle => tagHandle.inspect({password: OLD_PASSWORD}))
+    .then(createScan);
 }
 
 test.each(Object.keys(SAMPLE_TAGS))(

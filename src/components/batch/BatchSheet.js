@@ -2,7 +2,7 @@ import FailureView from '../nfc/FailureView';
 import Sheet from '../overlay/Sheet';
 import BatchPasswordForm from './BatchPasswordForm';
 
-function getRetryButtons({error, resume}) {
+function getRetryButtons({failure: {error, uid}, resume}) {
   switch (error.code) {
     case 'hasContent':
       return [
@@ -10,7 +10,7 @@ function getRetryButtons({error, resume}) {
         {
           label: '覆盖这个标签',
           variant: 'danger',
-          onPress: () => resume({overwriteUid: error.uid}),
+          onPress: () => resume({overwriteUid: uid}),
         },
       ];
     case 'authFailed':
@@ -26,10 +26,10 @@ function getRetryButtons({error, resume}) {
 
 /** Shows why a `writer` of useBatchWriter stopped. */
 export default function BatchSheet({writer}) {
-  const {job, error, isPasswordNeeded, resume, closeSheet} = writer;
+  const {failure, isPasswordNeeded, resume, closeSheet} = writer;
   return (
     <Sheet
-      isVisible={isPasswordNeeded || Boolean(error)}
+      isVisible={isPasswordNeeded || Boolean(failure)}
       isBackdropClosing={false}
       onClose={closeSheet}>
       {isPasswordNeeded && (
@@ -38,12 +38,13 @@ export default function BatchSheet({writer}) {
           onCancel={closeSheet}
         />
       )}
-      {error && (
+      {failure && (
         <FailureView
-          job={job}
-          error={error}
-          retries={getRetryButtons(writer)}
-          onClose={closeSheet}
+          attempt={{state: failure}}
+          buttons={[
+            ...getRetryButtons(writer),
+            {label: '关闭', onPress: closeSheet},
+          ]}
         />
       )}
     </Sheet>

@@ -1,32 +1,52 @@
 import {describeFailure} from '../../constants/nfcFailures';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useServices from '../../hooks/useServices';
+import {getUndoMessage} from '../../nfc/attempt';
+import {getRetries} from '../../nfc/retries';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
 import SegmentedBar from '../base/SegmentedBar';
 import StatusMessage from '../base/StatusMessage';
 
-/** `retries` holds button props; the first button is the main one. */
-export default function FailureView({job, error, retries, onClose}) {
-  const {nfc} = useServices();
-  const {icon, title, detail, advice} = describeFailure(error, job);
-  const {code, requiredBytes, availableBytes} = error;
-  useAnnouncement(title);
+const RETRY_BUTTONS = {
+  sameTag: {label: '重试'},
+  otherTag: {label: '换个标签重试'},
+  overwrite: {label: '仍要覆盖', variant: 'danger'},
+  newPassword: {label: '用新密码重试'},
+  oldPassword: {label: '用旧密码重试'},
+};
 
-  function getButtons() {
-    if (code === 'capacity' && job.isDraft) {
-      return [{label: '返回修改', onPress: onClose}, ...retries];
-    }
-    const closeButton = {label: '关闭', onPress: onClose};
-    if (code === 'disabled') {
-      const openSettings = () => {
-        onClose();
-        nfc.openSettings();
-      };
-      return [{label: '去打开 NFC', onPress: openSettings}, closeButton];
-    }
-    return [...retries, closeButton];
+/** Returns the props of each button; the first is the main one. */
+function getButtons({state, retryJob, undoJob, closeSheet}, nfc) {
+  const {job, error} = state;
+  const retryButtons = getRetries(state).map(({type, request}) => ({
+    ...RETRY_BUTTONS[type],
+    onPress: () => retryJob(request),
+  }));
+  if (error.code === 'capacity' && job.isDraft && !state.change) {
+    return [{label: '返回修改', onPress: closeSheet}, ...retryButtons];
   }
+  return [
+    error.code === 'disabled' && {
+      label: '去打开 NFC',
+      onPress: nfc.openSettings,
+    },
+    ...retryButtons,
+    getUndoMessage(state) && {
+      label: '恢复原来的内容',
+      icon: 'undo-variant',
+      onPress: undoJob,
+    },
+    {label: '关闭', onPress: closeSheet},
+  ].filter(Boolean);
+}
+
+/** `buttons` replaces the attempt's own retries. */
+export default function FailureView({attempt, buttons}) {
+  const {nfc} = useServices();
+  const {icon, title, detail, advice} = describeFailure(attempt.state);
+  const {code, requiredBytes, availableBytes} = attempt.state.error;
+  useAnnouncement(title);
 
   return (
     <>
@@ -51,7 +71,7 @@ export default function FailureView({job, error, retries, onClose}) {
           </AppText>
         </>
       )}
-      {getButtons().map((button, index) => (
+      {(buttons ?? getButtons(attempt, nfc)).map((button, index) => (
         <AppButton
           key={button.label}
           variant={index === 0 ? 'primary' : 'neutral'}

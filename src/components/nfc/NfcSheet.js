@@ -1,85 +1,48 @@
+import {useIsFocused} from '@react-navigation/native';
 import useServices from '../../hooks/useServices';
-import {createPasswordAttempt, getRetries} from '../../nfc/retries';
+import {NFC_STEP} from '../../nfc';
+import {ATTEMPT_PHASE} from '../../nfc/attempt';
 import Sheet from '../overlay/Sheet';
 import FailureView from './FailureView';
 import PasswordPrompt from './PasswordPrompt';
 import ProgressView from './ProgressView';
 import SuccessView from './SuccessView';
 
-const RETRY_LABELS = {
-  sameTag: '重试',
-  otherTag: '换个标签重试',
-  newPassword: '用新密码重试',
-  oldPassword: '用旧密码重试',
+const VIEWS = {
+  [ATTEMPT_PHASE.RUNNING]: ProgressView,
+  [ATTEMPT_PHASE.PASSWORD_PROMPT]: PasswordPrompt,
+  [ATTEMPT_PHASE.FAILED]: FailureView,
+  [ATTEMPT_PHASE.DONE]: SuccessView,
 };
 
-function renderOutcome(session) {
-  const {job, result, error, retryJob, undoJob, closeSheet} = session;
-  if (result) {
-    return (
-      <SuccessView
-        job={job}
-        result={result}
-        onUndo={undoJob}
-        onClose={closeSheet}
-      />
-    );
-  }
-  if (['passwordRequired', 'authFailed'].includes(error.code)) {
-    return (
-      <PasswordPrompt
-        job={job}
-        error={error}
-        onSubmit={password =>
-          retryJob(createPasswordAttempt(session, password))
-        }
-        onClose={closeSheet}
-      />
-    );
-  }
-  const retries = getRetries(session).map(({type, attempt}) => ({
-    label: RETRY_LABELS[type],
-    onPress: () => retryJob(attempt),
-  }));
-  return (
-    <FailureView
-      job={job}
-      error={error}
-      retries={retries}
-      onClose={closeSheet}
-    />
-  );
-}
-
-/** Shows a `session` of useAttempt. On iOS the system sheet shows the progress. */
-export default function NfcSheet({attempt: session}) {
+/**
+ * Shows an `attempt` of useAttempt. `views` replaces the component of a phase,
+ * or hides that phase with null.
+ */
+export default function NfcSheet({attempt, views}) {
   const {platform} = useServices();
-  const {job, result, error, step, isCancellable} = session;
-  const hasOutcome = Boolean(result ?? error);
-  const isProgressVisible = Boolean(job) && !hasOutcome && platform !== 'ios';
+  // A sheet is drawn above the navigator, where it would cover the Paywall.
+  const isFocused = useIsFocused();
+  const {state, step, isCancellable} = attempt;
+  const PhaseView = {...VIEWS, ...views}[state.phase];
+  const isRunning = state.phase === ATTEMPT_PHASE.RUNNING;
+  const isSystemSheetShown =
+    isRunning && platform === 'ios' && step !== NFC_STEP.STARTING;
 
   function handleClose() {
-    if (hasOutcome) {
-      session.closeSheet();
+    if (!isRunning) {
+      attempt.closeSheet();
     } else if (isCancellable) {
-      session.cancelJob();
+      attempt.cancelJob();
     }
   }
 
   return (
     <Sheet
-      isVisible={hasOutcome || isProgressVisible}
+      isVisible={Boolean(PhaseView) && isFocused && !isSystemSheetShown}
       isBackdropClosing={false}
       onClose={handleClose}>
-      {hasOutcome && renderOutcome(session)}
-      {isProgressVisible && (
-        <ProgressView
-          job={job}
-          step={step}
-          isCancellable={isCancellable}
-          onCancel={handleClose}
-        />
-      )}
+      {PhaseView && <PhaseView attempt={attempt} />}
     </Sheet>
   );
 }

@@ -4,29 +4,30 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import StatusMessage from '../base/StatusMessage';
 import PasswordForm from './PasswordForm';
 
-function describePrompt(error, job) {
-  if (error.code === 'authFailed') {
-    const {icon, title, advice} = describeFailure(error, job);
+function describePrompt(state) {
+  if (state.error.code === 'authFailed') {
+    const {icon, title, advice} = describeFailure(state);
     return {icon, tone: 'error', title, description: advice};
   }
   return {
     icon: 'key-outline',
-    title: job.operation === 'setPwd' ? '请先输入旧密码' : '这个标签需要密码',
+    title:
+      state.job.operation === 'setPwd' ? '请先输入旧密码' : '这个标签需要密码',
     description: '输入后，请再靠近同一个标签。',
   };
 }
 
 /** Asks for the tag's current password after `passwordRequired` or `authFailed`. */
-export default function PasswordPrompt({job, error, onSubmit, onClose}) {
-  const message = describePrompt(error, job);
+export default function PasswordPrompt({attempt}) {
+  const message = describePrompt(attempt.state);
   useAnnouncement(message.title);
   return (
     <>
       <StatusMessage {...message} />
       <PasswordForm
         fields={CURRENT_PASSWORD_FIELDS}
-        onSubmit={onSubmit}
-        onCancel={onClose}
+        onSubmit={attempt.submitPassword}
+        onCancel={attempt.closeSheet}
       />
     </>
   );

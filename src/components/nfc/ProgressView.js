@@ -2,16 +2,17 @@ import AppButton from '../base/AppButton';
 import StepIndicator from './StepIndicator';
 import StepMessage from './StepMessage';
 
-export default function ProgressView({job, step, isCancellable, onCancel}) {
+export default function ProgressView({attempt}) {
+  const {state, step, isCancellable, cancelJob} = attempt;
   return (
     <>
-      <StepMessage job={job} step={step} />
-      {job.operation !== 'read' && <StepIndicator step={step} />}
+      <StepMessage job={state.job} step={step} />
+      {state.job.operation !== 'read' && <StepIndicator step={step} />}
       <AppButton
         label="取消"
         variant="neutral"
         isDisabled={!isCancellable}
-        onPress={onCancel}
+        onPress={cancelJob}
       />
     </>
   );

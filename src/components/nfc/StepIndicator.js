@@ -5,8 +5,9 @@ import AppIcon from '../base/AppIcon';
 import AppText from '../base/AppText';
 import Row from '../base/Row';
 
-const LABELS = ['等待', '写入', '校验', '完成'];
+const LABELS = ['等待', '写入', '核对', '完成'];
 const STEP_INDEXES = {
+  [NFC_STEP.STARTING]: 0,
   [NFC_STEP.WAITING]: 0,
   [NFC_STEP.READING]: 0,
   [NFC_STEP.WRITING]: 1,
