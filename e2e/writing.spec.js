@@ -74,7 +74,7 @@ for (const platform of ['ios', 'android']) {
       await phone.tap('继续');
       await phone.enterText('当前密码', '00000000');
       await phone.tap('移除密码');
-      await phone.expectText('密码错误');
+      await phone.expectText('密码没有通过');
       await phone.enterText('当前密码', PASSWORD);
       await phone.tap('继续');
       await phone.expectText('密码已移除');

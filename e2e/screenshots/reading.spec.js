@@ -81,7 +81,7 @@ test('a read-protected tag', async ({phone, capture}) => {
   await capture('password-prompt', '这个标签需要密码');
   await phone.enterText('当前密码', '00000000');
   await phone.tap('继续');
-  await capture('password-wrong', '密码错误');
+  await capture('password-wrong', '密码没有通过');
   await phone.enterText('当前密码', '1234abcd');
   await phone.tap('继续');
   await capture('result-protected', '读写需密码');

@@ -77,7 +77,7 @@ test('the composer and the write sheet', async ({phone, capture}) => {
   await phone.tap('选择林小橙', 'checkbox');
   await phone.setPanel({tagId: 'faultyMemory'});
   await phone.tap('写入');
-  await capture('write-mismatch', '校验不一致');
+  await capture('write-mismatch', '核对不一致');
 });
 
 test('a batch', async ({phone, capture}) => {

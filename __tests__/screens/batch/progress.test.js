@@ -180,7 +180,7 @@ describe('the batch password', () => {
     await advanceTime(RECONNECT_DELAY_MS);
     replaceTag(phone, {password: SAMPLE_PASSWORD});
     await presentTagAndTap(phone, 'url', '重试');
-    expectText('密码错误');
+    expectText('密码没有通过');
     await tap('关闭');
 
     await presentTagAndTap(phone, 'blank215', '继续写入');

@@ -27,7 +27,7 @@ import {
 } from '../../support/writingDevice';
 
 const UNCHANGED_STEPS = ['准备写入', '正在读取'];
-const CHANGED_STEPS = ['正在写入', '正在校验'];
+const CHANGED_STEPS = ['正在写入', '正在核对'];
 
 async function writeUntilStep(stepTitle) {
   const phone = await launchComposer([LINK], {tagId: 'url'});

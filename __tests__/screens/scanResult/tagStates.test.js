@@ -146,7 +146,7 @@ describe('a read-protected tag', () => {
 
     await submitPassword('00000000');
 
-    expectText('密码错误');
+    expectText('密码没有通过');
     expect(getButton('继续')).toBeOnTheScreen();
   });
 });

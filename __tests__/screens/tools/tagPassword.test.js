@@ -93,7 +93,7 @@ describe('a write to a protected tag', () => {
 
     await answerPasswordPrompt('00000000');
 
-    expectText('密码错误');
+    expectText('密码没有通过');
     expect(passwords).toEqual(['00000000']);
   });
 

@@ -69,7 +69,7 @@ describe('a failed write', () => {
   test('with a different read-back says that the content may be incomplete', async () => {
     await writeToTag('faultyMemory', {records: [LONG_TEXT]});
 
-    expectText('校验不一致');
+    expectText('核对不一致');
     expectText(/标签内容可能不完整/);
   });
 
