@@ -86,7 +86,8 @@ describe.each(
     'drafts.setSelected': () => storage.drafts.setSelected(draftId, false),
     'drafts.move': () => storage.drafts.move(draftId, 1),
     'entitlement.save': () => storage.entitlement.save(ENTITLEMENT),
-    'operationLog.add': () => storage.operationLog.add({op: 'read', result: 'ok'}),
+    'operationLog.add': () =>
+      storage.operationLog.add({op: 'read', result: 'ok'}),
     'batch.start': () => storage.batch.start(PLAN),
     'batch.assignTag': () => storage.batch.assignTag('03', 1),
     'batch.finishTag': () =>

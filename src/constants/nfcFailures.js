@@ -6,10 +6,27 @@ const INCOMPATIBLE_REASONS = {
   unformatted:
     '这个标签还没有格式化，iPhone 无法为它格式化。用安卓手机写入一次后即可使用。',
   notNdef: '它可能是门禁卡、公交卡或银行卡。请换用 NTAG 等可写入的标签。',
-  passwordUnsupported:
-    '只有 NTAG213、NTAG215 和 NTAG216 支持密码，这个芯片不是这些型号，或没有报告型号。',
+  protected:
+    '它有橙签不支持的保护。请用设置保护的那个应用先解除，或换一个标签。',
+  blank: '它还是空白的，锁定后就再也无法使用。请先写入内容。',
   lockUnsupported: '这个标签不支持锁定。',
+  lockBitsFrozen: '其他应用冻结了它的锁定设置，它无法再被完整锁定。',
+  passwordUnsupported:
+    '这种芯片不支持密码。请换用 NTAG213、NTAG215、NTAG216 或它们的兼容芯片。',
+  tagLocked: '它已被锁定，内容无法再改动，也不能再设置密码。',
+  protectionIneffective:
+    '这种芯片设了密码仍能被改写，起不到保护作用。请换一个标签。',
+  readProtectionIneffective:
+    '这种芯片挡不住读取。请把保护范围改为“仅写入”，或换一个标签。',
   noUid: '这个标签没有固定的序列号，批量写入无法区分它。',
+};
+
+const INCOMPATIBLE_TITLES = {
+  protected: '标签受到保护',
+  blank: '空白标签不能锁定',
+  tagLocked: '标签已锁定',
+  protectionIneffective: '密码没有起作用',
+  readProtectionIneffective: '密码没有起作用',
 };
 
 const INTERRUPTED_ADVICE = {
@@ -44,7 +61,9 @@ function describeChange(state) {
     return INTERRUPTED_ADVICE[job.operation];
   }
   if (error.isRestored) {
-    return '已恢复原来的内容。';
+    return job.operation === 'setPwd'
+      ? '标签已恢复原样。'
+      : '已恢复原来的内容。';
   }
   // Android learns a tag's capacity only by formatting it.
   return error.code === 'capacity'
@@ -74,7 +93,7 @@ const FAILURES = {
   },
   incompatible: state => ({
     icon: 'tag-off-outline',
-    title: '标签不兼容',
+    title: INCOMPATIBLE_TITLES[state.error.reason] ?? '标签不兼容',
     advice:
       describeChange(state) +
       (INCOMPATIBLE_REASONS[state.error.reason] ?? '请换一个标签。'),
@@ -87,7 +106,7 @@ const FAILURES = {
   configLocked: state => ({
     icon: 'cog-off-outline',
     title: '密码设置已被冻结',
-    advice: `${describeChange(state)}其他应用永久冻结了这个标签的配置，密码无法再设置或移除。`,
+    advice: `${describeChange(state)}这个标签的设置已被永久冻结，密码无法再设置或移除。`,
   }),
   contentChanged: () => ({
     icon: 'file-replace-outline',

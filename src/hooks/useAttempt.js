@@ -1,11 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
-import {showErrorToast} from '../actions/toast';
-import {describeFailure} from '../constants/nfcFailures';
 import {
   ATTEMPT_PHASE,
   IDLE_ATTEMPT,
-  isInterruption,
   reduceAttempt,
   requiresMembership,
 } from '../nfc/attempt';
@@ -36,7 +32,6 @@ import useNfcRunner from './useNfcRunner';
  * @returns {Attempt}
  */
 export default function useAttempt({onSettle, onSuccessClose} = {}) {
-  const navigation = useNavigation();
   const {runAttempt, ...runner} = useNfcRunner();
   const {runTask} = useExclusiveTask();
   const runAsMember = useMemberGate();
@@ -45,10 +40,6 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
   async function runUntilSettled(runningState) {
     setState(runningState);
     const settledState = await runAttempt(runningState);
-    if (isInterruption(settledState) && !navigation.isFocused()) {
-      const {title} = describeFailure(settledState);
-      showErrorToast(`${title}，请重新操作这个标签`);
-    }
     const isHandled =
       settledState !== runningState.fallback &&
       (await onSettle?.(settledState));

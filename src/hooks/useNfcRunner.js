@@ -1,8 +1,9 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useRef, useState} from 'react';
+import {showErrorToast} from '../actions/toast';
 import {describeSheetResult, getSheetMessage} from '../constants/systemSheet';
 import {NFC_STEP} from '../nfc';
-import {reduceAttempt} from '../nfc/attempt';
+import {isInterruption, reduceAttempt} from '../nfc/attempt';
 import {reportOutcome} from '../nfc/reportOutcome';
 import useServices from './useServices';
 
@@ -17,6 +18,7 @@ const CANCELLABLE_STEPS = [
  * takes a running AttemptState and resolves to the settled one.
  */
 export default function useNfcRunner() {
+  const navigation = useNavigation();
   const services = useServices();
   const {nfc, actions} = services;
   const [step, setStep] = useState(NFC_STEP.WAITING);
@@ -28,9 +30,11 @@ export default function useNfcRunner() {
   async function runAttempt(state) {
     controllerRef.current = new AbortController();
     setStep(NFC_STEP.WAITING);
+    const isSeries = Boolean(state.job.runSeries);
     const session = nfc.openSession({
       signal: controllerRef.current.signal,
-      isSeries: Boolean(state.job.runSeries),
+      isSeries,
+      isSingleRead: state.job.isFree && !isSeries,
     });
     const releaseWakeLock = actions.keepScreenAwake();
 
@@ -45,10 +49,13 @@ export default function useNfcRunner() {
         },
       );
       reportOutcome(services, job, outcome);
+      if (isInterruption(outcome) && !navigation.isFocused()) {
+        showErrorToast('连接中断，请重新操作这个标签');
+      }
       return outcome;
     }
 
-    const outcome = await (state.job.runSeries
+    const outcome = await (isSeries
       ? state.job.runSeries(runContact, state.request)
       : runContact(state.job, state.request));
     const settledState = reduceAttempt(state, {type: 'settle', outcome});

@@ -44,11 +44,12 @@ const INTERRUPTION_CODES = ['lost', 'verifyFailed', 'unexpected'];
 
 /** Whether `outcome` left its tag half changed. */
 export function isInterruption({isTagChanged, error}) {
-  return (
-    isTagChanged &&
-    INTERRUPTION_CODES.includes(error?.code) &&
-    !error.isRestored
-  );
+  if (!isTagChanged || !error) {
+    return false;
+  }
+  return error.isRestored === undefined
+    ? INTERRUPTION_CODES.includes(error.code)
+    : !error.isRestored;
 }
 
 export function hasUnfinishedChange({change}) {

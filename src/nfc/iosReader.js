@@ -19,7 +19,7 @@ const POLL_INTERVAL_MS = 300;
 /** Returns the Core NFC reader, which keeps one system sheet open across contacts. */
 export function createIosReader(nfcLibrary) {
   const {default: manager, NfcError, NfcEvents, NfcTech} = nfcLibrary;
-  // {deadline, pendingPoll, onSystemClose}, or null while no sheet is open.
+  // {closingTime, pendingPoll, onSystemClose}, or null while no sheet is open.
   let sheet = null;
   let closedTime = -Infinity;
   let alertMessage = '';
@@ -44,9 +44,9 @@ export function createIosReader(nfcLibrary) {
     polledSheet.pendingPoll = requestPromise.then(() => {
       const now = performance.now();
       polledSheet.pendingPoll = null;
-      polledSheet.deadline = Math.min(
-        polledSheet.deadline,
-        now + CONNECTION_LIMIT_MS - WRITE_RESERVE_MS,
+      polledSheet.closingTime = Math.min(
+        polledSheet.closingTime,
+        now + CONNECTION_LIMIT_MS,
       );
       return now - startTime;
     });
@@ -54,8 +54,7 @@ export function createIosReader(nfcLibrary) {
   }
 
   function openSheet(onSystemClose) {
-    const deadline = performance.now() + SHEET_LIMIT_MS - WRITE_RESERVE_MS;
-    sheet = {deadline, onSystemClose};
+    sheet = {closingTime: performance.now() + SHEET_LIMIT_MS, onSystemClose};
     // On iOS, Ndef matches a tag of any family, formatted or not.
     return trackPoll(manager.requestTechnology([NfcTech.Ndef], {alertMessage}));
   }
@@ -96,22 +95,29 @@ export function createIosReader(nfcLibrary) {
     }
   }
 
-  /** Resolves to the poll's duration, or to undefined at the sheet's deadline. */
-  async function pollForTag(contact, onSystemClose) {
+  /** Returns how much longer the open sheet accepts a tag. */
+  function getRemainingMs({isSingleRead}) {
+    const reserveMs = isSingleRead ? 0 : WRITE_RESERVE_MS;
+    return sheet.closingTime - reserveMs - performance.now();
+  }
+
+  /** Resolves to the poll's duration, or to undefined when no time remains. */
+  async function pollForTag(contact, options) {
     if (!sheet) {
       await waitForSheetGap(contact);
     }
     contact.setStep(NFC_STEP.WAITING);
-    const poll = sheet ? restartPolling() : openSheet(onSystemClose);
-    const timeoutMs = sheet.deadline - performance.now();
+    const poll = sheet ? restartPolling() : openSheet(options.onSystemClose);
+    const timeoutMs = getRemainingMs(options);
     return contact.callLibrary(() => raceTimeout(poll, timeoutMs));
   }
 
   /** @returns {Promise<import('./tagHandle').TagLink>} */
-  async function findTag(contact, {isSeries, skippedUid, onSystemClose}) {
+  async function findTag(contact, options) {
+    const {isSeries, skippedUid} = options;
     for (;;) {
       contact.assertActive();
-      if (sheet && performance.now() >= sheet.deadline) {
+      if (sheet && getRemainingMs(options) <= 0) {
         if (!isSeries) {
           throw createError(
             'timeout',
@@ -120,7 +126,7 @@ export function createIosReader(nfcLibrary) {
         }
         await release();
       }
-      const pollDurationMs = await pollForTag(contact, onSystemClose);
+      const pollDurationMs = await pollForTag(contact, options);
       if (pollDurationMs !== undefined) {
         const tagInfo = await getIosTagInfo(nfcLibrary, contact);
         const isUnmoved = pollDurationMs < UNMOVED_TAG_POLL_MS;

@@ -53,8 +53,9 @@ function watchExits({appState, watchAvailability, signal}, onExit) {
 }
 
 /**
- * Returns `openSession({signal, isSeries})`, which gives a Session. A series
- * serves several tags in turn. A new session waits for the previous one's release.
+ * Returns `openSession({signal, isSeries, isSingleRead})`, which gives a Session.
+ * A series serves several tags in turn. A single read accepts its tag until the
+ * last moment. A new session waits for the previous one's release.
  */
 export function createSessionOpener(services) {
   const {nfcLibrary, platform, getAvailability} = services;
@@ -64,7 +65,7 @@ export function createSessionOpener(services) {
   let latestRelease = Promise.resolve();
   let openSessionCount = 0;
 
-  return function openSession({signal, isSeries = false} = {}) {
+  return function openSession({signal, isSeries, isSingleRead} = {}) {
     const previousRelease = latestRelease;
     let resolveRelease;
     latestRelease = new Promise(resolve => {
@@ -90,6 +91,7 @@ export function createSessionOpener(services) {
       await previousRelease;
       const link = await reader.findTag(activeContact, {
         isSeries,
+        isSingleRead,
         skippedUid,
         onSystemClose: exit,
       });

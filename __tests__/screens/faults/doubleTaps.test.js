@@ -31,16 +31,20 @@ test('a double tap on Write starts one NFC session', async () => {
 });
 
 test.each([
-  ['换个标签重试', 'readOnly'],
-  ['撤销，恢复原来的内容', 'url'],
-])('a double tap on %s starts one NFC session', async (label, tagId) => {
-  const phone = await launchComposer([LINK], {tagId});
-  await tap('写入');
+  ['换个标签重试', 'readOnly', 'blank213'],
+  ['撤销，恢复原来的内容', 'url', 'url'],
+])(
+  'a double tap on %s starts one NFC session',
+  async (label, tagId, nextTagId) => {
+    const phone = await launchComposer([LINK], {tagId});
+    await tap('写入');
+    phone.device.updateSettings({tagId: nextTagId});
 
-  await doubleTap(label);
+    await doubleTap(label);
 
-  expect(getContactCount(phone)).toBe(2);
-});
+    expect(phone.getEvents('haptic')).toHaveLength(2);
+  },
+);
 
 test('a double tap in the password prompt sends the password once', async () => {
   const phone = await launchComposer([LINK], {tagId: 'passwordWritesOnly'});

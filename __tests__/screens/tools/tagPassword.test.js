@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {Buffer} from 'buffer';
+import {createType2Tag} from '../../../dev/tags/type2Tag';
 import {DATABASE_NAME} from '../../../src/storage/database';
 import {advanceTime, tap, enterText} from '../../support/app';
 import {expectText} from '../../support/assertions';
@@ -103,21 +104,30 @@ describe('a write to a protected tag', () => {
     phone.device.updateSettings({tagId: 'passwordWholeTag'});
 
     await answerPasswordPrompt(SAMPLE_PASSWORD);
-    await tap('重试');
+    const retryPasswords = recordPasswords(phone, 'configLocked');
+    await presentTagAndTap(phone, 'configLocked', '重试');
 
     expectText('不是同一个标签');
-    expect(passwords).toEqual([]);
+    expect([...passwords, ...retryPasswords]).toEqual([]);
   });
 
   test('drops the password when the user moves on to another tag', async () => {
     const phone = await launchComposer([createText('a'.repeat(600))], {
       tagId: 'passwordWholeTag',
     });
+    phone.simulator.setTag(
+      'protected216',
+      createType2Tag({
+        chipName: 'ntag216',
+        uid: '04AABBCCDDEE80',
+        password: SAMPLE_PASSWORD,
+      }),
+    );
     await tap('写入');
     await answerPasswordPrompt(SAMPLE_PASSWORD);
-    const passwords = recordPasswords(phone, 'passwordWholeTag');
+    const passwords = recordPasswords(phone, 'protected216');
 
-    await tap('换个标签重试');
+    await presentTagAndTap(phone, 'protected216', '换个标签重试');
 
     expectText('这个标签需要密码');
     expect(passwords).toEqual([]);
@@ -151,7 +161,7 @@ describe('an interrupted password change', () => {
     const passwords = recordPasswords(phone, 'passwordWholeTag');
 
     await presentTagAndTap(phone, 'passwordWholeTag', '用新密码重试');
-    await tap('用旧密码重试');
+    await presentTagAndTap(phone, 'url', '用旧密码重试');
 
     expectText('不是同一个标签');
     expect(passwords).toEqual([]);
