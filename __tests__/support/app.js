@@ -18,7 +18,7 @@ const METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
   insets: {top: 47, right: 0, bottom: 34, left: 0},
 };
-// Longer than any transition, and than the pause between two NFC sessions.
+// Longer than any transition.
 const SETTLE_DELAY_MS = 1100;
 
 /** Advances the fake clock and lets promises and renders finish. */
@@ -100,6 +100,10 @@ export function getButton(name) {
 export async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, {name}));
   await advanceTime();
+  // iOS opens its next NFC sheet only 2 s after the previous one.
+  if (IS_IOS && screen.queryByText('正在启动 NFC')) {
+    await advanceTime();
+  }
 }
 
 /** Presses a button twice before the app can render again. */
