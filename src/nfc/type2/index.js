@@ -19,10 +19,6 @@ export function writeTag(connection, messageBytes, options) {
   return openType2Tag(connection, options).write(messageBytes, options);
 }
 
-export function eraseTag(connection, options) {
-  return writeTag(connection, new Uint8Array(0), options);
-}
-
 export function lockTag(connection, options) {
   return openType2Tag(connection, options).lock(options);
 }

@@ -98,10 +98,8 @@ export function openType2Tag(connection, {onProgress} = {}) {
       }
     },
 
-    write: (messageBytes, {password, onBeforeWrite} = {}) =>
-      runChange(password, () =>
-        writeTag(contact, messageBytes, password, onBeforeWrite),
-      ),
+    write: (messageBytes, {password} = {}) =>
+      runChange(password, () => writeTag(contact, messageBytes, password)),
 
     lock: ({password} = {}) =>
       runChange(password, () => lockTag(contact, password)),

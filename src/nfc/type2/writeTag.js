@@ -70,7 +70,7 @@ async function restorePages(memory, undoWrites) {
  * @param {Uint8Array} messageBytes Empty to erase.
  * @param {Uint8Array} [password]
  */
-export async function writeTag(contact, messageBytes, password, onBeforeWrite) {
+export async function writeTag(contact, messageBytes, password) {
   const {uid, chip, memory} = contact;
   const inspection = await inspectTag(contact);
   const {state, config} = inspection;
@@ -78,7 +78,6 @@ export async function writeTag(contact, messageBytes, password, onBeforeWrite) {
   const area = await findWriteArea(contact, inspection, messageBytes);
   assertWritable({...state, availableBytes: area.availableBytes}, messageBytes);
   await authorizeWrite(contact, inspection, password);
-  await onBeforeWrite?.(state);
 
   if (config?.mirror) {
     // The mirror would corrupt the new message, and hides the stored bytes.
