@@ -20,13 +20,16 @@ const DEFAULT_SETTINGS = {
   pickedFile: null,
   // iOS's NFC sheet: {message, status}, or null while it is closed.
   systemSheet: null,
-  // A mode of billing.fake.js.
+  // docs/membership.md lists the values of the store's settings.
   billingMode: 'succeed',
-  // The store account's purchase: 'none', 'active', 'expired', 'pending' or
-  // 'several'.
+  // The state and the plan of the store account's purchase.
   storePurchase: 'none',
+  storeProductId: 'yearly',
   // Whether this install has bought or restored that purchase.
   isPurchaseSynced: false,
+  isWifiWithoutInternet: false,
+  // How far the phone's clock is ahead of the store's.
+  clockOffsetMs: 0,
 };
 
 /**

@@ -2,9 +2,15 @@
 export function createNetwork(device) {
   return {
     async getNetworkStateAsync() {
-      const isConnected = !device.settings.isAirplaneMode;
-      const type = isConnected ? 'WIFI' : 'NONE';
-      return {type, isConnected, isInternetReachable: isConnected};
+      const {platform, isAirplaneMode, isWifiWithoutInternet} = device.settings;
+      const isConnected = !isAirplaneMode;
+      // Only Android checks that the network leads to the internet.
+      const isUnvalidated = platform === 'android' && isWifiWithoutInternet;
+      return {
+        type: isConnected ? 'WIFI' : 'NONE',
+        isConnected,
+        isInternetReachable: isConnected && !isUnvalidated,
+      };
     },
   };
 }

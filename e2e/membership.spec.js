@@ -1,4 +1,4 @@
-const {test} = require('./support/fixtures');
+const {expect, test} = require('./support/fixtures');
 
 test('a purchase continues the write that opened the Paywall', async ({
   phone,
@@ -26,3 +26,17 @@ test('acceptance check 11: Restore after a reinstall makes the membership active
 
   await phone.expectText('会员有效');
 });
+
+for (const screenSize of ['320×568', '390×844']) {
+  test(`the Paywall shows both plans without scrolling at ${screenSize}`, async ({
+    phone,
+  }) => {
+    await phone.launch({screenSize});
+
+    await phone.tap('写入');
+
+    for (const name of [/^年度会员/, /^每周会员/]) {
+      await expect(phone.getControl('radio', name)).toBeInViewport({ratio: 1});
+    }
+  });
+}

@@ -29,6 +29,7 @@ export async function createServices(libraries, {onProgress}) {
   const storage = await openStorage(libraries, {onProgress});
   const actions = createActions(libraries);
   const membership = createMembership({
+    appState,
     billing,
     network,
     entitlementRepository: storage.entitlement,
@@ -40,7 +41,6 @@ export async function createServices(libraries, {onProgress}) {
   appState.addEventListener('change', state => {
     if (state === 'active') {
       actions.deleteExpiredFiles();
-      membership.refresh();
     }
   });
 

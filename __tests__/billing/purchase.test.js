@@ -1,175 +1,184 @@
-import {createMembership} from '../../src/billing';
+import {SLOW_DELAY_MS} from '../../dev/store/connection';
 import {createEntitlement} from '../../src/billing/entitlement';
+import {waitMs} from '../../src/utils/timers';
+import {DAY_MS, skipTime} from '../support/clock';
 import {
   createTestMembership,
-  createWeeklyEntitlement,
-  DAY_MS,
+  PLATFORMS,
+  WEEKLY_MEMBER,
 } from '../support/createTestMembership';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-describe('getProducts', () => {
-  test('lists both plans with prices', async () => {
-    const {membership} = await createTestMembership();
-    expect(await membership.getProducts()).toEqual([
-      {productId: 'weekly', price: expect.any(String)},
-      {productId: 'yearly', price: expect.any(String)},
-    ]);
+async function startPendingPurchase(platform) {
+  const context = await createTestMembership({
+    platform,
+    billingMode: 'pending',
   });
+  await context.membership.purchase('yearly');
+  return context;
+}
 
-  test('lists nothing without a store', async () => {
-    const {membership} = await createTestMembership({billingMode: 'noStore'});
-    expect(await membership.getProducts()).toEqual([]);
-  });
+describe.each(PLATFORMS)('on %s', platform => {
+  describe('a purchase', () => {
+    test('activates the chosen plan', async () => {
+      const {membership} = await createTestMembership({platform});
 
-  test('rejects when the store is unreachable', async () => {
-    const {membership} = await createTestMembership({
-      billingMode: 'unreachable',
+      expect(await membership.purchase('weekly')).toBe('active');
+      expect(membership.getSnapshot()).toMatchObject({
+        status: 'active',
+        productId: 'weekly',
+      });
     });
-    await expect(membership.getProducts()).rejects.toMatchObject({
-      code: 'unavailable',
+
+    test('outlives a restart without the store', async () => {
+      const {membership, device, restartApp} = await createTestMembership({
+        platform,
+      });
+      await membership.purchase('yearly');
+      device.updateSettings({billingMode: 'unreachable'});
+
+      expect((await restartApp()).isMember()).toBe(true);
     });
-  });
-});
 
-describe('purchase', () => {
-  test('activates the chosen plan', async () => {
-    const {membership} = await createTestMembership();
-    expect(await membership.purchase('weekly')).toBe('active');
-    expect(membership.getSnapshot()).toMatchObject({
-      status: 'active',
-      productId: 'weekly',
+    test.each([
+      ['cancel', 'cancelled'],
+      ['refuse', 'refused'],
+      ['unreachable', 'unavailable'],
+      ['pending', 'pending'],
+    ])(
+      'in mode %s gives %s and no membership',
+      async (billingMode, outcome) => {
+        const {membership} = await createTestMembership({
+          platform,
+          billingMode,
+        });
+
+        expect(await membership.purchase('weekly')).toBe(outcome);
+        expect(membership.isMember()).toBe(false);
+      },
+    );
+
+    test('by a subscriber of the other plan gives restored', async () => {
+      const {membership} = await createTestMembership({
+        platform,
+        ...WEEKLY_MEMBER,
+      });
+
+      expect(await membership.purchase('yearly')).toBe('restored');
     });
-  });
 
-  test('survives a restart', async () => {
-    const {membership, dependencies} = await createTestMembership();
-    await membership.purchase('yearly');
-    const restartedMembership = createMembership(dependencies);
-    await restartedMembership.load();
-    expect(restartedMembership.isMember()).toBe(true);
-  });
+    test('renews a membership that has expired', async () => {
+      const {membership} = await createTestMembership({
+        platform,
+        ...WEEKLY_MEMBER,
+        storePurchase: 'expired',
+      });
 
-  test.each([
-    ['cancel', 'cancelled'],
-    ['refuse', 'refused'],
-    ['unreachable', 'unavailable'],
-    ['noStore', 'unavailable'],
-    ['pending', 'pending'],
-  ])('in mode %s gives %s and no membership', async (billingMode, outcome) => {
-    const {membership} = await createTestMembership({billingMode});
-    expect(await membership.purchase('weekly')).toBe(outcome);
-    expect(membership.isMember()).toBe(false);
-  });
-
-  test('completes after a slow answer', async () => {
-    const {membership} = await createTestMembership({billingMode: 'slow'});
-    const request = membership.purchase('weekly');
-    await jest.advanceTimersByTimeAsync(3000);
-    expect(await request).toBe('active');
-  });
-
-  test('activates when a pending purchase is approved', async () => {
-    const {membership, device} = await createTestMembership({
-      billingMode: 'pending',
+      expect(await membership.purchase('weekly')).toBe('active');
     });
-    await membership.purchase('weekly');
-    device.updateSettings({storePurchase: 'active'});
-    await jest.runAllTimersAsync();
-    expect(membership.isMember()).toBe(true);
-  });
 
-  test('stays active when the cache write fails', async () => {
-    const {membership, entitlementRepository} = await createTestMembership();
-    entitlementRepository.save = () => Promise.reject(new Error('Disk full.'));
-    expect(await membership.purchase('weekly')).toBe('active');
-    expect(membership.isMember()).toBe(true);
-  });
+    test('stays active when the cache write fails', async () => {
+      const {membership, entitlementRepository} = await createTestMembership({
+        platform,
+      });
+      entitlementRepository.save = () =>
+        Promise.reject(new Error('Disk full.'));
 
-  test('is not undone by the late answer to an earlier refresh', async () => {
-    const {membership, billing} = await createTestMembership();
-    billing.getEntitlement = () =>
-      new Promise(resolve => setTimeout(resolve, 1000, createEntitlement()));
-    membership.refresh();
-    await membership.purchase('weekly');
-    await jest.runAllTimersAsync();
-    expect(membership.isMember()).toBe(true);
-  });
-});
+      await membership.purchase('weekly');
 
-describe('restore', () => {
-  test('is needed to find an earlier purchase after a reinstall', async () => {
-    const {membership} = await createTestMembership({storePurchase: 'active'});
-    await membership.refresh();
-    expect(membership.isMember()).toBe(false);
-    await membership.restore();
-    expect(membership.isMember()).toBe(true);
-  });
-
-  test.each([
-    ['active', 'restored', 'active'],
-    ['none', 'none', 'never'],
-    ['pending', 'none', 'never'],
-    ['expired', 'expired', 'expired'],
-  ])(
-    'with store purchase %s gives %s',
-    async (storePurchase, outcome, status) => {
-      const {membership} = await createTestMembership({storePurchase});
-      expect(await membership.restore()).toBe(outcome);
-      expect(membership.getSnapshot().status).toBe(status);
-    },
-  );
-
-  test('takes the active purchase that ends last', async () => {
-    const {membership} = await createTestMembership({storePurchase: 'several'});
-    await membership.restore();
-    expect(membership.getSnapshot().productId).toBe('yearly');
-  });
-
-  test.each([
-    ['cancel', 'cancelled'],
-    ['unreachable', 'unavailable'],
-  ])(
-    'in mode %s gives %s and keeps the membership',
-    async (billingMode, outcome) => {
-      const {membership} = await createTestMembership(
-        {billingMode},
-        createWeeklyEntitlement(DAY_MS),
-      );
-      expect(await membership.restore()).toBe(outcome);
       expect(membership.isMember()).toBe(true);
-    },
-  );
-
-  test('does not trust an empty answer while offline', async () => {
-    const {membership, billing} = await createTestMembership({
-      isAirplaneMode: true,
     });
-    billing.restore = async () => [];
-    expect(await membership.restore()).toBe('unavailable');
+
+    test('is not undone by the late response to an earlier refresh', async () => {
+      const {membership, billing} = await createTestMembership({platform});
+      jest
+        .spyOn(billing, 'getEntitlement')
+        .mockImplementationOnce(() => waitMs(1000).then(createEntitlement));
+      membership.refresh();
+
+      await membership.purchase('weekly');
+      await jest.runAllTimersAsync();
+
+      expect(membership.isMember()).toBe(true);
+    });
   });
 
-  test('can be retried after a failure', async () => {
-    const {membership, device} = await createTestMembership({
-      storePurchase: 'active',
-      isAirplaneMode: true,
+  describe('during a slow purchase', () => {
+    async function startSlowPurchase() {
+      const {membership, device} = await createTestMembership({platform});
+      device.updateSettings({billingMode: 'slow'});
+      return {membership, request: membership.purchase('yearly')};
+    }
+
+    test.each(['purchase', 'restore'])('a %s is busy', async methodName => {
+      const {membership} = await startSlowPurchase();
+
+      expect(await membership[methodName]('weekly')).toBe('busy');
     });
-    await membership.restore();
-    device.updateSettings({isAirplaneMode: false});
-    expect(await membership.restore()).toBe('restored');
+
+    test('the first plan is bought after 3 s', async () => {
+      const {membership, request} = await startSlowPurchase();
+      membership.purchase('weekly');
+
+      await jest.advanceTimersByTimeAsync(SLOW_DELAY_MS);
+
+      expect(await request).toBe('active');
+      expect(membership.getSnapshot().productId).toBe('yearly');
+    });
+  });
+
+  describe('a pending purchase', () => {
+    test('activates when it is approved', async () => {
+      const {membership, device} = await startPendingPurchase(platform);
+
+      device.updateSettings({storePurchase: 'active'});
+      await jest.runAllTimersAsync();
+
+      expect(membership.isMember()).toBe(true);
+    });
+
+    test('keeps the other plan from being sold after a restart', async () => {
+      const {device, restartApp} = await startPendingPurchase(platform);
+      const membership = await restartApp();
+
+      expect(await membership.purchase('weekly')).toBe('pending');
+      expect(device.settings.storeProductId).toBe('yearly');
+    });
+
+    test('is over a day after it was declined', async () => {
+      const {device, restartApp} = await startPendingPurchase(platform);
+
+      device.updateSettings({storePurchase: 'none'});
+      skipTime(DAY_MS + 1);
+
+      expect((await restartApp()).getSnapshot().status).toBe('never');
+    });
   });
 });
 
-test.each(['purchase', 'restore'])(
-  'a double tap on %s sends one request',
-  async methodName => {
-    const {membership, billing} = await createTestMembership();
-    const request = jest.spyOn(billing, methodName);
-    await Promise.all([
-      membership[methodName]('weekly'),
-      membership[methodName]('weekly'),
-    ]);
-    expect(request).toHaveBeenCalledTimes(1);
-  },
-);
+test('on iOS, an ended subscription does not clear a pending purchase', async () => {
+  const {device, restartApp} = await startPendingPurchase('ios');
+
+  device.updateSettings({storePurchase: 'expired'});
+
+  expect((await restartApp()).getSnapshot().status).toBe('pending');
+});
+
+test('on Android, a purchase is pending for as long as Play reports it', async () => {
+  const {restartApp} = await startPendingPurchase('android');
+
+  skipTime(3 * DAY_MS);
+
+  expect((await restartApp()).getSnapshot().status).toBe('pending');
+});
+
+test('on iOS, a purchase that returns an expired transaction is incomplete', async () => {
+  const {membership} = await createTestMembership({
+    billingMode: 'expiredTransaction',
+  });
+
+  expect(await membership.purchase('weekly')).toBe('incomplete');
+  expect(membership.isMember()).toBe(false);
+});

@@ -1,153 +1,153 @@
-import {createMembership} from '../../src/billing';
-import {createEntitlement} from '../../src/billing/entitlement';
+import {DAY_MS, skipTime} from '../support/clock';
 import {
   createTestMembership,
-  createWeeklyEntitlement,
-  DAY_MS,
+  PLATFORMS,
+  WEEKLY_MEMBER,
 } from '../support/createTestMembership';
 
-const OFFLINE = {isAirplaneMode: true};
-const MEMBER = {storePurchase: 'active', isPurchaseSynced: true};
+const WEEK_MS = 7 * DAY_MS;
+const NO_LOCAL_COPY = {billingMode: 'noLocalCopy'};
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-10T12:00:00Z')}));
 afterEach(() => jest.useRealTimers());
 
-test('a fresh install has never been a member', async () => {
-  const {membership} = await createTestMembership();
-  await membership.refresh();
-  expect(membership.getSnapshot()).toEqual({
-    status: 'never',
-    productId: null,
-    expiresAt: null,
+/** Resolves to a weekly member whose device then gets `laterSettings`. */
+async function createMember(platform, laterSettings) {
+  const context = await createTestMembership({platform, ...WEEKLY_MEMBER});
+  context.device.updateSettings(laterSettings);
+  await jest.runAllTimersAsync();
+  return context;
+}
+
+describe.each([
+  ['ios', {isAirplaneMode: true}],
+  ['ios', {isWifiWithoutInternet: true}],
+  ['ios', {isWifiWithoutInternet: true, ...NO_LOCAL_COPY}],
+  ['ios', {billingMode: 'unreachable'}],
+  ['android', {isAirplaneMode: true, ...NO_LOCAL_COPY}],
+  ['android', {isWifiWithoutInternet: true, ...NO_LOCAL_COPY}],
+  ['android', {billingMode: 'unreachable'}],
+])('on %s with %j', (platform, settings) => {
+  test.each([
+    ['at expiresAt', 0, 'active', true],
+    ['1 ms past expiresAt', 1, 'grace', true],
+    ['7 days past expiresAt', WEEK_MS, 'grace', true],
+    ['7 days and 1 ms past expiresAt', WEEK_MS + 1, 'expired', false],
+  ])('%s', async (_, overdueMs, status, isMember) => {
+    const {restartApp} = await createMember(platform, settings);
+
+    skipTime(WEEK_MS + overdueMs);
+
+    expect((await restartApp()).getSnapshot()).toMatchObject({
+      status,
+      isMember,
+    });
   });
 });
 
-test('load does not wait on the store', async () => {
-  const {membership} = await createTestMembership(
-    {billingMode: 'slow'},
-    createWeeklyEntitlement(DAY_MS),
+describe.each(PLATFORMS)('on %s', platform => {
+  test('a fresh install has never been a member', async () => {
+    const {membership} = await createTestMembership({platform});
+
+    expect(membership.getSnapshot()).toMatchObject({
+      status: 'never',
+      productId: null,
+      expiresAt: null,
+    });
+  });
+
+  test('a renewal ends the grace period', async () => {
+    const {membership} = await createMember(platform);
+    skipTime(WEEK_MS + DAY_MS);
+
+    await membership.refresh();
+
+    expect(membership.getSnapshot().status).toBe('active');
+  });
+
+  test.each(['expired', 'refunded'])(
+    'an update to %s ends the plan at once',
+    async storePurchase => {
+      const {membership} = await createMember(platform, {storePurchase});
+
+      expect(membership.getSnapshot()).toMatchObject({
+        status: 'expired',
+        productId: 'weekly',
+        expiresAt: new Date().toISOString(),
+      });
+    },
   );
-  expect(membership.isMember()).toBe(true);
 });
 
-test.each([
-  ['at expiresAt', 0, 'active', true],
-  ['1 ms past expiresAt', 1, 'grace', true],
-  ['7 days past expiresAt', 7 * DAY_MS, 'grace', true],
-  ['7 days and 1 ms past expiresAt', 7 * DAY_MS + 1, 'expired', false],
-])('offline %s', async (_, overdueMs, status, isMember) => {
-  const {membership} = await createTestMembership(
-    OFFLINE,
-    createWeeklyEntitlement(-overdueMs),
-  );
-  await membership.refresh();
-  expect(membership.getSnapshot().status).toBe(status);
-  expect(membership.isMember()).toBe(isMember);
+describe("on iOS, offline, StoreKit's copy", () => {
+  /** Lets StoreKit update its copy while the app is closed, then goes offline. */
+  async function updateLocalCopy({billing, device}) {
+    await billing.getEntitlement();
+    device.updateSettings({isAirplaneMode: true});
+  }
+
+  test('of a refund ends the membership', async () => {
+    const context = await createMember('ios', {isAirplaneMode: true});
+    context.device.updateSettings({storePurchase: 'refunded'});
+    context.device.updateSettings({isAirplaneMode: false});
+    await updateLocalCopy(context);
+
+    expect((await context.restartApp()).isMember()).toBe(false);
+  });
+
+  test('of a renewal moves the 7 days to the end of that period', async () => {
+    const context = await createMember('ios');
+    skipTime(WEEK_MS);
+    await updateLocalCopy(context);
+
+    skipTime(WEEK_MS + DAY_MS);
+
+    expect((await context.restartApp()).getSnapshot().status).toBe('grace');
+  });
 });
 
 test('isMember follows the clock without a refresh', async () => {
-  const {membership} = await createTestMembership(
-    OFFLINE,
-    createWeeklyEntitlement(DAY_MS),
-  );
-  jest.advanceTimersByTime(9 * DAY_MS);
+  const {membership} = await createMember('ios');
+
+  skipTime(15 * DAY_MS);
+
   expect(membership.isMember()).toBe(false);
 });
 
-test('a refresh without an answer still tells subscribers of an expiry', async () => {
-  const {membership} = await createTestMembership(
-    OFFLINE,
-    createWeeklyEntitlement(DAY_MS),
-  );
+test('a refresh without a response still notifies listeners of the grace period', async () => {
+  const {membership} = await createMember('ios', {billingMode: 'unreachable'});
   const statuses = [];
   membership.subscribe(() => statuses.push(membership.getSnapshot().status));
-  jest.advanceTimersByTime(9 * DAY_MS);
-  await membership.refresh();
-  expect(statuses).toEqual(['expired']);
-});
+  skipTime(WEEK_MS + DAY_MS);
 
-test('a renewal ends the grace period', async () => {
-  const {membership} = await createTestMembership(
-    MEMBER,
-    createWeeklyEntitlement(-DAY_MS),
-  );
   await membership.refresh();
-  expect(membership.getSnapshot().status).toBe('active');
-});
 
-test('"nothing active" while online ends the cached plan now', async () => {
-  const {membership} = await createTestMembership(
-    {},
-    createWeeklyEntitlement(DAY_MS),
-  );
-  await membership.refresh();
-  expect(membership.getSnapshot()).toEqual({
-    status: 'expired',
-    productId: 'weekly',
-    expiresAt: new Date().toISOString(),
-  });
-});
-
-test('"nothing active" while offline leaves the cache', async () => {
-  const {membership, billing} = await createTestMembership(
-    OFFLINE,
-    createWeeklyEntitlement(DAY_MS),
-  );
-  billing.getEntitlement = async () => createEntitlement();
-  await membership.refresh();
-  expect(membership.isMember()).toBe(true);
-});
-
-test('a revocation ends the membership while offline', async () => {
-  const {membership, billing} = await createTestMembership(
-    OFFLINE,
-    createWeeklyEntitlement(DAY_MS),
-  );
-  billing.getEntitlement = async () => createEntitlement({isRevoked: true});
-  await membership.refresh();
-  expect(membership.isMember()).toBe(false);
-});
-
-test('an unreachable store leaves the cache', async () => {
-  const {membership} = await createTestMembership(
-    {billingMode: 'unreachable'},
-    createWeeklyEntitlement(DAY_MS),
-  );
-  await membership.refresh();
-  expect(membership.isMember()).toBe(true);
-});
-
-test('a transaction update applies without a refresh call', async () => {
-  const {membership, device} = await createTestMembership(MEMBER);
-  await membership.refresh();
-  device.updateSettings({storePurchase: 'expired'});
-  await jest.runAllTimersAsync();
-  expect(membership.getSnapshot().status).toBe('expired');
+  expect(statuses).toEqual(['grace']);
 });
 
 test('an unreadable cache falls back to the store', async () => {
-  const {dependencies, entitlementRepository} =
-    await createTestMembership(MEMBER);
-  entitlementRepository.get = () =>
-    Promise.reject(new Error('Disk I/O error.'));
-  const membership = createMembership(dependencies);
-  await membership.refresh();
-  expect(membership.isMember()).toBe(true);
+  const {entitlementRepository, restartApp} = await createMember('ios');
+  entitlementRepository.get = () => Promise.reject(new Error('I/O error.'));
+
+  expect((await restartApp()).isMember()).toBe(true);
 });
 
 test('the snapshot keeps its identity when a refresh changes nothing', async () => {
-  const {membership} = await createTestMembership(MEMBER);
-  await membership.refresh();
+  const {membership} = await createMember('ios');
   const snapshot = membership.getSnapshot();
+
   await membership.refresh();
+
   expect(membership.getSnapshot()).toBe(snapshot);
 });
 
 test('an unsubscribed listener is not called', async () => {
-  const {membership} = await createTestMembership(MEMBER);
+  const {membership} = await createMember('ios');
   const listener = jest.fn();
   const unsubscribe = membership.subscribe(listener);
+
   unsubscribe();
   await membership.refresh();
+
   expect(listener).not.toHaveBeenCalled();
 });

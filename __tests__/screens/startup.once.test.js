@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {waitMs} from '../../src/utils/timers';
 import {
   advanceTime,
@@ -10,14 +10,14 @@ import {
   tap,
 } from '../support/app';
 import {expectText} from '../support/assertions';
+import {returnToForeground} from '../support/membership';
 
 const OPEN_DELAY_MS = 5000;
 
 /** Returns how often the app queries the store on a return to the foreground. */
-async function countForegroundQueries({libraries}) {
-  const getEntitlement = jest.spyOn(libraries.billing, 'getEntitlement');
-  act(() => libraries.appState.setState('active'));
-  await advanceTime();
+async function countForegroundQueries(phone) {
+  const getEntitlement = jest.spyOn(phone.libraries.billing, 'getEntitlement');
+  await returnToForeground(phone);
   return getEntitlement.mock.calls.length;
 }
 

@@ -10,7 +10,14 @@ test('gives the last saved entitlement after a restart', async () => {
   const {entitlement, sqlite} = await openTestStorage();
   const checkedAt = '2026-01-01T00:00:00.000Z';
   const expiresAt = '2027-01-01T00:00:00.000Z';
-  const latest = {active: true, productId: 'yearly', expiresAt, checkedAt};
+  const latest = {
+    active: false,
+    productId: 'yearly',
+    expiresAt,
+    checkedAt,
+    inactiveReason: 'pending',
+    clockOffsetMs: 30 * 24 * 60 * 60 * 1000,
+  };
   await entitlement.save({
     active: false,
     productId: null,

@@ -1,37 +1,46 @@
+import {createAppProcess} from '../../dev/appProcess';
+import {createAppState} from '../../dev/appState.fake';
 import {createBilling} from '../../dev/billing.fake';
 import {createDevice} from '../../dev/device';
 import {createNetwork} from '../../dev/network.fake';
 import {createMembership} from '../../src/billing';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
+export const PLATFORMS = ['ios', 'android'];
 
-/** Returns an active weekly entitlement that ends `remainingMs` from now. */
-export function createWeeklyEntitlement(remainingMs) {
-  return {
-    active: true,
-    productId: 'weekly',
-    expiresAt: new Date(Date.now() + remainingMs).toISOString(),
-    checkedAt: new Date().toISOString(),
-  };
-}
+/** The settings of a device on which the weekly plan was bought just now. */
+export const WEEKLY_MEMBER = {
+  storePurchase: 'active',
+  storeProductId: 'weekly',
+  isPurchaseSynced: true,
+};
 
-/** Returns a loaded membership over the stand-ins and an in-memory repository. */
-export async function createTestMembership(settings, cachedEntitlement = null) {
+/**
+ * Returns a refreshed membership over the stand-ins and an in-memory
+ * repository. `restartApp` resolves to another one over the same repository.
+ */
+export async function createTestMembership(settings) {
   const device = createDevice(settings);
-  const billing = createBilling(device);
-  let savedEntitlement = cachedEntitlement;
-  const entitlementRepository = {
-    get: async () => savedEntitlement,
-    async save(entitlement) {
-      savedEntitlement = entitlement;
+  let savedEntitlement = null;
+  let appProcess;
+  const dependencies = {
+    appState: createAppState(),
+    billing: createBilling(device),
+    network: createNetwork(device),
+    entitlementRepository: {
+      get: async () => savedEntitlement,
+      async save(entitlement) {
+        savedEntitlement = entitlement;
+      },
     },
   };
-  const dependencies = {
-    billing,
-    network: createNetwork(device),
-    entitlementRepository,
-  };
-  const membership = createMembership(dependencies);
-  await membership.load();
-  return {membership, device, dependencies, ...dependencies};
+
+  async function restartApp() {
+    appProcess?.exit();
+    appProcess = createAppProcess(dependencies);
+    const membership = createMembership(appProcess.libraries);
+    await membership.refresh();
+    return membership;
+  }
+
+  return {...dependencies, device, restartApp, membership: await restartApp()};
 }

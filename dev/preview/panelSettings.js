@@ -12,6 +12,7 @@ function createBooleanSetting(name, title, falseLabel, trueLabel) {
   return {name, title, options};
 }
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const SCREEN_SIZES = ['320×568', '390×844', '430×932'];
 
 /** The device settings that the panel offers; each option is [value, label]. */
@@ -71,14 +72,28 @@ export const PANEL_SETTINGS = [
     unreachable: '连不上',
     pending: '等待批准',
     noStore: '没有商店',
+    noLocalCopy: '离线时查不到购买',
+    expiredTransaction: '返回已到期的订单（仅 iOS）',
+    oldPlayStore: '旧版 Play 商店（仅 Android）',
   }),
   createSetting('storePurchase', '商店账户里的购买（恢复购买后生效）', {
     none: '没有',
     active: '有效',
     expired: '已到期',
     pending: '等待批准',
+    suspended: '扣款失败，已暂停',
+    refunded: '已退款',
     several: '多笔',
   }),
+  {
+    name: 'clockOffsetMs',
+    title: '手机时间',
+    options: [
+      [0, '准确'],
+      [30 * DAY_MS, '比商店快 30 天'],
+    ],
+  },
+  createBooleanSetting('isWifiWithoutInternet', 'Wi-Fi', '能上网', '不能上网'),
   createBooleanSetting('isPermissionDenied', '权限与系统询问', '允许', '拒绝'),
   createBooleanSetting(
     'isStorageFailing',

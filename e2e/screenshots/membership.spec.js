@@ -24,7 +24,25 @@ test('the Paywall without a purchase', async ({phone, capture}) => {
   await phone.tap('恢复购买');
   await capture('paywall-nothing-to-restore', '没有可恢复的购买');
   await phone.tap(/^订阅/);
-  await capture('paywall-pending', '购买正在等待批准');
+  await capture('paywall-pending-android', '正在等待批准');
+  await phone.setPanel({storePurchase: 'suspended'});
+  await capture('paywall-suspended', '已被 Google Play 暂停');
+  await phone.tap('关闭');
+  await phone.tap('设置');
+  await capture('settings-suspended', '会员已暂停');
+});
+
+test('App Store orders that start no membership', async ({phone, capture}) => {
+  await phone.launch({billingMode: 'expiredTransaction'});
+  await phone.tap('写入');
+  await phone.tap(/^订阅/);
+  await capture('paywall-incomplete', '会员没有开通');
+  await phone.setPanel({billingMode: 'pending'});
+  await phone.tap(/^订阅/);
+  await capture('paywall-pending', '正在等待批准');
+  await phone.runPanelCommand('重启应用');
+  await phone.tap('设置');
+  await capture('settings-pending', '购买正在等待批准');
 });
 
 test('Settings and its pages', async ({phone, capture}) => {

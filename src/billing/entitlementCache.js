@@ -1,54 +1,80 @@
 import {ignoreError} from '../utils/errors';
-import {getStatus} from './entitlement';
+import {createEntitlement, getStatus} from './entitlement';
+import {isEnding, isReviving, mergeStoreResponse} from './storeResponses';
 
-/** Returns an observable entitlement, held in memory and copied to `repository`. */
-export function createEntitlementCache(repository) {
-  const listeners = new Set();
-  let entitlement = null;
-  let snapshot = {};
+/**
+ * Returns the entitlement that the app trusts, held in memory and copied to
+ * `repository`. `onChange` is called after each change.
+ */
+export function createEntitlementCache({
+  billing,
+  network,
+  repository,
+  onChange,
+}) {
+  let entitlement = createEntitlement();
   let loadRequest;
-
-  function notifyListeners() {
-    listeners.forEach(listener => listener());
-  }
+  let lastSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
 
   async function readRepository() {
-    // An unreadable cache counts as empty; the store's answer replaces it.
-    const savedEntitlement = await repository.get().catch(() => null);
-    entitlement ??= savedEntitlement;
-    notifyListeners();
+    // An unreadable cache counts as empty; the store's response replaces it.
+    entitlement = (await repository.get().catch(ignoreError)) ?? entitlement;
+    onChange();
+  }
+
+  const load = () => (loadRequest ??= readRepository());
+
+  async function setEntitlement(newEntitlement) {
+    entitlement = newEntitlement;
+    onChange();
+    // A failed write must not undo a purchase; the next refresh writes again.
+    await repository.save(newEntitlement).catch(ignoreError);
+  }
+
+  async function isOnline() {
+    return (await network.getNetworkStateAsync()).isInternetReachable;
+  }
+
+  /** Both stores respond from the phone's copy, which is outdated offline. */
+  async function isTrustworthy(response) {
+    if (isReviving(entitlement, response)) {
+      // iOS counts any Wi-Fi as online, but lists no products without internet.
+      const products = await billing.getProducts().catch(() => []);
+      return products.length > 0 && isOnline();
+    }
+    return !isEnding(response) || isOnline();
   }
 
   return {
-    notifyListeners,
-    load: () => (loadRequest ??= readRepository()),
+    load,
     get: () => entitlement,
 
-    async set(newEntitlement) {
-      entitlement = newEntitlement;
-      notifyListeners();
-      // A failed write must not undo a purchase; the next refresh writes again.
-      await repository.save(newEntitlement).catch(ignoreError);
-    },
+    /** Returns a number that orders a response among the others. */
+    takeSequenceNumber: () => ++lastSequenceNumber,
 
-    /** Returns the same object until one of its fields changes. */
-    getSnapshot() {
-      const fields = {
-        status: getStatus(entitlement),
-        productId: entitlement?.productId ?? null,
-        expiresAt: entitlement?.expiresAt ?? null,
-      };
-      if (Object.keys(fields).some(key => fields[key] !== snapshot[key])) {
-        snapshot = fields;
+    /**
+     * Applies `response`, unless one with a higher `sequenceNumber` was applied.
+     * Resolves to false if it cannot be trusted while the phone is offline.
+     */
+    async applyStoreResponse(response, sequenceNumber) {
+      await load();
+      if (!(await isTrustworthy(response))) {
+        return false;
       }
-      return snapshot;
+      if (sequenceNumber > appliedSequenceNumber) {
+        appliedSequenceNumber = sequenceNumber;
+        await setEntitlement(mergeStoreResponse(entitlement, response));
+      }
+      return true;
     },
 
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
+    /** Stores an expiry by the clock, so that setting it back does not undo it. */
+    async recordExpiry() {
+      await load();
+      if (entitlement.active && getStatus(entitlement) === 'expired') {
+        await setEntitlement({...entitlement, active: false});
+      }
     },
   };
 }

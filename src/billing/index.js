@@ -1,107 +1,152 @@
-import {endEntitlement, selectEntitlement} from './entitlement';
+import {getStatus, isUnsettled, selectEntitlement} from './entitlement';
 import {createEntitlementCache} from './entitlementCache';
 
 const MEMBER_STATUSES = ['active', 'grace'];
 
 /**
+ * @typedef {object} MembershipSnapshot
+ * @property {import('./entitlement').MembershipStatus} status
+ * @property {boolean} isMember
+ * @property {?string} productId
+ * @property {?string} expiresAt
+ * @property {?string} purchasingProductId The plan of a purchase in progress.
+ * @property {boolean} isRestoring
+ */
+
+/** The outcome of a store request that threw `error`. */
+function getFailureOutcome({code}) {
+  return ['cancelled', 'refused'].includes(code) ? code : 'unavailable';
+}
+
+/**
  * Returns the observable membership over a Billing implementation. Only
  * getProducts rejects. docs/membership.md lists the outcomes and rules.
  */
-export function createMembership({billing, network, entitlementRepository}) {
-  const cache = createEntitlementCache(entitlementRepository);
-  // An answer is stale when one with a higher sequence number was applied.
-  let lastSequenceNumber = 0;
-  let appliedSequenceNumber = 0;
-  let purchaseRequest = null;
-  let restoreRequest = null;
+export function createMembership({
+  appState,
+  billing,
+  network,
+  entitlementRepository,
+}) {
+  const listeners = new Set();
+  const notifyListeners = () => listeners.forEach(listener => listener());
+  const cache = createEntitlementCache({
+    billing,
+    network,
+    repository: entitlementRepository,
+    onChange: notifyListeners,
+  });
+  // The purchase or restore in progress, as its fields of the snapshot.
+  let activeRequest = null;
+  let snapshot = {};
 
-  /** Both stores answer from a local copy that can be empty while offline. */
-  async function isConclusive({active, isRevoked}) {
-    if (active || isRevoked) {
-      return true;
+  /** @returns {MembershipSnapshot} The same object until a field changes. */
+  function getSnapshot() {
+    const {productId, expiresAt} = cache.get();
+    const status = getStatus(cache.get());
+    const fields = {
+      status,
+      isMember: MEMBER_STATUSES.includes(status),
+      productId,
+      expiresAt,
+      purchasingProductId: null,
+      isRestoring: false,
+      ...activeRequest,
+    };
+    if (Object.keys(fields).some(key => fields[key] !== snapshot[key])) {
+      snapshot = fields;
     }
-    const {isInternetReachable} = await network.getNetworkStateAsync();
-    return isInternetReachable;
-  }
-
-  async function applyAnswer(entitlement, sequenceNumber) {
-    await cache.load();
-    if (sequenceNumber > appliedSequenceNumber) {
-      appliedSequenceNumber = sequenceNumber;
-      await cache.set(
-        entitlement.active
-          ? entitlement
-          : endEntitlement(entitlement, cache.get()),
-      );
-    }
+    return snapshot;
   }
 
   async function refresh() {
-    const sequenceNumber = ++lastSequenceNumber;
+    const sequenceNumber = cache.takeSequenceNumber();
+    await cache.recordExpiry();
     // The status may have changed with the clock since the last notification.
-    cache.notifyListeners();
+    notifyListeners();
     try {
-      const entitlement = await billing.getEntitlement();
-      if (await isConclusive(entitlement)) {
-        await applyAnswer(entitlement, sequenceNumber);
-      }
+      const response = await billing.getEntitlement();
+      await cache.applyStoreResponse(response, sequenceNumber);
     } catch {
       // The cached entitlement stays valid until the store responds.
     }
   }
 
   async function requestPurchase(productId) {
-    try {
-      const entitlement = await billing.purchase(productId);
-      if (!entitlement.active) {
-        return 'pending';
-      }
-      await applyAnswer(entitlement, ++lastSequenceNumber);
-      return 'active';
-    } catch ({code}) {
-      return ['cancelled', 'refused'].includes(code) ? code : 'unavailable';
+    const response = await billing.purchase(productId);
+    if (!response.active && !isUnsettled(response)) {
+      return 'incomplete';
     }
+    // Takes precedence over refreshes that ran while the payment sheet was open.
+    if (
+      !(await cache.applyStoreResponse(response, cache.takeSequenceNumber()))
+    ) {
+      return 'unavailable';
+    }
+    if (!response.active) {
+      return response.inactiveReason;
+    }
+    return response.productId === productId ? 'active' : 'restored';
   }
 
   async function requestRestore() {
-    const startSequenceNumber = ++lastSequenceNumber;
-    try {
-      const entitlement = selectEntitlement(await billing.restore());
-      if (entitlement.active) {
-        // Takes precedence over refreshes that ran while the sign-in sheet was open.
-        await applyAnswer(entitlement, ++lastSequenceNumber);
-        return 'restored';
-      }
-      if (!(await isConclusive(entitlement))) {
-        return 'unavailable';
-      }
-      await applyAnswer(entitlement, startSequenceNumber);
-      return entitlement.productId ? 'expired' : 'none';
-    } catch ({code}) {
-      return code === 'cancelled' ? code : 'unavailable';
+    const startSequenceNumber = cache.takeSequenceNumber();
+    const response = selectEntitlement(await billing.restore());
+    // Only an active response takes precedence over refreshes that ran meanwhile.
+    const sequenceNumber = response.active
+      ? cache.takeSequenceNumber()
+      : startSequenceNumber;
+    if (!(await cache.applyStoreResponse(response, sequenceNumber))) {
+      return 'unavailable';
     }
+    const {status, isMember} = getSnapshot();
+    if (isMember) {
+      return 'restored';
+    }
+    if (['pending', 'suspended'].includes(status)) {
+      return status;
+    }
+    return response.productId ? 'expired' : 'none';
+  }
+
+  /** Runs one purchase or restore at a time; another one gets 'busy'. */
+  async function runRequest(snapshotFields, sendRequest) {
+    if (activeRequest) {
+      return 'busy';
+    }
+    activeRequest = snapshotFields;
+    notifyListeners();
+    const outcome = await sendRequest().catch(getFailureOutcome);
+    activeRequest = null;
+    notifyListeners();
+    return outcome;
   }
 
   billing.addListener(refresh);
+  appState.addEventListener('change', state =>
+    state === 'active' ? refresh() : cache.recordExpiry(),
+  );
 
   return {
     load: cache.load,
     refresh,
-    getSnapshot: cache.getSnapshot,
-    subscribe: cache.subscribe,
-    isMember: () => MEMBER_STATUSES.includes(cache.getSnapshot().status),
+    getSnapshot,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    isMember: () => getSnapshot().isMember,
     getProducts: () => billing.getProducts(),
-    purchase(productId) {
-      purchaseRequest ??= requestPurchase(productId).finally(() => {
-        purchaseRequest = null;
-      });
-      return purchaseRequest;
+    async purchase(productId) {
+      // The App Store does not know the pending plan, so the cache has to.
+      const {status, productId: pendingProductId} = getSnapshot();
+      if (status === 'pending' && productId !== pendingProductId) {
+        return 'pending';
+      }
+      return runRequest({purchasingProductId: productId}, () =>
+        requestPurchase(productId),
+      );
     },
-    restore() {
-      restoreRequest ??= requestRestore().finally(() => {
-        restoreRequest = null;
-      });
-      return restoreRequest;
-    },
+    restore: () => runRequest({isRestoring: true}, requestRestore),
   };
 }

@@ -9,3 +9,10 @@ export const PRODUCT_IDS = Object.keys(PERIOD_UNITS);
 export function getStoreProductId(productId) {
   return `${APPLICATION_ID}.${productId}`;
 }
+
+/** Returns the product ID that the stores list as `storeProductId`, if any. */
+export function findProductId(storeProductId) {
+  return PRODUCT_IDS.find(id => getStoreProductId(id) === storeProductId);
+}
+
+export const STORE_PRODUCT_IDS = PRODUCT_IDS.map(getStoreProductId);

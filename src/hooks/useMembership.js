@@ -1,11 +1,8 @@
 import {useSyncExternalStore} from 'react';
 import useServices from './useServices';
 
-/** Returns the current `{status, productId, expiresAt, isMember}`. */
+/** @returns {import('../billing').MembershipSnapshot} */
 export default function useMembership() {
-  const {subscribe, getSnapshot, isMember} = useServices().membership;
-  return {
-    ...useSyncExternalStore(subscribe, getSnapshot),
-    isMember: isMember(),
-  };
+  const {subscribe, getSnapshot} = useServices().membership;
+  return useSyncExternalStore(subscribe, getSnapshot);
 }

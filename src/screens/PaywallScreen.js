@@ -1,30 +1,28 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
+import {showSuccessToast} from '../actions/toast';
 import AppButton from '../components/base/AppButton';
 import LoadState from '../components/base/LoadState';
 import Notice from '../components/base/Notice';
-import ScreenLayout from '../components/base/ScreenLayout';
 import HeaderAction from '../components/header/HeaderAction';
-import MemberBenefits from '../components/membership/MemberBenefits';
+import PaywallLayout from '../components/membership/PaywallLayout';
 import PlanOption from '../components/membership/PlanOption';
-import RenewalTerms from '../components/membership/RenewalTerms';
-import {showSuccessToast} from '../actions/toast';
+import UnsettledOrder from '../components/membership/UnsettledOrder';
 import {NO_STORE_MESSAGES, PLANS} from '../constants/plans';
 import {ROUTES} from '../constants/routes';
-import useExclusiveTask from '../hooks/useExclusiveTask';
 import useLoadedData from '../hooks/useLoadedData';
 import useMembership from '../hooks/useMembership';
 import useNfcAvailability from '../hooks/useNfcAvailability';
 import useRestore from '../hooks/useRestore';
 import useServices from '../hooks/useServices';
 
-// A cancelled or refused purchase has no notice: the store has said it already.
-const NOTICES = {
-  unavailable: {tone: 'error', text: '无法连接应用商店，请检查网络后重试。'},
-  pending: {
-    icon: 'clock-outline',
-    text: '购买正在等待批准。批准后会员会自动生效，不用再次购买。',
-  },
+const SUCCESS_MESSAGES = {active: '会员已开通', restored: '会员已恢复'};
+
+// A cancelled or refused purchase has no message: the store has shown one.
+const FAILURE_MESSAGES = {
+  unavailable: '无法连接应用商店，请检查网络后重试。',
+  incomplete:
+    '会员没有开通：应用商店没有给出有效的订单。请确认手机的日期正确，再试一次。',
 };
 
 function sortProducts(products = []) {
@@ -33,7 +31,7 @@ function sortProducts(products = []) {
   );
 }
 
-/** On a small screen the plans need scrolling, so the button has the price. */
+/** With large text the plans need scrolling, so the button has the price. */
 function getPurchaseLabel(product) {
   return product
     ? `订阅 ${product.price} / ${PLANS[product.productId].period}`
@@ -43,20 +41,27 @@ function getPurchaseLabel(product) {
 export default function PaywallScreen({navigation, route}) {
   const isComposerNext = route.params?.isComposerNext;
   const {membership, platform} = useServices();
-  const {isMember} = useMembership();
+  const {status, productId, isMember, purchasingProductId, isRestoring} =
+    useMembership();
   const hasReader = useNfcAvailability() !== 'unsupported';
   const isFocused = useIsFocused();
   const {data, error, reload} = useLoadedData(membership.getProducts);
-  const {runTask, isRunning: isPurchasing} = useExclusiveTask();
-  const {restorePurchases, isRestoring} = useRestore();
-  const [chosenId, setChosenId] = useState(null);
+  const restorePurchases = useRestore();
+  const [chosenProductId, setChosenProductId] = useState(purchasingProductId);
   const [outcome, setOutcome] = useState(null);
+
+  // An old Play Store app reveals a suspension only in a purchase's outcome.
+  const orderStatus = outcome === 'suspended' ? outcome : status;
+  const isUnsettled = ['pending', 'suspended'].includes(orderStatus);
   const products = sortProducts(data);
+  const selectedProductId = isUnsettled ? productId : chosenProductId;
   const selectedProduct =
-    products.find(({productId}) => productId === chosenId) ?? products[0];
+    products.find(product => product.productId === selectedProductId) ??
+    products[0];
+  const isPurchasing = purchasingProductId !== null;
   const isBusy = isPurchasing || isRestoring;
   const hasNoStore = data?.length === 0;
-  const notice = error ? NOTICES.unavailable : NOTICES[outcome];
+  const failureMessage = FAILURE_MESSAGES[error ? 'unavailable' : outcome];
 
   // A purchase, a restore and a late approval all end here.
   useEffect(() => {
@@ -74,30 +79,42 @@ export default function PaywallScreen({navigation, route}) {
     setOutcome(null);
     const nextOutcome = await membership.purchase(selectedProduct.productId);
     setOutcome(nextOutcome);
-    if (nextOutcome === 'active') {
-      showSuccessToast('会员已开通');
+    if (nextOutcome in SUCCESS_MESSAGES) {
+      showSuccessToast(SUCCESS_MESSAGES[nextOutcome]);
     }
+  }
+
+  function renderMainAction() {
+    const purchaseButtonProps = {
+      isLoading: isPurchasing,
+      isDisabled: isBusy || !selectedProduct,
+      onPress: purchasePlan,
+    };
+    if (error) {
+      return <AppButton label="重试" onPress={reload} />;
+    }
+    if (isUnsettled) {
+      return (
+        <UnsettledOrder
+          status={orderStatus}
+          productId={productId}
+          purchaseButtonProps={purchaseButtonProps}
+        />
+      );
+    }
+    const label = getPurchaseLabel(selectedProduct);
+    return <AppButton label={label} {...purchaseButtonProps} />;
   }
 
   const footer = !hasNoStore && (
     <>
-      {notice && <Notice {...notice} />}
-      {error ? (
-        <AppButton label="重试" onPress={reload} />
-      ) : (
-        <AppButton
-          label={getPurchaseLabel(selectedProduct)}
-          isLoading={isPurchasing}
-          isDisabled={isBusy || !selectedProduct}
-          onPress={() => runTask(purchasePlan)}
-        />
-      )}
-      <RenewalTerms />
+      {failureMessage && <Notice tone="error" text={failureMessage} />}
+      {renderMainAction()}
     </>
   );
 
   return (
-    <ScreenLayout footer={footer}>
+    <PaywallLayout footer={footer}>
       <HeaderAction>
         <AppButton
           variant="link"
@@ -107,7 +124,6 @@ export default function PaywallScreen({navigation, route}) {
           onPress={restorePurchases}
         />
       </HeaderAction>
-      <MemberBenefits />
       {!hasReader && <Notice text="这部手机没有 NFC，无法使用会员功能。" />}
       {!data && !error && <LoadState />}
       {hasNoStore && <Notice text={NO_STORE_MESSAGES[platform]} />}
@@ -116,8 +132,8 @@ export default function PaywallScreen({navigation, route}) {
           key={product.productId}
           product={product}
           isSelected={product === selectedProduct}
-          isDisabled={isBusy}
-          onSelect={() => setChosenId(product.productId)}
+          isDisabled={isBusy || isUnsettled}
+          onSelect={() => setChosenProductId(product.productId)}
         />
       ))}
       {isComposerNext && (
@@ -128,6 +144,6 @@ export default function PaywallScreen({navigation, route}) {
           onPress={() => navigation.replace(ROUTES.composer)}
         />
       )}
-    </ScreenLayout>
+    </PaywallLayout>
   );
 }

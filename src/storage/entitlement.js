@@ -1,4 +1,4 @@
-/** Caches the store's last answer in a single row. */
+/** Caches one Entitlement of src/billing/entitlement.js in a single row. */
 export function createEntitlementRepository(database) {
   return {
     get: () =>
@@ -10,16 +10,33 @@ export function createEntitlementRepository(database) {
             productId: row.product_id,
             expiresAt: row.expires_at,
             checkedAt: row.checked_at,
+            inactiveReason: row.inactive_reason,
+            clockOffsetMs: row.clock_offset_ms,
           }
         );
       }),
 
-    save: ({active, productId, expiresAt, checkedAt}) =>
+    save: ({
+      active,
+      productId,
+      expiresAt,
+      checkedAt,
+      inactiveReason = null,
+      clockOffsetMs = 0,
+    }) =>
       database.write(async connection => {
         await connection.runAsync(
-          `REPLACE INTO entitlement (id, active, product_id, expires_at, checked_at)
-           VALUES (1, ?, ?, ?, ?)`,
-          [active, productId, expiresAt, checkedAt],
+          `REPLACE INTO entitlement
+           (id, active, product_id, expires_at, checked_at, inactive_reason, clock_offset_ms)
+           VALUES (1, ?, ?, ?, ?, ?, ?)`,
+          [
+            active,
+            productId,
+            expiresAt,
+            checkedAt,
+            inactiveReason,
+            clockOffsetMs,
+          ],
         );
       }),
   };

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {SLOW_DELAY_MS} from '../../../dev/store/connection';
 import {
   IS_IOS,
   MEMBER,
@@ -13,17 +14,9 @@ import {
   expectNoText,
   expectText,
 } from '../../support/assertions';
+import {getPlan, listPayments, openPaywall} from '../../support/membership';
 
-const SLOW_DELAY_MS = 3000;
 const UNREACHABLE = '无法连接应用商店，请检查网络后重试。';
-
-const getPlan = name => screen.getByRole('radio', {name});
-
-async function openPaywall(settings) {
-  const phone = await launchApp(settings);
-  await tap(/^写入/);
-  return phone;
-}
 
 function expectComposer() {
   expect(getButton('添加记录')).toBeOnTheScreen();
@@ -74,7 +67,7 @@ test('buys the selected plan', async () => {
 
   await tap(/^订阅/);
 
-  expect(phone.device.settings.storeProductId).toBe('weekly');
+  expect(listPayments(phone)).toEqual(['weekly']);
 });
 
 test('a purchase continues to the composer', async () => {
@@ -88,11 +81,10 @@ test('a purchase continues to the composer', async () => {
 
 test('a double tap buys once', async () => {
   const phone = await openPaywall();
-  const purchase = jest.spyOn(phone.libraries.billing, 'purchase');
 
   await doubleTap(/^订阅/);
 
-  expect(purchase).toHaveBeenCalledTimes(1);
+  expect(listPayments(phone)).toHaveLength(1);
 });
 
 test('a slow purchase shows progress and disables the buttons until it ends', async () => {
@@ -153,16 +145,6 @@ test('a purchase that cannot reach the store can be repeated', async () => {
 
   expectText(UNREACHABLE);
   expect(getButton(/^订阅/)).toBeEnabled();
-});
-
-test('a pending purchase waits, and continues once it is approved', async () => {
-  const phone = await openPaywall({billingMode: 'pending'});
-  await tap(/^订阅/);
-  expectText(/^购买正在等待批准/);
-
-  await phone.updateSettings({storePurchase: 'active'});
-
-  expectComposer();
 });
 
 test('without a store it shows no price and no Subscribe button', async () => {

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {SLOW_DELAY_MS} from '../../../dev/store/connection';
 import {
+  IS_IOS,
   MEMBER,
   advanceTime,
   doubleTap,
@@ -9,7 +11,6 @@ import {
 } from '../../support/app';
 import {expectNoText, expectText} from '../../support/assertions';
 
-const SLOW_DELAY_MS = 3000;
 const UNREACHABLE = '无法连接应用商店，请检查网络后重试';
 
 async function openScreen(homeButton, settings) {
@@ -28,7 +29,8 @@ describe.each([
     [
       'an expired purchase',
       {storePurchase: 'expired'},
-      /^之前购买的会员已到期/,
+      // Play omits a subscription that has ended.
+      IS_IOS ? /^之前购买的会员已到期/ : '没有可恢复的购买',
     ],
     ['an unreachable store', {billingMode: 'unreachable'}, UNREACHABLE],
   ])('reports %s', async (_outcome, settings, message) => {
@@ -39,19 +41,22 @@ describe.each([
     expectText(message);
   });
 
-  test('a cancelled sign-in is quiet', async () => {
-    await openScreen(homeButton, {
-      billingMode: 'cancel',
-      storePurchase: 'active',
+  // Only the App Store asks for a sign-in.
+  if (IS_IOS) {
+    test('a cancelled sign-in is quiet', async () => {
+      await openScreen(homeButton, {
+        billingMode: 'cancel',
+        storePurchase: 'active',
+      });
+
+      await tap('恢复购买');
+
+      expectNoText(/已恢复|没有可恢复|无法连接/);
+      expect(getButton('恢复购买')).toBeEnabled();
     });
+  }
 
-    await tap('恢复购买');
-
-    expectNoText(/已恢复|没有可恢复|无法连接/);
-    expect(getButton('恢复购买')).toBeEnabled();
-  });
-
-  test('shows progress until the store answers', async () => {
+  test('shows progress until the store responds', async () => {
     const phone = await openScreen(homeButton);
     await phone.updateSettings({billingMode: 'slow'});
 
@@ -63,7 +68,7 @@ describe.each([
     expect(getButton('恢复购买')).toBeEnabled();
   });
 
-  test('a double tap asks the store once', async () => {
+  test('a double tap sends one request', async () => {
     const phone = await openScreen(homeButton);
     const restore = jest.spyOn(phone.libraries.billing, 'restore');
 
@@ -81,7 +86,7 @@ test('a restore on the Paywall continues to the composer', async () => {
   expect(getButton('添加记录')).toBeOnTheScreen();
 });
 
-test('of several purchases the active one that ends last wins', async () => {
+test('of several purchases the active one that ends last is selected', async () => {
   await openScreen('设置', {storePurchase: 'several'});
 
   await tap('恢复购买');

@@ -6,63 +6,63 @@ import {ROUTES} from '../../constants/routes';
 import useMembership from '../../hooks/useMembership';
 import useRestore from '../../hooks/useRestore';
 import useServices from '../../hooks/useServices';
+import useSubscriptionPage from '../../hooks/useSubscriptionPage';
 import {formatDate} from '../../utils/dates';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
-import {showErrorToast} from '../../actions/toast';
+
+const STATUS_TEXTS = {
+  never: {title: '还不是会员', caption: '开通后可以写入、修改和保护标签'},
+  grace: {
+    title: '会员暂时有效',
+    caption: '还没能向应用商店确认续订，到期后 7 天内请联网一次',
+  },
+  expired: {title: '会员已到期', caption: '只读取标签的功能仍可免费使用'},
+  pending: {title: '购买正在等待批准', caption: '批准或付款后会员会自动生效'},
+  suspended: {
+    title: '会员已暂停',
+    caption: '前往 Google Play 恢复订阅',
+  },
+};
 
 function describeMembership({status, productId, expiresAt}, platform) {
-  if (status === 'never') {
-    return {
-      title: '还不是会员',
-      caption: '开通后可以写入、擦除、锁定和设置密码',
-    };
+  if (status !== 'active') {
+    return STATUS_TEXTS[status];
   }
-  if (status === 'expired') {
-    return {title: '会员已到期', caption: '扫描、保存和二维码仍可免费使用'};
-  }
-  if (status === 'grace') {
-    return {
-      title: '会员暂时有效',
-      caption: '还没能向应用商店确认续订，到期后 7 天内请联网一次',
-    };
-  }
+  const {title} = PLANS[productId];
   // Google Play reports no expiry date; the stored one is an estimate.
-  const period =
-    platform === 'ios' && expiresAt ? `本期至 ${formatDate(expiresAt)}` : '';
-  return {
-    title: '会员有效',
-    caption: [PLANS[productId].title, period].filter(Boolean).join(' · '),
-  };
+  const caption =
+    platform === 'ios' ? `${title} · 本期至 ${formatDate(expiresAt)}` : title;
+  return {title: '会员有效', caption};
 }
 
 export default function MembershipCard() {
   const navigation = useNavigation();
   const {colors} = useTheme();
-  const {actions, platform} = useServices();
+  const {platform} = useServices();
   const snapshot = useMembership();
-  const {restorePurchases, isRestoring} = useRestore();
-  const openPaywall = () => navigation.navigate(ROUTES.paywall);
-
-  async function manageSubscription() {
-    const outcome = await actions.openSubscriptionSettings(snapshot.productId);
-    if (outcome === 'failed') {
-      showErrorToast('没能打开应用商店，请在商店的“订阅”中管理');
-    }
-  }
+  const restorePurchases = useRestore();
+  const openSubscriptionPage = useSubscriptionPage();
+  const {status, productId, isMember, purchasingProductId, isRestoring} =
+    snapshot;
+  const manageSubscription = () => openSubscriptionPage(productId);
+  const startMembership =
+    status === 'suspended'
+      ? manageSubscription
+      : () => navigation.navigate(ROUTES.paywall);
 
   return (
     <ListCard>
       <ListRow
         icon="crown-outline"
         {...describeMembership(snapshot, platform)}
-        onPress={snapshot.isMember ? undefined : openPaywall}
+        onPress={isMember ? undefined : startMembership}
       />
       <ListRow
         icon="restore"
         color="blue"
         title={isRestoring ? '正在恢复…' : '恢复购买'}
-        isDisabled={isRestoring}
+        isDisabled={isRestoring || purchasingProductId !== null}
         trailing={
           isRestoring ? (
             <ActivityIndicator aria-label="正在处理" color={colors.primary} />
@@ -70,7 +70,7 @@ export default function MembershipCard() {
         }
         onPress={restorePurchases}
       />
-      {snapshot.status !== 'never' && (
+      {(isMember || status === 'expired') && (
         <ListRow
           icon="credit-card-outline"
           color="violet"

@@ -24,6 +24,7 @@ export default function PlanOption({
       onPress={onSelect}
       style={[
         styles.option,
+        isDisabled && !isSelected && styles.unavailable,
         {
           backgroundColor: colors.surface,
           borderColor: isSelected ? colors.primary : colors.surface,
@@ -52,5 +53,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
+  unavailable: {opacity: 0.5},
   content: {flex: 1, paddingHorizontal: 0},
 });
