@@ -3,6 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?react-native',
   '@react-navigation',
   'standard-navigation',
+  '@kayahr',
   'p-limit',
   'saxen',
   'yocto-queue',

@@ -2,7 +2,14 @@
 export function createClipboard(device) {
   return {
     setString(text) {
+      device.updateSettings({clipboardText: text});
       device.recordEvent('clipboard', {text});
+    },
+
+    async getString() {
+      const {platform, isPermissionDenied, clipboardText} = device.settings;
+      // iOS asks before an app reads what another one copied.
+      return platform === 'ios' && isPermissionDenied ? '' : clipboardText;
     },
   };
 }

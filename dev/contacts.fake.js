@@ -10,12 +10,19 @@ export function createContacts(device) {
     },
 
     async openContactForm(contact) {
-      const entries = [...contact.phoneNumbers, ...contact.emailAddresses];
+      const entries = [
+        ...contact.phoneNumbers,
+        ...contact.emailAddresses,
+        ...contact.postalAddresses,
+      ];
       const isLabelMissing = entries.some(entry => !entry.label);
       if (device.settings.platform === 'android' && isLabelMissing) {
-        throw new Error('A phone number or email address has no label.');
+        throw new Error('A phone number or address has no label.');
       }
-      device.recordEvent('contactForm', {contact});
+      // iOS sets a note only with the com.apple.developer.contacts.notes entitlement.
+      const note =
+        device.settings.platform === 'ios' ? undefined : contact.note;
+      device.recordEvent('contactForm', {contact: {...contact, note}});
       return null;
     },
   };

@@ -13,6 +13,11 @@ const DEFAULT_SETTINGS = {
   // Permission prompts and the Wi-Fi confirmation are refused.
   isPermissionDenied: false,
   isAirplaneMode: false,
+  // The network that the user joined in the system's settings, or ''.
+  connectedSsid: '',
+  // Networks in range that do not broadcast their name.
+  hiddenSsids: [],
+  clipboardText: '',
   hasUrlHandler: true,
   // Android 10 or older, which has no add-network panel.
   isLegacyAndroid: false,

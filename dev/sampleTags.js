@@ -50,6 +50,24 @@ export const SAMPLE_TAGS = {
     '04E6420A9D3F80',
     {message: 'allKinds'},
   ),
+  foreignContact: defineType2(
+    '其他应用写的名片（NTAG216）',
+    'ntag216',
+    '04B2715C0E9A80',
+    {message: 'foreignContact'},
+  ),
+  foreignRecords: defineType2(
+    '其他应用写的各种记录（NTAG216）',
+    'ntag216',
+    '04B2715C0E9B80',
+    {message: 'foreignRecords'},
+  ),
+  densestQrCode: defineNdef(
+    '二维码能放下的最长文本（ISO 7816）',
+    'iso7816',
+    '04B2715C0E9C80',
+    {message: 'densestQrCode', capacity: 2048},
+  ),
   unsafeLinks: defineType2('可疑链接（NTAG215）', 'ntag215', '0438B75AC21D90', {
     message: 'unsafeLinks',
   }),

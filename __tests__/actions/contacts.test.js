@@ -6,26 +6,64 @@ import {
 
 const NAME_ONLY = {name: '林晓'};
 
+async function getFormContact(platform, data) {
+  const {actions, device} = createTestActions({platform});
+  await actions.addContact({...NAME_ONLY, ...data});
+  return device.events[0].detail.contact;
+}
+
 test('the form opens with every field', async () => {
-  const {actions, device} = createTestActions();
-  await actions.addContact({
-    name: '林晓',
-    phone: '13800138000',
+  const contact = await getFormContact('android', {
+    phone: '01055550100',
+    phoneLabel: 'work',
+    phoneExtension: '802',
+    phone2: '13800138000',
+    phone2Label: 'mobile',
     email: 'lin@example.cn',
+    emailLabel: 'work',
+    email2: 'lin@example.com',
     org: '山间咖啡',
     title: '店长',
     website: 'https://example.cn',
+    address: '示例路 1 号',
+    wechat: 'lin_xiao',
+    note: '周一休息',
   });
-  expect(device.events[0].detail.contact).toEqual({
+  expect(contact).toMatchObject({
     givenName: '林晓',
     displayName: '林晓',
     company: '山间咖啡',
     jobTitle: '店长',
-    phoneNumbers: [{label: 'mobile', number: '13800138000'}],
-    emailAddresses: [{label: 'work', email: 'lin@example.cn'}],
-    urlAddresses: [{label: 'homepage', url: 'https://example.cn'}],
+    phoneNumbers: [
+      {label: 'work', number: '01055550100,802'},
+      {label: 'mobile', number: '13800138000'},
+    ],
+    emailAddresses: [
+      {label: 'work', email: 'lin@example.cn'},
+      {label: 'other', email: 'lin@example.com'},
+    ],
+    urlAddresses: [{url: 'https://example.cn'}],
+    postalAddresses: [{street: '示例路 1 号'}],
+    imAddresses: [{service: '微信', username: 'lin_xiao'}],
+    note: '周一休息',
   });
 });
+
+test.each([
+  ['android', '01055550100', '', 'other'],
+  ['android', '13800138000', '', 'mobile'],
+  ['android', '01055550100', 'fax', 'work fax'],
+  ['android', '01055550100', '前台', '前台'],
+  ['ios', '01055550100', '', '其他'],
+  ['ios', '+8613800138000', '', 'mobile'],
+  ['ios', '01055550100', 'work', '工作'],
+])(
+  'on %s, %s with label %j is added as %s',
+  async (platform, phone, phoneLabel, label) => {
+    const contact = await getFormContact(platform, {phone, phoneLabel});
+    expect(contact.phoneNumbers).toEqual([{label, number: phone}]);
+  },
+);
 
 test('missing fields add no entries', async () => {
   const {actions, device} = createTestActions();
@@ -46,7 +84,7 @@ test('a denied permission on iOS opens no form', async () => {
   expect(device.events).toEqual([]);
 });
 
-test('limited access on iOS is enough', async () => {
+test('limited access on iOS opens the form', async () => {
   const {actions, libraries} = createTestActions({platform: 'ios'});
   libraries.contacts.requestPermission = async () => 'limited';
   expect(await actions.addContact(NAME_ONLY)).toBe('opened');

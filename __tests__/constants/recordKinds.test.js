@@ -5,6 +5,7 @@ import {
   getRecordTitle,
 } from '../../src/constants/recordKinds';
 import {createRecord} from '../../src/ndef';
+import {decodeVcard} from '../ndef/foreignRecords';
 
 const createLink = url => createRecord('url', {url});
 const WIFI = createRecord('wifi', {
@@ -88,4 +89,17 @@ describe('search and export text', () => {
     expect(getRecordSearchText(record)).not.toContain('10 0E');
     expect(getRecordExportText(record)).not.toContain('10 0E');
   });
+});
+
+test('the export text of a contact labels each number and other property', () => {
+  const record = decodeVcard(
+    'FN:Ann\r\nTEL;WORK:111,8\r\nTEL;CELL:222\r\nBDAY:2000-01-01\r\nX-QQ:10001',
+  );
+  expect(getRecordExportText(record).split('\n')).toEqual([
+    '名片：Ann',
+    '工作电话：111 转 8',
+    '手机：222',
+    '生日：2000-01-01',
+    'QQ：10001',
+  ]);
 });

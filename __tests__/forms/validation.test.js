@@ -39,6 +39,10 @@ describe('repair', () => {
     ['contact', 'org', ' 小橙（北京） ', '小橙（北京）'],
     ['url', 'url', 'https://https://a.cn', 'https://a.cn'],
     ['url', 'url', '网址：https://a.cn', 'https://a.cn'],
+    ['url', 'url', 'https：//a。cn/menu？t=1', 'https://a.cn/menu?t=1'],
+    ['url', 'url', 'a.cn？t＝1', 'https://a.cn?t=1'],
+    ['url', 'url', 'a.cn/星球大战：新希望', 'https://a.cn/星球大战：新希望'],
+    ['url', 'url', 'https;//a.cn', 'https://a.cn'],
     ['url', 'url', '{n}', 'https://{n}'],
     ['email', 'to', 'mailto:a@b.cn', 'a@b.cn'],
     ['email', 'to', '张三 <a@b.cn>；', 'a@b.cn'],
@@ -60,7 +64,47 @@ describe('repair', () => {
   });
 });
 
+test.each([
+  'https://example.cn/wiki/星球大战：新希望',
+  'https://example.cn/?q=甲＆乙＃1',
+  'https://example.cn/ＡＢＣ／１２３#第１章',
+  'https://example.cn/?next=https：／／b。cn',
+  'exampleapp://房间：１/？',
+  'smsto:110:你好，世界！',
+])('repair does not change the valid link %s', url => {
+  expect(getRecordData('url', {url})).toEqual({url});
+});
+
+test.each([
+  ['快来点单 https://a.cn/1?t=2 长按复制', 'https://a.cn/1?t=2'],
+  ['【小橙】https://a.cn/1', 'https://a.cn/1'],
+  [' a.cn/?next=https://b.cn\n', 'https://a.cn/?next=https://b.cn'],
+])('pasting %j gives the link %s', (text, expected) => {
+  expect(getField('url', 'url').repairPastedText(text)).toBe(expected);
+});
+
 describe('validation', () => {
+  test.each([
+    ['url', 'url', 'htp://a.cn', 'http://a.cn'],
+    ['url', 'url', 'ttps://a.cn/menu', 'https://a.cn'],
+    ['url', 'url', 'hhttps://a.cn', 'https://a.cn'],
+    ['url', 'url', 'httos://a.cn', 'https://a.cn'],
+    ['url', 'url', 'https://www,a,cn', 'www.a.cn'],
+    ['email', 'to', 'a@qq,com', 'a@qq.com'],
+    ['email', 'to', 'a@.qq..com', 'a@qq.com'],
+    ['email', 'to', 'a@@qq.com', 'a@qq.com'],
+    ['email', 'to', 'a#qq.com', 'a@qq.com'],
+  ])('%s.%s refuses %j and suggests %s', (kind, name, value, correction) => {
+    expect(getError(kind, name, value)).toContain(`是不是 ${correction}？`);
+  });
+
+  test.each(['ftp', 'ftps', 'sftp', 'tftp', 'ssh', 'smtp', 'rtsp'])(
+    'does not take the scheme %s for a misspelling',
+    scheme => {
+      expect(getError('url', 'url', `${scheme}://a.cn`)).toBeUndefined();
+    },
+  );
+
   test.each([
     ['url', 'url', 'www.example.com:menu', '请输入完整的网址'],
     ['url', 'url', 'example.com{n}', '不能紧跟在域名后面'],
@@ -104,6 +148,14 @@ describe('validation', () => {
     ['phone', 'number', '1'.repeat(21), '目前 21 个'],
     ['phone', 'number', '138abc', '只能包含数字'],
     ['email', 'to', 'lin', '需要包含 @'],
+    ['email', 'to', 'a@.cn', '@ 后面应类似'],
+    ['email', 'to', 'a@qq', '@ 后面应类似'],
+    ['text', 'text', ' \n\u3000\u200b', '不能只有空格'],
+    ['text', 'text', '菜\ufffd', '乱码'],
+    ['wifi', 'ssid', ' ', '不能只有空格'],
+    ['wifi', 'password', '橙'.repeat(22), '目前 66 字节'],
+    ['phone', 'number', '010-55550100 转 802', '请填在“分机”一栏'],
+    ['phone', 'extension', '8a', '只能包含数字'],
     ['email', 'to', 'lin@', '完整的邮箱地址'],
     ['facetime', 'handle', 'lin', '需要包含 @'],
     ['wifi', 'ssid', '', '请输入网络名称'],
@@ -144,16 +196,24 @@ describe('validation', () => {
 
   const textFields = Object.entries(RECORD_FORMS).flatMap(([kind, {fields}]) =>
     fields
-      .filter(field => field.defaultValue === '')
+      .filter(field => field.defaultValue === '' && field.type !== 'choice')
       .map(field => [kind, field.name]),
   );
 
   test.each(textFields)('%s.%s has a length limit', (kind, name) => {
-    expect(getError(kind, name, '1'.repeat(2001))).toMatch(/目前|6 组/);
+    const longText = '1'.repeat(2001);
+    const values = {[name.replace('Extension', '')]: '110', [name]: longText};
+    expect(validateField(getField(kind, name), values)).toMatch(/目前|6 组/);
   });
 });
 
 describe('hints', () => {
+  test('a link explains a full-width question mark before a parameter', () => {
+    expect(
+      getField('url', 'url').getHint({url: 'https://a.cn/m？t=1'}),
+    ).toContain('全角');
+  });
+
   test.each([
     ['auth', 'wpa3', '按 WPA2 写入'],
     ['hidden', true, '无法记录'],

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
+import {getRecordExportText} from '../../src/constants/recordKinds';
 import {
   createRecord,
   decodeMessage,
   encodeMessage,
+  getQrText,
   getRecordSize,
-  getShareText,
   getTapBehavior,
   splitUrl,
 } from '../../src/ndef';
@@ -75,7 +76,8 @@ test('a decoded message re-encodes to the same records', () => {
 });
 
 test.each([
-  ['getShareText', records => records.map(getShareText)],
+  ['getQrText', records => records.map(getQrText)],
+  ['getRecordExportText', records => records.map(getRecordExportText)],
   ['getTapBehavior', getTapBehavior],
 ])('%s accepts whatever was decoded', (name, processRecords) => {
   fc.assert(

@@ -2,11 +2,12 @@ import {
   createRecord,
   encodeMessage,
   formatUri,
+  getQrText,
   getShareText,
   splitUrl,
 } from '../../src/ndef';
 import {TNF} from '../../src/ndef/framing';
-import {decodeRecord, decodeUri} from './foreignRecords';
+import {createPoster, decodeRecord, decodeUri} from './foreignRecords';
 
 describe('decoding', () => {
   test.each([
@@ -14,7 +15,19 @@ describe('decoding', () => {
     [
       'tel:%2B86-10-1234;ext=5;phone-context=a.cn',
       'phone',
-      {number: '+86101234'},
+      {number: '+86101234', extension: '5'},
+    ],
+    ['tel:1234,802', 'phone', {number: '1234', extension: '802'}],
+    ['tel:1234;802', 'phone', {number: '1234', extension: '802'}],
+    ['tel:1234 转 802', 'phone', {number: '1234', extension: '802'}],
+    ['tel:95588,,1,2#', 'phone', {number: '95588', extension: ',1,2#'}],
+    ['tel:+86(0)101234', 'phone', {number: '+86101234'}],
+    ['tel:0086-(0)10-1234', 'phone', {number: '0086101234'}],
+    ['sms:+44%20(0)7700', 'sms', {number: '+447700', body: ''}],
+    [
+      'mailto:a@c.cn?bcc=b@c.cn&bcc=d@c.cn',
+      'email',
+      {to: 'a@c.cn', bcc: 'b@c.cn,d@c.cn'},
     ],
     ['tel:*100%23', 'phone', {number: '*100#'}],
     ['tel:1-800-FLOWERS', 'url', {url: 'tel:1-800-FLOWERS'}],
@@ -29,7 +42,7 @@ describe('decoding', () => {
     [
       'mailto:a+b@c.cn?cc=d@c.cn&SUBJECT=C++',
       'email',
-      {to: 'a+b@c.cn', subject: 'C++'},
+      {to: 'a+b@c.cn', cc: 'd@c.cn', subject: 'C++'},
     ],
     [
       'mailto:?to=a%40c.cn&body=1%0D%0A2',
@@ -59,6 +72,38 @@ describe('decoding', () => {
       number: '110',
     });
   });
+});
+
+describe('containers', () => {
+  test.each(['', 'U'])(
+    'reads an absolute URI from the payload when the type is %j',
+    type => {
+      expect(decodeRecord(TNF.absoluteUri, type, 'https://a.cn').data).toEqual({
+        url: 'https://a.cn',
+      });
+    },
+  );
+
+  test('reads the title of a poster in every language', () => {
+    expect(createPoster('tel:110').data).toEqual({
+      number: '110',
+      posterTitle: '前台\nFront desk',
+    });
+  });
+});
+
+describe('getQrText', () => {
+  /* eslint-disable no-script-url */
+  test.each([
+    ['url', {url: 'www.a.cn/menu'}, 'https://www.a.cn/menu'],
+    ['url', {url: 'javascript:alert(1)'}, null],
+    ['text', {text: ' JavaScript:alert(1)'}, null],
+    ['text', {text: 'File: 报告\n第 2 页'}, 'File: 报告\n第 2 页'],
+    ['text', {text: ''}, null],
+  ])('of %s %j is %j', (kind, data, expected) => {
+    expect(getQrText(createRecord(kind, data))).toBe(expected);
+  });
+  /* eslint-enable no-script-url */
 });
 
 describe('encoding', () => {

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 test('appends a new draft as selected', async () => {
-  await drafts.remove(ids[0]);
+  await drafts.remove([ids[0]]);
   await drafts.add([createTextRecord('d')]);
 
   expect((await drafts.list())[2]).toEqual({
@@ -33,7 +33,7 @@ test('gives a copied draft its own id', async () => {
 });
 
 test('keeps the index and selection of an updated draft', async () => {
-  await drafts.setSelected(ids[1], false);
+  await drafts.setSelected([ids[1]], false);
   await drafts.update(ids[1], createTextRecord('edited'));
 
   expect((await drafts.list())[1]).toEqual({
@@ -44,7 +44,7 @@ test('keeps the index and selection of an updated draft', async () => {
 });
 
 test('rejects an update of a removed draft', async () => {
-  await drafts.remove(ids[0]);
+  await drafts.remove([ids[0]]);
 
   await expect(
     drafts.update(ids[0], createTextRecord('edited')),
@@ -57,14 +57,14 @@ test.each([
   [0, 9, ['b', 'c', 'a']],
   [1, -1, ['b', 'a', 'c']],
 ])('moves draft %i to index %i', async (index, targetIndex, expectedTexts) => {
-  await drafts.move(ids[index], targetIndex);
+  await drafts.move([ids[index]], targetIndex);
 
   expect(await listTexts()).toEqual(expectedTexts);
 });
 
 test('keeps order and selection after a restart', async () => {
-  await drafts.move(ids[2], 0);
-  await drafts.setSelected(ids[0], false);
+  await drafts.move([ids[2]], 0);
+  await drafts.setSelected([ids[0]], false);
   const expectedDrafts = await drafts.list();
 
   const reopenedStorage = await openTestStorage(storage.sqlite);
@@ -76,4 +76,33 @@ test('does not list the records of saved tags', async () => {
   await storage.savedTags.add(createTag(), {name: '门禁'});
 
   expect(await listTexts()).toEqual(['a', 'b', 'c']);
+});
+
+test('adds drafts before the others, in their order', async () => {
+  await drafts.add(['d', 'e'].map(createTextRecord), {isFirst: true});
+
+  expect(await listTexts()).toEqual(['d', 'e', 'a', 'b', 'c']);
+});
+
+test('adds a draft as the only selected one', async () => {
+  await drafts.add([createTextRecord('d')], {isOnlySelection: true});
+
+  expect((await drafts.list()).map(draft => draft.isSelected)).toEqual([
+    false,
+    false,
+    false,
+    true,
+  ]);
+});
+
+test('moves several drafts together', async () => {
+  await drafts.move(ids.slice(0, 2), 1);
+
+  expect(await listTexts()).toEqual(['c', 'a', 'b']);
+});
+
+test('removes several drafts', async () => {
+  await drafts.remove([ids[0], ids[2]]);
+
+  expect(await listTexts()).toEqual(['b']);
 });

@@ -82,9 +82,9 @@ describe.each(
     'groups.remove': () => storage.groups.remove(groupId),
     'drafts.add': () => storage.drafts.add([RECORD, RECORD]),
     'drafts.update': () => storage.drafts.update(draftId, RECORD),
-    'drafts.remove': () => storage.drafts.remove(draftId),
-    'drafts.setSelected': () => storage.drafts.setSelected(draftId, false),
-    'drafts.move': () => storage.drafts.move(draftId, 1),
+    'drafts.remove': () => storage.drafts.remove([draftId]),
+    'drafts.setSelected': () => storage.drafts.setSelected([draftId], false),
+    'drafts.move': () => storage.drafts.move([draftId], 1),
     'entitlement.save': () => storage.entitlement.save(ENTITLEMENT),
     'operationLog.add': () =>
       storage.operationLog.add({op: 'read', result: 'ok'}),

@@ -14,6 +14,8 @@ const text = fc.string({unit: character, minLength: 1, maxLength: 30});
 const trimmedText = text.map(value => value.trim()).filter(Boolean);
 const number = fc.stringMatching(/^\+?\d{3,19}$/);
 const address = fc.emailAddress();
+const extension = fc.stringMatching(/^\d{1,5}$/);
+const label = fc.constantFrom('mobile', 'work', 'home');
 const url = fc.webUrl({withQueryParameters: true, withFragments: true});
 const ssid = text.filter(value => Buffer.byteLength(value) <= 32);
 const hidden = fc.constant(false);
@@ -29,22 +31,40 @@ function createDataArbitrary(required, optional = {}) {
 export const DATA_ARBITRARIES = {
   url: createDataArbitrary({url}),
   text: createDataArbitrary({text, lang: fc.constantFrom('zh', 'en-US')}),
-  phone: createDataArbitrary({number}),
+  phone: createDataArbitrary({number}, {extension}),
   sms: createDataArbitrary({number, body: fc.oneof(fc.constant(''), text)}),
-  email: createDataArbitrary({to: address}, {subject: text, body: text}),
+  email: createDataArbitrary(
+    {to: address},
+    {cc: address, subject: text, body: text},
+  ),
   facetime: createDataArbitrary({
     handle: fc.oneof(number, address),
     audioOnly: fc.boolean(),
   }),
-  contact: createDataArbitrary(
-    {name: trimmedText},
-    {
-      phone: number,
-      email: address,
-      org: trimmedText,
-      title: trimmedText,
-      website: url,
-    },
+  contact: fc.oneof(
+    createDataArbitrary(
+      {name: trimmedText},
+      {
+        phone: number,
+        email: address,
+        org: trimmedText,
+        title: trimmedText,
+        website: url,
+        address: trimmedText,
+        wechat: trimmedText,
+        note: trimmedText,
+      },
+    ),
+    createDataArbitrary(
+      {name: trimmedText, phone: number, phone2: number, email: address},
+      {
+        phoneLabel: label,
+        phoneExtension: extension,
+        phone2Label: label,
+        phone2Extension: extension,
+        email2: address,
+      },
+    ),
   ),
   wifi: fc.oneof(
     createDataArbitrary({ssid, auth: fc.constant('open'), hidden}),

@@ -101,6 +101,10 @@ export const PANEL_SETTINGS = [
     '正常',
     '打不开，也写不进',
   ),
+  createSetting('connectedSsid', '已连接的 Wi-Fi', {
+    '': '没有',
+    小橙咖啡: '小橙咖啡',
+  }),
   createBooleanSetting('isAirplaneMode', '飞行模式', '关', '开'),
   createBooleanSetting('hasUrlHandler', '能打开链接的应用', '没有', '有'),
   createBooleanSetting(

@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
-import {createRecord, encodeMessage} from '../../src/ndef';
+import {MAX_QR_BYTES, createRecord, encodeMessage} from '../../src/ndef';
+import {FOREIGN_CONTACT, FOREIGN_RECORDS} from './foreignRecords';
 
 const createUrl = url => createRecord('url', {url});
 const createText = text => createRecord('text', {text, lang: 'zh'});
@@ -24,6 +25,9 @@ const UNKNOWN_RECORD = {
   rawPayload: Buffer.from([0x01, 0x2a, 0xc0, 0xde]).toString('base64'),
 };
 const LONG_TEXT = '春天的橙花开满山坡，风里都是清甜的味道。'.repeat(100);
+// Three bytes a character, then ASCII up to the limit.
+const DENSEST_QR_TEXT =
+  LONG_TEXT.slice(0, MAX_QR_BYTES / 3) + 'z'.repeat(MAX_QR_BYTES % 3);
 
 const RECORDS = {
   cafe: [MENU_URL, CAFE_WIFI],
@@ -53,6 +57,9 @@ const RECORDS = {
     createRecord('androidApp', {packageName: 'com.tencent.mm'}),
     UNKNOWN_RECORD,
   ],
+  foreignContact: [FOREIGN_CONTACT],
+  foreignRecords: FOREIGN_RECORDS,
+  densestQrCode: [createText(DENSEST_QR_TEXT)],
   unsafeLinks: [
     // eslint-disable-next-line no-script-url
     createUrl('javascript:alert(1)'),

@@ -1,43 +1,11 @@
 const {test} = require('./fixtures');
 
 const WIFI = {网络名称: '小橙咖啡', 密码: 'orange2027'};
-const EDITORS = {
-  网址: 'url',
-  文本: 'text',
-  联系人: 'contact',
-  电话: 'phone',
-  短信: 'sms',
-  邮件: 'email',
-  FaceTime: 'facetime',
-  蓝牙: 'bluetooth',
-  微信小程序: 'miniProgram',
-  安卓应用: 'androidApp',
-};
-
-test('the editors', async ({phone, capture}) => {
-  await phone.launch({isMember: true});
-  await phone.tap('写入');
-  await capture('composer-empty', '还没有要写入的记录');
-  await phone.tap('添加记录');
-  await capture('picker', 'FaceTime');
-  for (const [title, name] of Object.entries(EDITORS)) {
-    await phone.tap(new RegExp(`^${title}`));
-    await capture(`editor-${name}`, '这条记录约');
-    await phone.tap('返回');
-  }
-  await phone.tap('Wi-Fi');
-  await phone.enterText('网络名称', '小橙咖啡');
-  await phone.enterText('密码', '12345');
-  await phone.tap('保存');
-  await capture('editor-wifi', '目前 5 个');
-  await phone.tap('返回');
-  await capture('editor-discard', '放弃修改？');
-});
 
 test('the composer and the write sheet', async ({phone, capture}) => {
   await phone.launch({platform: 'android', isMember: true});
   await phone.tap('写入');
-  await phone.addRecord('联系人', {
+  await phone.addRecord('名片', {
     姓名: '林小橙',
     '电话（选填）': '13800138000',
   });

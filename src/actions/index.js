@@ -16,8 +16,6 @@ import {guardAction} from './promises';
 import {openAppSettings, openSubscriptionSettings} from './settings';
 import {joinWifi, openWifiSettings} from './wifi';
 
-export {getLinkPolicy} from './links';
-
 /** Keeps the screen on until the returned function is called. */
 function keepScreenAwake(keepAwake) {
   const lockId = uuid.v4();
@@ -42,7 +40,7 @@ export function createActions(libraries) {
     openRecord: bindAction(openRecord, 'noHandler'),
     /** 'opened', 'denied' or 'failed'. */
     addContact: bindAction(addContact),
-    /** 'joined', 'saved', 'exists', 'refused', 'manual' or 'failed'. */
+    /** 'joined', 'alreadyJoined', 'saved', 'exists', 'refused', 'manual' or 'failed'. */
     joinWifi: bindAction(joinWifi),
     /** 'opened' or 'failed'. */
     openWifiSettings: bindAction(openWifiSettings),
@@ -64,6 +62,8 @@ export function createActions(libraries) {
     openAppSettings: bindAction(openAppSettings),
     /** 'opened' or 'failed'. */
     openSubscriptionSettings: bindAction(openSubscriptionSettings),
+    /** The clipboard's text; '' if it has none or the user refuses access. */
+    readClipboard: guardAction(() => clipboard.getString(), ''),
     copyText: text => clipboard.setString(text),
     // The library's notificationSuccess is two pulses and notificationError three.
     signalSuccess: () => haptics.trigger('impactMedium'),

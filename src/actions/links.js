@@ -1,30 +1,12 @@
-import {formatUri, splitUrl} from '../ndef';
+import {formatUri, getLinkPolicy} from '../ndef';
 import {waitForPresentation} from './promises';
 
-const BROWSER_SCHEMES = ['http', 'https'];
-const BLOCKED_SCHEMES = ['javascript', 'data', 'file', 'content', 'intent'];
-
-/**
- * Returns 'browser', 'confirm' (another app handles `url`, so ask first) or
- * 'blocked'. A missing or malformed scheme is blocked: URL parsers drop control
- * characters, which turns `java\tscript:` into `javascript:`.
- */
-export function getLinkPolicy(url) {
-  const {scheme} = splitUrl(url);
-  if (!scheme || BLOCKED_SCHEMES.includes(scheme)) {
-    return 'blocked';
-  }
-  return BROWSER_SCHEMES.includes(scheme) ? 'browser' : 'confirm';
-}
-
-function formatPlatformUrl({kind, data}, platform) {
-  if (kind === 'url') {
-    const url = formatUri({kind, data: {url: data.url.trim()}});
-    // Android matches schemes case-sensitively.
-    return url.replace(/^[^:]*:/, scheme => scheme.toLowerCase());
-  }
-  const uri = formatUri({kind, data});
-  return kind === 'sms' && platform === 'ios'
+function formatPlatformUrl(record, platform) {
+  // Android matches schemes case-sensitively.
+  const uri = formatUri(record).replace(/^[^:]*:/, scheme =>
+    scheme.toLowerCase(),
+  );
+  return record.kind === 'sms' && platform === 'ios'
     ? uri.replace('?body=', '&body=')
     : uri;
 }
@@ -45,8 +27,8 @@ async function openInAppBrowser(inAppBrowser, url) {
 /** Resolves to 'opened' or 'blocked'; rejects when no app handles the URI. */
 export async function openRecord({platform, inAppBrowser, linking}, record) {
   const url = formatPlatformUrl(record, platform);
-  const policy = getLinkPolicy(url);
-  if (policy === 'blocked') {
+  const policy = getLinkPolicy(record.kind === 'url' ? record.data.url : url);
+  if (policy === 'blocked' || policy === 'incomplete') {
     return 'blocked';
   }
   const isInBrowser =

@@ -2,9 +2,9 @@ import {
   MAX_BATCH_SIZE,
   createCounterValues,
   findInvalidValue,
-  hasPlaceholder,
   parseValueList,
 } from '.';
+import {hasPlaceholder} from '../forms';
 import {truncateText} from '../utils/text';
 import {VERBATIM, createTextField} from '../forms/fields';
 import {NEW_PASSWORD_FIELDS, SCOPE_FIELD} from '../forms/passwordForms';
@@ -21,7 +21,7 @@ function validateStart(records, start) {
     return '起始编号只能包含数字，如 1 或 001';
   }
   if (findInvalidValue({records, values: [start]})) {
-    return '换成编号后不是完整的网址，请改用“粘贴列表”';
+    return '换成编号后内容不完整，请改用“粘贴列表”';
   }
 }
 

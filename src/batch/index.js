@@ -1,9 +1,3 @@
-export {
-  PLACEHOLDER,
-  fillRecords,
-  findInvalidValue,
-  getLargestStoredSize,
-  hasPlaceholder,
-} from './template';
+export {fillRecords, findInvalidValue, getLargestStoredSize} from './template';
 export {MAX_BATCH_SIZE, createCounterValues, parseValueList} from './values';
 export {writeNextTag} from './writeNextTag';

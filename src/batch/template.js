@@ -1,46 +1,26 @@
-import {getRecordData} from '../forms';
-import {validateUrl} from '../forms/urlField';
-import {createRecord, encodeMessage, getStoredSize} from '../ndef';
-import {escapeComponent} from '../ndef/uriSyntax';
-
-export const PLACEHOLDER = '{n}';
-
-// Chinese keyboards type full-width braces.
-const PLACEHOLDER_PATTERN = /[{｛]n[}｝]/;
-// The editor accepts a URL only with a scheme, which a pasted link repeats.
-const WHOLE_LINK_TEMPLATE = `https://${PLACEHOLDER}`;
-
-/** Returns the text around each placeholder: a single part if there is none. */
-function splitTemplate({kind, data}) {
-  const template = {url: data.url, text: data.text}[kind] ?? '';
-  return template.split(PLACEHOLDER_PATTERN);
-}
+import {
+  editRecord,
+  fillFormValues,
+  getEditValues,
+  hasPlaceholder,
+  validateEditValues,
+} from '../forms';
+import {encodeMessage, getStoredSize} from '../ndef';
 
 function isTemplate(record) {
-  return splitTemplate(record).length > 1;
+  return hasPlaceholder([record]);
 }
 
-function fillUrl(parts, value) {
-  return parts.join(PLACEHOLDER) === WHOLE_LINK_TEMPLATE
-    ? getRecordData('url', {url: value}).url
-    : parts.join(escapeComponent(value));
+function getFilledValues(record, value) {
+  return fillFormValues(record.kind, getEditValues(record), value);
 }
 
-function fillRecord(record, value) {
-  const parts = splitTemplate(record);
-  return record.kind === 'url'
-    ? createRecord('url', {url: fillUrl(parts, value)})
-    : createRecord('text', {...record.data, text: parts.join(value)});
-}
-
-export function hasPlaceholder(records) {
-  return records.some(isTemplate);
-}
-
-/** Returns `records` with `value` at each placeholder of a url or text record. */
+/** Returns `records` with `value` at each placeholder. */
 export function fillRecords(records, value) {
   return records.map(record =>
-    isTemplate(record) ? fillRecord(record, value) : record,
+    isTemplate(record)
+      ? editRecord(record, getFilledValues(record, value)).record
+      : record,
   );
 }
 
@@ -57,19 +37,21 @@ export function getLargestStoredSize({records, values}) {
 }
 
 /**
- * Returns `{value, message}` for the first value of `plan` that gives a URL
- * the editor would refuse, or null. `message` is for the user.
+ * Returns `{value, message}` for the first value of `plan` that gives a record
+ * which the editor would refuse, or null. `message` is for the user.
  */
 export function findInvalidValue({records, values}) {
-  const urlTemplates = records
-    .filter(record => record.kind === 'url' && isTemplate(record))
-    .map(splitTemplate);
+  const templates = records.filter(isTemplate);
   for (const value of values) {
-    const message = urlTemplates
-      .map(parts => validateUrl(fillUrl(parts, value)))
+    const error = templates
+      .map(record =>
+        validateEditValues(record, getFilledValues(record, value), {
+          isLiteral: true,
+        }),
+      )
       .find(Boolean);
-    if (message) {
-      return {value, message};
+    if (error) {
+      return {value, message: error.message};
     }
   }
   return null;

@@ -1,80 +1,152 @@
+import {hasReplacementCharacter} from '../ndef/charset';
+import {containsPlaceholder, replacePlaceholder} from '../ndef/placeholder';
 import {countCharacters} from '../utils/text';
-import {repairEmailAddress, repairGroupedDigits} from './repair';
+import {repairIdentifier, trimText} from './repair';
 
-const MIN_PHONE_LENGTH = 3;
-const MAX_PHONE_LENGTH = 20;
-const MAX_EMAIL_LENGTH = 254;
+/**
+ * One input of a form. docs/records.md lists the optional properties.
+ *
+ * @typedef {object} Field
+ * @property {string} name The key of its value.
+ * @property {string} label
+ * @property {'text' | 'multiline' | 'link' | 'secret' | 'choice' | 'switch'} type
+ * @property {string | boolean} defaultValue
+ */
 
 /** Properties of a field whose text the keyboard must not correct or capitalise. */
 export const VERBATIM = {autoCapitalize: 'none', isVerbatim: true};
 
 /**
  * Returns a text field that checks presence, then `maxLength` in characters,
- * then `validateFormat(value)`. Other `properties` are copied to the field.
+ * then `validateFormat(value, values)`. Other `properties` are copied to it.
+ *
+ * A value with a placeholder goes to `validateTemplate`. By default it is valid
+ * if it is valid as written, or with one of `sampleValues` filled in.
+ *
+ * @returns {Field}
  */
 export function createTextField({
   label,
   isOptional = false,
   maxLength = Infinity,
-  validateFormat,
+  repair = text => text,
+  validateFormat = () => undefined,
+  sampleValues = [],
+  validateTemplate,
   ...properties
 }) {
-  function validate(value) {
+  function validateWithSamples(template, values) {
+    const isSampleValid = sample =>
+      !validateFormat(repair(replacePlaceholder(template, sample)), values);
+    return sampleValues.some(isSampleValid)
+      ? undefined
+      : validateFormat(template, values);
+  }
+
+  function validate(value, values, {isLiteral = false} = {}) {
     if (value === '') {
       return isOptional ? undefined : `请输入${label}`;
     }
+    if (!isOptional && trimText(value) === '') {
+      return `请输入${label}，不能只有空格或换行`;
+    }
     const length = countCharacters(value);
-    return length > maxLength
-      ? `${label}最多 ${maxLength} 个字符，目前 ${length} 个`
-      : validateFormat?.(value);
+    if (length > maxLength) {
+      return `${label}最多 ${maxLength} 个字符，目前 ${length} 个`;
+    }
+    if (hasReplacementCharacter(value)) {
+      return '含有乱码 \ufffd，请改成正确的文字';
+    }
+    return !isLiteral && containsPlaceholder(value)
+      ? (validateTemplate ?? validateWithSamples)(value, values)
+      : validateFormat(value, values);
   }
+
   return {
     type: 'text',
     label: isOptional ? `${label}（选填）` : label,
     defaultValue: '',
     isOptional,
+    repair,
     validate,
     ...properties,
   };
 }
 
-export function validatePhoneNumber(number) {
-  if (!/^\+?\d*$/.test(number)) {
-    return '号码只能包含数字，开头可以加 +';
-  }
-  if (number.length < MIN_PHONE_LENGTH || number.length > MAX_PHONE_LENGTH) {
-    return `号码需要 ${MIN_PHONE_LENGTH}–${MAX_PHONE_LENGTH} 个字符，目前 ${number.length} 个`;
-  }
-}
-
-export function createPhoneField(properties) {
-  return createTextField({
-    ...VERBATIM,
-    placeholder: '如 138 0013 8000',
-    keyboardType: 'phone-pad',
-    repair: repairGroupedDigits,
-    validateFormat: validatePhoneNumber,
-    ...properties,
+/**
+ * Returns a field that takes one of `optionValues`. An option's label, as a
+ * spreadsheet cell has it, is repaired to its value. `labels` may also name
+ * values that only other writers' records have.
+ *
+ * @returns {Field}
+ */
+export function createChoiceField({optionValues, labels, ...properties}) {
+  const createOption = value => ({
+    value,
+    label: Object.hasOwn(labels, value) ? labels[value] : value,
   });
-}
+  const options = optionValues.map(createOption);
 
-export function validateEmailAddress(address) {
-  if (!address.includes('@')) {
-    return '邮箱地址需要包含 @';
+  function repair(text) {
+    const key = repairIdentifier(text).toLowerCase();
+    const option = options.find(({value, label}) =>
+      [value, label.toLowerCase()].includes(key),
+    );
+    return option?.value ?? text;
   }
-  if (!/^[^\s@<>:;,、]+@[^\s@<>:;,、]*[^\s@<>:;,、.]$/.test(address)) {
-    return '请输入一个完整的邮箱地址，如 name@example.com';
-  }
-}
 
-export function createEmailField(properties) {
-  return createTextField({
-    ...VERBATIM,
-    placeholder: '如 name@example.com',
-    keyboardType: 'email-address',
-    maxLength: MAX_EMAIL_LENGTH,
-    repair: repairEmailAddress,
-    validateFormat: validateEmailAddress,
+  function validate(value) {
+    return optionValues.includes(value)
+      ? undefined
+      : `${properties.label}只能是${options.map(({label}) => `“${label}”`).join('')}之一`;
+  }
+
+  return {
+    type: 'choice',
+    options,
+    createOption,
+    repair,
+    validate,
     ...properties,
-  });
+  };
+}
+
+export function isTextField({type}) {
+  return type !== 'choice' && type !== 'switch';
+}
+
+export function isFieldVisible(field, values) {
+  return field.isVisible?.(values) ?? true;
+}
+
+export function getRepairedValue(field, values) {
+  const value = values[field.name] ?? field.defaultValue;
+  return field.repair ? field.repair(value) : value;
+}
+
+/** Returns the initial values of a form: its defaults, overlaid with `data`. */
+export function getFormValues(fields, data) {
+  const defaults = fields.map(field => [field.name, field.defaultValue]);
+  return {...Object.fromEntries(defaults), ...data};
+}
+
+/**
+ * Repairs the field's value, then returns an error message or undefined. With
+ * `options.isLiteral`, `{n}` is ordinary text and not a placeholder.
+ */
+export function validateField(field, values, options) {
+  return isFieldVisible(field, values)
+    ? field.validate?.(getRepairedValue(field, values), values, options)
+    : undefined;
+}
+
+/** Returns `{field, message}` for the first invalid one of `fields`, or null. */
+export function findFieldError(fields, values, options) {
+  for (const field of fields) {
+    const message = validateField(field, values, options);
+    if (message) {
+      return {field, message};
+    }
+  }
+  return null;
 }

@@ -1,3 +1,5 @@
+import {removeTrunkPrefix} from '../ndef/phoneNumber';
+
 const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Replaces the full-width letters, digits and punctuation of Chinese keyboards. */
@@ -31,8 +33,8 @@ export function repairEmailAddress(text) {
 
 /** Repairs a number, removing the spaces and punctuation that group its digits. */
 export function repairGroupedDigits(text) {
-  // The trunk prefix in `+86 (0)10` is not dialled after a country code.
-  return repairIdentifier(text)
-    .replace(/^(\+\d+)\s*\(0\)/, '$1')
-    .replace(/[\s().【】[\]\u2010-\u2015\u2212-]/g, '');
+  return removeTrunkPrefix(repairIdentifier(text)).replace(
+    /[\s().【】[\]\u2010-\u2015\u2212-]/g,
+    '',
+  );
 }

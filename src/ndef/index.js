@@ -3,6 +3,8 @@ import {CODECS} from './kinds';
 import {getRawFields, getRawRecord} from './rawRecord';
 import {decodeUriRecord} from './uriRecord';
 
+export {getLinkPolicy, resolveLink} from './linkPolicy';
+export {MAX_QR_BYTES, getQrText, getShareText} from './shareText';
 export {getTapBehavior} from './tapBehavior';
 export {splitUrl} from './uriSyntax';
 
@@ -101,6 +103,37 @@ export function createRecord(kind, data) {
   return {kind, data, ...getRawFields(CODECS[kind].encode(data))};
 }
 
+/**
+ * Applies `changes` to the bytes of `record`. Its ID, its type and everything
+ * that `changes` does not name stay as they are.
+ *
+ * @param {TagRecord} record
+ * @param {object} changes New values by field name; '' removes a field.
+ * @returns {{record: TagRecord, droppedProperties: string[]}}
+ *   `droppedProperties` names what the edited record could not keep.
+ */
+export function updateRecord(record, changes) {
+  if (Object.keys(changes).length === 0) {
+    return {record, droppedProperties: []};
+  }
+  const rawRecord = getRawRecord(record);
+  const data = {...record.data, ...changes};
+  const {droppedProperties = [], ...changedFields} = CODECS[record.kind].update(
+    rawRecord,
+    changes,
+    data,
+  );
+  const rawFields = getRawFields({
+    ...rawRecord,
+    ...changedFields,
+    id: rawRecord.id,
+  });
+  return {
+    record: restoreRecord({...record, ...rawFields, data}),
+    droppedProperties,
+  };
+}
+
 /** Returns the bytes that `record` takes in a message, header included. */
 export function getRecordSize(record) {
   return encodeMessage([record]).length;
@@ -110,11 +143,6 @@ export function getRecordSize(record) {
 export function getStoredSize(messageByteCount) {
   const tlvHeaderSize = messageByteCount > MAX_SHORT_TLV_LENGTH ? 4 : 2;
   return tlvHeaderSize + messageByteCount + TERMINATOR_SIZE;
-}
-
-/** Returns the string for the QR code and Copy, or null for `unknown`. */
-export function getShareText(record) {
-  return CODECS[record.kind]?.getShareText(record) ?? null;
 }
 
 /** Returns the escaped URI of a url, phone, sms, email or facetime record. */

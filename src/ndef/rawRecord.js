@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import {TNF} from './framing';
 
-function getTypeName(type) {
+export function getTypeName(type) {
   return String.fromCharCode.apply(null, type);
 }
 

@@ -56,7 +56,9 @@ function getAndroidBehavior(records) {
   if (appIndex !== -1) {
     return {action: 'openApp', recordIndex: appIndex};
   }
-  const isOpened = ANDROID_OPENED_KINDS.includes(records[0].kind);
+  const [{kind, data}] = records;
+  const isSchemeMissing = kind === 'url' && !splitUrl(data.url).scheme;
+  const isOpened = ANDROID_OPENED_KINDS.includes(kind) && !isSchemeMissing;
   return {action: isOpened ? 'open' : 'show', recordIndex: 0};
 }
 

@@ -42,11 +42,35 @@ export function unescapeComponent(text) {
   });
 }
 
-/** Returns the first value of parameter `name` in `query`, or ''. */
-export function getQueryValue(query, name) {
+function splitQuery(query) {
   // Some writers do not escape text, so `&` separates only before `name=`.
-  const parameter = query
-    .split(/&(?=[\w-]+=)/)
-    .find(candidate => candidate.toLowerCase().startsWith(`${name}=`));
-  return parameter ? unescapeComponent(parameter.slice(name.length + 1)) : '';
+  return query.split(/&(?=[\w-]+=)/).filter(Boolean);
+}
+
+function hasName(parameter, name) {
+  return parameter.toLowerCase().startsWith(`${name}=`);
+}
+
+/** Returns the unescaped values of parameter `name` in `query`. */
+export function getQueryValues(query, name) {
+  return splitQuery(query)
+    .filter(parameter => hasName(parameter, name))
+    .map(parameter => unescapeComponent(parameter.slice(name.length + 1)));
+}
+
+/**
+ * Returns `query` with parameter `name` set to `value`, or removed if `value`
+ * is empty. Other parameters keep their order and their escapes.
+ */
+export function setQueryValue(query, name, value) {
+  const parameters = splitQuery(query);
+  const index = parameters.findIndex(parameter => hasName(parameter, name));
+  const newParameters = parameters.filter(
+    parameter => !hasName(parameter, name),
+  );
+  if (value) {
+    const newParameter = `${name}=${escapeComponent(value)}`;
+    newParameters.splice(index === -1 ? Infinity : index, 0, newParameter);
+  }
+  return newParameters.join('&');
 }

@@ -1,14 +1,12 @@
 import {Buffer} from 'buffer';
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
-
-const REPLACEMENT_CHARACTER = '\ufffd';
+import {hasReplacementCharacter} from './charset';
 
 /** Returns whether the decoder produced `text` without replacing any byte. */
 function isLossless(text, bytes) {
   return (
-    !text.includes(REPLACEMENT_CHARACTER) ||
-    areBytesEqual(Buffer.from(text), bytes)
+    !hasReplacementCharacter(text) || areBytesEqual(Buffer.from(text), bytes)
   );
 }
 
@@ -28,11 +26,15 @@ export function decodeUtf8(bytes) {
   return text;
 }
 
-/** Decodes a field that firmware written in C may pad with NUL bytes. */
-export function decodePaddedUtf8(bytes) {
+/** Removes the trailing NUL bytes with which firmware written in C pads a field. */
+export function removePadding(bytes) {
   let length = bytes.length;
   while (bytes[length - 1] === 0) {
     length--;
   }
-  return decodeUtf8(bytes.slice(0, length));
+  return bytes.subarray(0, length);
+}
+
+export function decodePaddedUtf8(bytes) {
+  return decodeUtf8(removePadding(bytes));
 }

@@ -3,7 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 import BackButton from '../components/header/BackButton';
 import {LEGAL_DOCUMENTS} from '../constants/legalDocuments';
-import {RECORD_FORM_TILES} from '../constants/recordKinds';
+import {RECORD_FORM_TILES} from '../constants/recordForms';
 import {ROUTES} from '../constants/routes';
 import {FONTS} from '../constants/theme';
 import {TOOLS} from '../constants/tools';
@@ -49,7 +49,7 @@ const SCREENS = {
   },
   [ROUTES.recordEditor]: {
     component: RecordEditorScreen,
-    title: ({formKind}) => RECORD_FORM_TILES[formKind].label,
+    title: ({formKind, title}) => title ?? RECORD_FORM_TILES[formKind].label,
   },
   [ROUTES.batch]: {component: BatchScreen, title: '批量写入'},
   [ROUTES.tools]: {component: ToolsScreen, title: '工具'},

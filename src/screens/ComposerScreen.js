@@ -1,5 +1,4 @@
 import {useCallback} from 'react';
-import {hasPlaceholder} from '../batch';
 import AppButton from '../components/base/AppButton';
 import EmptyState from '../components/base/EmptyState';
 import ListCard from '../components/base/ListCard';
@@ -11,21 +10,28 @@ import SizeSummary from '../components/composer/SizeSummary';
 import NfcSheet from '../components/nfc/NfcSheet';
 import HeaderAction from '../components/header/HeaderAction';
 import {ROUTES} from '../constants/routes';
+import {hasPlaceholder, isValidWithoutBatch} from '../forms';
 import useDialog from '../hooks/useDialog';
 import useLoadedData from '../hooks/useLoadedData';
 import useAttempt from '../hooks/useAttempt';
 import useServices from '../hooks/useServices';
 import {createWriteJob} from '../nfc/jobs';
 
-const PLACEHOLDER_DIALOG = {
-  title: '记录里有 {n}',
-  description: '只有批量写入会把它换成编号。',
-  buttons: [
-    {label: '去批量写入', value: 'batch'},
-    {label: '原样写入', value: 'write', variant: 'tonal'},
-    {label: '取消'},
-  ],
-};
+function createPlaceholderDialog(records) {
+  return {
+    title: '记录里有 {n}',
+    description: '只有批量写入会把它换成编号。',
+    buttons: [
+      {label: '去批量写入', value: 'batch'},
+      records.every(isValidWithoutBatch) && {
+        label: '原样写入',
+        value: 'write',
+        variant: 'tonal',
+      },
+      {label: '取消'},
+    ].filter(Boolean),
+  };
+}
 
 async function loadComposer(storage) {
   const drafts = await storage.drafts.list();
@@ -61,7 +67,7 @@ export default function ComposerScreen({navigation}) {
       return;
     }
     const choice = hasPlaceholder(selectedRecords)
-      ? await showDialog(PLACEHOLDER_DIALOG)
+      ? await showDialog(createPlaceholderDialog(selectedRecords))
       : 'write';
     if (choice === 'write') {
       attempt.startJob(createWriteJob(selectedRecords, {isDraft: true}));
@@ -101,11 +107,7 @@ export default function ComposerScreen({navigation}) {
         </ListCard>
       )}
       {drafts.length > 0 ? (
-        <DraftList
-          drafts={drafts}
-          selectedDrafts={records}
-          onChange={loaded.reload}
-        />
+        <DraftList drafts={drafts} onChange={loaded.reload} />
       ) : (
         <EmptyState
           icon="pencil-plus-outline"

@@ -9,13 +9,15 @@ import IconTile from '../components/base/IconTile';
 import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
 import {showErrorToast, showSuccessToast} from '../actions/toast';
-import QrImage, {MAX_QR_BYTES} from '../components/tag/QrImage';
+import QrImage from '../components/tag/QrImage';
 import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';
 import useExclusiveTask from '../hooks/useExclusiveTask';
 import usePermissionGuidance from '../hooks/usePermissionGuidance';
 import useServices from '../hooks/useServices';
-import {getShareText} from '../ndef';
+import {MAX_QR_BYTES, getQrText} from '../ndef';
+
+const MAX_TITLE_LENGTH = 48;
 
 export default function QrCodeScreen({route}) {
   const {record} = route.params;
@@ -25,7 +27,8 @@ export default function QrCodeScreen({route}) {
   const {runTask} = useExclusiveTask();
   const imageRef = useRef(null);
   const {icon, color, qrCaption} = RECORD_KINDS[record.kind];
-  const text = getShareText(record);
+  const {auth, password} = record.data;
+  const text = getQrText(record);
   const byteCount = Buffer.byteLength(text);
 
   async function saveImage() {
@@ -52,7 +55,7 @@ export default function QrCodeScreen({route}) {
           icon="qrcode-remove"
           tone="warning"
           title="内容太长，放不进二维码"
-          description={`二维码最多容纳 ${MAX_QR_BYTES} 字节，这条记录有 ${byteCount} 字节。`}
+          description={`超过 ${MAX_QR_BYTES} 字节的二维码太密，相机扫不出来。这条记录有 ${byteCount} 字节。`}
           action={{label: '复制内容', onPress: () => copyText(text)}}
         />
       </ScreenLayout>
@@ -78,18 +81,20 @@ export default function QrCodeScreen({route}) {
       <AppCard contentStyle={styles.card}>
         <IconTile icon={icon} color={color} />
         <AppText variant="title" align="center" numberOfLines={2}>
-          {getRecordTitle(record)}
+          {getRecordTitle(record, MAX_TITLE_LENGTH)}
         </AppText>
         <QrImage ref={imageRef} text={text} />
         <AppText variant="caption" align="center">
           {qrCaption ?? '用相机扫一扫即可查看'}
         </AppText>
       </AppCard>
-      {Boolean(record.data.password) && <Notice text="二维码包含 Wi-Fi 密码" />}
+      {Boolean(password) && auth !== 'open' && (
+        <Notice text="二维码包含 Wi-Fi 密码" />
+      )}
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {alignItems: 'center', paddingVertical: 24},
+  card: {alignItems: 'center', paddingVertical: 24, paddingHorizontal: 8},
 });

@@ -1,37 +1,34 @@
-import {useWatch} from 'react-hook-form';
-import {StyleSheet} from 'react-native';
-import {PLACEHOLDER} from '../batch';
 import AppButton from '../components/base/AppButton';
-import AppCard from '../components/base/AppCard';
-import AppText from '../components/base/AppText';
 import ScreenLayout from '../components/base/ScreenLayout';
-import FormFields from '../components/form/FormFields';
+import RecordForm from '../components/record/RecordForm';
+import RecordSize from '../components/record/RecordSize';
 import {ROUTES} from '../constants/routes';
-import {RECORD_FORMS, createRecordsFromForm} from '../forms';
 import useDiscardGuard from '../hooks/useDiscardGuard';
-import useFieldsForm from '../hooks/useFieldsForm';
+import useRecordForm from '../hooks/useRecordForm';
 import useServices from '../hooks/useServices';
 import useStorageWrite from '../hooks/useStorageWrite';
-import {encodeMessage} from '../ndef';
 
-const PLACEHOLDER_KINDS = ['url', 'text'];
-const PLACEHOLDER_SNIPPET = {label: '插入批量编号 {n}', text: PLACEHOLDER};
-
+/**
+ * Edits `draft` or adds a draft, then shows the composer. The params are
+ * `{formKind, draft?, initialValues?, title?, shouldKeepSelection?}`. Without
+ * `shouldKeepSelection`, a new draft is the only one selected.
+ */
 export default function RecordEditorScreen({navigation, route}) {
-  const {formKind, draft} = route.params;
-  const {fields} = RECORD_FORMS[formKind];
+  const {formKind, draft, initialValues, shouldKeepSelection} = route.params;
   const {drafts} = useServices().storage;
   const runWrite = useStorageWrite();
-  const {control, formState, handleSubmit} = useFieldsForm(fields, draft?.data);
-  const allowExit = useDiscardGuard(formState.isDirty);
-  const records = createRecordsFromForm(formKind, useWatch({control}));
+  const form = useRecordForm({formKind, record: draft, initialValues});
+  const allowExit = useDiscardGuard(form.isDirty);
 
-  const saveRecords = values =>
+  const saveRecords = ({records}) =>
     runWrite(async () => {
-      const newRecords = createRecordsFromForm(formKind, values);
       await (draft
-        ? drafts.update(draft.id, newRecords[0])
-        : drafts.add(newRecords));
+        ? drafts.update(draft.id, records[0])
+        : drafts.add(records, {
+            isOnlySelection: !shouldKeepSelection,
+            // A mini program opens only when its link is the first record.
+            isFirst: formKind === 'miniProgram',
+          }));
       allowExit();
       navigation.popTo(ROUTES.composer);
     });
@@ -40,23 +37,11 @@ export default function RecordEditorScreen({navigation, route}) {
     <ScreenLayout
       footer={
         <>
-          <AppText variant="caption" align="center">
-            {`这条记录约 ${encodeMessage(records).length} 字节`}
-          </AppText>
-          <AppButton label="保存" onPress={handleSubmit(saveRecords)} />
+          {!form.isEmpty && <RecordSize records={form.records} />}
+          <AppButton label="保存" onPress={form.handleSubmit(saveRecords)} />
         </>
       }>
-      <AppCard contentStyle={styles.form}>
-        <FormFields
-          control={control}
-          fields={fields}
-          snippet={PLACEHOLDER_KINDS.includes(formKind) && PLACEHOLDER_SNIPPET}
-        />
-      </AppCard>
+      <RecordForm form={form} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  form: {gap: 16},
-});

@@ -3,6 +3,7 @@ import {getRecordColumns, insertRecords, parseRecordRow} from './recordRows';
 import {updateRow} from './statements';
 
 const IS_DRAFT = 'saved_tag_id IS NULL';
+const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
 
 function selectDraftRows(connection) {
   return connection.getAllAsync(
@@ -10,17 +11,25 @@ function selectDraftRows(connection) {
   );
 }
 
-async function appendDrafts(connection, records) {
-  const {next_index: nextIndex} = await connection.getFirstAsync(
-    `SELECT coalesce(max(order_index) + 1, 0) AS next_index
+async function addDrafts(connection, records, {isFirst, isOnlySelection}) {
+  if (isOnlySelection) {
+    await connection.runAsync(
+      `UPDATE tag_records SET is_selected = 0 WHERE ${IS_DRAFT}`,
+    );
+  }
+  const {first_index: firstIndex, next_index: nextIndex} =
+    await connection.getFirstAsync(
+      `SELECT coalesce(min(order_index), 0) AS first_index,
+       coalesce(max(order_index) + 1, 0) AS next_index
      FROM tag_records WHERE ${IS_DRAFT}`,
-  );
+    );
+  const startIndex = isFirst ? firstIndex - records.length : nextIndex;
   await insertRecords(
     connection,
     records.map((record, index) => ({
       record,
       savedTagId: null,
-      orderIndex: nextIndex + index,
+      orderIndex: startIndex + index,
     })),
   );
 }
@@ -32,10 +41,10 @@ async function updateDraft(connection, id, record) {
   }
 }
 
-async function moveDraft(connection, id, targetIndex) {
+async function moveDrafts(connection, movedIds, targetIndex) {
   const rows = await selectDraftRows(connection);
-  const ids = rows.map(row => row.id).filter(rowId => rowId !== id);
-  ids.splice(Math.max(targetIndex, 0), 0, id);
+  const ids = rows.map(row => row.id).filter(id => !movedIds.includes(id));
+  ids.splice(Math.max(targetIndex, 0), 0, ...movedIds);
   await connection.runAsync(
     `UPDATE tag_records SET order_index = ordered_ids.key
      FROM json_each(?) AS ordered_ids WHERE tag_records.id = ordered_ids.value`,
@@ -55,28 +64,34 @@ export function createDraftRepository(database) {
         })),
       ),
 
-    /** Appends `records` as selected drafts. */
-    add: records =>
-      database.write(connection => appendDrafts(connection, records)),
+    /**
+     * Adds `records` as selected drafts, at the end unless `options.isFirst`.
+     * `options.isOnlySelection` deselects the other drafts.
+     */
+    add: (records, options = {}) =>
+      database.write(connection => addDrafts(connection, records, options)),
 
     update: (id, record) =>
       database.write(connection => updateDraft(connection, id, record)),
 
-    remove: id =>
-      database.write(async connection => {
-        await connection.runAsync('DELETE FROM tag_records WHERE id = ?', [id]);
-      }),
-
-    setSelected: (id, isSelected) =>
+    remove: ids =>
       database.write(async connection => {
         await connection.runAsync(
-          'UPDATE tag_records SET is_selected = ? WHERE id = ?',
-          [isSelected, id],
+          `DELETE FROM tag_records WHERE ${HAS_LISTED_ID}`,
+          [JSON.stringify(ids)],
         );
       }),
 
-    /** Moves a draft to `targetIndex`, clamped to the ends of the list. */
-    move: (id, targetIndex) =>
-      database.write(connection => moveDraft(connection, id, targetIndex)),
+    setSelected: (ids, isSelected) =>
+      database.write(async connection => {
+        await connection.runAsync(
+          `UPDATE tag_records SET is_selected = ? WHERE ${HAS_LISTED_ID}`,
+          [isSelected, JSON.stringify(ids)],
+        );
+      }),
+
+    /** Moves drafts so that they start at `targetIndex`, clamped to the list. */
+    move: (ids, targetIndex) =>
+      database.write(connection => moveDrafts(connection, ids, targetIndex)),
   };
 }

@@ -27,7 +27,7 @@ test('prefers the complete name to the shortened one', () => {
 });
 
 test.each([
-  ['cut', '090941'],
+  ['truncated', '090941'],
   ['not UTF-8', '0309D6D0'],
 ])('omits a name that is %s', (description, fieldHex) => {
   expect(decodePayload(`0C00${ADDRESS_HEX}${fieldHex}`).data).toEqual({
@@ -37,4 +37,21 @@ test.each([
 
 test('a payload without a whole address is unknown', () => {
   expect(decodePayload('08000605').kind).toBe('unknown');
+});
+
+describe('Low Energy', () => {
+  const decodeLowEnergy = hex =>
+    decodeRecord(TNF.media, 'application/vnd.bluetooth.le.oob', parseHex(hex));
+
+  test('reads the address and name in any order', () => {
+    expect(decodeLowEnergy(`020941081B${ADDRESS_HEX}01`).data).toEqual({
+      mac: MAC,
+      deviceName: 'A',
+      isLowEnergy: true,
+    });
+  });
+
+  test('a payload without an address is unknown', () => {
+    expect(decodeLowEnergy('020941').kind).toBe('unknown');
+  });
 });

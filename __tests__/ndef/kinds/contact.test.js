@@ -1,17 +1,7 @@
 import {Buffer} from 'buffer';
 import {createRecord, getShareText} from '../../../src/ndef';
 import {TNF} from '../../../src/ndef/framing';
-import {decodeRecord} from '../foreignRecords';
-
-function decodeVcard(...bodyParts) {
-  return decodeRecord(
-    TNF.media,
-    'text/vcard',
-    'BEGIN:VCARD\r\n',
-    ...bodyParts,
-    '\r\nEND:VCARD',
-  );
-}
+import {decodeRecord, decodeVcard} from '../foreignRecords';
 
 describe('writing', () => {
   test('writes a compact vCard 3.0', () => {
@@ -19,6 +9,26 @@ describe('writing', () => {
     expect(getShareText(createRecord('contact', data))).toBe(
       'BEGIN:VCARD\r\nVERSION:3.0\r\nN:林小橙\r\nFN:林小橙\r\nTITLE:店长\r\nURL:https://a.cn/1,2\r\nEND:VCARD\r\n',
     );
+  });
+
+  test('writes labels, extensions and the other fields', () => {
+    const record = createRecord('contact', {
+      name: 'Ann',
+      phone: '111',
+      phoneLabel: 'work',
+      phoneExtension: '8',
+      phone2: '222',
+      address: '1 Main St',
+      wechat: 'ann_1',
+      note: 'a\nb',
+    });
+    expect(getShareText(record).split('\r\n').slice(4, -2)).toEqual([
+      'TEL;TYPE=WORK:111,8',
+      'TEL:222',
+      'ADR:;;1 Main St;;;;',
+      'X-WECHAT:ann_1',
+      'NOTE:a\\nb',
+    ]);
   });
 
   test('escapes text that looks like another property', () => {
@@ -36,6 +46,9 @@ describe('reading', () => {
     ['fn;X-LABEL="a:b":Ann', 'Ann'],
     ['FN;QUOTED-PRINTABLE:=E6=A9=\r\n=99', '橙'],
     ['FN;CHARSET=ISO-8859-1;QUOTED-PRINTABLE:Ren=E9', 'René'],
+    ['FN;CHARSET=GBK;QUOTED-PRINTABLE:=D6=D0', '中'],
+    ['FN;CHARSET=GB18030;QUOTED-PRINTABLE:=D5=5C', '誠'],
+    ['FN;CHARSET=Big5:Ann', 'Ann'],
     ['PHOTO;ENCODING=b:AA==\r\nFN:Ann', 'Ann'],
   ])('takes the name from %j', (body, expected) => {
     expect(decodeVcard(body).data.name).toBe(expected);
@@ -59,7 +72,7 @@ describe('reading', () => {
 
   test('does not mix in a second card', () => {
     const record = decodeVcard('FN:Ann\r\nEND:VCARD\r\nBEGIN:VCARD\r\nTEL:111');
-    expect(record.data).toEqual({name: 'Ann'});
+    expect(record.data).toEqual({name: 'Ann', otherCardCount: 1});
   });
 
   test('accepts a media type with parameters', () => {
@@ -71,19 +84,96 @@ describe('reading', () => {
     expect(record.kind).toBe('contact');
   });
 
+  test('uses the charset of the media type', () => {
+    const record = decodeRecord(
+      TNF.media,
+      'text/vcard;charset=gb2312',
+      'FN:',
+      [0xd6, 0xd0],
+    );
+    expect(record.data.name).toBe('中');
+  });
+
+  test('a value that is not UTF-8 does not hide the others', () => {
+    expect(decodeVcard('FN:', [0xd6, 0xd0], '\r\nTEL:111').data).toEqual({
+      name: '\ufffd\ufffd',
+      phone: '111',
+    });
+  });
+
+  test('a card with no name, organisation or address is unknown', () => {
+    expect(decodeVcard('VERSION:3.0').kind).toBe('unknown');
+  });
+
   test.each([
-    ['a declared GBK name', 'FN;CHARSET=GBK;QUOTED-PRINTABLE:=C2=A5'],
-    ['an undeclared GBK name', 'FN;QUOTED-PRINTABLE:=D6=D0'],
-    ['no name, organisation or address', 'VERSION:3.0'],
-  ])('a card with %s is unknown', (description, body) => {
-    expect(decodeVcard(body).kind).toBe('unknown');
+    [
+      'TEL;WORK;VOICE:010-111 x802\r\nTEL;TYPE=cell:222',
+      {
+        phone: '010111',
+        phoneLabel: 'work',
+        phoneExtension: '802',
+        phone2: '222',
+        phone2Label: 'mobile',
+      },
+    ],
+    ['TEL:111;ext=8', {phone: '111', phoneExtension: '8'}],
+    ['TEL:111 / 222', {phone: '111 / 222'}],
+    ['TEL;TYPE="work,fax":111', {phone: '111', phoneLabel: 'fax'}],
+    [
+      'item1.TEL:111\r\nitem1.X-ABLabel:前台',
+      {phone: '111', phoneLabel: '前台'},
+    ],
+    [
+      'item1.TEL:111\r\nitem1.X-ABLabel:_$!<Mobile>!$_',
+      {phone: '111', phoneLabel: 'mobile'},
+    ],
+    [
+      'EMAIL;HOME:a@c.cn\r\nEMAIL;PREF:b@c.cn',
+      {email: 'b@c.cn', email2: 'a@c.cn', email2Label: 'home'},
+    ],
+    [
+      'ADR:;3 层;示例路 1 号;北京;北京;100000;中国',
+      {address: '中国北京示例路 1 号3 层 100000'},
+    ],
+    [
+      'ADR:;;1 Main St;Springfield;IL;62701;',
+      {address: '1 Main St, Springfield, IL, 62701'},
+    ],
+    ['IMPP;X-SERVICE-TYPE=微信:x-apple:ann_1', {wechat: 'ann_1'}],
+    ['X-WEIXIN:ann_1', {wechat: 'ann_1'}],
+    ['NOTE;QUOTED-PRINTABLE:a=0D=0Ab', {note: 'a\nb'}],
+    [
+      'PRODID:x\r\nBDAY:2000-01-01\r\nPHOTO;ENCODING=b:AA==',
+      {
+        otherFields: [
+          {name: 'BDAY', value: '2000-01-01'},
+          {name: 'PHOTO', value: null},
+        ],
+      },
+    ],
+  ])('reads the fields of %j', (lines, expected) => {
+    expect(decodeVcard('FN:Ann\r\n', lines).data).toEqual({
+      name: 'Ann',
+      ...expected,
+    });
   });
 });
 
 describe('sharing', () => {
-  test('keeps properties that the app has no field for', () => {
+  test('keeps a property that the card shows and the form lacks', () => {
     expect(getShareText(decodeVcard('FN:Ann\r\nBDAY:2000-01-01'))).toContain(
       'BDAY:2000-01-01',
+    );
+  });
+
+  test.each([
+    ['a photo', 'PHOTO;ENCODING=b:hidden'],
+    ['an address book ID', 'UID:hidden'],
+    ['a second card', 'END:VCARD\r\nBEGIN:VCARD\r\nFN:hidden'],
+    ['a line that is not a property', 'hidden'],
+  ])('omits %s, which the card does not show', (description, lines) => {
+    expect(getShareText(decodeVcard('FN:Ann\r\n', lines))).toBe(
+      'BEGIN:VCARD\r\nVERSION:3.0\r\nFN:Ann\r\nEND:VCARD\r\n',
     );
   });
 

@@ -29,3 +29,11 @@ test.each([
 ])('text with %s is unknown', (description, hex) => {
   expect(decodeTextPayload(hex).kind).toBe('unknown');
 });
+
+test.each([
+  ['text/plain', 'E6A999'],
+  ['Text/Plain; charset="GBK"', 'B3C8'],
+  ['text/plain;charset=utf-16', 'FFFE596A'],
+])('reads the media type %s', (type, hex) => {
+  expect(decodeRecord(TNF.media, type, parseHex(hex)).data.text).toBe('橙');
+});

@@ -87,6 +87,22 @@ test('a blocked link is explained and has no Open button', async () => {
   expectNoButton('打开');
 });
 
+test('a blocked link has no QR code', async () => {
+  await openUrlResult(SCRIPT_URL);
+
+  expectNoButton('二维码');
+});
+
+test('a link without a scheme opens over HTTPS', async () => {
+  const phone = await openUrlResult('www.example.com/menu');
+
+  await tap('打开');
+
+  expect(phone.getEvents('browser')).toEqual([
+    {url: 'https://www.example.com/menu'},
+  ]);
+});
+
 test('a blocked link can be copied', async () => {
   const phone = await openUrlResult(SCRIPT_URL);
 

@@ -2,10 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {doubleTap, tap} from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
 import {openScanResult} from '../../support/reading';
-import {createRecord} from '../../../src/ndef';
+import {MAX_QR_BYTES, createRecord} from '../../../src/ndef';
 import {createTextRecord} from '../../support/storage';
-
-const MAX_QR_BYTES = 2953;
 
 async function openQrCode(content, settings) {
   const phone = await openScanResult(content, settings);
@@ -65,7 +63,7 @@ test('warns that the code contains a Wi-Fi password', async () => {
   expectText('二维码包含 Wi-Fi 密码');
 });
 
-test('draws the longest content that a QR code holds', async () => {
+test('draws the longest content that a camera can decode', async () => {
   await openQrCode([createTextRecord('a'.repeat(MAX_QR_BYTES))]);
 
   expect(screen.getByRole('img', {name: '二维码图片'})).toBeOnTheScreen();

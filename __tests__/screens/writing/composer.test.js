@@ -2,9 +2,14 @@ import {screen} from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import {createRecord} from '../../../src/ndef';
 import {addRecord, getButton, tap, enterText} from '../../support/app';
-import {expectNoButton, expectText} from '../../support/assertions';
+import {
+  expectNoButton,
+  expectNoText,
+  expectText,
+} from '../../support/assertions';
 import {
   LINK,
+  createLink,
   createText,
   launchComposer,
   restartInComposer,
@@ -116,7 +121,7 @@ test('the byte counter follows the selection', async () => {
 
 test.each([
   [134, 'NTAG213'],
-  [135, 'NTAG213 超 1'],
+  [135, 'NTAG213 装不下'],
 ])('a text of %i characters shows the chip as %s', async (length, label) => {
   await launchComposer([createText('a'.repeat(length))]);
 
@@ -135,12 +140,105 @@ test('a placeholder is written literally only after a question', async () => {
   expect(readRecords(phone, 'blank213')).toEqual([record]);
 });
 
+test('a placeholder in a phone number cannot be written literally', async () => {
+  await launchComposer([createRecord('phone', {number: '138{n}'})]);
+
+  await tap('写入');
+
+  expectText('记录里有 {n}');
+  expectNoButton('原样写入');
+});
+
+test.each([
+  ['全部删除', []],
+  ['取消', ['甲', '乙']],
+])('answering %s to 清空 leaves %j', async (answer, titles) => {
+  await launchComposer(TEXTS);
+  await tap('清空');
+
+  await tap(answer);
+
+  expect(getDraftTitles()).toEqual(titles);
+});
+
+describe('a new link after an old selected draft', () => {
+  const OLD_LINK = createLink('https://example.cn/old');
+
+  test('gets a warning that names both links', async () => {
+    await launchComposer([OLD_LINK]);
+
+    await addRecord('网址', {网址: 'example.cn/new'});
+
+    expectText(
+      '手机只会打开排在最前的“example.cn/old”，不会打开“example.cn/new”。',
+    );
+  });
+
+  test.each([
+    ['a link', OLD_LINK, '只留 example.cn/new'],
+    [
+      'a phone number',
+      createRecord('phone', {number: '110'}),
+      '只留 example.cn/new',
+    ],
+    ['a network', WIFI, '只写入网址'],
+  ])(
+    'opens on both phones once %s is deselected',
+    async (description, record, label) => {
+      await launchComposer([record, LINK]);
+
+      await tap(label);
+
+      expectText('iPhone：打开链接“example.cn/new”');
+      expectText('安卓：打开链接“example.cn/new”');
+      expectNoText(/不会打开/);
+    },
+  );
+});
+
+describe('a mini program', () => {
+  const URL = 'weixin://dl/business/?t=abc';
+
+  async function launchWithMiniProgram() {
+    const phone = await launchComposer(TEXTS);
+    await addRecord('微信小程序', {小程序链接: URL});
+    return phone;
+  }
+
+  test('is added as one row, before the other drafts', async () => {
+    await launchWithMiniProgram();
+
+    expect(getDraftTitles()).toEqual([URL, '甲', '乙']);
+    expectNoText(/不会打开/);
+  });
+
+  test('is deleted with its app record', async () => {
+    const phone = await launchWithMiniProgram();
+    await tap(`${URL}的操作`);
+    await tap('删除');
+
+    await tap('删除');
+
+    expect(await phone.storage.drafts.list()).toMatchObject(TEXTS);
+  });
+
+  test('gets a warning when it is moved down', async () => {
+    await launchWithMiniProgram();
+    await tap(`${URL}的操作`);
+
+    await tap('下移');
+
+    expect(getDraftTitles()).toEqual(['甲', URL, '乙']);
+    expectText('微信小程序不在最前，安卓手机不会打开它。');
+  });
+});
+
 describe('the tap preview', () => {
   test('has one line for each platform', async () => {
     await launchComposer([CONTACT, LINK]);
 
     expectText(/^iPhone：打开链接/);
-    expectText('安卓：添加联系人“林小橙”');
+    expectText('安卓：保存名片“林小橙”');
   });
 
   test('moves the link first, so that both platforms open it', async () => {
@@ -151,7 +249,7 @@ describe('the tap preview', () => {
     expectText(/^安卓：打开链接/);
   });
 
-  test('does not offer the move when a Wi-Fi record would still take over', async () => {
+  test('does not offer the move when Android would still prefer a Wi-Fi record', async () => {
     await launchComposer([WIFI, LINK]);
 
     expectNoButton('把网址移到最前');

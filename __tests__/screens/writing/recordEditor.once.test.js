@@ -1,8 +1,21 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
+import {ROUTES} from '../../../src/constants/routes';
 import {createRecord} from '../../../src/ndef';
-import {getButton, tap, enterText} from '../../support/app';
-import {expectText} from '../../support/assertions';
-import {LINK, createText, launchComposer} from '../../support/writing';
+import HomeScreen from '../../../src/screens/HomeScreen';
+import {decodeVcard} from '../../ndef/foreignRecords';
+import {advanceTime, getButton, tap, enterText} from '../../support/app';
+import {
+  expectNoButton,
+  expectNoText,
+  expectText,
+} from '../../support/assertions';
+import {
+  LINK,
+  createText,
+  launchComposer,
+  launchMemberApp,
+} from '../../support/writing';
 
 async function openEditor(title) {
   const phone = await launchComposer([]);
@@ -18,7 +31,7 @@ test.each([
   ['邮件', '收件邮箱', 'lin＠example．cn', 'lin@example.cn'],
   ['FaceTime', '电话号码或邮箱', '+86 138 0013 8000', '+8613800138000'],
   ['蓝牙', '蓝牙地址', 'a4-c1-38-5f-20-9b', 'A4:C1:38:5F:20:9B'],
-  ['联系人', '网站（选填）', 'example.cn', 'https://example.cn'],
+  ['名片', '电话（选填）', '138-0013-8000', '13800138000'],
   ['安卓应用', '应用包名', 'com。tencent。mm', 'com.tencent.mm'],
 ])(
   'the %s editor shows the repaired %s',
@@ -35,7 +48,7 @@ test.each([
   ['网址', '网址', 'menu', /请输入完整的网址/],
   ['文本', '文本', '字'.repeat(2001), /最多 2000 个字符/],
   ['Wi-Fi', '密码', '1234567', /需要 8–63 个字符/],
-  ['联系人', '姓名', ' ', /请输入姓名/],
+  ['名片', '姓名', ' ', /请输入姓名/],
   ['电话', '电话号码', '12', /需要 3–20 个字符/],
   ['短信', '收信号码', '138a', /只能包含数字/],
   ['邮件', '收件邮箱', 'lin', /需要包含 @/],
@@ -129,6 +142,132 @@ test.each([
 
   expectText('已选 1 条');
   expect(await phone.storage.drafts.list()).toEqual(drafts);
+});
+
+describe('the size', () => {
+  test('is not shown in an empty editor', async () => {
+    await openEditor('Wi-Fi');
+
+    expectNoText(/字节/);
+  });
+
+  test.each([
+    [134, '约 141 字节，NTAG213 装得下'],
+    [135, '约 142 字节，至少需要 NTAG215'],
+    [900, '约 910 字节，NTAG216 也装不下'],
+  ])('of %i characters is %s', async (length, text) => {
+    await openEditor('文本');
+
+    await enterText('文本', 'a'.repeat(length));
+
+    expectText(text);
+  });
+});
+
+describe('the paste button', () => {
+  test('puts the copied link in the field', async () => {
+    const phone = await openEditor('网址');
+    await phone.updateSettings({clipboardText: '快来点单 https://a.cn/1'});
+
+    await tap('粘贴网址');
+
+    expect(screen.getByLabelText('网址')).toHaveDisplayValue('https://a.cn/1');
+  });
+
+  test('keeps the typed text when the clipboard is empty', async () => {
+    await openEditor('网址');
+    await enterText('网址', 'https://a.cn');
+
+    await tap('粘贴网址');
+
+    expectText('没有可以粘贴的文字，请先复制');
+    expect(screen.getByLabelText('网址')).toHaveDisplayValue('https://a.cn');
+  });
+});
+
+test('the placeholder is appended to the field that had the focus', async () => {
+  await openEditor('短信');
+  fireEvent(screen.getByLabelText('短信内容（选填）'), 'focus');
+  await enterText('短信内容（选填）', '桌号');
+
+  await tap('插入批量编号 {n}');
+
+  expect(screen.getByLabelText('短信内容（选填）')).toHaveDisplayValue(
+    '桌号{n}',
+  );
+});
+
+describe('the contact editor', () => {
+  test('starts with four fields', async () => {
+    await openEditor('名片');
+
+    expect(screen.UNSAFE_getAllByType(TextInput)).toHaveLength(4);
+  });
+
+  test('saves fields that were added on demand', async () => {
+    const phone = await openEditor('名片');
+    await enterText('姓名', '林小橙');
+    await enterText('电话（选填）', '010-55550100');
+    await tap('工作', 'radio');
+    await tap('添加分机');
+    await enterText('分机（选填）', '802');
+    await tap('添加电话');
+    await enterText('电话 2（选填）', '13800138000');
+
+    await tap('保存');
+
+    const [{data}] = await phone.storage.drafts.list();
+    expect(data).toEqual({
+      name: '林小橙',
+      phone: '01055550100',
+      phoneLabel: 'work',
+      phoneExtension: '802',
+      phone2: '13800138000',
+    });
+  });
+
+  test('shows the extra fields that a draft has', async () => {
+    await launchComposer([
+      createRecord('contact', {name: '林', note: '周一休息'}),
+    ]);
+
+    await tap(/^林，/);
+
+    expect(screen.getByLabelText('备注（选填）')).toHaveDisplayValue(
+      '周一休息',
+    );
+    expectNoButton('添加备注');
+  });
+
+  test('says what an edit drops before it is saved', async () => {
+    await launchComposer([decodeVcard('N:Lee;Ann')]);
+    await tap(/^Ann Lee，/);
+
+    await enterText('姓名', '王小橙');
+
+    expectText('这样修改会丢掉：姓和名的区分');
+  });
+});
+
+describe('opened from another screen with initial values', () => {
+  const params = {
+    formKind: 'wifi',
+    title: '访客 Wi-Fi',
+    initialValues: {ssid: '访客', auth: 'open'},
+  };
+
+  test('the editor ends in the composer with only the new record selected', async () => {
+    const phone = await launchMemberApp();
+    await phone.storage.drafts.add([LINK]);
+    const {navigation} = screen.UNSAFE_getByType(HomeScreen).props;
+    act(() => navigation.navigate(ROUTES.recordEditor, params));
+    await advanceTime();
+
+    await tap('保存');
+
+    expect(screen.getByRole('checkbox', {name: '选择访客'})).toBeChecked();
+    expectText('已选 1 条');
+  });
 });
 
 describe('leaving the editor', () => {

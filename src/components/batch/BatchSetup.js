@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
-import {getLargestStoredSize, hasPlaceholder} from '../../batch';
-import {validateField} from '../../forms';
+import {getLargestStoredSize} from '../../batch';
+import {hasPlaceholder, validateField} from '../../forms';
 import {
   OPTION_FIELDS,
   createBatchPlan,

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {hasPlaceholder} from '../../batch';
 import {formatUid} from '../../constants/tagLabels';
+import {hasPlaceholder} from '../../forms';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import ListRow from '../base/ListRow';

@@ -3,17 +3,16 @@ import {NTAG_CAPACITIES} from '../../nfc';
 import Row from '../base/Row';
 import StatusChip from '../base/StatusChip';
 
-/** Says for each NTAG21x chip that `requiredBytes` fits, or by how much it is over. */
+/** Says for each NTAG21x chip whether `requiredBytes` fits. */
 export default function ChipFitList({requiredBytes}) {
   return (
     <Row gap={6} isWrapping>
       {NTAG_CAPACITIES.map(({tagType, availableBytes}) => {
         const label = TAG_TYPE_LABELS[tagType];
-        const excessBytes = requiredBytes - availableBytes;
-        return excessBytes > 0 ? (
+        return requiredBytes > availableBytes ? (
           <StatusChip
             key={tagType}
-            label={`${label} 超 ${excessBytes}`}
+            label={`${label} 装不下`}
             icon="close"
             tone="error"
           />

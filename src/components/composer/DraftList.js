@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {getRecordTitle} from '../../constants/recordKinds';
+import {getRecordSummary} from '../../constants/recordKinds';
 import {ROUTES} from '../../constants/routes';
+import {canEditRecord} from '../../forms';
 import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
@@ -8,68 +9,101 @@ import AppButton from '../base/AppButton';
 import ListCard from '../base/ListCard';
 import SectionLabel from '../base/SectionLabel';
 import DraftRow from './DraftRow';
+import LinkWarning from './LinkWarning';
 import TapPreview from './TapPreview';
+import {groupDrafts, hasQrCode} from './draftEntries';
+
+const getIds = entries => entries.flatMap(({ids}) => ids);
 
 /** The drafts with their menus and tap preview. `onChange` follows each write. */
-export default function DraftList({drafts, selectedDrafts, onChange}) {
+export default function DraftList({drafts, onChange}) {
   const navigation = useNavigation();
   const repository = useServices().storage.drafts;
   const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
+  const entries = groupDrafts(drafts);
+  const selectedEntries = entries.filter(({draft}) => draft.isSelected);
 
   const changeDrafts = write => runWrite(() => write().then(onChange));
-  const moveDraft = ({id}, index) =>
-    changeDrafts(() => repository.move(id, index));
-  const editDraft = draft =>
-    navigation.navigate(ROUTES.recordEditor, {formKind: draft.kind, draft});
+  const moveEntry = ({ids}, targetIndex) =>
+    changeDrafts(() => repository.move(ids, targetIndex));
+  const setSelected = (changedEntries, isSelected) =>
+    changeDrafts(() =>
+      repository.setSelected(getIds(changedEntries), isSelected),
+    );
+  const editEntry = ({formKind, draft}) =>
+    navigation.navigate(ROUTES.recordEditor, {formKind, draft});
   const showQrCode = record => navigation.navigate(ROUTES.qrCode, {record});
 
-  async function removeDraft(draft) {
-    const isConfirmed = await confirmAction({
-      title: '删除这条记录？',
-      description: getRecordTitle(draft, 40),
-      confirmLabel: '删除',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      changeDrafts(() => repository.remove(draft.id));
+  async function removeEntries(removedEntries, question) {
+    if (await confirmAction({...question, isDestructive: true})) {
+      changeDrafts(() => repository.remove(getIds(removedEntries)));
     }
   }
 
-  const getMenuItems = (draft, index) => [
-    {title: '编辑', icon: 'pencil-outline', onPress: () => editDraft(draft)},
-    {title: '二维码', icon: 'qrcode', onPress: () => showQrCode(draft)},
+  const removeEntry = entry =>
+    removeEntries([entry], {
+      title: '删除这条记录？',
+      description: getRecordSummary(entry.draft),
+      confirmLabel: '删除',
+    });
+  const removeAllEntries = () =>
+    removeEntries(entries, {
+      title: `清空这 ${entries.length} 条记录？`,
+      description: '已经写好的标签和已保存的标签不受影响。',
+      confirmLabel: '全部删除',
+    });
+
+  const getMenuItems = (entry, index) => [
+    canEditRecord(entry.draft) && {
+      title: '编辑',
+      icon: 'pencil-outline',
+      onPress: () => editEntry(entry),
+    },
+    hasQrCode(entry.draft) && {
+      title: '二维码',
+      icon: 'qrcode',
+      onPress: () => showQrCode(entry.draft),
+    },
     index > 0 && {
       title: '上移',
       icon: 'arrow-up',
-      onPress: () => moveDraft(draft, index - 1),
+      onPress: () => moveEntry(entry, entries[index - 1].startIndex),
     },
-    index < drafts.length - 1 && {
+    index < entries.length - 1 && {
       title: '下移',
       icon: 'arrow-down',
-      onPress: () => moveDraft(draft, index + 1),
+      onPress: () =>
+        moveEntry(entry, entry.startIndex + entries[index + 1].ids.length),
     },
     {
       title: '删除',
       icon: 'trash-can-outline',
       color: 'error',
-      onPress: () => removeDraft(draft),
+      onPress: () => removeEntry(entry),
     },
   ];
 
   return (
     <>
-      <SectionLabel>按顺序写入已勾选的记录</SectionLabel>
+      <LinkWarning
+        entries={selectedEntries}
+        onMoveFirst={entry => moveEntry(entry, 0)}
+        onDeselect={otherEntries => setSelected(otherEntries, false)}
+      />
+      <SectionLabel action={{label: '清空', onPress: removeAllEntries}}>
+        按顺序写入已勾选的记录
+      </SectionLabel>
       <ListCard>
-        {drafts.map((draft, index) => (
+        {entries.map((entry, index) => (
           <DraftRow
-            key={draft.id}
-            draft={draft}
-            menuItems={getMenuItems(draft, index)}
-            onEdit={() => editDraft(draft)}
-            onSelect={isSelected =>
-              changeDrafts(() => repository.setSelected(draft.id, isSelected))
+            key={entry.draft.id}
+            entry={entry}
+            menuItems={getMenuItems(entry, index)}
+            onEdit={
+              canEditRecord(entry.draft) ? () => editEntry(entry) : undefined
             }
+            onSelect={isSelected => setSelected([entry], isSelected)}
           />
         ))}
       </ListCard>
@@ -79,10 +113,9 @@ export default function DraftList({drafts, selectedDrafts, onChange}) {
         variant="tonal"
         onPress={() => navigation.navigate(ROUTES.recordTypePicker)}
       />
-      {selectedDrafts.length > 0 && (
+      {selectedEntries.length > 0 && (
         <TapPreview
-          records={selectedDrafts}
-          onMoveFirst={draft => moveDraft(draft, 0)}
+          records={selectedEntries.flatMap(entry => entry.drafts)}
           onShowQrCode={showQrCode}
         />
       )}

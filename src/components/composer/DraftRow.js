@@ -1,16 +1,16 @@
 import {StyleSheet} from 'react-native';
-import {RECORD_KINDS, getRecordTitle} from '../../constants/recordKinds';
-import {getRecordSize} from '../../ndef';
+import {RECORD_FORM_TILES} from '../../constants/recordForms';
+import {getRecordSummary} from '../../constants/recordKinds';
+import {encodeMessage} from '../../ndef';
 import ListRow from '../base/ListRow';
 import Row from '../base/Row';
 import Checkbox from '../form/Checkbox';
 import MenuButton from '../overlay/MenuButton';
 
-const MAX_TITLE_LENGTH = 40;
-
-export default function DraftRow({draft, menuItems, onSelect, onEdit}) {
-  const {label, icon, color} = RECORD_KINDS[draft.kind];
-  const title = getRecordTitle(draft, MAX_TITLE_LENGTH);
+export default function DraftRow({entry, menuItems, onSelect, onEdit}) {
+  const {formKind, draft, drafts} = entry;
+  const {label, icon, color} = RECORD_FORM_TILES[formKind];
+  const title = getRecordSummary(draft);
   return (
     <Row gap={0} style={styles.row}>
       <Checkbox
@@ -22,8 +22,8 @@ export default function DraftRow({draft, menuItems, onSelect, onEdit}) {
         icon={icon}
         color={color}
         title={title}
-        caption={`${label} · ${getRecordSize(draft)} 字节`}
-        numberOfLines={1}
+        caption={`${label} · ${encodeMessage(drafts).length} 字节`}
+        numberOfLines={2}
         trailing={null}
         onPress={onEdit}
         style={styles.content}

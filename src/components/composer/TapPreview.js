@@ -4,6 +4,7 @@ import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import IconLine from '../base/IconLine';
 import SectionLabel from '../base/SectionLabel';
+import {hasQrCode} from './draftEntries';
 
 const MAX_TITLE_LENGTH = 24;
 // An iPhone ignores these kinds on a tag, but its camera reads their QR codes.
@@ -27,24 +28,12 @@ function describeBehavior(records, {action, recordIndex}) {
   return `${verbs[action]}“${title}”`;
 }
 
-/** Returns the link that both phones would open if it came first, if it is not. */
-function findLinkToMove(records) {
-  const link = records.find(({kind}) => kind === 'url');
-  if (!link || link === records[0]) {
-    return undefined;
-  }
-  const {ios, android} = getTapBehavior([
-    link,
-    ...records.filter(record => record !== link),
-  ]);
-  return ios.recordIndex === 0 && android.recordIndex === 0 ? link : undefined;
-}
-
 /** What phones without this app do on touching a tag that holds `records`. */
-export default function TapPreview({records, onMoveFirst, onShowQrCode}) {
+export default function TapPreview({records, onShowQrCode}) {
   const {ios, android} = getTapBehavior(records);
-  const link = findLinkToMove(records);
-  const qrRecord = records.find(({kind}) => kind in QR_REMEDY_LABELS);
+  const qrRecord = records.find(
+    record => record.kind in QR_REMEDY_LABELS && hasQrCode(record),
+  );
   return (
     <>
       <SectionLabel>别人用手机碰这个标签时</SectionLabel>
@@ -59,15 +48,6 @@ export default function TapPreview({records, onMoveFirst, onShowQrCode}) {
           color="green"
           text={`安卓：${describeBehavior(records, android)}`}
         />
-        {link && (
-          <AppButton
-            label="把网址移到最前"
-            icon="arrow-collapse-up"
-            variant="neutral"
-            isCompact
-            onPress={() => onMoveFirst(link)}
-          />
-        )}
         {qrRecord && (
           <AppButton
             label={QR_REMEDY_LABELS[qrRecord.kind]}

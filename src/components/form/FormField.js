@@ -8,17 +8,31 @@ import TextField from './TextField';
 
 const INPUTS = {choice: ChoiceInput, switch: SwitchInput};
 
-/** Binds a `field` declared in src/forms to a react-hook-form `control`. */
-export default function FormField({control, field, hint, snippet}) {
+/**
+ * Binds a `field` declared in src/forms to a react-hook-form `control`. The
+ * message comes from the current `values` of the whole form, so a rule that
+ * compares two fields follows a change to either.
+ */
+export default function FormField({
+  control,
+  field,
+  values,
+  isLiteral,
+  onFocus,
+}) {
+  const getErrorMessage = formValues =>
+    validateField(field, formValues, {isLiteral});
   const {field: input, fieldState} = useController({
     control,
     name: field.name,
     rules: {
-      validate: (value, values) =>
-        validateField(field, {...values, [field.name]: value}),
+      validate: (value, formValues) =>
+        getErrorMessage({...formValues, [field.name]: value}),
     },
   });
-  const errorMessage = fieldState.error?.message;
+  const isValidated = fieldState.isTouched || fieldState.invalid;
+  const errorMessage = isValidated ? getErrorMessage(values) : undefined;
+  const hint = field.getHint?.(values);
   const Input = INPUTS[field.type] ?? TextField;
 
   return (
@@ -30,7 +44,7 @@ export default function FormField({control, field, hint, snippet}) {
         field={field}
         input={input}
         hasError={Boolean(errorMessage)}
-        snippet={snippet}
+        onFocus={onFocus}
       />
       {errorMessage && (
         <AppText

@@ -1,26 +1,32 @@
 import {Buffer} from 'buffer';
-import {StyleSheet, View} from 'react-native';
+import {create as createQrCode} from 'qrcode';
+import {useMemo} from 'react';
+import {PixelRatio, StyleSheet, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
-// The byte capacity of the largest QR code at error correction levels M and L.
-const MAX_LEVEL_M_BYTES = 2331;
-export const MAX_QR_BYTES = 2953;
-
-const SIZE = 256;
+// The widest image that fits a card on a 320-point screen.
+const MAX_SIZE = 272;
 const QUIET_MODULE_COUNT = 4;
-const MIN_SIDE_MODULE_COUNT = 21;
+// Above this, larger modules help a camera more than error correction does.
+const MAX_LEVEL_M_BYTES = 412;
 
-/** A code has a module for each bit, which gives a lower bound of its side. */
-function getQuietZone(byteCount) {
-  const sideModuleCount = Math.max(
-    MIN_SIDE_MODULE_COUNT,
-    Math.sqrt(8 * byteCount),
+/** Every module gets the same whole number of pixels, so its edges are sharp. */
+function measureCode(text) {
+  const level = Buffer.byteLength(text) > MAX_LEVEL_M_BYTES ? 'L' : 'M';
+  const moduleCount = createQrCode(text, {errorCorrectionLevel: level}).modules
+    .size;
+  const totalModuleCount = moduleCount + 2 * QUIET_MODULE_COUNT;
+  const modulePixels = Math.floor(
+    (MAX_SIZE * PixelRatio.get()) / totalModuleCount,
   );
-  return (SIZE * QUIET_MODULE_COUNT) / sideModuleCount;
+  const size = (modulePixels * totalModuleCount) / PixelRatio.get();
+  // The library measures the quiet zone in units where the code alone is `size`.
+  return {level, size, quietZone: (size * QUIET_MODULE_COUNT) / moduleCount};
 }
 
+/** Draws `text`, of at most MAX_QR_BYTES, black on white in both themes. */
 export default function QrImage({text, ref}) {
-  const byteCount = Buffer.byteLength(text);
+  const {level, size, quietZone} = useMemo(() => measureCode(text), [text]);
   return (
     <View
       ref={ref}
@@ -29,12 +35,7 @@ export default function QrImage({text, ref}) {
       aria-label="二维码图片"
       collapsable={false}
       style={styles.image}>
-      <QRCode
-        value={text}
-        size={SIZE}
-        quietZone={getQuietZone(byteCount)}
-        ecl={byteCount > MAX_LEVEL_M_BYTES ? 'L' : 'M'}
-      />
+      <QRCode value={text} size={size} quietZone={quietZone} ecl={level} />
     </View>
   );
 }

@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import {Divider} from 'react-native-paper';
-import {RECORD_KINDS} from '../../constants/recordKinds';
+import {
+  RECORD_KINDS,
+  getRecordCaption,
+  getRecordCopyText,
+  getRecordFields,
+  getRecordRemarks,
+} from '../../constants/recordKinds';
 import {ROUTES} from '../../constants/routes';
 import useCopyAction from '../../hooks/useCopyAction';
 import useRecordAction from '../../hooks/useRecordAction';
-import {getShareText} from '../../ndef';
+import {getQrText} from '../../ndef';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import AppIconButton from '../base/AppIconButton';
@@ -19,32 +25,32 @@ export default function RecordCard({record}) {
   const navigation = useNavigation();
   const copyText = useCopyAction();
   const {button, hint} = useRecordAction(record);
-  const {label, icon, color, getQualifiers, getFields, getCopyText} =
-    RECORD_KINDS[record.kind];
-  const captions = [label, ...(getQualifiers?.(record.data) ?? [])];
-  const fields = (getFields?.(record.data, record) ?? []).filter(
-    ({value}) => value,
-  );
-  const shareText = getShareText(record);
+  const {label, icon, color} = RECORD_KINDS[record.kind];
+  const fields = getRecordFields(record);
+  const remarks = [...getRecordRemarks(record), hint].filter(Boolean);
+  const textToCopy = record.kind !== 'unknown' && getRecordCopyText(record);
+  const hasQrCode = getQrText(record) !== null;
 
   return (
     <AppCard>
       <Row style={styles.header}>
         <IconTile icon={icon} color={color} />
         <View style={styles.texts}>
-          <AppText variant="caption">
-            {captions.filter(Boolean).join(' · ')}
-          </AppText>
+          <AppText variant="caption">{getRecordCaption(record)}</AppText>
           <RecordValue record={record} />
         </View>
       </Row>
       {fields.length > 0 && <Divider />}
-      {fields.map(field => (
-        <RecordField key={field.label} {...field} />
+      {fields.map((field, index) => (
+        <RecordField key={index} {...field} />
       ))}
-      {hint && <AppText variant="caption">{hint}</AppText>}
-      {Boolean(shareText) && (
-        <Row gap={8} isWrapping>
+      {remarks.map(remark => (
+        <AppText key={remark} variant="caption">
+          {remark}
+        </AppText>
+      ))}
+      {Boolean(textToCopy) && (
+        <Row gap={8} justify="flex-end" isWrapping>
           {button && (
             <AppButton
               {...button}
@@ -53,21 +59,23 @@ export default function RecordCard({record}) {
               style={styles.mainButton}
             />
           )}
-          <AppButton
-            label="二维码"
-            icon="qrcode"
-            variant="neutral"
-            isCompact
-            onPress={() => navigation.navigate(ROUTES.qrCode, {record})}
-            style={styles.qrButton}
-          />
+          {hasQrCode && (
+            <AppButton
+              label="二维码"
+              icon="qrcode"
+              variant="neutral"
+              isCompact
+              onPress={() => navigation.navigate(ROUTES.qrCode, {record})}
+              style={styles.qrButton}
+            />
+          )}
           <AppIconButton
             label={`复制${label}`}
             icon="content-copy"
             size={18}
             color="onSurface"
             background="surfaceVariant"
-            onPress={() => copyText(getCopyText?.(record.data) ?? shareText)}
+            onPress={() => copyText(textToCopy)}
           />
         </Row>
       )}

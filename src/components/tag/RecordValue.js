@@ -1,12 +1,22 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {getRecordTitle} from '../../constants/recordKinds';
-import {splitUrl} from '../../ndef';
+import {resolveLink, splitUrl} from '../../ndef';
 import {countCharacters, truncateText} from '../../utils/text';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
 
 const COLLAPSED_LENGTH = 120;
+
+/** Finds the host of a link without a scheme too, and adds nothing to its text. */
+function splitLink(url) {
+  const {host, suffix} = splitUrl(resolveLink(url));
+  return {
+    prefix: url.slice(0, url.length - host.length - suffix.length),
+    host,
+    suffix,
+  };
+}
 
 /** The main value of a record. A link's host is emphasised and never cut off. */
 export default function RecordValue({record}) {
@@ -21,7 +31,7 @@ export default function RecordValue({record}) {
   }
 
   const {prefix, host, suffix} =
-    kind === 'url' ? splitUrl(data.url) : {prefix: '', suffix: data.text};
+    kind === 'url' ? splitLink(data.url) : {prefix: '', suffix: data.text};
   const isLong = [prefix, suffix].some(
     text => countCharacters(text) > COLLAPSED_LENGTH,
   );

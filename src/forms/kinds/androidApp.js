@@ -18,6 +18,7 @@ export default {
       keyboardType: 'ascii-capable',
       maxLength: 255,
       repair: repairIdentifier,
+      sampleValues: ['a', 'com.example'],
       validateFormat: validatePackageName,
       getHint: () =>
         '安卓手机会打开这个应用，未安装时前往应用商店。iPhone 会忽略这条记录',

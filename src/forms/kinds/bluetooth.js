@@ -27,6 +27,7 @@ export default {
       keyboardType: 'ascii-capable',
       autoCapitalize: 'characters',
       repair: repairMac,
+      sampleValues: ['1', '01', '001', '0001', '000000000001'],
       validateFormat: validateMac,
     }),
     createTextField({

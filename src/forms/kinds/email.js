@@ -1,4 +1,5 @@
-import {createEmailField, createTextField} from '../fields';
+import {createEmailField} from '../emailField';
+import {createTextField} from '../fields';
 
 export default {
   fields: [

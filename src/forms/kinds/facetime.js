@@ -1,13 +1,11 @@
-import {
-  createEmailField,
-  validateEmailAddress,
-  validatePhoneNumber,
-} from '../fields';
+import {replacePlaceholder} from '../../ndef/placeholder';
+import {createEmailField, validateEmailAddress} from '../emailField';
+import {validatePhoneNumber} from '../phoneFields';
 import {repairEmailAddress, repairGroupedDigits} from '../repair';
 
 // A handle with a letter or `@` is an email address, complete or not.
 function isEmailHandle(handle) {
-  return /[a-z@]/i.test(handle);
+  return /[a-z@]/i.test(replacePlaceholder(handle, ''));
 }
 
 function repairHandle(text) {

@@ -1,5 +1,5 @@
 import {createRecord} from '../../ndef';
-import {createUrlField, validateUrl} from '../urlField';
+import {WHOLE_LINK_TEMPLATE, createUrlField, validateUrl} from '../urlField';
 
 const WECHAT_PACKAGE_NAME = 'com.tencent.mm';
 const URL_SCHEME = /^weixin:\/\/dl\/business\/?\?(?:.*&)?(?:t|appid)=[^&]/;
@@ -7,11 +7,27 @@ const URL_LINK = /^https:\/\/(?:wxaurl|wxmpurl)\.cn\/[^/?#]/;
 // What 复制链接 in a mini program's menu gives.
 const IN_APP_LINK = /小程序:\/\/|^#?mp:\/\//;
 
+// A batch supplies the whole link of WHOLE_LINK_TEMPLATE.
+function isMiniProgramLink(url) {
+  return (
+    URL_SCHEME.test(url) || URL_LINK.test(url) || url === WHOLE_LINK_TEMPLATE
+  );
+}
+
+/** Returns whether two consecutive records are what this form creates. */
+export function isMiniProgramPair(linkRecord, appRecord) {
+  return (
+    linkRecord?.kind === 'url' &&
+    isMiniProgramLink(linkRecord.data.url) &&
+    appRecord?.data.packageName === WECHAT_PACKAGE_NAME
+  );
+}
+
 function validateLink(url) {
   if (IN_APP_LINK.test(url)) {
     return '这种链接只能在微信里打开。请向小程序的开发者索取 NFC 专用链接';
   }
-  if (!URL_SCHEME.test(url) && !URL_LINK.test(url)) {
+  if (!isMiniProgramLink(url)) {
     return '这不是完整的小程序链接，应类似 weixin://dl/business/?t=… 或 https://wxaurl.cn/…';
   }
   return validateUrl(url);
@@ -30,6 +46,8 @@ export default {
       label: '小程序链接',
       placeholder: '如 weixin://dl/business/?t=…',
       validateFormat: validateLink,
+      validateTemplate: url =>
+        url === WHOLE_LINK_TEMPLATE ? undefined : validateLink(url),
       getHint,
     }),
   ],

@@ -1,4 +1,5 @@
-import {createPhoneField, createTextField} from '../fields';
+import {createTextField} from '../fields';
+import {createPhoneField} from '../phoneFields';
 
 export default {
   fields: [

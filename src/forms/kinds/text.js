@@ -11,5 +11,5 @@ export default {
       maxLength: 2000,
     }),
   ],
-  completeData: (data, {lang = DEFAULT_LANGUAGE}) => ({...data, lang}),
+  completeData: data => ({...data, lang: DEFAULT_LANGUAGE}),
 };

@@ -1,10 +1,12 @@
 import {Buffer} from 'buffer';
+import {WIFI_AUTH_LABELS} from '../../constants/recordFields';
 import {MAX_SSID_BYTES} from '../../ndef/kinds/wifi';
 import {countCharacters} from '../../utils/text';
-import {createTextField, VERBATIM} from '../fields';
+import {createChoiceField, createTextField, VERBATIM} from '../fields';
 
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 63;
+const WEP_KEY = /^(?:[ -~]{5}|[ -~]{13}|[\da-f]{10}|[\da-f]{26})$/i;
 
 function validateSsid(ssid) {
   const byteCount = Buffer.byteLength(ssid);
@@ -13,11 +15,24 @@ function validateSsid(ssid) {
   }
 }
 
-function validatePassword(password) {
+function validateWpaPassword(password) {
   const length = countCharacters(password);
   if (length < MIN_PASSWORD_LENGTH || length > MAX_PASSWORD_LENGTH) {
     return `密码需要 ${MIN_PASSWORD_LENGTH}–${MAX_PASSWORD_LENGTH} 个字符，目前 ${length} 个`;
   }
+  const byteCount = Buffer.byteLength(password);
+  if (byteCount > MAX_PASSWORD_LENGTH) {
+    return `密码最多 ${MAX_PASSWORD_LENGTH} 字节，目前 ${byteCount} 字节。一个汉字或全角字符占 3 字节，请改用英文输入`;
+  }
+}
+
+function validatePassword(password, {auth}) {
+  if (auth === 'wep') {
+    return WEP_KEY.test(password)
+      ? undefined
+      : 'WEP 密码需要 5 或 13 个字符，或者 10 或 26 位的 0–9、A–F';
+  }
+  return auth === 'enterprise' ? undefined : validateWpaPassword(password);
 }
 
 // The SSID and password are never repaired, so likely mistakes get a hint.
@@ -40,27 +55,25 @@ export default {
       validateFormat: validateSsid,
       getHint: ({ssid}) => getSpaceHint(ssid),
     }),
-    {
+    createChoiceField({
       name: 'auth',
       label: '安全性',
-      type: 'choice',
       defaultValue: 'wpa2',
-      options: [
-        {value: 'open', label: '无密码'},
-        {value: 'wpa2', label: 'WPA2'},
-        {value: 'wpa3', label: 'WPA3'},
-      ],
+      optionValues: ['open', 'wpa2', 'wpa3'],
+      labels: WIFI_AUTH_LABELS,
       getHint: ({auth}) =>
         auth === 'wpa3'
           ? '标签无法记录 WPA3，会按 WPA2 写入。只支持 WPA3 的网络请改用二维码'
           : undefined,
-    },
+    }),
     createTextField({
       ...VERBATIM,
       name: 'password',
       label: '密码',
       type: 'secret',
       isVisible: ({auth}) => auth !== 'open',
+      dependsOn: ['auth'],
+      sampleValues: ['1', '12345678'],
       validateFormat: validatePassword,
       getHint: getPasswordHint,
     }),

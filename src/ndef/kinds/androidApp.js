@@ -1,5 +1,6 @@
 import {Buffer} from 'buffer';
 import {TNF} from '../framing';
+import {containsPlaceholder} from '../placeholder';
 import {createRawRecord, hasRecordType} from '../rawRecord';
 import {decodeUtf8} from '../utf8';
 
@@ -14,11 +15,22 @@ function decode(rawRecord) {
     return null;
   }
   const packageName = decodeUtf8(rawRecord.payload);
-  return isPackageName(packageName) ? {packageName} : null;
+  return isPackageName(packageName) || containsPlaceholder(packageName)
+    ? {packageName}
+    : null;
 }
 
 function encode({packageName}) {
   return createRawRecord(APP_TYPE, Buffer.from(packageName));
 }
 
-export default {decode, encode, getShareText: ({data}) => data.packageName};
+function update(rawRecord, {packageName}) {
+  return {payload: Buffer.from(packageName)};
+}
+
+export default {
+  decode,
+  encode,
+  update,
+  getShareText: ({data}) => data.packageName,
+};

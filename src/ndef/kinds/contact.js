@@ -1,16 +1,15 @@
 import {Buffer} from 'buffer';
+import {findCharset} from '../charset';
 import {TNF} from '../framing';
-import {omitEmptyFields} from '../optionalFields';
-import {parsePhoneNumber} from '../phoneNumber';
-import {createRawRecord, getRawRecord, hasRecordType} from '../rawRecord';
-import {decodePaddedUtf8, isUtf8} from '../utf8';
 import {
-  escapeLine,
-  escapeText,
-  getComponents,
-  getText,
-  parseVcard,
-} from '../vcard';
+  createRawRecord,
+  getRawRecord,
+  getTypeName,
+  hasRecordType,
+} from '../rawRecord';
+import {getShownProperties, readContact} from '../vcard/readContact';
+import {convertToUtf8, encodeVcard, parseVcard} from '../vcard/syntax';
+import {updateContact} from '../vcard/updateContact';
 
 const VCARD_TYPE = {tnf: TNF.media, name: 'text/vcard'};
 const READABLE_TYPES = [
@@ -18,82 +17,44 @@ const READABLE_TYPES = [
   {tnf: TNF.media, name: 'text/x-vcard'},
   {tnf: TNF.media, name: 'text/directory'},
 ];
-// Kana, Han and Hangul: scripts that put the family name first, with no space.
-const CJK_CHARACTER = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
+const EMPTY_CARD = parseVcard(
+  Buffer.from('BEGIN:VCARD\r\nVERSION:3.0\r\nEND:VCARD\r\n'),
+);
 
-/** Lower is better: PREF=1 to PREF=100, then unmarked values, then faxes. */
-function getPreferenceRank({parameters}) {
-  if (/\bFAX\b/.test(parameters)) {
-    return 102;
-  }
-  const match = /\bPREF\b(?:=(\d+))?/.exec(parameters);
-  return match ? Number(match[1] ?? 1) : 101;
-}
-
-function findProperty(properties, name) {
-  return properties
-    .filter(property => property.name === name && property.rawValue.trim())
-    .sort(
-      (left, right) => getPreferenceRank(left) - getPreferenceRank(right),
-    )[0];
-}
-
-function formatName([family, given, middle, prefix, suffix]) {
-  return CJK_CHARACTER.test(family + given)
-    ? [family, middle, given].join('')
-    : [prefix, given, middle, family, suffix].filter(Boolean).join(' ');
+function parseRecord({type, payload}) {
+  return parseVcard(payload, findCharset(getTypeName(type)));
 }
 
 function decode(rawRecord) {
-  if (!READABLE_TYPES.some(type => hasRecordType(rawRecord, type))) {
-    return null;
-  }
-  const properties = parseVcard(rawRecord.payload);
-  const getProperty = name => findProperty(properties, name);
-  const telephone = getText(getProperty('TEL')).replace(/^tel:/i, '');
-  const details = omitEmptyFields({
-    phone: parsePhoneNumber(telephone) ?? telephone,
-    email: getText(getProperty('EMAIL')),
-    org: getComponents(getProperty('ORG')).filter(Boolean).join(' '),
-    title: getText(getProperty('TITLE')),
-    website: getText(getProperty('URL')),
-  });
-  const name =
-    getText(getProperty('FN')) ||
-    formatName(getComponents(getProperty('N'))) ||
-    details.org ||
-    details.phone ||
-    details.email;
-  return name ? {name, ...details} : null;
-}
-
-function formatVcard({name, phone, email, org, title, website}) {
-  const lines = [
-    'BEGIN:VCARD',
-    'VERSION:3.0',
-    // Version 3.0 requires both N and FN.
-    `N:${escapeText(name)}`,
-    `FN:${escapeText(name)}`,
-    phone && `TEL:${escapeLine(phone)}`,
-    email && `EMAIL:${escapeText(email)}`,
-    org && `ORG:${escapeText(org)}`,
-    title && `TITLE:${escapeText(title)}`,
-    website && `URL:${escapeLine(website)}`,
-    'END:VCARD',
-  ];
-  return `${lines.filter(Boolean).join('\r\n')}\r\n`;
+  return READABLE_TYPES.some(type => hasRecordType(rawRecord, type))
+    ? readContact(parseRecord(rawRecord))
+    : null;
 }
 
 function encode(data) {
-  return createRawRecord(VCARD_TYPE, Buffer.from(formatVcard(data)));
+  const {card} = updateContact(EMPTY_CARD, data, data);
+  return createRawRecord(VCARD_TYPE, encodeVcard(card));
 }
 
-// The original vCard may hold properties that `data` has no field for.
+function update(rawRecord, changes, data) {
+  const {card, droppedProperties} = updateContact(
+    parseRecord(rawRecord),
+    changes,
+    data,
+  );
+  return {payload: encodeVcard(card), droppedProperties};
+}
+
+/** Returns a UTF-8 vCard of exactly the properties that the app shows. */
 function getShareText(record) {
-  const {payload} = getRawRecord(record);
-  return isUtf8(payload)
-    ? decodePaddedUtf8(payload).replace(/^\ufeff/, '')
-    : formatVcard(record.data);
+  const card = parseRecord(getRawRecord(record));
+  const lines = [
+    'BEGIN:VCARD',
+    `VERSION:${card.version}`,
+    ...getShownProperties(card).map(property => convertToUtf8(card, property)),
+    'END:VCARD',
+  ];
+  return `${lines.join('\r\n')}\r\n`;
 }
 
-export default {decode, encode, getShareText};
+export default {decode, encode, update, getShareText};

@@ -1,35 +1,53 @@
 import {omitEmptyFields} from '../optionalFields';
 import {createUriCodec} from '../uriRecord';
 import {
-  escapeComponent,
   escapeRecipient,
-  getQueryValue,
+  getQueryValues,
+  setQueryValue,
   unescapeComponent,
 } from '../uriSyntax';
 
+const MAILTO_URI = /^mailto:\/*([^?]*)\??([\s\S]*)$/i;
+const QUERY_FIELD_NAMES = ['cc', 'bcc', 'subject', 'body'];
+
+function joinAddresses(addresses) {
+  return addresses.filter(Boolean).join(',');
+}
+
 function parseUri(uri) {
-  const match = /^mailto:\/*([^?]*)\??([\s\S]*)$/i.exec(uri);
+  const match = MAILTO_URI.exec(uri);
   if (!match) {
     return null;
   }
   const [, address, query] = match;
-  const addresses = [unescapeComponent(address), getQueryValue(query, 'to')];
+  const getValues = name => getQueryValues(query, name);
   return {
-    to: addresses.filter(Boolean).join(','),
+    to: joinAddresses([unescapeComponent(address), ...getValues('to')]),
     ...omitEmptyFields({
-      subject: getQueryValue(query, 'subject'),
-      body: getQueryValue(query, 'body').replace(/\r\n/g, '\n'),
+      cc: joinAddresses(getValues('cc')),
+      bcc: joinAddresses(getValues('bcc')),
+      subject: getValues('subject')[0],
+      body: getValues('body')[0]?.replace(/\r\n/g, '\n'),
     }),
   };
 }
 
-function formatUri({to, subject, body}) {
+function updateUri(uri, changes) {
+  let [, address, query] = MAILTO_URI.exec(uri);
+  if ('to' in changes) {
+    address = escapeRecipient(changes.to);
+    query = setQueryValue(query, 'to', '');
+  }
   // RFC 6068 requires CRLF line breaks in the body.
-  const fields = {subject, body: body?.replace(/\r?\n/g, '\r\n')};
-  const query = Object.entries(omitEmptyFields(fields))
-    .map(([name, value]) => `${name}=${escapeComponent(value)}`)
-    .join('&');
-  return `mailto:${escapeRecipient(to)}${query && `?${query}`}`;
+  const values = {...changes, body: changes.body?.replace(/\r?\n/g, '\r\n')};
+  for (const name of QUERY_FIELD_NAMES.filter(key => key in changes)) {
+    query = setQueryValue(query, name, values[name]);
+  }
+  return `mailto:${address}${query && `?${query}`}`;
 }
 
-export default createUriCodec({parseUri, formatUri});
+function formatUri(data) {
+  return updateUri('mailto:', data);
+}
+
+export default createUriCodec({parseUri, formatUri, updateUri});

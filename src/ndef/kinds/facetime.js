@@ -1,15 +1,18 @@
-import {parsePhoneNumber} from '../phoneNumber';
+import {parseDialString} from '../phoneNumber';
 import {createUriCodec} from '../uriRecord';
 import {escapeRecipient, unescapeComponent} from '../uriSyntax';
 
+const FACETIME_URI = /^facetime(-audio)?:\/*([^/?;]+)([\s\S]*)$/i;
+
 function parseUri(uri) {
-  const match = /^facetime(-audio)?:\/*([^/?]+)/i.exec(uri);
+  const match = FACETIME_URI.exec(uri);
   if (!match) {
     return null;
   }
   const [, audioSuffix, recipient] = match;
+  const handle = unescapeComponent(recipient);
   return {
-    handle: parsePhoneNumber(recipient) ?? unescapeComponent(recipient),
+    handle: parseDialString(handle) ?? handle,
     audioOnly: Boolean(audioSuffix),
   };
 }
@@ -19,4 +22,9 @@ function formatUri({handle, audioOnly}) {
   return `${scheme}:${escapeRecipient(handle)}`;
 }
 
-export default createUriCodec({parseUri, formatUri});
+function updateUri(uri, changes, data) {
+  const [, , , remainder] = FACETIME_URI.exec(uri);
+  return formatUri(data) + remainder;
+}
+
+export default createUriCodec({parseUri, formatUri, updateUri});

@@ -1,24 +1,27 @@
-import {encodeUriRecord} from '../uriRecord';
+import {hasControlCharacter, resolveLink} from '../linkPolicy';
+import {createUriCodec} from '../uriRecord';
 import {escapeComponent} from '../uriSyntax';
 
-// Browsers drop control characters, so the URL shown would not be the one opened.
-const CONTROL_CHARACTER = /[^ -~\xa0-\uffff]/;
 const ILLEGAL_IN_URI = /[^\w.~:/?#[\]@!$&'()*+,;=%-]+|%(?![\da-f]{2})/gi;
 
-function decode(rawRecord, uri) {
-  return uri && !CONTROL_CHARACTER.test(uri) ? {url: uri} : null;
+function parseUri(uri) {
+  // With a control character, the URL shown would not be the one opened.
+  return uri && !hasControlCharacter(uri) ? {url: uri} : null;
 }
 
-function formatUri({url}) {
+function formatEscapedUri({url}) {
   // An escaped backslash would no longer end the authority, changing the host.
-  return url
+  return resolveLink(url)
     .replace(/^[^?#]*/, beforeQuery => beforeQuery.replace(/\\/g, '/'))
     .replace(ILLEGAL_IN_URI, escapeComponent);
 }
 
+// A tag and a QR code hold the URL as written. Only opening it needs escapes.
 export default {
-  decode,
-  encode: ({url}) => encodeUriRecord(url),
-  getShareText: ({data}) => data.url,
-  formatUri,
+  ...createUriCodec({
+    parseUri,
+    formatUri: ({url}) => url,
+    updateUri: (uri, {url}) => url,
+  }),
+  formatUri: formatEscapedUri,
 };
