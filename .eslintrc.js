@@ -4,6 +4,11 @@ const FONT_SIZE_LITERAL = {
   selector: 'Property[key.name="fontSize"] > Literal',
   message: 'Use a font of src/constants/theme.js.',
 };
+const UNGUARDED_CONTROL = {
+  selector:
+    'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Button|IconButton|Pressable|Touchable.*)$/]',
+  message: 'Use a control of src/components/base, which ignores a double tap.',
+};
 
 /** Returns an override that forbids `files` to import `directories` or dev/. */
 function restrictImports(files, directories, packageNames = []) {
@@ -47,6 +52,12 @@ module.exports = {
     {
       files: ['App.js', 'src/**'],
       excludedFiles: ['src/constants/theme.js'],
+      rules: {
+        'no-restricted-syntax': ['error', FONT_SIZE_LITERAL, UNGUARDED_CONTROL],
+      },
+    },
+    {
+      files: ['src/components/base/**'],
       rules: {'no-restricted-syntax': ['error', FONT_SIZE_LITERAL]},
     },
     {files: ['__tests__/**'], env: {jest: true}},

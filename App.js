@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {StatusBar, StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
@@ -8,26 +9,30 @@ import SheetHost from './src/components/overlay/SheetHost';
 import ToastHost from './src/components/overlay/ToastHost';
 import ServicesProvider from './src/components/ServicesProvider';
 import {DARK_THEME, LIGHT_THEME} from './src/constants/theme';
+import {LastPressContext} from './src/hooks/useGuardedPress';
 import AppNavigator from './src/screens/AppNavigator';
 
 /** `libraries` holds the modules that only a phone has; see index.js. */
 export default function App({libraries}) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  const lastPressRef = useRef(null);
   return (
     <GestureHandlerRootView
       style={[styles.root, {backgroundColor: theme.colors.background}]}>
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider>
         <PaperProvider theme={theme}>
-          <ServicesProvider libraries={libraries}>
-            <ErrorBoundary>
-              <DialogHost>
-                <SheetHost>
-                  <AppNavigator />
-                </SheetHost>
-              </DialogHost>
-            </ErrorBoundary>
-          </ServicesProvider>
+          <LastPressContext value={lastPressRef}>
+            <ServicesProvider libraries={libraries}>
+              <ErrorBoundary>
+                <DialogHost>
+                  <SheetHost>
+                    <AppNavigator />
+                  </SheetHost>
+                </DialogHost>
+              </ErrorBoundary>
+            </ServicesProvider>
+          </LastPressContext>
           <ToastHost />
         </PaperProvider>
       </SafeAreaProvider>

@@ -40,7 +40,7 @@ for (const colorScheme of ['light', 'dark']) {
     await phone.launch();
     await phone.scan('cafe');
 
-    await phone.getButton('二维码').last().click();
+    await phone.tapControl(phone.getButton('二维码').last());
 
     expect(await readQrCode(phone)).toBe(
       'WIFI:S:小橙咖啡;T:WPA;P:orange2027;;',

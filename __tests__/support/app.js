@@ -20,6 +20,7 @@ const METRICS = {
 };
 // Longer than any transition.
 const SETTLE_DELAY_MS = 1100;
+const DOUBLE_TAP_INTERVAL_MS = 150;
 
 /** Advances the fake clock and lets promises and renders finish. */
 export async function advanceTime(durationMs = SETTLE_DELAY_MS) {
@@ -113,6 +114,26 @@ export async function doubleTap(name) {
     fireEvent.press(button);
     fireEvent.press(button);
   });
+  await advanceTime();
+}
+
+/**
+ * Taps the control `firstName`, and 150 ms later the control `secondName`,
+ * `distance` points below the first tap. Jest measures no layout.
+ */
+export async function tapInSuccession(
+  firstName,
+  secondName,
+  {firstRole = 'button', secondRole = firstRole, distance = 0} = {},
+) {
+  const pressControl = (role, name, pageY) =>
+    fireEvent.press(screen.getByRole(role, {name}), {
+      timeStamp: Date.now(),
+      nativeEvent: {pageX: 0, pageY},
+    });
+  pressControl(firstRole, firstName, 0);
+  await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+  pressControl(secondRole, secondName, distance);
   await advanceTime();
 }
 

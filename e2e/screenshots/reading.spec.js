@@ -25,7 +25,7 @@ test('Scan Result and its details', async ({phone, capture}) => {
   await phone.launch();
   await phone.scan('cafe');
   await capture('result', '小橙咖啡');
-  await phone.getButton('二维码').last().click();
+  await phone.tapControl(phone.getButton('二维码').last());
   await capture('qr', '二维码包含 Wi-Fi 密码');
   await phone.setPanel({isPermissionDenied: true});
   await phone.tap('保存图片');

@@ -2,10 +2,13 @@ const {expect} = require('@playwright/test');
 
 // The first page load also waits for Metro to build the bundle.
 const LAUNCH_TIMEOUT_MS = 150000;
+// As in src/hooks/useGuardedPress.js.
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 /** Drives the app in the preview as a user does, and the panel beside it. */
 class Phone {
   tapCount = 0;
+  nextTapTime = 0;
 
   constructor(page) {
     this.page = page;
@@ -81,9 +84,16 @@ class Phone {
     return expect(this.getText(text)).toBeVisible(options);
   }
 
-  async tap(name, role = 'button') {
+  tap(name, role = 'button') {
+    return this.tapControl(this.getControl(role, name).first());
+  }
+
+  /** Clicks `locator`, late enough not to make a double tap of the last one. */
+  async tapControl(locator) {
     this.tapCount += 1;
-    await this.getControl(role, name).first().click();
+    await this.page.waitForTimeout(Math.max(0, this.nextTapTime - Date.now()));
+    await locator.click();
+    this.nextTapTime = Date.now() + DOUBLE_TAP_TIMEOUT_MS;
   }
 
   /** Counts one tap, on the field. */

@@ -1,8 +1,11 @@
 import {useRef, useState} from 'react';
 
-/** Runs one async task at a time and ignores the rest, so a double tap acts once. */
+/**
+ * For tasks that exclude each other: `runTask(task)` resolves to undefined
+ * without calling `task` while another one is running.
+ */
 export default function useExclusiveTask() {
-  // The ref also stops a second tap that arrives before the next render.
+  // State alone would admit a second call before the next render.
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 

@@ -1,17 +1,17 @@
-import {useNavigation} from '@react-navigation/native';
+import pLimit from 'p-limit';
+import {useState} from 'react';
 import useConfirmation from './useConfirmation';
-import useExclusiveTask from './useExclusiveTask';
 
 /**
- * Returns `runWrite(write)`, which runs one write at a time and offers a retry
- * when `write` rejects.
+ * Returns `runWrite(write)`, which runs writes in order and offers a retry when
+ * `write` rejects.
  */
 export default function useStorageWrite() {
-  const navigation = useNavigation();
   const confirmAction = useConfirmation();
-  const {runTask} = useExclusiveTask();
+  // Concurrent failures would replace each other's dialog.
+  const [enqueue] = useState(() => pLimit(1));
 
-  async function attemptWrite(write) {
+  async function runWithRetry(write) {
     try {
       await write();
     } catch {
@@ -21,11 +21,10 @@ export default function useStorageWrite() {
         confirmLabel: '重试',
       });
       if (shouldRetry) {
-        await attemptWrite(write);
+        await runWithRetry(write);
       }
     }
   }
 
-  // The second tap of a double tap can land on a screen that is sliding out.
-  return write => navigation.isFocused() && runTask(() => attemptWrite(write));
+  return write => enqueue(runWithRetry, write);
 }

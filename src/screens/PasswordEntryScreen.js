@@ -8,14 +8,13 @@ import NfcSheet from '../components/nfc/NfcSheet';
 import {TOOLS} from '../constants/tools';
 import {parseTagPassword} from '../forms/passwordForms';
 import useFieldsForm from '../hooks/useFieldsForm';
-import useGoBack from '../hooks/useGoBack';
 import useAttempt from '../hooks/useAttempt';
 
-export default function PasswordEntryScreen({route}) {
+export default function PasswordEntryScreen({navigation, route}) {
   const {operation, expectedUid} = route.params;
   const {title, passwordFields, passwordNotice, start} = TOOLS[operation];
   const {control, handleSubmit} = useFieldsForm(passwordFields);
-  const attempt = useAttempt({onSuccessClose: useGoBack()});
+  const attempt = useAttempt({onSuccessClose: navigation.goBack});
 
   const startTool = ({password, scope}) =>
     start(attempt, {expectedUid, password: parseTagPassword(password), scope});

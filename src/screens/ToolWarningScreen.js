@@ -13,7 +13,6 @@ import NfcSheet from '../components/nfc/NfcSheet';
 import {ROUTES} from '../constants/routes';
 import {TOOLS} from '../constants/tools';
 import useDialog from '../hooks/useDialog';
-import useGoBack from '../hooks/useGoBack';
 import useMemberGate from '../hooks/useMemberGate';
 import useAttempt from '../hooks/useAttempt';
 
@@ -23,7 +22,7 @@ export default function ToolWarningScreen({navigation, route}) {
   const tool = TOOLS[operation];
   const {icon, warning, points, supportedTags} = tool;
   const {acknowledgement, alternative, dialogs = []} = tool;
-  const attempt = useAttempt({onSuccessClose: useGoBack()});
+  const attempt = useAttempt({onSuccessClose: navigation.goBack});
   const runAsMember = useMemberGate();
   const showDialog = useDialog();
   const [isAcknowledged, setIsAcknowledged] = useState(false);

@@ -1,11 +1,14 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {TouchableWithoutFeedback} from 'react-native';
 import {
   advanceTime,
   doubleTap,
   getButton,
   tap,
   enterText,
+  tapInSuccession,
 } from '../../support/app';
-import {expectText} from '../../support/assertions';
+import {expectNoText, expectText} from '../../support/assertions';
 import {
   BATCH_DELAY_MS,
   LINK,
@@ -122,4 +125,123 @@ test('a double tap on 继续写入 shows the batch as running', async () => {
   await doubleTap('继续写入');
 
   expectText('第 1 个，共 2 个');
+});
+
+describe('a second tap 150 ms later, at the same position', () => {
+  test("does not press Write after the editor's Save", async () => {
+    const phone = await launchComposer([LINK]);
+    await tap(/^example.cn.*，/);
+
+    await tapInSuccession('保存', '写入');
+
+    expectText('已选 1 条');
+    expect(getContactCount(phone)).toBe(0);
+  });
+
+  test('does not pause the batch that the first tap started', async () => {
+    await launchBatchSetup(2, {tagFault: 'noTag'});
+
+    await tapInSuccession('开始写入', '暂停');
+
+    expect(getButton('暂停')).toBeOnTheScreen();
+  });
+
+  test('does not press an item of the sheet that the first tap opened', async () => {
+    await launchComposer([createText('甲')]);
+
+    await tapInSuccession('甲的操作', '删除');
+
+    expectNoText('删除这条记录？');
+  });
+
+  test('does not close that sheet through its backdrop', async () => {
+    await launchComposer([createText('甲')]);
+    fireEvent.press(getButton('甲的操作'));
+    await advanceTime(150);
+
+    fireEvent.press(screen.UNSAFE_getByType(TouchableWithoutFeedback));
+    await advanceTime();
+
+    expect(getButton('删除')).toBeOnTheScreen();
+  });
+
+  test('does not answer the dialog that the first tap opened', async () => {
+    await launchComposer([]);
+    await tap('添加记录');
+    await tap('文本');
+    await enterText('文本', '甲');
+
+    await tapInSuccession('返回', '放弃');
+
+    expectText('放弃修改？');
+  });
+
+  test('does not press the screen under the dialog that the first tap closed', async () => {
+    const phone = await launchComposer([createText('甲')]);
+    await tap('甲的操作');
+    await tap('删除');
+
+    await tapInSuccession('取消', '写入');
+
+    expect(getContactCount(phone)).toBe(0);
+  });
+
+  test('does not tick a checkbox of the screen that the first tap opened', async () => {
+    await launchMemberApp();
+    await tap(/^工具/);
+
+    await tapInSuccession(/^锁定标签/, '我已了解锁定后无法恢复', {
+      secondRole: 'checkbox',
+    });
+
+    expect(getButton('继续')).toBeDisabled();
+  });
+
+  test('does not leave a second screen', async () => {
+    await launchMemberApp();
+    await openTool('擦除标签');
+
+    await tapInSuccession('返回', '返回');
+
+    expect(getButton(/^锁定标签/)).toBeOnTheScreen();
+  });
+});
+
+test('a second tap 150 ms later, at another position, presses its button', async () => {
+  await launchComposer([createText('甲')]);
+
+  await tapInSuccession('甲的操作', '删除', {distance: 300});
+
+  expectText('删除这条记录？');
+});
+
+describe('two checkbox taps before the first write ends', () => {
+  async function deselectBoth() {
+    fireEvent.press(screen.getByRole('checkbox', {name: '选择甲'}));
+    fireEvent.press(screen.getByRole('checkbox', {name: '选择乙'}));
+    await advanceTime();
+  }
+
+  async function getSelection({storage}) {
+    return (await storage.drafts.list()).map(draft => draft.isSelected);
+  }
+
+  test('are both stored', async () => {
+    const phone = await launchComposer(['甲', '乙'].map(createText));
+
+    await deselectBoth();
+
+    expect(await getSelection(phone)).toEqual([false, false]);
+  });
+
+  test('are both stored after one retry of a failed write', async () => {
+    const phone = await launchComposer(['甲', '乙'].map(createText));
+    phone.libraries.sqlite.failStatements(/^\s*UPDATE/);
+    await deselectBoth();
+    phone.libraries.sqlite.clearFailures();
+
+    await tap('重试');
+
+    expect(await getSelection(phone)).toEqual([false, false]);
+  });
 });

@@ -1,6 +1,7 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {Button, useTheme} from 'react-native-paper';
 import {MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS} from '../../constants/theme';
+import useGuardedPress from '../../hooks/useGuardedPress';
 import AppIcon from './AppIcon';
 
 const VARIANTS = {
@@ -23,6 +24,7 @@ export default function AppButton({
   style,
 }) {
   const {colors, fonts} = useTheme();
+  const handlePress = useGuardedPress(onPress, {label});
   const {color, background} = VARIANTS[variant];
   const iconColor = isDisabled ? 'onSurfaceDisabled' : color;
   const renderIcon = () =>
@@ -41,7 +43,7 @@ export default function AppButton({
       disabled={isDisabled}
       accessibilityLabel={accessibilityLabel}
       maxFontSizeMultiplier={MAX_FONT_SCALE.button}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[isCompact ? styles.compactButton : styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={isCompact ? fonts.labelBold : fonts.title}>

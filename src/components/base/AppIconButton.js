@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {IconButton, useTheme} from 'react-native-paper';
 import {MIN_TOUCH_SIZE, RADIUS} from '../../constants/theme';
+import useGuardedPress from '../../hooks/useGuardedPress';
 
 /** `color` and `background` are color tokens of the theme. */
 export default function AppIconButton({
@@ -14,6 +15,7 @@ export default function AppIconButton({
   style,
 }) {
   const {colors} = useTheme();
+  const handlePress = useGuardedPress(onPress, {label});
   return (
     <IconButton
       accessibilityLabel={label}
@@ -22,7 +24,7 @@ export default function AppIconButton({
       iconColor={colors[color]}
       containerColor={colors[background]}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.button, style]}
     />
   );

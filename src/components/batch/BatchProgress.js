@@ -1,6 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {FlatList, StyleSheet} from 'react-native';
 import useConfirmation from '../../hooks/useConfirmation';
-import useGoBack from '../../hooks/useGoBack';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import AppButton from '../base/AppButton';
@@ -19,7 +19,7 @@ function compareTags(left, right) {
 }
 
 export default function BatchProgress({batch, writer, onChange}) {
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   const repository = useServices().storage.batch;
   const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
@@ -35,7 +35,7 @@ export default function BatchProgress({batch, writer, onChange}) {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      runWrite(() => repository.clear().then(goBack));
+      runWrite(() => repository.clear().then(navigation.goBack));
     }
   }
 

@@ -1,15 +1,15 @@
-import useGoBack from '../../hooks/useGoBack';
+import {useNavigation} from '@react-navigation/native';
 import AppIconButton from '../base/AppIconButton';
 
 export default function BackButton({isModal}) {
-  const goBack = useGoBack();
+  const navigation = useNavigation();
   return (
     <AppIconButton
       label={isModal ? '关闭' : '返回'}
       icon={isModal ? 'close' : 'chevron-left'}
       size={isModal ? 26 : 30}
       color="onSurface"
-      onPress={goBack}
+      onPress={navigation.goBack}
     />
   );
 }

@@ -1,9 +1,13 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Dialog from 'react-native-dialog';
 import {useTheme} from 'react-native-paper';
+import {MAX_FONT_SCALE} from '../../constants/theme';
 import AppButton from '../base/AppButton';
-import AppText from '../base/AppText';
 
+/**
+ * The buttons are the app's own: `Dialog.Button` has no accessibility role, and
+ * is smaller than the minimum touch size on Android.
+ */
 export default function AppDialog({
   title,
   description,
@@ -11,7 +15,7 @@ export default function AppDialog({
   isOpen,
   onAnswer,
 }) {
-  const {colors} = useTheme();
+  const {colors, fonts} = useTheme();
   const background = {backgroundColor: colors.surface};
   const isHorizontal = buttons.length === 2;
   return (
@@ -23,15 +27,21 @@ export default function AppDialog({
       onRequestClose={() => onAnswer(undefined)}
       contentStyle={[styles.dialog, background, {borderColor: colors.outline}]}
       blurStyle={background}
-      headerStyle={styles.emptyHeader}>
+      headerStyle={styles.header}>
+      <Dialog.Title
+        role="heading"
+        aria-hidden={!isOpen}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.text}
+        style={[styles.text, fonts.heading, {color: colors.onSurface}]}>
+        {title}
+      </Dialog.Title>
       <View collapsable={false} aria-hidden={!isOpen} style={styles.content}>
-        <AppText variant="heading" role="heading" align="center">
-          {title}
-        </AppText>
         <ScrollView style={styles.description}>
-          <AppText color="onSurfaceVariant" align="center">
+          <Dialog.Description
+            maxFontSizeMultiplier={MAX_FONT_SCALE.text}
+            style={[styles.text, fonts.body, {color: colors.onSurfaceVariant}]}>
             {description}
-          </AppText>
+          </Dialog.Description>
         </ScrollView>
         <View style={[styles.buttons, isHorizontal && styles.horizontal]}>
           {buttons.map(({label, value, variant}) => (
@@ -59,8 +69,9 @@ const styles = StyleSheet.create({
     borderRadius: 24,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  emptyHeader: {margin: 0},
-  content: {gap: 8, padding: 20, paddingTop: 24},
+  header: {margin: 20, marginTop: 24, marginBottom: 8},
+  text: {marginTop: 0, textAlign: 'center'},
+  content: {gap: 8, padding: 20, paddingTop: 0},
   description: {maxHeight: 200},
   buttons: {gap: 8, marginTop: 12},
   horizontal: {flexDirection: 'row'},

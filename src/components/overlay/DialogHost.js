@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {DialogContext} from '../../hooks/useDialog';
 import AppDialog from './AppDialog';
 
@@ -8,11 +8,15 @@ const UNMOUNT_DELAY_MS = 150;
 
 export default function DialogHost({children}) {
   const [dialog, setDialog] = useState(null);
-  const showDialog = useCallback(
-    content =>
-      new Promise(resolve => setDialog({...content, resolve, isOpen: true})),
-    [],
-  );
+  const resolveRef = useRef(null);
+
+  const showDialog = useCallback(content => {
+    resolveRef.current?.(undefined);
+    return new Promise(resolve => {
+      resolveRef.current = resolve;
+      setDialog({...content, resolve, isOpen: true});
+    });
+  }, []);
 
   useEffect(() => {
     if (dialog && !dialog.isOpen) {
@@ -25,7 +29,10 @@ export default function DialogHost({children}) {
   }, [dialog]);
 
   function answerDialog(value) {
-    setDialog({...dialog, isOpen: false});
+    // A newer dialog that has not been rendered yet stays open.
+    setDialog(current =>
+      current === dialog ? {...dialog, isOpen: false} : current,
+    );
     dialog.resolve(value);
   }
 

@@ -10,6 +10,7 @@ import Modal from 'react-native-modal';
 import {Portal, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GAP, RADIUS} from '../../constants/theme';
+import useGuardedPress from '../../hooks/useGuardedPress';
 import {SheetHostContext} from './SheetHost';
 
 const SHEET_PADDING = 20;
@@ -27,6 +28,9 @@ export default function Sheet({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const registerSheet = useContext(SheetHostContext);
+  const handleBackdropPress = useGuardedPress(
+    () => isBackdropClosing && onClose(),
+  );
   // The last visible content stays on screen while the sheet slides out.
   const contentRef = useRef(null);
   if (isVisible) {
@@ -49,7 +53,7 @@ export default function Sheet({
         animationOutTiming={200}
         backdropTransitionOutTiming={200}
         onBackButtonPress={onClose}
-        onBackdropPress={() => isBackdropClosing && onClose()}
+        onBackdropPress={handleBackdropPress}
         onModalHide={() => (contentRef.current = null)}
         style={styles.modal}>
         <KeyboardAvoidingView
