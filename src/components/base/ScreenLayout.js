@@ -1,8 +1,9 @@
 import {useHeaderHeight} from '@react-navigation/elements';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GAP, SCREEN_PADDING} from '../../constants/theme';
+import FormScrollView from './FormScrollView';
 
 /**
  * A scrolling column with `footer` pinned above the safe area and the keyboard.
@@ -22,11 +23,9 @@ export default function ScreenLayout({footer, isScrollable = true, children}) {
       keyboardVerticalOffset={headerHeight}
       style={styles.fill}>
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyle}>
+        <FormScrollView contentContainerStyle={contentStyle}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[contentStyle, styles.fill]}>{children}</View>
       )}

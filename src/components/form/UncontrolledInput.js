@@ -1,10 +1,27 @@
-import {useState} from 'react';
+import {useContext, useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, TextInput, useWindowDimensions} from 'react-native';
 import {useTheme} from 'react-native-paper';
+import {InputFocusContext} from '../base/FormScrollView';
 
-function InputWithInitialText({text, ...inputProps}) {
+function InputWithInitialText({ref, text, onFocus, ...inputProps}) {
   const [initialText] = useState(text);
-  return <TextInput defaultValue={initialText} {...inputProps} />;
+  const revealInput = useContext(InputFocusContext);
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  function handleFocus(event) {
+    revealInput(inputRef.current);
+    onFocus?.(event);
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      defaultValue={initialText}
+      onFocus={handleFocus}
+      {...inputProps}
+    />
+  );
 }
 
 /**

@@ -1,16 +1,11 @@
 import {useContext, useEffect, useRef} from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {Portal, useTheme} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GAP, RADIUS} from '../../constants/theme';
 import useGuardedPress from '../../hooks/useGuardedPress';
+import FormScrollView from '../base/FormScrollView';
 import {SheetHostContext} from './SheetHost';
 
 const SHEET_PADDING = 20;
@@ -67,15 +62,14 @@ export default function Sheet({
               {backgroundColor: colors.surface},
               !isVisible && styles.closingSheet,
             ]}>
-            <ScrollView
+            <FormScrollView
               bounces={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.content,
                 {paddingBottom: Math.max(insets.bottom, SHEET_PADDING)},
               ]}>
               {contentRef.current}
-            </ScrollView>
+            </FormScrollView>
           </View>
         </KeyboardAvoidingView>
       </Modal>

@@ -1,0 +1,72 @@
+import {createContext, useCallback, useEffect, useRef} from 'react';
+import {Keyboard, ScrollView} from 'react-native';
+
+// Room for the field's label above the input, and for its error below.
+const LABEL_HEIGHT = 36;
+const ERROR_HEIGHT = 48;
+
+/** A text input calls this with its instance when it gains focus. */
+export const InputFocusContext = createContext(() => {});
+
+/**
+ * A ScrollView that keeps its focused text input visible. It belongs inside a
+ * KeyboardAvoidingView, which shrinks it but does not scroll it.
+ */
+export default function FormScrollView(scrollViewProps) {
+  const scrollViewRef = useRef(null);
+  const viewportRef = useRef({top: 0, height: Infinity});
+  const inputRef = useRef(null);
+
+  const revealInput = useCallback(input => {
+    inputRef.current = input;
+    const scrollView = scrollViewRef.current;
+    input.measureLayout(scrollView.getInnerViewRef(), (x, y, width, height) => {
+      const viewport = viewportRef.current;
+      const minTop = Math.min(
+        y + height + ERROR_HEIGHT - viewport.height,
+        // An input that is taller than the viewport shows its first line.
+        y - LABEL_HEIGHT,
+      );
+      if (viewport.top < minTop) {
+        scrollView.scrollTo({y: minTop});
+      }
+    });
+  }, []);
+
+  const revealFocusedInput = useCallback(() => {
+    if (inputRef.current?.isFocused()) {
+      revealInput(inputRef.current);
+    }
+  }, [revealInput]);
+
+  // iOS animates the new height, and until then limits `scrollTo` by the old one.
+  useEffect(() => {
+    const listener = Keyboard.addListener(
+      'keyboardDidShow',
+      revealFocusedInput,
+    );
+    return () => listener.remove();
+  }, [revealFocusedInput]);
+
+  function handleLayout({nativeEvent}) {
+    viewportRef.current.height = nativeEvent.layout.height;
+    revealFocusedInput();
+  }
+
+  function handleScroll({nativeEvent}) {
+    viewportRef.current.top = nativeEvent.contentOffset.y;
+  }
+
+  return (
+    <InputFocusContext value={revealInput}>
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onLayout={handleLayout}
+        onScroll={handleScroll}
+        {...scrollViewProps}
+      />
+    </InputFocusContext>
+  );
+}
