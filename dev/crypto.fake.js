@@ -10,7 +10,7 @@ export function createCrypto() {
       const state = ALGORITHMS[algorithm].create();
       const hash = {
         update(data) {
-          state.update(Uint8Array.from(Buffer.from(data)));
+          state.update(typeof data === 'string' ? data : Uint8Array.from(data));
           return hash;
         },
         digest: encoding => Buffer.from(state.digest()).toString(encoding),

@@ -56,7 +56,7 @@ describe('add', () => {
     expect((await savedTags.get(id)).records).toEqual(records);
   });
 
-  test('stores more records than one statement can bind', async () => {
+  test('stores thousands of records', async () => {
     const records = Array(4000).fill(createTextRecord('a'));
 
     const id = await savedTags.add(createTag({records}));

@@ -103,6 +103,20 @@ describe('a version 1 database', () => {
     expect((await savedTags.get(BACKUP.tags[1].id)).isNameTyped).toBe(false);
   });
 
+  test('keeps the value in a batch name when a note is added', async () => {
+    const {id} = BACKUP.tags[1];
+    const {savedTags} = await openVersion1Storage(
+      "UPDATE saved_tags SET name = '好 · 你好' WHERE uid IS NULL",
+    );
+
+    await savedTags.updateDetails(id, {name: '', note: '靠窗'});
+
+    expect(await savedTags.get(id)).toMatchObject({
+      name: '好 · 你好',
+      isNameTyped: false,
+    });
+  });
+
   test('reports the progress of its migration', async () => {
     const sqlite = await createVersion1Sqlite();
     const onProgress = jest.fn();

@@ -9,7 +9,12 @@ import {createSavedTagRepository} from './savedTags';
 
 export {MAX_BACKUP_BYTES} from './backup';
 export {DATABASE_NAME} from './database';
-export {MAX_NAME_LENGTH, MAX_NOTE_LENGTH, getDefaultTagName} from './names';
+export {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  getDefaultTagName,
+  getMainRecord,
+} from './names';
 
 /**
  * Opens and migrates the database and resolves to its repositories. A failed

@@ -42,9 +42,14 @@ export function parseNote(note) {
   return normalizeText(note);
 }
 
+/** Returns the record that represents a tag, or undefined for a blank one. */
+export function getMainRecord(records) {
+  return records.find(({kind}) => kind !== 'unknown') ?? records[0];
+}
+
 /** Returns the name of a saved tag with `records` until the user types one. */
 export function getDefaultTagName(records) {
-  const record = records.find(({kind}) => kind !== 'unknown') ?? records[0];
+  const record = getMainRecord(records);
   return record ? getRecordTitle(record, MAX_NAME_LENGTH) : '空白标签';
 }
 

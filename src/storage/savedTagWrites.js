@@ -135,9 +135,12 @@ export async function updateSavedTagDetails(
   {name, note, groupId},
 ) {
   const previousTag = await selectExistingTag(connection, id);
+  const isRenamed = previousTag.isNameTyped
+    ? name !== undefined
+    : Boolean(name?.trim());
   const savedTag = {
     ...previousTag,
-    ...(name !== undefined && resolveName(name, previousTag.records)),
+    ...(isRenamed && resolveName(name, previousTag.records)),
     ...(note !== undefined && {note: parseNote(note)}),
     ...(groupId !== undefined && {groupId}),
   };

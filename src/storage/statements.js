@@ -1,24 +1,29 @@
+/* global TextEncoder */
 // A row is an object whose keys are column names. Only its values may come
 // from users: they are bound as parameters.
-
-// SQLite accepts 32,766 parameters a statement, and a row has fewer than 32.
-const MAX_ROWS_PER_STATEMENT = 1000;
 
 /** Matches the values of a JSON array, which is one parameter of any length. */
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
-/** Inserts `rows`, which all have the same columns in the same order. */
+/**
+ * Inserts `rows`, which all have the same columns in the same order. They travel
+ * as one UTF-8 JSON parameter and each is parsed once, into JSONB: binding every
+ * value on its own takes half as long again.
+ */
 export async function insertRows(connection, tableName, rows) {
-  for (let index = 0; index < rows.length; index += MAX_ROWS_PER_STATEMENT) {
-    const statementRows = rows.slice(index, index + MAX_ROWS_PER_STATEMENT);
-    const columnNames = Object.keys(statementRows[0]);
-    const placeholders = `(${columnNames.map(() => '?')})`;
-    await connection.runAsync(
-      `INSERT INTO ${tableName} (${columnNames})
-       VALUES ${statementRows.map(() => placeholders)}`,
-      statementRows.flatMap(Object.values),
-    );
+  if (rows.length === 0) {
+    return;
   }
+  const columnNames = Object.keys(rows[0]);
+  const json = JSON.stringify(rows.map(Object.values));
+  await connection.runAsync(
+    `WITH new_rows (cells) AS MATERIALIZED
+       (SELECT jsonb(value) FROM json_each(CAST(? AS TEXT)))
+     INSERT INTO ${tableName} (${columnNames})
+     SELECT ${columnNames.map((_, index) => `cells ->> '$[${index}]'`)}
+     FROM new_rows`,
+    [new TextEncoder().encode(json)],
+  );
 }
 
 /** Sets `columns` in the row with `id`, and resolves to whether it exists. */

@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import {createError} from '../../utils/errors';
-import {processInChunks} from '../chunks';
+import {processInChunks} from '../../utils/chunks';
 import {loadSavedTags, selectTagCount, selectTagRows} from '../savedTagQueries';
 import {
   BACKUP_FORMAT,
@@ -30,21 +30,24 @@ export async function exportBackup(connection, onProgress) {
   );
   let lastSequence = 0;
   const tagCount = await selectTagCount(connection);
-  await processInChunks(tagCount, onProgress, async (startIndex, endIndex) => {
-    const tagRows = await selectTagRows(
-      connection,
-      'WHERE sequence > ? ORDER BY sequence LIMIT ?',
-      [lastSequence, endIndex - startIndex],
-    );
-    lastSequence = tagRows.at(-1).sequence;
-    const savedTags = await loadSavedTags(connection, tagRows);
-    savedTags.forEach((savedTag, index) => {
-      const separator = startIndex + index > 0 ? ',' : '';
-      appendText(
-        `${separator}\n${JSON.stringify(createBackupEntry(savedTag))}`,
+  await processInChunks(
+    {itemCount: tagCount, onProgress},
+    async (startIndex, endIndex) => {
+      const tagRows = await selectTagRows(
+        connection,
+        'WHERE sequence > ? ORDER BY sequence LIMIT ?',
+        [lastSequence, endIndex - startIndex],
       );
-    });
-  });
+      lastSequence = tagRows.at(-1).sequence;
+      const savedTags = await loadSavedTags(connection, tagRows);
+      savedTags.forEach((savedTag, index) => {
+        const separator = startIndex + index > 0 ? ',' : '';
+        appendText(
+          `${separator}\n${JSON.stringify(createBackupEntry(savedTag))}`,
+        );
+      });
+    },
+  );
   appendText('\n]}\n');
   return parts.join('');
 }

@@ -25,8 +25,9 @@ const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 // The list sorts dates as text, so only toISOString's own form is valid.
 const dateSchema = v.pipe(
   v.string(),
-  v.length('2026-01-01T00:00:00.000Z'.length),
-  v.check(text => new Date(text).toJSON() === text),
+  v.regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/),
+  // Date carries February 30 over into March.
+  v.check(text => new Date(text).getUTCDate() === Number(text.slice(8, 10))),
 );
 
 const nameSchema = v.pipe(

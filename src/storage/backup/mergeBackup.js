@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {processInChunks} from '../chunks';
+import {processInChunks} from '../../utils/chunks';
 import {findOrCreateGroup} from '../groups';
 import {insertSavedTags} from '../savedTagWrites';
 
@@ -67,8 +67,10 @@ export async function mergeBackup(connection, fileTags, onProgress) {
     connection,
     await selectNewTags(connection, fileTags),
   );
-  await processInChunks(newTags.length, onProgress, (startIndex, endIndex) =>
-    insertSavedTags(connection, newTags.slice(startIndex, endIndex)),
+  await processInChunks(
+    {itemCount: newTags.length, onProgress},
+    (startIndex, endIndex) =>
+      insertSavedTags(connection, newTags.slice(startIndex, endIndex)),
   );
   return newTags.length;
 }

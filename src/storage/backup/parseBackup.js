@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import {restoreRecord} from '../../ndef';
 import {createError} from '../../utils/errors';
-import {processInChunks} from '../chunks';
+import {processInChunks} from '../../utils/chunks';
 import {computeFingerprint} from '../fingerprint';
 import {upgradeVersion1Name} from '../version1Names';
 import {BACKUP_FORMAT, BACKUP_VERSION, TAG_SCHEMAS, fileSchema} from './format';
@@ -110,10 +110,13 @@ export async function parseBackup(crypto, text, onProgress) {
     }
   }
 
-  await processInChunks(entries.length, onProgress, (startIndex, endIndex) => {
-    for (let tagIndex = startIndex; tagIndex < endIndex; tagIndex++) {
-      addEntry(tagIndex);
-    }
-  });
+  await processInChunks(
+    {itemCount: entries.length, onProgress},
+    (startIndex, endIndex) => {
+      for (let tagIndex = startIndex; tagIndex < endIndex; tagIndex++) {
+        addEntry(tagIndex);
+      }
+    },
+  );
   return {exportedAt, tags: [...tagsById.values()]};
 }

@@ -1,6 +1,6 @@
 // Version 2: groups, notes, inspections, search by content and natural order.
 import {restoreRecord} from '../../ndef';
-import {processInChunks} from '../chunks';
+import {processInChunks} from '../../utils/chunks';
 import {parseRecordRow} from '../recordRows';
 import {selectRecordRowsByTagId} from '../savedTagQueries';
 import {getSearchText, getSortKey} from '../textKeys';
@@ -104,8 +104,10 @@ async function convertSavedTags(connection, {onProgress}) {
   const tagRows = await connection.getAllAsync(
     'SELECT id, name FROM saved_tags',
   );
-  await processInChunks(tagRows.length, onProgress, (startIndex, endIndex) =>
-    convertTagRows(connection, tagRows.slice(startIndex, endIndex)),
+  await processInChunks(
+    {itemCount: tagRows.length, onProgress},
+    (startIndex, endIndex) =>
+      convertTagRows(connection, tagRows.slice(startIndex, endIndex)),
   );
 }
 
