@@ -1,5 +1,12 @@
 const UI_LAYERS = ['screens', 'components', 'hooks'];
-const SERVICE_LAYERS = ['nfc', 'storage', 'billing', 'actions', 'batch'];
+const SERVICE_LAYERS = [
+  'nfc',
+  'storage',
+  'billing',
+  'actions',
+  'batch',
+  'export',
+];
 const FONT_SIZE_LITERAL = {
   selector: 'Property[key.name="fontSize"] > Literal',
   message: 'Use a font of src/constants/theme.js.',
@@ -43,7 +50,11 @@ module.exports = {
       UI_LAYERS,
       ['react'],
     ),
-    restrictImports(['src/forms/**'], [...UI_LAYERS, 'batch'], ['react']),
+    restrictImports(
+      ['src/forms/**'],
+      [...UI_LAYERS, 'batch', 'export'],
+      ['react'],
+    ),
     restrictImports(
       ['src/ndef/**', 'src/table/**', 'src/utils/**', 'src/nfc/type2/**'],
       [...UI_LAYERS, ...SERVICE_LAYERS],

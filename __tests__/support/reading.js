@@ -5,12 +5,13 @@ import {launchApp, scanTag, tap} from './app';
 import {addNamedTags} from './storage';
 
 const CUSTOM_TAG_ID = 'custom';
+export const CUSTOM_TAG_UID = '04C0FFEE000001';
 
 /** Scans a tag that holds `records`. Every call uses the same UID by default. */
 export async function scanRecords(phone, records, tagOptions) {
   const tag = createNdefTag({
     family: 'iso7816',
-    uid: '04C0FFEE000001',
+    uid: CUSTOM_TAG_UID,
     capacity: 16384,
     messageBytes: encodeMessage(records),
     ...tagOptions,

@@ -1,4 +1,5 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {CAN_DOWNLOAD, downloadFile} from './downloadFile';
 import EventLog from './EventLog';
 import PanelButton from './PanelButton';
 import PanelSection from './PanelSection';
@@ -36,6 +37,10 @@ export default function ControlPanel({phone, settings, onRestart}) {
     拿开标签: simulator.liftTag,
     还原所有标签: simulator.resetTags,
     下次选到别的文件: () => device.updateSettings({pickedFile: FOREIGN_FILE}),
+    ...(CAN_DOWNLOAD &&
+      settings.pickedFile && {
+        下载刚分享的文件: () => downloadFile(settings.pickedFile),
+      }),
   };
 
   return (

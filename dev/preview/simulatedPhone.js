@@ -75,7 +75,7 @@ export async function createSimulatedPhone() {
     },
     async addSampleTags() {
       const storage = await openStorage({sqlite, crypto: standIns.crypto});
-      await addSampleCollection(storage.savedTags);
+      await addSampleCollection(storage);
       await closeConnections();
     },
     /** Deletes what the app stored. The store account keeps its purchase. */

@@ -5,6 +5,7 @@ export const ROUTES = {
   qrCode: 'qrCode',
   savedList: 'savedList',
   savedDetail: 'savedDetail',
+  savedTagEditor: 'savedTagEditor',
   backup: 'backup',
   composer: 'composer',
   recordTypePicker: 'recordTypePicker',

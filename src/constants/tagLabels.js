@@ -17,6 +17,32 @@ export const PASSWORD_SCOPE_LABELS = {
   writesOnly: '写入需密码',
 };
 
+/** The wording and look of each InspectionResult. */
+export const INSPECTION_LABELS = {
+  intact: {label: '正常', icon: 'check', tone: 'success'},
+  changed: {label: '内容被改', icon: 'alert-outline', tone: 'error'},
+  unprotected: {label: '保护被移除', icon: 'shield-off-outline', tone: 'error'},
+  unreadable: {label: '读不出', icon: 'file-alert-outline', tone: 'error'},
+  missing: {label: '没扫到', icon: 'help', tone: 'warning'},
+};
+
+/** Returns StatusChip props for the lock of a snapshot, or null without one. */
+export function getLockChip({writable, locked}) {
+  const label = locked ? '已锁定' : '部分锁定';
+  return writable ? null : {label, icon: 'lock-outline', tone: 'warning'};
+}
+
+/** Returns StatusChip props for the password of a snapshot, or null without one. */
+export function getPasswordChip({passwordScope}) {
+  const label = PASSWORD_SCOPE_LABELS[passwordScope];
+  return label ? {label, icon: 'key-outline', tone: 'primary'} : null;
+}
+
+/** Returns StatusChip props for each protection that a snapshot has. */
+export function getProtectionChips(snapshot) {
+  return [getLockChip(snapshot), getPasswordChip(snapshot)].filter(Boolean);
+}
+
 export function formatUid(uid) {
   return formatHex(parseHex(uid), ':');
 }

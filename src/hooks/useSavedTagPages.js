@@ -5,11 +5,11 @@ import useServices from './useServices';
 const NO_PAGE = {rows: [], nextCursor: undefined};
 
 /** Appends one page to `list`, and more until it has `minRowCount` rows. */
-async function appendPages(savedTags, query, list, minRowCount) {
+async function appendPages(savedTags, filter, list, minRowCount) {
   const rows = [...list.rows];
   let cursor = list.nextCursor;
   do {
-    const page = await savedTags.listPage({query, cursor});
+    const page = await savedTags.listPage({...filter, cursor});
     rows.push(...page.savedTags);
     cursor = page.nextCursor;
   } while (cursor && rows.length < minRowCount);
@@ -17,10 +17,11 @@ async function appendPages(savedTags, query, list, minRowCount) {
 }
 
 /**
- * Returns the saved tags whose name contains `query`, a page at a time. `rows`
- * is undefined until the first page loads, and after an `error`.
+ * Returns the SavedTags of a TagFilter as `rows`, a page at a time. `rows` is
+ * undefined until the first page loads, and after an `error`. The result's
+ * `filter` is the one that `rows` belong to. Filters are compared by identity.
  */
-export default function useSavedTagPages(query) {
+export default function useSavedTagPages(filter) {
   const {savedTags} = useServices().storage;
   const [list, setList] = useState({});
   const pendingRequestRef = useRef(null);
@@ -28,23 +29,23 @@ export default function useSavedTagPages(query) {
 
   const loadRows = useCallback(
     async (startList, minRowCount) => {
-      const request = appendPages(savedTags, query, startList, minRowCount);
+      const request = appendPages(savedTags, filter, startList, minRowCount);
       pendingRequestRef.current = request;
       const result = await request.catch(error => ({error}));
       if (request === pendingRequestRef.current) {
         pendingRequestRef.current = null;
-        loadedListRef.current = {...result, query};
+        loadedListRef.current = {...result, filter};
         setList(loadedListRef.current);
       }
     },
-    [savedTags, query],
+    [savedTags, filter],
   );
 
-  // The same query keeps its row count, and with it its scroll position.
+  // The same filter keeps its row count, and with it its scroll position.
   const reload = useCallback(() => {
-    const {rows = [], query: loadedQuery} = loadedListRef.current;
-    return loadRows(NO_PAGE, loadedQuery === query ? rows.length : 0);
-  }, [loadRows, query]);
+    const {rows = [], filter: loadedFilter} = loadedListRef.current;
+    return loadRows(NO_PAGE, loadedFilter === filter ? rows.length : 0);
+  }, [loadRows, filter]);
 
   useFocusEffect(
     useCallback(() => {
@@ -54,7 +55,7 @@ export default function useSavedTagPages(query) {
 
   function loadNextPage() {
     const loadedList = loadedListRef.current;
-    if (loadedList.nextCursor && loadedList.query === query) {
+    if (loadedList.nextCursor && loadedList.filter === filter) {
       // While a reload is pending, the loaded rows may include a deleted one.
       const startList = pendingRequestRef.current ? NO_PAGE : loadedList;
       loadRows(startList, loadedList.rows.length + 1);

@@ -22,6 +22,7 @@ import RecordEditorScreen from './RecordEditorScreen';
 import RecordTypePickerScreen from './RecordTypePickerScreen';
 import SavedDetailScreen from './SavedDetailScreen';
 import SavedListScreen from './SavedListScreen';
+import SavedTagEditorScreen from './SavedTagEditorScreen';
 import ScanResultScreen from './ScanResultScreen';
 import SettingsScreen from './SettingsScreen';
 import TagDetailsScreen from './TagDetailsScreen';
@@ -40,6 +41,10 @@ const SCREENS = {
   [ROUTES.qrCode]: {component: QrCodeScreen, title: '二维码'},
   [ROUTES.savedList]: {component: SavedListScreen, title: '已保存'},
   [ROUTES.savedDetail]: {component: SavedDetailScreen, title: '标签详情'},
+  [ROUTES.savedTagEditor]: {
+    component: SavedTagEditorScreen,
+    title: '名称与备注',
+  },
   [ROUTES.backup]: {component: BackupScreen, title: '备份与导入'},
   [ROUTES.composer]: {component: ComposerScreen, title: '写入'},
   [ROUTES.recordTypePicker]: {

@@ -1,12 +1,11 @@
 import {StyleSheet} from 'react-native';
 import AppButton from '../components/base/AppButton';
 import AppCard from '../components/base/AppCard';
-import AppText from '../components/base/AppText';
 import ListRow from '../components/base/ListRow';
 import LoadState from '../components/base/LoadState';
 import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
-import SegmentedBar from '../components/base/SegmentedBar';
+import TaskProgress from '../components/base/TaskProgress';
 import Sheet from '../components/overlay/Sheet';
 import ImportPreview from '../components/tag/ImportPreview';
 import useBackup from '../hooks/useBackup';
@@ -14,19 +13,10 @@ import useLoadedData from '../hooks/useLoadedData';
 import useServices from '../hooks/useServices';
 
 function renderStatus({progress, notice}) {
-  if (!progress) {
-    return notice && <Notice {...notice} />;
-  }
-  const {label, fraction} = progress;
-  return (
-    <>
-      <AppText variant="title">{`${label} ${Math.round(fraction * 100)}%`}</AppText>
-      <SegmentedBar
-        label={label}
-        total={1}
-        segments={[{size: fraction, color: 'brand'}]}
-      />
-    </>
+  return progress ? (
+    <TaskProgress {...progress} />
+  ) : (
+    notice && <Notice {...notice} />
   );
 }
 
@@ -49,7 +39,7 @@ export default function BackupScreen() {
           title="导出"
           caption={
             count > 0
-              ? `把 ${count} 个已保存的标签存成一个文件`
+              ? `把 ${count} 个已保存的标签连同分组和备注存成一个文件`
               : '还没有保存的标签'
           }
           style={styles.heading}

@@ -1,67 +1,76 @@
-import {useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import AppButton from '../components/base/AppButton';
-import AppIconButton from '../components/base/AppIconButton';
 import AppText from '../components/base/AppText';
-import LoadState from '../components/base/LoadState';
-import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
-import NfcSheet from '../components/nfc/NfcSheet';
+import SectionLabel from '../components/base/SectionLabel';
+import TaskProgress from '../components/base/TaskProgress';
 import HeaderMenu from '../components/header/HeaderMenu';
-import Sheet from '../components/overlay/Sheet';
+import SavedChipCard from '../components/library/SavedChipCard';
+import SavedTagHeading from '../components/library/SavedTagHeading';
+import SavedTagLoadState from '../components/library/SavedTagLoadState';
+import NfcSheet from '../components/nfc/NfcSheet';
 import RecordList from '../components/tag/RecordList';
-import RenameForm from '../components/tag/RenameForm';
-import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
-import useLoadedData from '../hooks/useLoadedData';
-import useNfcAvailability from '../hooks/useNfcAvailability';
+import {INSPECTION_LABELS, getProtectionChips} from '../constants/tagLabels';
 import useAttempt from '../hooks/useAttempt';
-import useServices from '../hooks/useServices';
-import useStorageWrite from '../hooks/useStorageWrite';
+import useGoBack from '../hooks/useGoBack';
+import useNfcAvailability from '../hooks/useNfcAvailability';
+import useSavedTag from '../hooks/useSavedTag';
+import useTagExport from '../hooks/useTagExport';
 import useTagRemover from '../hooks/useTagRemover';
 import {createWriteJob} from '../nfc/jobs';
-import {formatDateTime} from '../utils/dates';
+import {formatDateTime, formatRelativeDay} from '../utils/dates';
+
+function getInspectionChip({inspectionResult, inspectedAt}) {
+  const chip = INSPECTION_LABELS[inspectionResult];
+  return (
+    chip && {
+      ...chip,
+      label: `${formatRelativeDay(inspectedAt)}巡检${chip.label}`,
+    }
+  );
+}
+
+function describeHistory({updatedAt, inspectionResult, lastIntactAt}) {
+  const savedLine = `保存于 ${formatDateTime(updatedAt)}`;
+  return lastIntactAt && inspectionResult !== 'intact'
+    ? `${savedLine}\n上次巡检正常是 ${formatDateTime(lastIntactAt)}`
+    : savedLine;
+}
 
 export default function SavedDetailScreen({navigation, route}) {
   const {id} = route.params;
-  const {savedTags} = useServices().storage;
-  const loaded = useLoadedData(
-    useCallback(() => savedTags.get(id), [savedTags, id]),
-  );
+  const loaded = useSavedTag(id);
   const attempt = useAttempt();
   const hasReader = useNfcAvailability() !== 'unsupported';
-  const runWrite = useStorageWrite();
-  const removeTag = useTagRemover(() => navigation.popTo(ROUTES.savedList));
-  const [isRenaming, setIsRenaming] = useState(false);
-  const openRename = () => setIsRenaming(true);
-  const closeRename = () => setIsRenaming(false);
+  const {removeTag} = useTagRemover(useGoBack());
+  const {progress, printCards} = useTagExport();
   const savedTag = loaded.data;
 
-  const renameTag = name =>
-    runWrite(async () => {
-      await savedTags.updateDetails(id, {name});
-      await loaded.reload();
-      closeRename();
-    });
-
   if (!savedTag) {
-    return <LoadState {...loaded} />;
+    return <SavedTagLoadState loaded={loaded} />;
   }
+
+  const hasRecords = savedTag.records.length > 0;
+  const writeButton = hasReader && hasRecords && (
+    <AppButton
+      label="写入这些记录"
+      icon="nfc-variant"
+      onPress={() => attempt.startJob(createWriteJob(savedTag.records))}
+    />
+  );
 
   return (
     <ScreenLayout
-      footer={
-        hasReader &&
-        savedTag.records.length > 0 && (
-          <AppButton
-            label="写入这些记录"
-            icon="nfc-variant"
-            onPress={() => attempt.startJob(createWriteJob(savedTag.records))}
-          />
-        )
-      }>
+      footer={progress ? <TaskProgress {...progress} /> : writeButton}>
       <HeaderMenu
         items={[
+          hasRecords && {
+            title: '打印',
+            caption: '一张带名称的二维码卡片',
+            icon: 'printer-outline',
+            color: 'blue',
+            onPress: () => printCards({ids: [id]}),
+          },
           {
             title: '技术详情',
             icon: 'chip',
@@ -79,41 +88,22 @@ export default function SavedDetailScreen({navigation, route}) {
           },
         ]}
       />
-      <Row style={styles.header}>
-        <View style={styles.titles}>
-          <AppText variant="heading" role="heading">
-            {savedTag.name}
-          </AppText>
-          <AppText variant="caption">
-            {`保存于 ${formatDateTime(savedTag.updatedAt)}`}
-          </AppText>
-        </View>
-        <AppIconButton
-          label="重命名"
-          icon="pencil-outline"
-          color="onSurface"
-          background="surface"
-          onPress={openRename}
-        />
-      </Row>
-      <TagSummaryCard snapshot={savedTag} />
+      <SavedTagHeading
+        savedTag={savedTag}
+        chips={[...getProtectionChips(savedTag), getInspectionChip(savedTag)]}
+        button={{
+          label: '重命名、分组和备注',
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate(ROUTES.savedTagEditor, {id}),
+        }}
+      />
       <RecordList records={savedTag.records} />
-      <Sheet
-        isVisible={isRenaming}
-        isBackdropClosing={false}
-        onClose={closeRename}>
-        <RenameForm
-          name={savedTag.name}
-          onSubmit={renameTag}
-          onCancel={closeRename}
-        />
-      </Sheet>
+      <SectionLabel>标签</SectionLabel>
+      <SavedChipCard savedTag={savedTag} />
+      <AppText variant="caption" align="center">
+        {describeHistory(savedTag)}
+      </AppText>
       <NfcSheet attempt={attempt} />
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {marginLeft: 4},
-  titles: {flex: 1},
-});

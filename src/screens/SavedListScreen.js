@@ -1,38 +1,73 @@
-import {useState} from 'react';
-import {FlatList} from 'react-native';
+import AppButton from '../components/base/AppButton';
 import EmptyState from '../components/base/EmptyState';
 import LoadState from '../components/base/LoadState';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SearchField from '../components/form/SearchField';
-import NfcSheet from '../components/nfc/NfcSheet';
+import HeaderAction from '../components/header/HeaderAction';
 import HeaderMenu from '../components/header/HeaderMenu';
-import SavedTagRow from '../components/tag/SavedTagRow';
+import LibraryFooter from '../components/library/LibraryFooter';
+import SaveConfirmation from '../components/library/SaveConfirmation';
+import SavedTagList from '../components/library/SavedTagList';
+import ScopeChips from '../components/library/ScopeChips';
+import NfcSheet from '../components/nfc/NfcSheet';
 import {ROUTES} from '../constants/routes';
+import useLibrary from '../hooks/useLibrary';
 import useNfcAvailability from '../hooks/useNfcAvailability';
-import useSavedTagPages from '../hooks/useSavedTagPages';
+import useRowSelection from '../hooks/useRowSelection';
+import useSavedTag from '../hooks/useSavedTag';
 import useTagRemover from '../hooks/useTagRemover';
 import useTagScanner from '../hooks/useTagScanner';
 
-const INITIAL_ROW_COUNT = 14;
-// The visible screen, and one more above and below it.
-const WINDOW_SCREEN_COUNT = 3;
-
-export default function SavedListScreen({navigation}) {
-  const [query, setQuery] = useState('');
-  const list = useSavedTagPages(query);
-  const removeTag = useTagRemover(list.reload);
+/** `route.params.savedId` is the tag that was just saved, if any. */
+export default function SavedListScreen({navigation, route}) {
+  const library = useLibrary();
+  const selection = useRowSelection();
+  const justSaved = useSavedTag(route.params?.savedId);
+  const {removeTag} = useTagRemover(reloadAll);
   const {attempt, scanTag} = useTagScanner();
   const hasReader = useNfcAvailability() !== 'unsupported';
-  const {rows} = list;
-  const isCollectionEmpty = rows?.length === 0 && list.query === '';
-  const openBackup = () => navigation.navigate(ROUTES.backup);
+  const {summary, pages, filter, error} = library;
+  const isLoaded = Boolean(summary && pages.rows);
+  const isEmpty = isLoaded && summary.count === 0;
+  const backupAction = {
+    title: '备份与导入',
+    icon: 'swap-vertical',
+    color: 'slate',
+    onPress: () => navigation.navigate(ROUTES.backup),
+  };
 
-  function renderContent() {
-    if (!rows) {
-      return <LoadState {...list} />;
-    }
-    if (isCollectionEmpty) {
+  function reloadAll() {
+    library.reload();
+    justSaved.reload();
+  }
+
+  function closeConfirmation() {
+    navigation.setParams({savedId: undefined});
+  }
+
+  function renderFooter() {
+    if (justSaved.data && !selection.isActive) {
       return (
+        <SaveConfirmation
+          savedTag={justSaved.data}
+          onChanged={reloadAll}
+          onClose={closeConfirmation}
+        />
+      );
+    }
+    return (
+      <LibraryFooter
+        library={{...library, reload: reloadAll}}
+        selection={selection}
+        backupAction={backupAction}
+      />
+    );
+  }
+
+  function renderEmptyState() {
+    return (
+      <ScreenLayout>
+        <HeaderMenu items={[backupAction]} />
         <EmptyState
           icon="bookmark-outline"
           title="还没有保存的标签"
@@ -44,56 +79,49 @@ export default function SavedListScreen({navigation}) {
           action={
             hasReader
               ? {label: '扫描', icon: 'nfc-variant', onPress: scanTag}
-              : {label: '导入备份', onPress: openBackup}
+              : {label: '导入备份', onPress: backupAction.onPress}
           }
         />
-      );
-    }
-    if (rows.length === 0) {
-      return (
-        <EmptyState
-          icon="magnify"
-          tone="neutral"
-          title="没有找到这个名称"
-          description="换个关键词试试"
-        />
-      );
-    }
+      </ScreenLayout>
+    );
+  }
+
+  function renderList() {
     return (
-      <FlatList
-        // The results of a new query start from the top.
-        key={list.query}
-        data={rows}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={WINDOW_SCREEN_COUNT}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        onEndReached={list.loadNextPage}
-        renderItem={({item, index}) => (
-          <SavedTagRow
-            row={item}
-            isFirst={index === 0}
-            isLast={index === rows.length - 1}
-            onOpen={({id}) => navigation.navigate(ROUTES.savedDetail, {id})}
-            onDelete={removeTag}
+      <ScreenLayout isScrollable={false} footer={renderFooter()}>
+        <HeaderAction>
+          <AppButton
+            variant="link"
+            label={selection.isActive ? '完成' : '选择'}
+            onPress={
+              selection.isActive
+                ? selection.endSelection
+                : selection.startSelection
+            }
           />
-        )}
-      />
+        </HeaderAction>
+        <SearchField
+          label="搜索名称、内容、备注或 UID"
+          text={filter.query}
+          onChangeText={library.setQuery}
+        />
+        <ScopeChips library={library} />
+        <SavedTagList
+          pages={pages}
+          selection={selection}
+          onOpen={({id}) => navigation.navigate(ROUTES.savedDetail, {id})}
+          onDelete={removeTag}
+        />
+      </ScreenLayout>
     );
   }
 
   return (
-    <ScreenLayout isScrollable={false}>
-      <HeaderMenu
-        items={[
-          {title: '备份与导入', icon: 'swap-vertical', onPress: openBackup},
-        ]}
-      />
-      {(query !== '' || (rows && !isCollectionEmpty)) && (
-        <SearchField label="搜索名称" text={query} onChangeText={setQuery} />
-      )}
-      {renderContent()}
+    <>
+      {!isLoaded && <LoadState error={error} reload={reloadAll} />}
+      {isEmpty && renderEmptyState()}
+      {isLoaded && !isEmpty && renderList()}
       <NfcSheet attempt={attempt} />
-    </ScreenLayout>
+    </>
   );
 }

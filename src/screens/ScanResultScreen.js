@@ -5,7 +5,8 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import StatusMessage from '../components/base/StatusMessage';
 import NfcSheet from '../components/nfc/NfcSheet';
 import HeaderMenu from '../components/header/HeaderMenu';
-import RecognitionNotice from '../components/tag/RecognitionNotice';
+import Recognition from '../components/library/Recognition';
+import SavedTagPickerSheet from '../components/library/SavedTagPickerSheet';
 import RecordList from '../components/tag/RecordList';
 import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
@@ -48,7 +49,7 @@ export default function ScanResultScreen({navigation, route}) {
   const {platform} = useServices();
   const {attempt: scanAttempt, scanTag} = useTagScanner();
   const writeAttempt = useAttempt();
-  const saveTag = useTagSaver();
+  const {saveTag, picker} = useTagSaver(snapshot);
   const isDamaged = problem === 'damaged';
 
   function renderFooter() {
@@ -69,7 +70,7 @@ export default function ScanResultScreen({navigation, route}) {
       : {
           label: '保存',
           icon: 'bookmark-plus-outline',
-          onPress: () => saveTag(snapshot),
+          onPress: saveTag,
         };
     return <ButtonPair secondary={scanButton} primary={mainButton} />;
   }
@@ -95,10 +96,7 @@ export default function ScanResultScreen({navigation, route}) {
       />
       {/* Another tag starts from the top, where its recognition is shown. */}
       <ScreenLayout key={snapshot.uid} footer={renderFooter()}>
-        <RecognitionNotice
-          snapshot={snapshot}
-          isUnreadable={Boolean(problem)}
-        />
+        <Recognition snapshot={snapshot} isUnreadable={Boolean(problem)} />
         <TagSummaryCard snapshot={snapshot} problem={problem} />
         {problem ? (
           <AppCard>
@@ -111,6 +109,7 @@ export default function ScanResultScreen({navigation, route}) {
           <RecordList records={snapshot.records} />
         )}
       </ScreenLayout>
+      <SavedTagPickerSheet {...picker} />
       <NfcSheet attempt={scanAttempt} />
       <NfcSheet attempt={writeAttempt} />
     </>

@@ -15,6 +15,7 @@ export {
   getDefaultTagName,
   getMainRecord,
 } from './names';
+export {foldText} from './textKeys';
 
 /**
  * Opens and migrates the database and resolves to its repositories. A failed

@@ -17,9 +17,9 @@ export async function insertRows(connection, tableName, rows) {
   const columnNames = Object.keys(rows[0]);
   const json = JSON.stringify(rows.map(Object.values));
   await connection.runAsync(
-    `WITH new_rows (cells) AS MATERIALIZED
+    `INSERT INTO ${tableName} (${columnNames})
+     WITH new_rows (cells) AS MATERIALIZED
        (SELECT jsonb(value) FROM json_each(CAST(? AS TEXT)))
-     INSERT INTO ${tableName} (${columnNames})
      SELECT ${columnNames.map((_, index) => `cells ->> '$[${index}]'`)}
      FROM new_rows`,
     [new TextEncoder().encode(json)],

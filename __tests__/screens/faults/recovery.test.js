@@ -97,8 +97,8 @@ test('a failed replace can be retried', async () => {
 
 test('a failed rename is retried with the typed name', async () => {
   const phone = await openDetail();
-  await tap('重命名');
-  await enterText('名称', '大堂');
+  await tap(/^重命名/);
+  await enterText('名称（选填）', '大堂');
   phone.libraries.sqlite.failStatements(/UPDATE saved_tags/);
   await tap('保存');
   expectText(WRITE_FAILURE);
@@ -146,10 +146,9 @@ test('a render error leads back to Home with the saved tags', async () => {
   const connection =
     await phone.libraries.sqlite.openDatabaseAsync(DATABASE_NAME);
   await connection.execAsync("UPDATE tag_records SET kind = 'invalid'");
-  await tap(/^已保存/);
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
-  await tap(/^前台，/);
+  await tap(/^已保存/);
   expectText('页面出了问题');
 
   await tap('回到首页');

@@ -1,22 +1,26 @@
 import {screen} from '@testing-library/react-native';
 import {tap, enterText} from '../../support/app';
-import {expectText} from '../../support/assertions';
+import {expectNoText, expectText} from '../../support/assertions';
+import {createGroup, openLibrary} from '../../support/library';
 import {
   getSavedNames,
-  openSavedList,
   openScanResult,
   tapMenuItem,
 } from '../../support/reading';
 
-async function openDetail() {
-  await openSavedList(['前台']);
+const NAME_LABEL = '名称（选填）';
+const NOTE_LABEL = '备注（选填）';
+
+const getHeading = name => screen.getByRole('heading', {name});
+
+async function openDetail(fields) {
+  await openLibrary([{name: '前台', ...fields}]);
   await tap(/^前台，/);
 }
 
-async function renameTag(name) {
-  await tap('重命名');
-  await enterText('名称', name);
-  await tap('保存');
+async function openEditor() {
+  await openDetail();
+  await tap(/^重命名/);
 }
 
 test('shows the same content and actions as the scan', async () => {
@@ -32,39 +36,75 @@ test('shows the same content and actions as the scan', async () => {
   ]);
 });
 
+test('shows the group, note, protection and last inspection', async () => {
+  await openDetail({
+    groupName: '一楼',
+    note: '靠窗',
+    passwordScope: 'writesOnly',
+    inspectionResult: 'missing',
+  });
+
+  ['一楼', '靠窗', '写入需密码', '今天巡检没扫到'].forEach(expectText);
+  expectNoText(/可写入/);
+});
+
+test('names a chip variant and a partial lock', async () => {
+  await openDetail({chipName: 'FM11NT021', writable: false, locked: false});
+
+  ['FM11NT021', '部分锁定'].forEach(expectText);
+});
+
 test('a new name shows here and in the list', async () => {
-  await openDetail();
+  await openEditor();
 
-  await renameTag(' 大堂 ');
+  await enterText(NAME_LABEL, ' 大堂 ');
+  await tap('保存');
 
-  expect(screen.getByRole('heading', {name: '大堂'})).toBeOnTheScreen();
+  expect(getHeading('大堂')).toBeOnTheScreen();
   await tap('返回');
   expect(getSavedNames()).toEqual(['大堂']);
 });
 
-test.each([
-  ['a blank name', '  ', '请输入名称'],
-  [
-    'a name of 41 characters',
-    '橙'.repeat(41),
-    '名称最多 40 个字符，目前 41 个',
-  ],
-])('rejects %s', async (_, name, message) => {
-  await openDetail();
+test('a blank name returns to the default name', async () => {
+  await openEditor();
 
-  await renameTag(name);
+  await enterText(NAME_LABEL, '  ');
+  await tap('保存');
+
+  expect(getHeading('你好')).toBeOnTheScreen();
+});
+
+test('a group and a note are saved together', async () => {
+  await openEditor();
+
+  await enterText(NOTE_LABEL, '靠窗');
+  await tap('分组，不分组');
+  await createGroup('一楼');
+  await tap('保存');
+
+  ['标签', '一楼', '靠窗'].forEach(expectText);
+});
+
+test.each([
+  [NAME_LABEL, 41, '名称最多 40 个字符，目前 41 个'],
+  [NOTE_LABEL, 501, '备注最多 500 个字符，目前 501 个'],
+])('%s rejects %i characters', async (label, length, message) => {
+  await openEditor();
+
+  await enterText(label, '橙'.repeat(length));
+  await tap('保存');
 
   expectText(message);
 });
 
-test('a cancelled rename keeps the name', async () => {
-  await openDetail();
-  await tap('重命名');
-  await enterText('名称', '大堂');
+test('leaving the editor asks before it discards a name', async () => {
+  await openEditor();
+  await enterText(NAME_LABEL, '大堂');
 
-  await tap('取消');
+  await tap('返回');
+  await tap('放弃');
 
-  expect(screen.getByRole('heading', {name: '前台'})).toBeOnTheScreen();
+  expect(getHeading('前台')).toBeOnTheScreen();
 });
 
 test('Delete asks first and returns to the list', async () => {

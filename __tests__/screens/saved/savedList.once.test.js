@@ -1,16 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {FlatList} from 'react-native';
+import {createRecord} from '../../../src/ndef';
 import {
   advanceTime,
   getButton,
   launchApp,
   swipeLeft,
   tap,
-  enterText,
 } from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
+import {
+  importNamedTags,
+  openLibrary,
+  searchLibrary,
+} from '../../support/library';
 import {getSavedNames, openSavedList} from '../../support/reading';
-import {createNames, createTag} from '../../support/storage';
+import {createNames} from '../../support/storage';
 
 const NAMES = ['前台', '会议室 A', '会议室 B'];
 const PAGE_SIZE = 50;
@@ -20,31 +25,13 @@ const VIEWPORT = {x: 0, y: 0, width: 358, height: 700};
 const getList = () => screen.UNSAFE_getByType(FlatList);
 const getLoadedRowCount = () => getList().props.data.length;
 
-async function reachEnd() {
+async function scrollToEnd() {
   fireEvent(getList(), 'endReached');
   await advanceTime();
 }
 
-/** Adds the tags in one transaction, which is faster than a save for each. */
-async function importTags({storage}, tagCount) {
-  const now = new Date().toISOString();
-  const tags = createNames(tagCount).map(name =>
-    createTag({
-      id: name,
-      name,
-      isNameTyped: true,
-      note: '',
-      groupName: null,
-      fingerprint: name,
-      createdAt: now,
-      updatedAt: now,
-    }),
-  );
-  await Promise.all([storage.backup.importTags(tags), advanceTime()]);
-}
-
 /** Reports the sizes from which the list decides how many rows to mount. */
-async function layOutList() {
+async function reportListLayout() {
   const scrollView = getList().findByType('RCTScrollView');
   fireEvent(scrollView, 'layout', {nativeEvent: {layout: VIEWPORT}});
   screen.getAllByRole('button', {name: /条记录，/}).forEach((row, index) => {
@@ -74,10 +61,26 @@ test('lists the newest tag first', async () => {
   expect(getSavedNames()).toEqual(['会议室 B', '会议室 A', '前台']);
 });
 
-test('a row shows the name, type, record count and date', async () => {
-  await openSavedList(['前台']);
+test('a row shows the name, content, chip, record count, date, protection and inspection', async () => {
+  const url = 'https://order.example.cn/shops/88213/t?code=7f3a91';
+  await openLibrary([
+    {
+      name: '大厅 01',
+      records: [createRecord('url', {url})],
+      passwordScope: 'writesOnly',
+      inspectionResult: 'changed',
+    },
+  ]);
 
-  expect(getButton(/^前台，NTAG213 · 1 条记录，今天 /)).toBeOnTheScreen();
+  expect(getButton(/^大厅 01，/)).toHaveAccessibleName(
+    /，order\.example\.cn\/…\?code=7f3a91，NTAG213 · 1 条记录，今天 .*，写入需密码，巡检内容被改$/,
+  );
+});
+
+test('a row does not repeat a default name as its content', async () => {
+  await openLibrary([{}]);
+
+  expect(getButton(/^你好，NTAG213/)).toBeOnTheScreen();
 });
 
 test('a scan from the empty state ends in the list after a save', async () => {
@@ -93,15 +96,23 @@ describe('search', () => {
   test('filters by name', async () => {
     await openSavedList(NAMES);
 
-    await enterText('搜索名称', '会议');
+    await searchLibrary('会议');
 
     expect(getSavedNames()).toEqual(['会议室 B', '会议室 A']);
   });
 
+  test('finds a tag by its UID as it is shown', async () => {
+    await openLibrary([{name: '前台', uid: '04A2241B2C3D80'}, {name: '仓库'}]);
+
+    await searchLibrary('04:A2:24');
+
+    expect(getSavedNames()).toEqual(['前台']);
+  });
+
   test('without a match says so, and clearing it restores the list', async () => {
     await openSavedList(NAMES);
-    await enterText('搜索名称', '仓库');
-    expectText('没有找到这个名称');
+    await searchLibrary('仓库');
+    expectText('没有找到标签');
 
     await tap('清除搜索');
 
@@ -126,7 +137,7 @@ describe('delete', () => {
 
     await tap(/^前台，/);
 
-    expectNoButton('重命名');
+    expectNoButton(/^重命名/);
   });
 
   test('is available as an accessibility action', async () => {
@@ -146,14 +157,14 @@ describe('paging', () => {
     await openSavedList(names);
     expect(getLoadedRowCount()).toBe(PAGE_SIZE);
 
-    await reachEnd();
+    await scrollToEnd();
 
     expect(getLoadedRowCount()).toBe(2 * PAGE_SIZE);
   });
 
   test('keeps the loaded pages on return from a tag', async () => {
     await openSavedList(names);
-    await reachEnd();
+    await scrollToEnd();
 
     await tap(/^标签 119，/);
     await tap('返回');
@@ -163,9 +174,9 @@ describe('paging', () => {
 
   test('a new query loads only its first page', async () => {
     await openSavedList(names);
-    await reachEnd();
+    await scrollToEnd();
 
-    await enterText('搜索名称', '标签');
+    await searchLibrary('标签');
 
     expect(getLoadedRowCount()).toBe(PAGE_SIZE);
   });
@@ -177,16 +188,16 @@ describe('paging', () => {
     await phone.storage.savedTags.remove([newestRow.id]);
 
     fireEvent.press(getButton('返回'));
-    await reachEnd();
+    await scrollToEnd();
 
     expect(getSavedNames()[0]).toBe('标签 118');
   });
 
   test('mounts only the rows near the viewport with 10,000 tags', async () => {
-    await importTags(await launchApp(), 10000);
+    await importNamedTags(await launchApp(), 10000);
     await tap(/^已保存/);
 
-    await layOutList();
+    await reportListLayout();
 
     const rowsPerScreen = VIEWPORT.height / ROW_HEIGHT;
     expect(getSavedNames()[0]).toBe('标签 9999');

@@ -1,12 +1,21 @@
 import {screen} from '@testing-library/react-native';
-import {doubleTap, scanTag, startApp, tap} from '../../support/app';
-import {expectText} from '../../support/assertions';
 import {
+  doubleTap,
+  enterText,
+  getButton,
+  scanTag,
+  startApp,
+  tap,
+} from '../../support/app';
+import {expectNoText, expectText} from '../../support/assertions';
+import {createGroup} from '../../support/library';
+import {
+  CUSTOM_TAG_UID,
   getSavedNames,
   openScanResult,
   scanRecords,
 } from '../../support/reading';
-import {createTextRecord} from '../../support/storage';
+import {createTag, createTextRecord} from '../../support/storage';
 
 const RECORDS = [createTextRecord('前台')];
 
@@ -51,6 +60,37 @@ test('a saved tag survives a restart', async () => {
   expect(getSavedNames()).toEqual(['前台']);
 });
 
+describe('the confirmation', () => {
+  beforeEach(async () => {
+    await openScanResult(RECORDS);
+    await tap('保存');
+  });
+
+  test('offers the name', async () => {
+    await tap('起个名字');
+    await enterText('名称（选填）', '大堂');
+    await tap('保存');
+
+    expectText('已保存：大堂');
+    expect(getSavedNames()).toEqual(['大堂']);
+  });
+
+  test('offers the group', async () => {
+    await tap('放进分组');
+    await createGroup('一楼');
+
+    expectText('已保存到“一楼”：前台');
+    expect(getButton('一楼 1')).toBeOnTheScreen();
+  });
+
+  test('gives way to the actions of the list when it is closed', async () => {
+    await tap('关闭提示');
+
+    expectNoText('已保存：前台');
+    expect(getButton('更多操作')).toBeOnTheScreen();
+  });
+});
+
 describe('a duplicate', () => {
   async function saveTwice() {
     const phone = await openScanResult(RECORDS);
@@ -89,6 +129,21 @@ test('a UID match updates the records and the default name', async () => {
   await tap('更新已保存的');
 
   expect(getSavedNames()).toEqual(['新内容']);
+});
+
+test("an update can target the user's own entry among several", async () => {
+  const phone = await openScanResult(RECORDS);
+  const snapshot = createTag({uid: CUSTOM_TAG_UID, records: RECORDS});
+  await phone.storage.savedTags.add(createTag({uid: CUSTOM_TAG_UID}), {
+    name: '大堂',
+  });
+  await phone.storage.savedTags.add(snapshot);
+  await tap('保存');
+  await tap('替换已有的');
+
+  await tap(/^大堂，你好，/);
+
+  expect(getButton(/^大堂，前台，/)).toBeOnTheScreen();
 });
 
 describe('tags without a UID', () => {

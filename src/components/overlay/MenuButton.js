@@ -6,17 +6,12 @@ import ListRow from '../base/ListRow';
 import Sheet from './Sheet';
 
 /** Opens a sheet of `items` (`{title, icon, color, onPress}`); falsy items are skipped. */
-export default function MenuButton({label, icon, color, items}) {
+export default function MenuButton({items, ...buttonProps}) {
   const [isOpen, setIsOpen] = useState(false);
   const closeMenu = () => setIsOpen(false);
   return (
     <>
-      <AppIconButton
-        label={label}
-        icon={icon}
-        color={color}
-        onPress={() => setIsOpen(true)}
-      />
+      <AppIconButton {...buttonProps} onPress={() => setIsOpen(true)} />
       <Sheet isVisible={isOpen} onClose={closeMenu}>
         <View>
           {items.filter(Boolean).map(item => (

@@ -7,8 +7,8 @@ import AppIcon from '../base/AppIcon';
 import AppText from '../base/AppText';
 import Row from '../base/Row';
 
-// Below the header, where neither a pinned button nor a sheet is covered.
-const TOP_OFFSET = 56;
+// Over the header's title, where it covers no field, pinned button or sheet.
+const TOP_OFFSET = 2;
 
 export default function ToastHost() {
   const {colors} = useTheme();
@@ -45,6 +45,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 11,
     borderRadius: RADIUS.button,
+    pointerEvents: 'none',
   },
   text: {flexShrink: 1},
 });

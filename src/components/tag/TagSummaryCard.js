@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {
-  PASSWORD_SCOPE_LABELS,
-  TAG_TYPE_LABELS,
   formatUid,
+  getChipLabel,
+  getLockChip,
+  getPasswordChip,
 } from '../../constants/tagLabels';
 import useCopyAction from '../../hooks/useCopyAction';
 import AppCard from '../base/AppCard';
@@ -13,33 +14,36 @@ import Row from '../base/Row';
 import StatusChip from '../base/StatusChip';
 import CapacityBar from './CapacityBar';
 
-function getStatusChips({writable, locked, passwordScope}) {
+const WRITABLE_CHIP = {label: '可写入', icon: 'check', tone: 'success'};
+const READ_ONLY_CHIP = {
+  label: '不可写入',
+  icon: 'pencil-off-outline',
+  tone: 'warning',
+};
+const UNLOCKED_CHIP = {label: '未锁定', icon: 'lock-open-variant-outline'};
+const NO_PASSWORD_CHIP = {label: '无密码', icon: 'key-outline'};
+
+function getStatusChips(snapshot) {
+  const passwordChip = getPasswordChip(snapshot);
   return [
-    writable
-      ? {label: '可写入', icon: 'check', tone: 'success'}
-      : {label: '不可写入', icon: 'pencil-off-outline', tone: 'warning'},
-    locked
-      ? {label: '已锁定', icon: 'lock-outline', tone: 'warning'}
-      : {label: '未锁定', icon: 'lock-open-variant-outline'},
-    {
-      label: PASSWORD_SCOPE_LABELS[passwordScope] ?? '无密码',
-      icon: 'key-outline',
-      tone: passwordScope ? 'primary' : 'neutral',
-    },
-  ];
+    // The password chip already says whether a write is possible.
+    snapshot.writable ? !passwordChip && WRITABLE_CHIP : READ_ONLY_CHIP,
+    getLockChip(snapshot) ?? UNLOCKED_CHIP,
+    passwordChip ?? NO_PASSWORD_CHIP,
+  ].filter(Boolean);
 }
 
 /** `problem` is a scan's. Of an incompatible tag only the type and UID are known. */
 export default function TagSummaryCard({snapshot, problem}) {
   const copyText = useCopyAction();
-  const {uid, tagType, usedBytes, capacityBytes, records} = snapshot;
+  const {uid, usedBytes, capacityBytes, records} = snapshot;
   const isDamaged = problem === 'damaged';
   return (
     <AppCard>
       <Row>
         <IconTile icon="nfc-variant" />
         <View style={styles.identity}>
-          <AppText variant="title">{TAG_TYPE_LABELS[tagType]}</AppText>
+          <AppText variant="title">{getChipLabel(snapshot)}</AppText>
           <AppText variant={uid ? 'code' : 'caption'}>
             {uid ? formatUid(uid) : '没有序列号'}
           </AppText>

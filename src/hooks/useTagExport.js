@@ -1,0 +1,98 @@
+import {useState} from 'react';
+import {showErrorToast} from '../actions/toast';
+import {MAX_CARD_COUNT, createCards, createCardsHtml} from '../export/cards';
+import {createWorkbook} from '../export/workbook';
+import {waitMs} from '../utils/timers';
+import useConfirmation from './useConfirmation';
+import useDialog from './useDialog';
+import useExclusiveTask from './useExclusiveTask';
+import useServices from './useServices';
+
+const UNPRINTABLE_CAUSE = '是空白的，或者内容放不进二维码';
+
+function describePrintCaveats(cards, tagCount) {
+  const passwordCount = cards.filter(({record}) => record.data.password).length;
+  const skippedCount = tagCount - cards.length;
+  return [
+    passwordCount > 0 && `${passwordCount} 张的二维码包含 Wi-Fi 密码。`,
+    skippedCount > 0 &&
+      `另有 ${skippedCount} 个标签${UNPRINTABLE_CAUSE}，会跳过。`,
+  ]
+    .filter(Boolean)
+    .join('');
+}
+
+/**
+ * Returns `exportWorkbook(selection)` and `printCards(selection)`, which take a
+ * TagSelection, open the share sheet and report their own failures. `progress`
+ * is `{label, fraction}` while a file is being made, for `<TaskProgress />`.
+ */
+export default function useTagExport() {
+  const {actions, storage} = useServices();
+  const confirmAction = useConfirmation();
+  const showDialog = useDialog();
+  const {runTask} = useExclusiveTask();
+  const [progress, setProgress] = useState(null);
+
+  const showRefusal = (title, description) =>
+    showDialog({title, description, buttons: [{label: '知道了'}]});
+
+  async function startProgress(label) {
+    const onProgress = fraction => setProgress({label, fraction});
+    onProgress(0);
+    // Lets the progress render before the work blocks the thread.
+    await waitMs(0);
+    return onProgress;
+  }
+
+  async function shareWorkbook(selection) {
+    const onProgress = await startProgress('正在生成表格');
+    const savedTags = await storage.savedTags.list(selection);
+    return actions.shareWorkbook(await createWorkbook(savedTags, onProgress));
+  }
+
+  async function shareCards(selection) {
+    const savedTags = await storage.savedTags.list(selection);
+    if (savedTags.length > MAX_CARD_COUNT) {
+      return showRefusal(
+        `一次最多打印 ${MAX_CARD_COUNT} 个标签`,
+        `现在有 ${savedTags.length} 个。请按分组打印，或者少选一些。`,
+      );
+    }
+    const cards = createCards(savedTags);
+    if (cards.length === 0) {
+      return showRefusal(
+        '没有可以打印的内容',
+        `所选的标签${UNPRINTABLE_CAUSE}。`,
+      );
+    }
+    const caveats = describePrintCaveats(cards, savedTags.length);
+    const isConfirmed =
+      !caveats ||
+      (await confirmAction({
+        title: `打印 ${cards.length} 张二维码卡片？`,
+        description: caveats,
+        confirmLabel: '生成 PDF',
+      }));
+    if (!isConfirmed) {
+      return 'cancelled';
+    }
+    const onProgress = await startProgress('正在生成二维码');
+    return actions.sharePdf(await createCardsHtml(cards, onProgress));
+  }
+
+  const createTask = (shareFile, failureMessage) => selection =>
+    runTask(async () => {
+      const outcome = await shareFile(selection).catch(() => 'failed');
+      setProgress(null);
+      if (outcome === 'failed') {
+        showErrorToast(failureMessage);
+      }
+    });
+
+  return {
+    progress,
+    exportWorkbook: createTask(shareWorkbook, '没能导出表格，请重试'),
+    printCards: createTask(shareCards, '没能生成 PDF，请重试'),
+  };
+}
