@@ -1,7 +1,8 @@
 import {Buffer} from 'buffer';
+import {md5} from '@noble/hashes/legacy';
 import {sha256} from '@noble/hashes/sha2';
 
-const ALGORITHMS = {sha256};
+const ALGORITHMS = {md5, sha256};
 
 /** Returns a stand-in for react-native-quick-crypto's synchronous hashing. */
 export function createCrypto() {

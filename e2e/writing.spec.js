@@ -66,7 +66,7 @@ for (const platform of ['ios', 'android']) {
       await phone.tap(/^设置密码/);
       await phone.tap('继续');
       await phone.enterText('密码', PASSWORD);
-      await phone.enterText('再输一次', PASSWORD);
+      await phone.enterText('确认密码', PASSWORD);
       await phone.tap('设置密码');
       await phone.tap('完成');
 

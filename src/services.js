@@ -8,6 +8,7 @@ import {createSettings} from './storage/settings';
  * @typedef {object} Services What `useServices` returns.
  * @property {'ios' | 'android'} platform
  * @property {import('react-native').AppState} appState
+ * @property {{createHash: Function}} crypto
  * @property {Awaited<ReturnType<typeof openStorage>>} storage
  * @property {ReturnType<typeof createMembership>} membership
  * @property {ReturnType<typeof createSettings>} settings
@@ -47,6 +48,7 @@ export async function createServices(libraries, {onProgress}) {
   return {
     platform,
     appState,
+    crypto: libraries.crypto,
     storage,
     membership,
     settings: createSettings(settingsStore),

@@ -86,7 +86,7 @@ export async function startBatch() {
 
 export async function typeNewPassword(password = NEW_PASSWORD) {
   await enterText('密码', password);
-  await enterText('再输一次', password);
+  await enterText('确认密码', password);
 }
 
 /** From Home, runs Set password up to its first NFC session. */

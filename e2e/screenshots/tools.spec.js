@@ -34,10 +34,10 @@ test('passwords', async ({phone, capture}) => {
   await capture('password-warning', '忘记密码将无法找回');
   await phone.tap('继续');
   await phone.enterText('密码', 'a1b2c3d4');
-  await phone.enterText('再输一次', 'a1b2c3d');
+  await phone.enterText('确认密码', 'a1b2c3d');
   await phone.tap('设置密码');
   await capture('password-entry', '两次输入的密码不一样');
-  await phone.enterText('再输一次', 'a1b2c3d4');
+  await phone.enterText('确认密码', 'a1b2c3d4');
   await phone.tap('设置密码');
   await capture('password-unsupported', '只有 NTAG213');
   await phone.tap('关闭');

@@ -64,7 +64,7 @@ test('a batch', async ({phone, capture}) => {
   await capture('batch-setup', '最大的一个需要');
   await phone.tap('同时设置密码', 'switch');
   await phone.enterText('密码', '1234ABCD');
-  await phone.enterText('再输一次', '1234ABCD');
+  await phone.enterText('确认密码', '1234ABCD');
   await phone.getText('橙签不保存密码').scrollIntoViewIfNeeded();
   await capture('batch-password', '保护范围');
   await phone.tap('开始写入');
@@ -88,7 +88,7 @@ test('a batch', async ({phone, capture}) => {
   await phone.tap('继续写入');
   await capture('batch-resume', '再输入这一批的密码');
   await phone.enterText('密码', '1234ABCD');
-  await phone.enterText('再输一次', '1234ABCD');
+  await phone.enterText('确认密码', '1234ABCD');
   await phone.setPanel({tagId: 'stickerRoll', tagFault: 'none'});
   await phone.tap('继续');
   await capture('batch-done', '全部写好了');

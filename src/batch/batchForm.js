@@ -7,7 +7,7 @@ import {
 import {hasPlaceholder} from '../forms';
 import {truncateText} from '../utils/text';
 import {VERBATIM, createTextField} from '../forms/fields';
-import {NEW_PASSWORD_FIELDS, SCOPE_FIELD} from '../forms/passwordForms';
+import {SCOPE_FIELD, createNewPasswordFields} from '../forms/passwordForms';
 import {repairIdentifier} from '../forms/repair';
 
 const MAX_START_LENGTH = 20;
@@ -102,10 +102,7 @@ export const OPTION_FIELDS = [
     type: 'switch',
     defaultValue: false,
   },
-  ...NEW_PASSWORD_FIELDS.map(field => ({
-    ...field,
-    isVisible: isPasswordEnabled,
-  })),
+  ...createNewPasswordFields({isVisible: isPasswordEnabled}),
   {...SCOPE_FIELD, defaultValue: 'writesOnly', isVisible: isPasswordEnabled},
   {
     name: 'shouldSaveTags',

@@ -135,8 +135,7 @@ export const TOOLS = {
     ],
     supportedTags: NTAG_CHIPS,
     passwordFields: CURRENT_PASSWORD_FIELDS,
-    passwordNotice:
-      '密码是 8 位十六进制字符。在其他应用里用文字设置的密码，需要先换算成十六进制。',
+    passwordNotice: '橙签只会尝试你输入的这一个密码，也不会保存它。',
     start: (attempt, {expectedUid, password}) =>
       attempt.startJob(createRemovePasswordJob({expectedUid}), {password}),
   },

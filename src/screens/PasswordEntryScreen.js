@@ -6,18 +6,23 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import FormFields from '../components/form/FormFields';
 import NfcSheet from '../components/nfc/NfcSheet';
 import {TOOLS} from '../constants/tools';
-import {parseTagPassword} from '../forms/passwordForms';
-import useFieldsForm from '../hooks/useFieldsForm';
 import useAttempt from '../hooks/useAttempt';
+import useFieldsForm from '../hooks/useFieldsForm';
+import usePasswordFields from '../hooks/usePasswordFields';
 
 export default function PasswordEntryScreen({navigation, route}) {
   const {operation, expectedUid} = route.params;
   const {title, passwordFields, passwordNotice, start} = TOOLS[operation];
-  const {control, handleSubmit} = useFieldsForm(passwordFields);
+  const {fields, getPassword} = usePasswordFields(passwordFields);
+  const {control, handleSubmit} = useFieldsForm(fields);
   const attempt = useAttempt({onSuccessClose: navigation.goBack});
 
-  const startTool = ({password, scope}) =>
-    start(attempt, {expectedUid, password: parseTagPassword(password), scope});
+  const startTool = values =>
+    start(attempt, {
+      expectedUid,
+      password: getPassword(values),
+      scope: values.scope,
+    });
 
   return (
     <ScreenLayout
@@ -29,7 +34,7 @@ export default function PasswordEntryScreen({navigation, route}) {
         />
       }>
       <AppCard contentStyle={styles.form}>
-        <FormFields control={control} fields={passwordFields} />
+        <FormFields control={control} fields={fields} />
       </AppCard>
       <Notice text={passwordNotice} />
       <NfcSheet attempt={attempt} />

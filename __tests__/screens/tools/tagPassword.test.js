@@ -40,7 +40,7 @@ describe('password entry', () => {
   test('starts no NFC session while the two passwords differ', async () => {
     const phone = await openPasswordEntry();
     await enterText('密码', NEW_PASSWORD);
-    await enterText('再输一次', SAMPLE_PASSWORD);
+    await enterText('确认密码', SAMPLE_PASSWORD);
 
     await tap('设置密码');
 

@@ -37,7 +37,7 @@ test.each([
   ['Erase', 'readOnly', '标签是只读的', eraseTag],
   ['Lock', 'readOnly', '这个标签早已锁定', lockTag],
   ['Lock', 'damaged', '标签内容已损坏', lockTag],
-  ['Set password', 'clone', /只有 NTAG213、NTAG215 和 NTAG216/, setPassword],
+  ['Set password', 'clone', /这种芯片不支持密码/, setPassword],
   ['Set password', 'configLocked', '密码设置已被冻结', setPassword],
   ['Remove password', 'url', '这个标签没有密码', removeSamplePassword],
 ])(

@@ -7,12 +7,12 @@ import {
   createBatchPlan,
   createValueFields,
 } from '../../batch/batchForm';
-import {parseTagPassword} from '../../forms/passwordForms';
 import useConfirmation from '../../hooks/useConfirmation';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useFieldsForm from '../../hooks/useFieldsForm';
 import useMemberGate from '../../hooks/useMemberGate';
+import usePasswordFields from '../../hooks/usePasswordFields';
 import {NTAG_CAPACITIES} from '../../nfc';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
@@ -28,6 +28,7 @@ export default function BatchSetup({records, onStart}) {
   const confirmAction = useConfirmation();
   const runAsMember = useMemberGate();
   const valueFields = useMemo(() => createValueFields(records), [records]);
+  const {fields: optionFields, getPassword} = usePasswordFields(OPTION_FIELDS);
   const {control, formState, handleSubmit} = useFieldsForm([
     ...valueFields,
     ...OPTION_FIELDS,
@@ -59,9 +60,7 @@ export default function BatchSetup({records, onStart}) {
         confirmLabel: '仍要开始',
       }));
     if (isConfirmed) {
-      const password = values.hasPassword
-        ? parseTagPassword(values.password)
-        : undefined;
+      const password = values.hasPassword ? getPassword(values) : undefined;
       runAsMember(() => onStart(plan, password));
     }
   }
@@ -86,7 +85,7 @@ export default function BatchSetup({records, onStart}) {
       </AppCard>
       {preview}
       <AppCard>
-        <FormFields control={control} fields={OPTION_FIELDS} />
+        <FormFields control={control} fields={optionFields} />
       </AppCard>
       {hasPassword && <Notice text="橙签不保存密码，忘记后无法找回。" />}
     </ScreenLayout>

@@ -1,21 +1,29 @@
-import {parseTagPassword} from '../../forms/passwordForms';
 import useFieldsForm from '../../hooks/useFieldsForm';
+import usePasswordFields from '../../hooks/usePasswordFields';
 import ButtonPair from '../base/ButtonPair';
 import FormFields from '../form/FormFields';
 
-/** Password `fields` in a sheet. `onSubmit` receives the password's 4 bytes. */
-export default function PasswordForm({fields, onSubmit, onCancel}) {
+/**
+ * The `fields` of one password with the default name, in a sheet. `onSubmit`
+ * receives its 4 bytes.
+ */
+export default function PasswordForm({
+  fields: passwordFields,
+  submitLabel = '继续',
+  cancelLabel = '取消',
+  onSubmit,
+  onCancel,
+}) {
+  const {fields, getPassword} = usePasswordFields(passwordFields);
   const {control, handleSubmit} = useFieldsForm(fields);
   return (
     <>
       <FormFields control={control} fields={fields} />
       <ButtonPair
-        secondary={{label: '取消', onPress: onCancel}}
+        secondary={{label: cancelLabel, onPress: onCancel}}
         primary={{
-          label: '继续',
-          onPress: handleSubmit(({password}) =>
-            onSubmit(parseTagPassword(password)),
-          ),
+          label: submitLabel,
+          onPress: handleSubmit(values => onSubmit(getPassword(values))),
         }}
       />
     </>
