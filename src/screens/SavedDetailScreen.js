@@ -12,7 +12,6 @@ import RecordList from '../components/tag/RecordList';
 import {ROUTES} from '../constants/routes';
 import {INSPECTION_LABELS, getProtectionChips} from '../constants/tagLabels';
 import useAttempt from '../hooks/useAttempt';
-import useGoBack from '../hooks/useGoBack';
 import useNfcAvailability from '../hooks/useNfcAvailability';
 import useSavedTag from '../hooks/useSavedTag';
 import useTagExport from '../hooks/useTagExport';
@@ -42,7 +41,7 @@ export default function SavedDetailScreen({navigation, route}) {
   const loaded = useSavedTag(id);
   const attempt = useAttempt();
   const hasReader = useNfcAvailability() !== 'unsupported';
-  const {removeTag} = useTagRemover(useGoBack());
+  const {removeTag} = useTagRemover(navigation.goBack);
   const {progress, printCards} = useTagExport();
   const savedTag = loaded.data;
 

@@ -1,8 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {NAME_FIELD, NOTE_FIELD} from '../../forms/savedTagForms';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useFieldsForm from '../../hooks/useFieldsForm';
-import useGoBack from '../../hooks/useGoBack';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import {getDefaultTagName} from '../../storage';
@@ -19,7 +19,7 @@ export default function SavedTagForm({savedTag}) {
   const {id, name, isNameTyped, note, groupId, groupName, records} = savedTag;
   const {savedTags} = useServices().storage;
   const runWrite = useStorageWrite();
-  const goBack = useGoBack();
+  const {goBack} = useNavigation();
   const {control, handleSubmit, formState} = useFieldsForm(
     [NAME_FIELD, NOTE_FIELD],
     {
