@@ -4,7 +4,7 @@ import {countCharacters} from '../utils/text';
 import {repairIdentifier, trimText} from './repair';
 
 /**
- * One input of a form. docs/records.md lists the optional properties.
+ * One input of a form. docs/forms.md lists the optional properties.
  *
  * @typedef {object} Field
  * @property {string} name The key of its value.
