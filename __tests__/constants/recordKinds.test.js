@@ -57,7 +57,7 @@ describe('titles', () => {
     },
   );
 
-  test('text is cut at the end, on one line', () => {
+  test('text is truncated at the end, on one line', () => {
     const record = createRecord('text', {text: '欢迎光临\n请碰一碰点单'});
     expect(getRecordTitle(record, 7)).toBe('欢迎光临 请…');
   });

@@ -86,7 +86,7 @@ test.each([
 describe('validation', () => {
   test.each([
     ['url', 'url', 'htp://a.cn', 'http://a.cn'],
-    ['url', 'url', 'ttps://a.cn/menu', 'https://a.cn'],
+    ['url', 'url', 'ttps://a.cn/menu', 'https://a.cn/…'],
     ['url', 'url', 'hhttps://a.cn', 'https://a.cn'],
     ['url', 'url', 'httos://a.cn', 'https://a.cn'],
     ['url', 'url', 'https://www,a,cn', 'www.a.cn'],

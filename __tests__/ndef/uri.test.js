@@ -136,7 +136,7 @@ describe('encoding', () => {
 });
 
 describe('splitUrl', () => {
-  test('cuts a URL around its host', () => {
+  test('splits a URL around its host', () => {
     expect(splitUrl('HTTPS://a.cn:8080/b')).toEqual({
       scheme: 'https',
       prefix: 'HTTPS://',

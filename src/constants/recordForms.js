@@ -9,9 +9,9 @@ export const RECORD_FORM_TILES = {
 /** The type picker's sections, by what a tap on the tag should do. */
 export const RECORD_FORM_GROUPS = [
   {title: '打开网页或应用', formKinds: ['url', 'miniProgram', 'androidApp']},
+  {title: '连接设备或留言', formKinds: ['wifi', 'bluetooth', 'text']},
   {
     title: '联系我',
     formKinds: ['contact', 'phone', 'sms', 'email', 'facetime'],
   },
-  {title: '连接设备或留言', formKinds: ['wifi', 'bluetooth', 'text']},
 ];

@@ -17,7 +17,7 @@ function getMainValue({kind, data, rawType}) {
 
 /**
  * Returns the main value of `record` on one line of at most `maxLength` code
- * points; never empty. A link is cut in the middle, so that links which differ
+ * points; never empty. A link is truncated in the middle, so that links which differ
  * at the end stay distinct.
  */
 export function getRecordTitle(record, maxLength = Infinity) {

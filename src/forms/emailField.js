@@ -16,7 +16,7 @@ function isEmailAddress(address) {
   );
 }
 
-/** Undoes common slips: `#` for `@`, a comma for a dot, a doubled or stray mark. */
+/** Corrects common typos: `#` for `@`, a comma for a dot, a doubled or stray mark. */
 function correctAddress(address) {
   const [localPart, ...domainParts] = address
     .replace(/^[^@]*:|\s/g, '')

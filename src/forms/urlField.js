@@ -30,7 +30,7 @@ const MISSPELLED_WEB_SCHEME =
   /^(?!https?$|ssh$)(?:[htps]{3,7}|(?:.http|.ttp|h.tp|ht.p|htt.|http.)s?)$/;
 
 /**
- * Full-width marks are valid in a path or query. They are taken for slips only
+ * Full-width marks are valid in a path or query. They are treated as typos only
  * when the scheme or host shows that the keyboard was in full-width mode.
  */
 function repairCharacterWidth(url) {
@@ -95,7 +95,7 @@ export function validateUrl(url) {
   }
   if (MISSPELLED_WEB_SCHEME.test(scheme)) {
     const correction = scheme.includes('s') ? 'https' : 'http';
-    return `开头的 ${scheme} 拼错了。是不是 ${correction}://${host}？`;
+    return `开头的 ${scheme} 拼错了。是不是 ${correction}://${host}${suffix && '/…'}？`;
   }
   if (scheme !== 'http' && scheme !== 'https') {
     return undefined;
@@ -134,7 +134,7 @@ function repairPastedText(text) {
   return isLinkFirst ? url : (extractLink(text) ?? url);
 }
 
-/** A full-width `？` where a query would start is valid, but probably a slip. */
+/** A full-width `？` where a query would start is valid, but probably a typo. */
 function getWidthHint(url) {
   return /？[\w-]+[=＝]/.test(url)
     ? '问号是全角的，会原样写入。如果后面是参数，请改成英文的 ?'

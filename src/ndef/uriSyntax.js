@@ -7,7 +7,7 @@ const WEB_AUTHORITY = /^(\s*(?:https?|ftp|wss?):[/\\]*)([^/\\?#]*)/i;
 const GENERIC_AUTHORITY = /^([^:]*:\/\/)([^/\\?#]*)/;
 
 /**
- * Returns the lower-case `scheme` of `url`, and `url` cut around its host:
+ * Returns the lower-case `scheme` of `url`, and `url` split around its host:
  * `prefix + host + suffix` is `url`. A missing scheme or host is ''.
  */
 export function splitUrl(url) {

@@ -80,7 +80,11 @@ export default function QrCodeScreen({route}) {
       }>
       <AppCard contentStyle={styles.card}>
         <IconTile icon={icon} color={color} />
-        <AppText variant="title" align="center" numberOfLines={2}>
+        <AppText
+          variant="title"
+          align="center"
+          numberOfLines={2}
+          style={styles.title}>
           {getRecordTitle(record, MAX_TITLE_LENGTH)}
         </AppText>
         <QrImage ref={imageRef} text={text} />
@@ -97,4 +101,5 @@ export default function QrCodeScreen({route}) {
 
 const styles = StyleSheet.create({
   card: {alignItems: 'center', paddingVertical: 24, paddingHorizontal: 8},
+  title: {marginHorizontal: 12},
 });

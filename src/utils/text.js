@@ -15,7 +15,7 @@ const MAX_HEAD_FRACTION = 0.6;
 const MAX_SKIPPED_TAIL_FRACTION = 0.25;
 
 /**
- * Returns `link` cut to `maxLength` code points by an ellipsis in the middle.
+ * Returns `link` truncated to `maxLength` code points by an ellipsis in the middle.
  * It keeps the host, and the end from a `/`, `?`, `&` or `#` if one is near.
  */
 export function truncateLink(link, maxLength) {

@@ -197,6 +197,16 @@ test('the placeholder is appended to the field that had the focus', async () => 
   );
 });
 
+test('a field is still validated after the placeholder is appended', async () => {
+  await openEditor('网址');
+  await enterText('网址', 'example.cn');
+  await tap('插入批量编号 {n}');
+
+  await tap('保存');
+
+  expectText(/不能紧跟在域名后面/);
+});
+
 describe('the contact editor', () => {
   test('starts with four fields', async () => {
     await openEditor('名片');

@@ -23,7 +23,8 @@ export default function DraftRow({entry, menuItems, onSelect, onEdit}) {
         color={color}
         title={title}
         caption={`${label} · ${encodeMessage(drafts).length} 字节`}
-        numberOfLines={2}
+        // The end of a link is what tells it from the others.
+        numberOfLines={draft.kind === 'url' ? undefined : 2}
         trailing={null}
         onPress={onEdit}
         style={styles.content}

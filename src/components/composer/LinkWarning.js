@@ -1,5 +1,5 @@
 import {RECORD_FORM_TILES} from '../../constants/recordForms';
-import {getRecordSummary, getRecordTitle} from '../../constants/recordKinds';
+import {getRecordTitle} from '../../constants/recordKinds';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import Notice from '../base/Notice';
@@ -15,7 +15,7 @@ function describeProblem({reason, links}, entries, {onMoveFirst, onDeselect}) {
 
   if (reason === 'several') {
     return {
-      text: `手机只会打开排在最前的“${getRecordSummary(link.draft)}”，不会打开“${getRecordSummary(links.at(-1).draft)}”${links.length > 2 ? `等 ${links.length - 1} 条` : ''}。`,
+      text: `勾选了 ${links.length} 个链接或号码，手机只会打开排在最前的那个。`,
       remedies: [links.at(-1), link].map(entry => ({
         label: `只留 ${getRecordTitle(entry.draft, MAX_BUTTON_TITLE_LENGTH)}`,
         onPress: () => keepOnly(entry, links),

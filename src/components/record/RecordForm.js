@@ -83,6 +83,7 @@ export default function RecordForm({form}) {
                 label={field.section.label}
                 accessibilityLabel={`添加${field.section.label}`}
                 onPress={() => addSection(field)}
+                style={styles.addButton}
               />
             ))}
           </Row>
@@ -106,5 +107,6 @@ export default function RecordForm({form}) {
 
 const styles = StyleSheet.create({
   card: {gap: 16},
+  addButton: {paddingRight: 4},
   placeholderButton: {alignSelf: 'flex-start'},
 });

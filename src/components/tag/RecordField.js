@@ -35,6 +35,6 @@ export default function RecordField({label, value, isSecret, isCode}) {
 const styles = StyleSheet.create({
   row: {alignItems: 'baseline'},
   secretRow: {marginVertical: -8, marginRight: -10},
-  label: {minWidth: 54, maxWidth: '40%'},
-  value: {flex: 1},
+  label: {minWidth: 54, maxWidth: '40%', flexShrink: 0},
+  value: {flex: 1, minWidth: 0},
 });

@@ -18,7 +18,7 @@ function splitLink(url) {
   };
 }
 
-/** The main value of a record. A link's host is emphasised and never cut off. */
+/** The main value of a record. A link's host is emphasised and never truncated. */
 export default function RecordValue({record}) {
   const [isExpanded, setIsExpanded] = useState(false);
   const {kind, data} = record;

@@ -19,7 +19,7 @@ const ADDRESS_OFFSET = 2;
 const ADDRESS_LENGTH = 6;
 const CLASSIC_HEADER_LENGTH = ADDRESS_OFFSET + ADDRESS_LENGTH;
 const ENTRY_TYPE = {shortenedName: 0x08, completeName: 0x09, address: 0x1b};
-// Stands in the bytes of a draft until a batch fills the placeholder.
+// The address in a draft's payload until a batch fills the placeholder.
 const TEMPLATE_MAC = '00:00:00:00:00:00';
 
 /** Reads entries up to the first zero length or truncated entry. */

@@ -11,7 +11,7 @@ import {
 const SMS_URI = /^(sms(?:to)?:\/*)([^?&;:]*)([\s\S]*)$/i;
 const BEFORE_BODY = /^.*?[?&;](?=body=)/i;
 
-/** Cuts what follows the recipients after the delimiter that starts the body. */
+/** Splits what follows the recipients after the delimiter that starts the body. */
 function splitRemainder(remainder) {
   const prefix = BEFORE_BODY.exec(remainder)?.[0];
   return prefix

@@ -23,7 +23,7 @@ export const LABEL_TYPES = {
 /** What comes before the user name in an IMPP or X-SOCIALPROFILE value. */
 export const ACCOUNT_SCHEME = /^(?:x-apple|weixin|wechat):/i;
 
-// Bookkeeping of address books, which says nothing about the person.
+// Address book metadata, which is not shown.
 const METADATA_NAME =
   /^(?:BEGIN|VERSION|PRODID|REV|UID|CLASS|PROFILE|KIND|X-AB(?:UID|ADR|LABEL|SHOWAS)|X-MS-OL-.*|)$/;
 const BINARY_PARAMETER = /ENCODING=B|BASE64/i;
