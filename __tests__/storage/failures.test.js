@@ -51,7 +51,7 @@ async function isRejectedAt(sqlite, skipCount, task) {
 
 beforeAll(async () => {
   const {savedTags, backup} = await openTestStorage();
-  await addNamedTags(savedTags, createNames(260));
+  await addNamedTags(savedTags, createNames(510));
   ({tags: backupTags} = await backup.parseText(await backup.exportText()));
 });
 

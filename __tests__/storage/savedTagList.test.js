@@ -27,13 +27,13 @@ beforeEach(async () => {
 
 describe('pages', () => {
   test('a full last page has no cursor', async () => {
-    await addNamedTags(savedTags, createNames(50));
+    await addNamedTags(savedTags, createNames(30));
 
     expect((await savedTags.listPage()).nextCursor).toBeNull();
   });
 
   test('list each tag once, newest first, despite a save between them', async () => {
-    const names = createNames(70);
+    const names = createNames(45);
     await addNamedTags(savedTags, names);
 
     const firstPage = await savedTags.listPage();
@@ -44,7 +44,7 @@ describe('pages', () => {
   });
 
   test('of a group list each of its tags once, by name', async () => {
-    const names = createNames(70);
+    const names = createNames(45);
     const groupId = await addGroup([...names].reverse());
     await savedTags.add(createTag(), {name: '没有分组'});
 
@@ -58,7 +58,7 @@ describe('pages', () => {
   });
 
   test('of a search continue it', async () => {
-    await addNamedTags(savedTags, ['其他', ...createNames(51)]);
+    await addNamedTags(savedTags, ['其他', ...createNames(31)]);
 
     const {nextCursor: cursor} = await savedTags.listPage({query: '标签'});
 
@@ -66,9 +66,9 @@ describe('pages', () => {
   });
 
   test('do not limit the ids of a filter', async () => {
-    await addNamedTags(savedTags, ['其他', ...createNames(51)]);
+    await addNamedTags(savedTags, ['其他', ...createNames(31)]);
 
-    expect(await savedTags.listIds({query: '标签'})).toHaveLength(51);
+    expect(await savedTags.listIds({query: '标签'})).toHaveLength(31);
   });
 });
 

@@ -69,6 +69,11 @@ export function restoreRecord(storedRecord) {
   return {...storedRecord, kind, data: {...data, ...appOnlyData}};
 }
 
+/** Returns the part of `data` that `restoreRecord` cannot decode from the raw fields. */
+export function getAppOnlyData({kind, data}) {
+  return CODECS[kind]?.getAppOnlyData?.(data, data) ?? {};
+}
+
 /** Returns whether two records have the same bytes on a tag. */
 export function areRecordsEqual(leftRecord, rightRecord) {
   return RAW_FIELD_NAMES.every(name => leftRecord[name] === rightRecord[name]);

@@ -17,7 +17,7 @@ import {foldText} from './textKeys';
  * @property {boolean} [needsAttention] Only those whose last inspection found a problem.
  */
 
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 30;
 // A shorter query, such as a table number, occurs in many UIDs by chance.
 const UID_QUERY_PATTERN = /^[0-9A-F]{4,}$/;
 

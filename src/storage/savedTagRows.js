@@ -1,3 +1,4 @@
+import {restoreRecord} from '../ndef';
 import {parseRecordRow} from './recordRows';
 import {getSearchText, getSortKey} from './textKeys';
 
@@ -68,7 +69,13 @@ export function getTagColumns(savedTag) {
   };
 }
 
-/** @returns {SavedTag} */
+/**
+ * Records are decoded from their raw fields on every read, so that a screen never
+ * shows one thing while a copy writes another, and shows all that today's
+ * decoder knows.
+ *
+ * @returns {SavedTag}
+ */
 export function parseTagRow(row, recordRows) {
   return {
     id: row.id,
@@ -91,6 +98,6 @@ export function parseTagRow(row, recordRows) {
     inspectedAt: row.inspected_at,
     inspectionResult: row.inspection_result,
     lastIntactAt: row.last_intact_at,
-    records: recordRows.map(parseRecordRow),
+    records: recordRows.map(parseRecordRow).map(restoreRecord),
   };
 }

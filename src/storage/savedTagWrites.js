@@ -1,7 +1,7 @@
 // Changes to saved tags. They take the connection of a running task, so that
 // any repository can use them in its own transaction.
 import uuid from 'react-native-uuid';
-import {areRecordsEqual, keepAppOnlyData} from '../ndef';
+import {areRecordsEqual, getAppOnlyData, keepAppOnlyData} from '../ndef';
 import {createError} from '../utils/errors';
 import {computeFingerprint} from './fingerprint';
 import {getDefaultTagName, parseNote, resolveName} from './names';
@@ -30,7 +30,11 @@ function getSnapshotFields(crypto, snapshot) {
 
 function insertTagRecords(connection, savedTags) {
   const entries = savedTags.flatMap(({id, records}) =>
-    records.map((record, orderIndex) => ({record, savedTagId: id, orderIndex})),
+    records.map((record, orderIndex) => ({
+      record: {...record, data: getAppOnlyData(record)},
+      savedTagId: id,
+      orderIndex,
+    })),
   );
   return insertRecords(connection, entries);
 }
@@ -52,7 +56,7 @@ function areRecordListsEqual(leftRecords, rightRecords) {
   );
 }
 
-/** Inserts complete SavedTags, many to a statement. */
+/** Inserts SavedTags, or the tags of a backup, with two statements. */
 export async function insertSavedTags(connection, savedTags) {
   await insertRows(connection, 'saved_tags', savedTags.map(getTagColumns));
   await insertTagRecords(connection, savedTags);

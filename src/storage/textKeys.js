@@ -12,9 +12,19 @@ export function foldText(text) {
   return normalizeText(text).normalize('NFKC').toLowerCase();
 }
 
-/** Returns what a search of a saved tag looks through: no Wi-Fi password. */
-export function getSearchText({name, note, records}) {
-  return foldText([name, note, ...records.map(getRecordSearchText)].join('\n'));
+/** Returns the searchable values of `records`, which exclude Wi-Fi passwords. */
+export function getContentText(records) {
+  return records.map(getRecordSearchText).join('\n');
+}
+
+/** Returns what a search looks through. A backup's tag brings its `contentText`. */
+export function getSearchText({
+  name,
+  note,
+  records,
+  contentText = getContentText(records),
+}) {
+  return foldText(`${name}\n${note}\n${contentText}`);
 }
 
 function parseChineseNumber(text) {

@@ -5,7 +5,7 @@ import {waitMs} from './timers';
  * chunk it reports the finished fraction, and between chunks the UI renders.
  */
 export async function processInChunks(
-  {itemCount, chunkSize = 250, onProgress},
+  {itemCount, chunkSize = 500, onProgress},
   processChunk,
 ) {
   for (let startIndex = 0; startIndex < itemCount; startIndex += chunkSize) {

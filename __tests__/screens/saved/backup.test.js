@@ -78,7 +78,7 @@ describe('export', () => {
   });
 
   test('shows progress and disables both buttons meanwhile', async () => {
-    await openBackup(createNames(500));
+    await openBackup(createNames(600));
 
     await pressUntilFirstChunk('导出备份');
 
@@ -108,11 +108,11 @@ describe('import', () => {
   });
 
   test('shows progress', async () => {
-    await pickFile({text: await createBackupText(createNames(500))});
+    await pickFile({text: await createBackupText(createNames(600))});
 
     await pressUntilFirstChunk('导入');
 
-    expectText('正在导入 50%');
+    expectText('正在导入 83%');
   });
 
   test('is not offered when every tag is a duplicate', async () => {

@@ -18,7 +18,7 @@ import {getSavedNames, openSavedList} from '../../support/reading';
 import {createNames} from '../../support/storage';
 
 const NAMES = ['前台', '会议室 A', '会议室 B'];
-const PAGE_SIZE = 50;
+const PAGE_SIZE = 30;
 const ROW_HEIGHT = 70;
 const VIEWPORT = {x: 0, y: 0, width: 358, height: 700};
 
@@ -166,7 +166,7 @@ describe('paging', () => {
     await openSavedList(names);
     await scrollToEnd();
 
-    await tap(/^标签 119，/);
+    await tap(/^标签 79，/);
     await tap('返回');
 
     expect(getLoadedRowCount()).toBe(2 * PAGE_SIZE);
@@ -184,13 +184,13 @@ describe('paging', () => {
   test('a page requested during a reload does not bring back a deleted tag', async () => {
     const phone = await openSavedList(names);
     const [newestRow] = (await phone.storage.savedTags.listPage()).savedTags;
-    await tap(/^标签 118，/);
+    await tap(/^标签 78，/);
     await phone.storage.savedTags.remove([newestRow.id]);
 
     fireEvent.press(getButton('返回'));
     await scrollToEnd();
 
-    expect(getSavedNames()[0]).toBe('标签 118');
+    expect(getSavedNames()[0]).toBe('标签 78');
   });
 
   test('mounts only the rows near the viewport with 10,000 tags', async () => {

@@ -60,14 +60,14 @@ test.each([
 });
 
 test('import restores every tag in order, across chunks', async () => {
-  const ids = await addNamedTags(source.savedTags, createNames(450));
-  await source.savedTags.remove([ids[249]]);
+  const ids = await addNamedTags(source.savedTags, createNames(600));
+  await source.savedTags.remove([ids[499]]);
   const text = await source.backup.exportText();
 
   await importText(target, text);
 
   const {tags} = JSON.parse(await target.backup.exportText());
-  expect(tags.map(tag => tag.id)).toEqual(ids.filter(id => id !== ids[249]));
+  expect(tags.map(tag => tag.id)).toEqual(ids.filter(id => id !== ids[499]));
 });
 
 test('import restores groups, notes and inspections', async () => {
@@ -99,12 +99,21 @@ test('import adds to the local group of the same name', async () => {
   ]);
 });
 
+test('the searchable text of an export has no Wi-Fi password', async () => {
+  await source.savedTags.add(createTag({records: RECORDS}));
+
+  const {tags} = JSON.parse(await source.backup.exportText());
+
+  expect(tags[0].contentText).toContain('店里');
+  expect(tags[0].contentText).not.toContain('orange-secret');
+});
+
 test('an export without tags imports', async () => {
   expect(await importText(target, await source.backup.exportText())).toBe(0);
 });
 
 test('export, parse and import each report progress up to 1', async () => {
-  await addNamedTags(source.savedTags, createNames(500));
+  await addNamedTags(source.savedTags, createNames(1000));
   const onProgress = jest.fn();
 
   const text = await source.backup.exportText({onProgress});
@@ -115,7 +124,7 @@ test('export, parse and import each report progress up to 1', async () => {
 });
 
 test('import runs far fewer statements than it has tags', async () => {
-  await addNamedTags(source.savedTags, createNames(500));
+  await addNamedTags(source.savedTags, createNames(1000));
 
   await importText(target, await source.backup.exportText());
 

@@ -1,9 +1,11 @@
 // The fields of a backup file. They are listed here, and not taken from the
 // database, so that only a new BACKUP_VERSION can change them.
 import * as v from 'valibot';
+import {getAppOnlyData} from '../../ndef';
 import {TNF} from '../../ndef/framing';
 import {isValidName, isValidNote, normalizeText} from '../names';
 import {INSPECTION_RESULTS} from '../savedTagRows';
+import {getContentText} from '../textKeys';
 
 export const BACKUP_FORMAT = 'chengqian-backup';
 export const BACKUP_VERSION = 2;
@@ -67,6 +69,7 @@ const VERSION_2_FIELDS = {
   isNameTyped: v.boolean(),
   groupName: v.nullable(nameSchema),
   note: v.pipe(v.string(), v.check(isValidNote), v.transform(normalizeText)),
+  contentText: v.string(),
   chipName: v.nullable(nameSchema),
   inspectedAt: v.nullable(dateSchema),
   inspectionResult: v.nullable(v.picklist(INSPECTION_RESULTS)),
@@ -99,8 +102,10 @@ function pickFields(object, fieldSchemas) {
 export function createBackupEntry(savedTag) {
   return {
     ...pickFields(savedTag, VERSION_2_FIELDS),
-    records: savedTag.records.map(record =>
-      pickFields(record, recordSchema.entries),
-    ),
+    contentText: getContentText(savedTag.records),
+    records: savedTag.records.map(record => ({
+      ...pickFields(record, recordSchema.entries),
+      data: getAppOnlyData(record),
+    })),
   };
 }

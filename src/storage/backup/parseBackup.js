@@ -63,7 +63,8 @@ function assertMessageSize(records) {
   }
 }
 
-function upgradeVersion1Tag(tag, records) {
+function upgradeVersion1Tag(tag) {
+  const records = tag.records.map(restoreRecord);
   return {
     ...tag,
     ...upgradeVersion1Name(tag.name, tag.records, records),
@@ -83,10 +84,7 @@ function parseTag(crypto, version, entry) {
   if (computeFingerprint(crypto, tag) !== tag.fingerprint) {
     throw new Error('fingerprint does not match uid and records');
   }
-  // `kind` and `data` come from the raw fields, so that a screen never shows
-  // one thing while a copy of the record writes another.
-  const records = tag.records.map(restoreRecord);
-  return version === 1 ? upgradeVersion1Tag(tag, records) : {...tag, records};
+  return version === 1 ? upgradeVersion1Tag(tag) : tag;
 }
 
 /**

@@ -1,8 +1,9 @@
 // Version 2: groups, notes, inspections, search by content and natural order.
 import {restoreRecord} from '../../ndef';
 import {processInChunks} from '../../utils/chunks';
-import {parseRecordRow} from '../recordRows';
+import {getRecordColumns, parseRecordRow} from '../recordRows';
 import {selectRecordRowsByTagId} from '../savedTagQueries';
+import {updateRow} from '../statements';
 import {getSearchText, getSortKey} from '../textKeys';
 import {upgradeVersion1Name} from '../version1Names';
 
@@ -36,7 +37,8 @@ const ADD_INDEXES = `
   CREATE INDEX saved_tags_needing_attention ON saved_tags (sort_key)
     WHERE inspection_result != 'intact';
 
-  CREATE TRIGGER count_added_group_tag AFTER INSERT ON saved_tags BEGIN
+  CREATE TRIGGER count_added_group_tag AFTER INSERT ON saved_tags
+  WHEN new.group_id IS NOT NULL BEGIN
     UPDATE tag_groups SET tag_count = tag_count + 1 WHERE id = new.group_id;
   END;
   CREATE TRIGGER count_deleted_group_tag AFTER DELETE ON saved_tags BEGIN
@@ -48,50 +50,31 @@ const ADD_INDEXES = `
   END;
 `;
 
-/** Decodes `recordRows` again, and returns `{id, record, version1Record}` for each. */
-function restoreRecordRows(recordRows) {
-  return recordRows.map(row => {
-    const version1Record = parseRecordRow(row);
-    return {id: row.id, record: restoreRecord(version1Record), version1Record};
-  });
-}
-
-async function updateRecords(connection, entries) {
-  const rows = entries.map(({id, record}) => [
-    id,
-    record.kind,
-    JSON.stringify(record.data),
-  ]);
-  await connection.runAsync(
-    `UPDATE tag_records SET kind = value ->> 1, data = value ->> 2
-     FROM json_each(?) WHERE tag_records.id = value ->> 0`,
-    [JSON.stringify(rows)],
-  );
-}
-
 async function convertDrafts(connection) {
   const recordRows = await connection.getAllAsync(
     'SELECT * FROM tag_records WHERE saved_tag_id IS NULL',
   );
-  await updateRecords(connection, restoreRecordRows(recordRows));
+  for (const row of recordRows) {
+    const columns = getRecordColumns(restoreRecord(parseRecordRow(row)));
+    await updateRow(connection, 'tag_records', row.id, columns);
+  }
 }
 
 async function convertTagRows(connection, tagRows) {
   const recordRowsByTagId = await selectRecordRowsByTagId(connection, tagRows);
-  const entryLists = tagRows.map(({id}) =>
-    restoreRecordRows(recordRowsByTagId.get(id)),
-  );
-  const rows = tagRows.map((tagRow, index) => {
-    const records = entryLists[index].map(entry => entry.record);
+  const rows = tagRows.map(tagRow => {
+    const version1Records = recordRowsByTagId
+      .get(tagRow.id)
+      .map(parseRecordRow);
+    const records = version1Records.map(restoreRecord);
     const {name, isNameTyped} = upgradeVersion1Name(
       tagRow.name,
-      entryLists[index].map(entry => entry.version1Record),
+      version1Records,
       records,
     );
     const searchText = getSearchText({name, note: '', records});
     return [tagRow.id, name, isNameTyped, getSortKey(name), searchText];
   });
-  await updateRecords(connection, entryLists.flat());
   await connection.runAsync(
     `UPDATE saved_tags SET name = value ->> 1, is_name_typed = value ->> 2,
        sort_key = value ->> 3, search_text = value ->> 4
