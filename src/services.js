@@ -1,4 +1,5 @@
 import {createActions} from './actions';
+import {createBatchService} from './batch';
 import {createMembership} from './billing';
 import {createNfc} from './nfc';
 import {openStorage} from './storage';
@@ -11,6 +12,7 @@ import {createSettings} from './storage/settings';
  * @property {{createHash: Function}} crypto
  * @property {Awaited<ReturnType<typeof openStorage>>} storage
  * @property {ReturnType<typeof createMembership>} membership
+ * @property {ReturnType<typeof createBatchService>} batches
  * @property {ReturnType<typeof createSettings>} settings
  * @property {ReturnType<typeof createNfc>} nfc
  * @property {ReturnType<typeof createActions>} actions
@@ -51,6 +53,7 @@ export async function createServices(libraries, {onProgress}) {
     crypto: libraries.crypto,
     storage,
     membership,
+    batches: createBatchService({storage, membership}),
     settings: createSettings(settingsStore),
     nfc: createNfc(libraries),
     actions,

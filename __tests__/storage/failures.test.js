@@ -1,3 +1,5 @@
+import {completePlan} from '../../src/batch/model';
+import {createWritePlan} from '../support/batch';
 import {DATABASE_NAME} from '../../src/storage';
 import {createSqlite} from '../support/sqlite';
 import {
@@ -12,12 +14,7 @@ const SQLITE_ERROR = {code: 'ERR_INTERNAL_SQLITE_ERROR'};
 const ANY_BUT_ROLLBACK = /^(?!ROLLBACK)/;
 const RECORD = createTextRecord('新');
 const NEW_TAG = createTag({uid: '02', records: [RECORD, RECORD]});
-const PLAN = {
-  records: [RECORD],
-  values: ['1', '2'],
-  passwordScope: null,
-  shouldSaveTags: true,
-};
+const PLAN = completePlan(createWritePlan(2));
 const ENTITLEMENT = {
   active: true,
   productId: 'weekly',
@@ -62,7 +59,6 @@ beforeEach(async () => {
   await storage.drafts.add(['a', 'b'].map(createTextRecord));
   [{id: draftId}] = await storage.drafts.list();
   await storage.batch.start(PLAN);
-  await storage.batch.assignTag('02', 0);
 });
 
 describe.each(
@@ -88,11 +84,12 @@ describe.each(
     'entitlement.save': () => storage.entitlement.save(ENTITLEMENT),
     'operationLog.add': () =>
       storage.operationLog.add({op: 'read', result: 'ok'}),
-    'batch.start': () => storage.batch.start(PLAN),
-    'batch.assignTag': () => storage.batch.assignTag('03', 1),
-    'batch.finishTag': () =>
-      storage.batch.finishTag('02', {...NEW_TAG, name: '新'}),
-    'batch.releaseTag': () => storage.batch.releaseTag('02'),
+    'batch.start': () => storage.batch.start({...PLAN, title: '新'}),
+    'batch.save': () =>
+      storage.batch.save({
+        item: {...PLAN.items[0], status: 'done'},
+        savedTagChange: {snapshot: NEW_TAG, details: {name: '新'}},
+      }),
     'batch.clear': () => storage.batch.clear(),
     'backup.importTags': () => storage.backup.importTags(backupTags),
   }),

@@ -1,9 +1,12 @@
 // The fixtures are what version 1 left on users' phones. Never regenerate them.
 import {readFileSync} from 'fs';
 import {createCrypto} from '../../dev/crypto.fake';
+import {createType2Tag} from '../../dev/tags/type2Tag';
+import {isComplete} from '../../src/batch/model';
 import {createRecord} from '../../src/ndef';
 import {DATABASE_NAME, openStorage} from '../../src/storage';
 import {computeFingerprint} from '../../src/storage/fingerprint';
+import {createBatchPhone} from '../support/batch';
 import {createSqlite} from '../support/sqlite';
 import {importText, openTestStorage} from '../support/storage';
 import BACKUP from './fixtures/backupVersion1.json';
@@ -34,6 +37,8 @@ async function openVersion1Storage(extraSql) {
   return openTestStorage(await createVersion1Sqlite(extraSql));
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe('a version 1 database', () => {
   test('keeps its saved tags', async () => {
     expect(await getBackupTags(await openVersion1Storage())).toMatchObject(
@@ -61,9 +66,63 @@ describe('a version 1 database', () => {
       drafts: [{data: {text: '桌号 {n}'}, isSelected: true}],
       entitlement: {active: true, productId: 'yearly'},
       operationLog: [{op: 'read', result: 'ok'}],
-      batch: {plan: {values: ['01', '02']}, nextIndex: 1},
+      batch: {
+        mode: 'write',
+        items: [
+          {
+            status: 'started',
+            uid: '04010203040506',
+            records: [{data: {text: '桌号 01'}}],
+          },
+          {status: 'pending', uid: null, records: [{data: {text: '桌号 02'}}]},
+        ],
+      },
     });
   });
+
+  test('has an unfinished batch that can be finished', async () => {
+    const phone = await createBatchPhone(
+      'android',
+      await createVersion1Sqlite(),
+    );
+    phone.simulator.setTag(
+      'started',
+      createType2Tag({chipName: 'ntag213', uid: '04010203040506'}),
+    );
+
+    await phone.presentTags(['sticker1', 'started']);
+
+    const [savedTag] =
+      await phone.storage.savedTags.listByUid('04010203040506');
+    expect(savedTag.name).toBe('01 · 桌号 01');
+    expect(isComplete(phone.getBatch())).toBe(true);
+  });
+
+  test.each([
+    ['https://a.cn/?t={n}', '甲 1&', 'https://a.cn/?t=%E7%94%B2%201%26'],
+    ['https://{n}', 'a.cn/1', 'https://a.cn/1'],
+  ])(
+    'fills the batch link %s with %s as it did',
+    async (url, value, expectedUrl) => {
+      const records = [createRecord('url', {url})];
+      const plan = {
+        records,
+        values: [value],
+        passwordScope: 'wholeTag',
+        shouldSaveTags: false,
+      };
+      const {batch} = await openVersion1Storage(
+        `UPDATE batch SET plan = '${JSON.stringify(plan)}'`,
+      );
+
+      expect(await batch.get()).toMatchObject({
+        options: {passwordAction: 'set', shouldSave: false},
+        items: [
+          {records: [{data: {url: expectedUrl}}], isNewPasswordExpected: true},
+        ],
+      });
+    },
+  );
 
   test('keeps a draft whose whole link is a placeholder', async () => {
     const {rawPayload} = createRecord('url', {url: 'https://{n}'});

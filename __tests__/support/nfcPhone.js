@@ -3,7 +3,9 @@ import {createDevice} from '../../dev/device';
 import {createNfcLibrary} from '../../dev/nfcManager.fake';
 import {createNfc} from '../../src/nfc';
 import {createReadJob} from '../../src/nfc/jobs';
-import {parseHex} from '../../src/utils/bytes';
+import {formatHex, parseHex} from '../../src/utils/bytes';
+
+const PWD_AUTH = 0x1b;
 
 export const PLATFORMS = ['ios', 'android'];
 export const UID = '04112233445566';
@@ -108,4 +110,18 @@ export function createPhone(platform, tag, settings = {}) {
     simulatedTag: simulator.getTag(tagId),
     ...createContactRunners(nfc),
   };
+}
+
+/** Returns an array that receives each PWD_AUTH password sent to `tagId`. */
+export function recordPasswords(phone, tagId) {
+  const simulatedTag = phone.simulator.getTag(tagId);
+  const {executeCommand} = simulatedTag;
+  const passwords = [];
+  simulatedTag.executeCommand = bytes => {
+    if (bytes[0] === PWD_AUTH) {
+      passwords.push(formatHex(bytes.slice(1)));
+    }
+    return executeCommand(bytes);
+  };
+  return passwords;
 }

@@ -1,10 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Platform} from 'react-native';
 import {decodeMessage} from '../../src/ndef';
-import {formatHex} from '../../src/utils/bytes';
 import {advanceTime, tap} from './app';
 
-const PWD_AUTH = 0x1b;
+export {recordPasswords} from './nfcPhone';
 
 /** Longer than the app waits for a removed tag to return. */
 export const RECONNECT_DELAY_MS = 3000;
@@ -66,17 +65,3 @@ export const readRecords = (phone, tagId) =>
 
 export const readLink = (phone, tagId) =>
   readRecords(phone, tagId)[0]?.data.url;
-
-/** Returns an array that receives each PWD_AUTH password sent to `tagId`. */
-export function recordPasswords(phone, tagId) {
-  const tag = phone.simulator.getTag(tagId);
-  const {executeCommand} = tag;
-  const passwords = [];
-  tag.executeCommand = bytes => {
-    if (bytes[0] === PWD_AUTH) {
-      passwords.push(formatHex(bytes.slice(1)));
-    }
-    return executeCommand(bytes);
-  };
-  return passwords;
-}

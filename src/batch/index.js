@@ -1,3 +1,16 @@
-export {fillRecords, findInvalidValue, getLargestStoredSize} from './template';
-export {MAX_BATCH_SIZE, createCounterValues, parseValueList} from './values';
-export {writeNextTag} from './writeNextTag';
+export {MAX_BATCH_SIZE} from './model';
+export {
+  createInspectionPlan,
+  getCommonGroupName,
+  getSavedTagFields,
+  selectOneEntryPerUid,
+} from './plans';
+export {createBatchService} from './service';
+export {
+  PLACEHOLDER,
+  fillRecords,
+  findInvalidValue,
+  getLargestStoredSize,
+  hasPlaceholder,
+} from './template';
+export {createCounterValues, parseValueList} from './values';

@@ -1,6 +1,5 @@
 import {createError} from '../utils/errors';
-
-export const MAX_BATCH_SIZE = 1000;
+import {MAX_BATCH_SIZE} from './model';
 
 /**
  * Returns `count` consecutive numbers from `start`, the text as typed. Its

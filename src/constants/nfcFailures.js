@@ -18,7 +18,7 @@ const INCOMPATIBLE_REASONS = {
     '这种芯片设了密码仍能被改写，起不到保护作用。请换一个标签。',
   readProtectionIneffective:
     '这种芯片挡不住读取。请把保护范围改为“仅写入”，或换一个标签。',
-  noUid: '这个标签没有固定的序列号，批量写入无法区分它。',
+  noUid: '这个标签没有固定的序列号，批量操作无法区分它。',
 };
 
 const INCOMPATIBLE_TITLES = {
@@ -154,20 +154,15 @@ const FAILURES = {
   }),
   unsupported: () => AVAILABILITY_FAILURES.unsupported,
   disabled: () => AVAILABILITY_FAILURES.disabled,
-  hasContent: state => ({
-    icon: 'file-replace-outline',
-    title: '标签已有其他内容',
-    advice: `${describeChange(state)}覆盖后，原来的内容无法恢复。`,
+  answerRequired: () => ({
+    icon: 'help-circle-outline',
+    title: '这个标签需要你确认',
+    advice: '标签内容没有改动。',
   }),
-  alreadyWritten: ({error: {value}}) => ({
-    icon: 'tag-check-outline',
-    title: '这个标签已经写好了',
-    advice: `它是这一批的“${value}”。没有重复写入，请换下一个标签。`,
-  }),
-  unfinishedTags: state => ({
-    icon: 'tag-arrow-left-outline',
-    title: '还有标签没写完',
-    advice: `${describeChange(state)}剩下的编号都留给了没写完的标签，请重新靠近它们，或在列表中放弃它们。`,
+  membershipRequired: () => ({
+    icon: 'crown-outline',
+    title: '继续需要会员',
+    advice: '这个标签没有改动，进度已经保存。没写完的标签仍然可以写完。',
   }),
   storageFailed: () => ({
     icon: 'database-alert-outline',

@@ -79,6 +79,9 @@ export function describeStep(job, step) {
 /** Returns `{title, description}` for an AttemptState that is done. */
 export function describeSuccess({job, result, change}) {
   const {successTitle, unchangedTitle} = OPERATIONS[job.operation];
+  if (job.runSeries) {
+    return result.message;
+  }
   if (job.isUndo) {
     return {title: '已恢复原来的内容', description: '已核对无误。'};
   }

@@ -10,7 +10,9 @@ export const ROUTES = {
   composer: 'composer',
   recordTypePicker: 'recordTypePicker',
   recordEditor: 'recordEditor',
-  batch: 'batch',
+  batchSetup: 'batchSetup',
+  batchProgress: 'batchProgress',
+  inspectionItem: 'inspectionItem',
   tools: 'tools',
   toolWarning: 'toolWarning',
   passwordEntry: 'passwordEntry',
@@ -21,3 +23,6 @@ export const ROUTES = {
   legalDocument: 'legalDocument',
   licenses: 'licenses',
 };
+
+/** Starting a batch removes these from the stack, with the passwords typed in them. */
+export const BATCH_SETUP_ROUTES = [ROUTES.batchSetup];

@@ -13,6 +13,9 @@ import {assertNdef} from './tagState';
  * @typedef {object} Job
  * @property {'read' | 'write' | 'erase' | 'lock' | 'setPwd' | 'removePwd'} operation The OperationLog's `op`.
  * @property {(tagHandle: import('./tagHandle').TagHandle, request: import('./attempt').Request) => Promise<{tagState: object}>} run
+ *   A result with `hasWarning` vibrates like a failure.
+ * @property {Function} [runSeries] Instead of `run`: takes `(runContact, request)`, runs a job for each
+ *   of several tags, and resolves to one Outcome. Its result has a `message` to show.
  * @property {boolean} [isFree] It only reads, so it needs no membership.
  * @property {string | null} [expectedUid] The only tag that it accepts.
  * @property {boolean} [isSingleTag] Its confirmation covers the first tag found and no other.

@@ -21,9 +21,9 @@ function updateSavedProtection(savedTags, job, outcome) {
  * @param {import('./contact').Outcome} outcome
  */
 export function reportOutcome({actions, storage}, job, outcome) {
-  if (outcome.result) {
+  if (outcome.result && !outcome.result.hasWarning) {
     actions.signalSuccess();
-  } else if (!SILENT_ERROR_CODES.includes(outcome.error.code)) {
+  } else if (!SILENT_ERROR_CODES.includes(outcome.error?.code)) {
     actions.signalError();
   }
   const logEntry = createLogEntry(job.operation, outcome);

@@ -9,7 +9,8 @@ import {FONTS} from '../constants/theme';
 import {TOOLS} from '../constants/tools';
 import AboutScreen from './AboutScreen';
 import BackupScreen from './BackupScreen';
-import BatchScreen from './BatchScreen';
+import BatchProgressScreen from './BatchProgressScreen';
+import BatchSetupScreen from './BatchSetupScreen';
 import ComposerScreen from './ComposerScreen';
 import HomeScreen from './HomeScreen';
 import LegalDocumentScreen from './LegalDocumentScreen';
@@ -56,7 +57,8 @@ const SCREENS = {
     component: RecordEditorScreen,
     title: ({formKind, title}) => title ?? RECORD_FORM_TILES[formKind].label,
   },
-  [ROUTES.batch]: {component: BatchScreen, title: '批量写入'},
+  [ROUTES.batchSetup]: {component: BatchSetupScreen, title: '批量写入'},
+  [ROUTES.batchProgress]: {component: BatchProgressScreen, title: '批量'},
   [ROUTES.tools]: {component: ToolsScreen, title: '工具'},
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},
   [ROUTES.passwordEntry]: {component: PasswordEntryScreen, title: getToolTitle},

@@ -1,8 +1,6 @@
 import {useCallback} from 'react';
 import AppButton from '../components/base/AppButton';
 import EmptyState from '../components/base/EmptyState';
-import ListCard from '../components/base/ListCard';
-import ListRow from '../components/base/ListRow';
 import LoadState from '../components/base/LoadState';
 import ScreenLayout from '../components/base/ScreenLayout';
 import DraftList from '../components/composer/DraftList';
@@ -36,7 +34,7 @@ function createPlaceholderDialog(records) {
 async function loadComposer(storage) {
   const drafts = await storage.drafts.list();
   const records = drafts.filter(draft => draft.isSelected);
-  return {drafts, records, batch: await storage.batch.get()};
+  return {drafts, records};
 }
 
 export default function ComposerScreen({navigation}) {
@@ -51,13 +49,13 @@ export default function ComposerScreen({navigation}) {
     return <LoadState {...loaded} />;
   }
 
-  const {drafts, records, batch} = loaded.data;
+  const {drafts, records} = loaded.data;
 
   // The list on screen can be one save behind, so both actions read it again.
   async function openBatch() {
     const latest = await loaded.reload();
-    if (latest?.batch || latest?.records.length > 0) {
-      navigation.navigate(ROUTES.batch, {records: latest.records});
+    if (latest?.records.length > 0) {
+      navigation.navigate(ROUTES.batchSetup, {records: latest.records});
     }
   }
 
@@ -95,16 +93,6 @@ export default function ComposerScreen({navigation}) {
         <HeaderAction>
           <AppButton variant="link" label="批量" onPress={openBatch} />
         </HeaderAction>
-      )}
-      {batch && (
-        <ListCard>
-          <ListRow
-            icon="layers-triple-outline"
-            title="回到批量写入"
-            caption={`已完成 ${batch.finishedCount} / ${batch.plan.values.length}`}
-            onPress={openBatch}
-          />
-        </ListCard>
       )}
       {drafts.length > 0 ? (
         <DraftList drafts={drafts} onChange={loaded.reload} />

@@ -7,6 +7,7 @@ import EmptyState from '../components/base/EmptyState';
 import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
 import TileButton from '../components/base/TileButton';
+import BatchBanner from '../components/home/BatchBanner';
 import SavedSummary from '../components/home/SavedSummary';
 import ScanButton from '../components/home/ScanButton';
 import NfcSheet from '../components/nfc/NfcSheet';
@@ -78,6 +79,9 @@ export default function HomeScreen({navigation}) {
           />
         </Row>
         {renderScanArea()}
+        <BatchBanner
+          onPress={() => navigation.navigate(ROUTES.batchProgress)}
+        />
         {hasReader && (
           <Row style={styles.tiles}>
             <TileButton

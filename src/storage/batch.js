@@ -1,101 +1,145 @@
-import {createError} from '../utils/errors';
-import {truncateText} from '../utils/text';
-import {MAX_NAME_LENGTH} from './names';
-import {selectSavedTagsByUid} from './savedTagQueries';
-import {addSavedTag, replaceSavedTag} from './savedTagWrites';
+import {findOrCreateGroup} from './groups';
+import {selectSavedTag, selectSavedTags} from './savedTagQueries';
+import {
+  addSavedTag,
+  recordInspection,
+  replaceSavedTag,
+  updateSavedTagDetails,
+} from './savedTagWrites';
+import {insertRows} from './statements';
 
-const DELETE_BATCH = 'DELETE FROM batch_tags; DELETE FROM batch';
+/**
+ * What a contact means for the Saved list.
+ *
+ * @typedef {object} SavedTagChange
+ * @property {?string} [savedTagId] The entry that takes `snapshot` and `inspectionResult`.
+ * @property {import('../nfc/scan').Snapshot} [snapshot]
+ * @property {{name: string, note?: string}} [details] With these, the entry joins
+ *   the batch's group, and is added if there is none.
+ * @property {import('./savedTagRows').InspectionResult} [inspectionResult]
+ */
+
+const DELETE_BATCH = 'DELETE FROM batch_items; DELETE FROM batch';
 
 async function selectBatch(connection) {
-  const batchRow = await connection.getFirstAsync('SELECT plan FROM batch');
-  if (!batchRow) {
+  const row = await connection.getFirstAsync('SELECT * FROM batch');
+  if (!row) {
     return null;
   }
-  const plan = JSON.parse(batchRow.plan);
-  const tagRows = await connection.getAllAsync(
-    'SELECT * FROM batch_tags ORDER BY value_index',
-  );
-  const tags = tagRows.map(row => ({
-    uid: row.uid,
-    valueIndex: row.value_index,
-    isFinished: Boolean(row.is_finished),
-  }));
-  const assignedIndexes = new Set(tags.map(tag => tag.valueIndex));
-  const nextIndex = plan.values.findIndex(
-    (_, index) => !assignedIndexes.has(index),
+  const itemRows = await connection.getAllAsync(
+    'SELECT item FROM batch_items ORDER BY item_index',
   );
   return {
-    plan,
-    finishedCount: tags.filter(tag => tag.isFinished).length,
-    nextIndex: nextIndex === -1 ? null : nextIndex,
-    tags,
+    mode: row.mode,
+    title: row.title,
+    groupId: row.group_id,
+    options: JSON.parse(row.options),
+    items: itemRows.map(({item}) => JSON.parse(item)),
   };
 }
 
-async function addOrReplaceTag(connection, crypto, {name, ...snapshot}) {
-  const [savedTag] = await selectSavedTagsByUid(connection, snapshot.uid);
-  if (savedTag) {
-    await replaceSavedTag(connection, crypto, savedTag.id, snapshot);
-  } else {
-    await addSavedTag(connection, crypto, snapshot, {
-      name: truncateText(name, MAX_NAME_LENGTH),
+/** Stores a complete BatchPlan. It takes the connection of a running write. */
+export async function insertBatch(connection, plan) {
+  const {mode, title, groupName, options, items} = plan;
+  const group = groupName
+    ? await findOrCreateGroup(connection, groupName)
+    : null;
+  await insertRows(connection, 'batch', [
+    {
+      id: 1,
+      mode,
+      title,
+      group_id: group?.id ?? null,
+      options: JSON.stringify(options),
+    },
+  ]);
+  await insertRows(
+    connection,
+    'batch_items',
+    items.map(item => ({item_index: item.index, item: JSON.stringify(item)})),
+  );
+}
+
+async function saveSnapshot(connection, crypto, change) {
+  const {savedTagId, snapshot, details} = change;
+  const {group_id: groupId} = await connection.getFirstAsync(
+    'SELECT group_id FROM batch',
+  );
+  // During a pause, the entry may have been deleted or moved to another sticker.
+  const savedTag = savedTagId && (await selectSavedTag(connection, savedTagId));
+  if (savedTag?.uid !== snapshot.uid) {
+    if (details) {
+      await addSavedTag(connection, crypto, snapshot, {...details, groupId});
+    }
+    return;
+  }
+  await replaceSavedTag(connection, crypto, savedTagId, snapshot, {
+    isEdited: true,
+  });
+  if (details) {
+    // What the batch leaves empty, the entry keeps.
+    await updateSavedTagDetails(connection, savedTagId, {
+      name: details.name || undefined,
+      note: details.note || undefined,
+      groupId: groupId ?? undefined,
     });
   }
 }
 
-/** Holds the plan and the progress of the one active batch. */
+/** An entry that has moved to another sticker meanwhile is not missing. */
+async function recordMissingItems(connection, items) {
+  const uidsById = new Map(items.map(item => [item.savedTagId, item.uid]));
+  const savedTags = await selectSavedTags(connection, {
+    ids: [...uidsById.keys()],
+  });
+  const missingIds = savedTags
+    .filter(({id, uid}) => uidsById.get(id) === uid)
+    .map(({id}) => id);
+  await recordInspection(connection, missingIds, 'missing');
+}
+
+/** Holds the one active batch; src/batch/model.js describes its objects. */
 export function createBatchRepository(database, crypto) {
   return {
-    /** Replaces the active batch. Other fields, a password too, are not stored. */
-    start: ({records, values, passwordScope, shouldSaveTags}) =>
-      database.write(async connection => {
-        await connection.execAsync(DELETE_BATCH);
-        await connection.runAsync(
-          'INSERT INTO batch (id, plan) VALUES (1, ?)',
-          [JSON.stringify({records, values, passwordScope, shouldSaveTags})],
-        );
-      }),
-
-    /** Resolves to `{plan, finishedCount, nextIndex, tags}`, or null. */
+    /** Resolves to the Batch, or null. */
     get: () => database.read(selectBatch),
 
-    /** Reserves a value for `uid`. Rejects if either is already assigned. */
-    assignTag: (uid, valueIndex) =>
+    /** Replaces the active batch, and resolves to the new one. */
+    start: plan =>
       database.write(async connection => {
-        await connection.runAsync(
-          'INSERT INTO batch_tags (uid, value_index) VALUES (?, ?)',
-          [uid, valueIndex],
-        );
+        await connection.execAsync(DELETE_BATCH);
+        await insertBatch(connection, plan);
+        return selectBatch(connection);
       }),
 
-    /**
-     * Marks `uid` finished. `tagToSave`, a Tag with a `name`, is stored in the
-     * same transaction; a saved tag with that UID is replaced and keeps its name.
-     */
-    finishTag: (uid, tagToSave) =>
+    /** Stores whichever of a BatchItem, the BatchOptions and a SavedTagChange are given. */
+    save: ({item, options, savedTagChange}) =>
       database.write(async connection => {
-        const {changes} = await connection.runAsync(
-          'UPDATE batch_tags SET is_finished = 1 WHERE uid = ?',
-          [uid],
-        );
-        if (changes === 0) {
-          throw createError('notFound', `uid=${uid} is not in the batch`);
+        if (item) {
+          await connection.runAsync(
+            'REPLACE INTO batch_items (item_index, item) VALUES (?, ?)',
+            [item.index, JSON.stringify(item)],
+          );
         }
-        if (tagToSave) {
-          await addOrReplaceTag(connection, crypto, tagToSave);
+        if (options) {
+          await connection.runAsync('UPDATE batch SET options = ?', [
+            JSON.stringify(options),
+          ]);
+        }
+        const {savedTagId, snapshot, inspectionResult} = savedTagChange ?? {};
+        if (snapshot) {
+          await saveSnapshot(connection, crypto, savedTagChange);
+        }
+        if (inspectionResult) {
+          await recordInspection(connection, [savedTagId], inspectionResult);
         }
       }),
 
-    /** Makes the value of an unfinished tag available to the next tag. */
-    releaseTag: uid =>
+    /** Deletes the batch, and records the entries of `missingItems` as not seen. */
+    clear: ({missingItems = []} = {}) =>
       database.write(async connection => {
-        await connection.runAsync(
-          'DELETE FROM batch_tags WHERE uid = ? AND is_finished = 0',
-          [uid],
-        );
+        await recordMissingItems(connection, missingItems);
+        await connection.execAsync(DELETE_BATCH);
       }),
-
-    clear: () =>
-      database.write(connection => connection.execAsync(DELETE_BATCH)),
   };
 }

@@ -1,4 +1,5 @@
 import {createError} from '../utils/errors';
+import {convertBatch} from './migrationSteps/batches';
 import {LIBRARY_STEPS} from './migrationSteps/library';
 import {VERSION_1_SCHEMA} from './migrationSteps/version1';
 
@@ -14,7 +15,7 @@ const LOG_AND_ENTITLEMENT_COLUMNS = `
 // an async function of `(connection, {crypto, onProgress})`.
 const MIGRATIONS = [
   [VERSION_1_SCHEMA],
-  [LOG_AND_ENTITLEMENT_COLUMNS, ...LIBRARY_STEPS],
+  [LOG_AND_ENTITLEMENT_COLUMNS, ...LIBRARY_STEPS, convertBatch],
 ];
 
 /** Applies the pending migrations in one transaction. */

@@ -9,6 +9,7 @@
  * @property {boolean} [isRestored] After a failed change: whether the tag read back as it was before.
  * @property {number} [requiredBytes] For `capacity`: the size of the message.
  * @property {number} [availableBytes] For `capacity`: the most that a write may use.
+ * @property {{isAboutContent?: boolean, savedTag?: object}} [question] What a batch has to ask about a tag.
  * @property {number} [tagIndex] For `damagedFile`: the backup entry at fault.
  */
 export class AppError extends Error {

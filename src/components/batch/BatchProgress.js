@@ -1,104 +1,149 @@
-import {useNavigation} from '@react-navigation/native';
-import {FlatList, StyleSheet} from 'react-native';
+import {useState} from 'react';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {ITEM_STATUS, listItems} from '../../batch/model';
+import {GAP} from '../../constants/theme';
 import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
-import AppButton from '../base/AppButton';
-import ButtonPair from '../base/ButtonPair';
+import ListCardItem from '../base/ListCardItem';
 import ScreenLayout from '../base/ScreenLayout';
-import BatchSheet from './BatchSheet';
+import SectionLabel from '../base/SectionLabel';
+import SegmentedControl from '../base/SegmentedControl';
+import BatchFooter from './BatchFooter';
+import BatchItemRow from './BatchItemRow';
 import BatchStatusCard from './BatchStatusCard';
-import BatchTagRow from './BatchTagRow';
 
-/** Unfinished tags first, then the most recent. */
-function compareTags(left, right) {
-  return (
-    Number(left.isFinished) - Number(right.isFinished) ||
-    right.valueIndex - left.valueIndex
-  );
+const {PENDING, STARTED, DONE, SKIPPED} = ITEM_STATUS;
+
+function listFinishedItems(batch) {
+  // Reversed first, so that items of one millisecond keep their order.
+  return listItems(batch, DONE)
+    .reverse()
+    .sort((left, right) => compareText(right.finishedAt, left.finishedAt));
 }
 
-export default function BatchProgress({batch, writer, onChange}) {
-  const navigation = useNavigation();
-  const repository = useServices().storage.batch;
+function compareText(left = '', right = '') {
+  return Number(left > right) - Number(left < right);
+}
+
+// The items under the status card, by the name of the list.
+const LISTS = {
+  history: batch => [
+    ...listItems(batch, STARTED),
+    ...listItems(batch, SKIPPED),
+    ...listFinishedItems(batch),
+  ],
+  choices: batch => listItems(batch, PENDING, SKIPPED),
+  remaining: batch => [
+    ...listItems(batch, STARTED),
+    ...listItems(batch, SKIPPED),
+    ...listItems(batch, PENDING),
+  ],
+  finished: listFinishedItems,
+};
+
+/** The progress of any mode. `runner` comes from useBatchRunner. */
+export default function BatchProgress({batch, notice, runner}) {
+  const {batches} = useServices();
   const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
-  const remainingCount = batch.plan.values.length - batch.finishedCount;
+  const hasTabs = ['update', 'inspect'].includes(batch.mode);
+  const [selectedList, setSelectedList] = useState(
+    hasTabs ? 'remaining' : 'history',
+  );
+  const remainingCount = LISTS.remaining(batch).length;
+  const listName = hasTabs && remainingCount === 0 ? 'finished' : selectedList;
+  const items = LISTS[listName](batch);
+  // The item of a contact is fixed once the tag has arrived.
+  const canChangeOrder =
+    batch.mode === 'write' && (!runner.isRunning || runner.isWaiting);
 
-  async function endBatch() {
-    const isConfirmed =
-      remainingCount === 0 ||
-      (await confirmAction({
-        title: '结束这一批？',
-        description: `还有 ${remainingCount} 个没写。结束后不能再接着写，已写好的标签不受影响。`,
-        confirmLabel: '结束',
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      runWrite(() => repository.clear().then(navigation.goBack));
-    }
+  async function pickItem({index}) {
+    await runWrite(() => batches.pickItem(index));
+    setSelectedList('history');
   }
 
-  async function releaseTag({uid}) {
+  async function releaseItem(item) {
     const isConfirmed = await confirmAction({
-      title: '放弃这个标签？',
+      title: '放弃那张贴纸？',
       description:
-        '它的编号会交给下一个标签。它上面可能已有这个编号，请不要再使用它。',
+        '这份内容会写到下一个标签上。那张贴纸上可能已有同样的内容，请不要再使用它。',
       confirmLabel: '放弃',
       isDestructive: true,
     });
     if (isConfirmed) {
-      runWrite(() => repository.releaseTag(uid).then(onChange));
+      await pickItem(item);
     }
   }
 
-  function renderFooter() {
-    if (remainingCount === 0) {
-      return <AppButton label="完成" onPress={endBatch} />;
+  function getRowAction(item) {
+    if (!canChangeOrder || item.status === DONE) {
+      return undefined;
     }
-    if (writer.isRunning) {
-      return (
-        <AppButton
-          label="暂停"
-          variant="neutral"
-          isDisabled={!writer.isCancellable}
-          onPress={writer.pause}
-        />
-      );
-    }
-    return (
-      <ButtonPair
-        secondary={{label: '结束这一批', onPress: endBatch}}
-        primary={{
-          label: '继续写入',
-          icon: 'nfc-variant',
-          onPress: writer.resume,
-        }}
-      />
-    );
+    return item.status === STARTED
+      ? {label: '放弃', onPress: () => releaseItem(item)}
+      : {label: '写这个', onPress: () => pickItem(item)};
   }
+
+  const header = (
+    <View style={styles.header}>
+      <BatchStatusCard
+        batch={batch}
+        notice={notice}
+        runner={runner}
+        canChangeOrder={canChangeOrder}
+        onSkip={({index}) => runWrite(() => batches.skipItem(index))}
+        onChoose={() => setSelectedList('choices')}
+      />
+      {hasTabs && remainingCount > 0 && (
+        <SegmentedControl
+          label="标签列表"
+          options={[
+            {value: 'remaining', label: `还剩 ${remainingCount}`},
+            {
+              value: 'finished',
+              label: `已完成 ${listItems(batch, DONE).length}`,
+            },
+          ]}
+          value={listName}
+          onChange={setSelectedList}
+        />
+      )}
+      {listName === 'choices' && (
+        <SectionLabel
+          action={{label: '收起', onPress: () => setSelectedList('history')}}>
+          接下来写哪一个？
+        </SectionLabel>
+      )}
+    </View>
+  );
 
   return (
-    <ScreenLayout isScrollable={false} footer={renderFooter()}>
+    <ScreenLayout
+      isScrollable={false}
+      footer={<BatchFooter batch={batch} runner={runner} />}>
       <FlatList
-        data={[...batch.tags].sort(compareTags)}
-        keyExtractor={({uid}) => uid}
-        contentContainerStyle={styles.list}
+        data={items}
+        keyExtractor={({index}) => String(index)}
         showsVerticalScrollIndicator={false}
-        ListHeaderComponent={<BatchStatusCard batch={batch} writer={writer} />}
-        renderItem={({item}) => (
-          <BatchTagRow
-            plan={batch.plan}
-            batchTag={item}
-            onRelease={writer.isRunning ? undefined : releaseTag}
-          />
+        windowSize={3}
+        ListHeaderComponent={header}
+        renderItem={({item, index}) => (
+          <ListCardItem
+            isFirst={index === 0}
+            isLast={index === items.length - 1}>
+            <BatchItemRow
+              batch={batch}
+              item={item}
+              action={getRowAction(item)}
+            />
+          </ListCardItem>
         )}
       />
-      <BatchSheet writer={writer} />
     </ScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {gap: 8},
+  header: {gap: GAP, marginBottom: GAP},
 });

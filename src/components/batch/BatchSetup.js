@@ -11,7 +11,7 @@ import useConfirmation from '../../hooks/useConfirmation';
 import useDebouncedValue from '../../hooks/useDebouncedValue';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useFieldsForm from '../../hooks/useFieldsForm';
-import useMemberGate from '../../hooks/useMemberGate';
+import useBatchStart from '../../hooks/useBatchStart';
 import usePasswordFields from '../../hooks/usePasswordFields';
 import {NTAG_CAPACITIES} from '../../nfc';
 import AppButton from '../base/AppButton';
@@ -23,17 +23,17 @@ import BatchPreview from './BatchPreview';
 
 const MAX_NTAG_BYTES = NTAG_CAPACITIES.at(-1).availableBytes;
 
-/** The form for a new batch of `records`; calls `onStart(plan, password)`. */
-export default function BatchSetup({records, onStart}) {
+/** The form for a new batch of `records`. */
+export default function BatchSetup({records, createPlan}) {
   const confirmAction = useConfirmation();
-  const runAsMember = useMemberGate();
   const valueFields = useMemo(() => createValueFields(records), [records]);
   const {fields: optionFields, getPassword} = usePasswordFields(OPTION_FIELDS);
   const {control, formState, handleSubmit} = useFieldsForm([
     ...valueFields,
     ...OPTION_FIELDS,
   ]);
-  useDiscardGuard(formState.isDirty);
+  const onLeave = useDiscardGuard(formState.isDirty);
+  const startPlan = useBatchStart({onLeave});
 
   // Sizing up to 1,000 tags takes longer than a frame, so it waits for a pause.
   const {source, start, count, list, hasPassword} = useWatch({control});
@@ -60,8 +60,8 @@ export default function BatchSetup({records, onStart}) {
         confirmLabel: '仍要开始',
       }));
     if (isConfirmed) {
-      const password = values.hasPassword ? getPassword(values) : undefined;
-      runAsMember(() => onStart(plan, password));
+      const newPassword = values.hasPassword ? getPassword(values) : undefined;
+      startPlan(createPlan(plan), {newPassword});
     }
   }
 

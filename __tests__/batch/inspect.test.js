@@ -1,0 +1,163 @@
+import {createInspectionPlan} from '../../src/batch';
+import {createInspectionReport} from '../../src/batch/report';
+import {formatHex} from '../../src/utils/bytes';
+import {
+  createBatchPhone,
+  createLinks,
+  deployStickers,
+  getOldLink,
+  setSticker,
+} from '../support/batch';
+import {OLD_PASSWORD, recordPasswords} from '../support/nfcPhone';
+
+const OTHER_LINK = 'https://other.example.cn';
+const PROTECTION = {
+  password: formatHex(OLD_PASSWORD),
+  passwordScope: 'writesOnly',
+};
+
+let phone;
+let savedTags;
+
+async function startInspection(scope = 'writesOnly') {
+  phone = await createBatchPhone();
+  phone.isMember = false;
+  savedTags = await deployStickers(phone, 2, scope);
+  await phone.batches.start(createInspectionPlan(savedTags));
+}
+
+const getSavedTag = number =>
+  phone.storage.savedTags.get(savedTags[number - 1].id);
+const getReport = async () =>
+  createInspectionReport(
+    phone.getBatch(),
+    await phone.storage.savedTags.list({}),
+  );
+
+test.each([
+  ['intact', {...PROTECTION, url: getOldLink(1)}],
+  ['changed', {...PROTECTION, url: OTHER_LINK}],
+  ['changed', {}],
+  ['unprotected', {url: getOldLink(1)}],
+  ['unreadable', {url: getOldLink(1), pages: {5: '3403F0D1'}}],
+  [
+    'unreadable',
+    {...PROTECTION, url: getOldLink(1), passwordScope: 'wholeTag'},
+  ],
+])(
+  'the result %s is recorded for a tag with %j',
+  async (inspectionResult, options) => {
+    await startInspection();
+    setSticker(phone, 1, options);
+
+    const {codes} = await phone.presentTags(['sticker1']);
+
+    expect(codes).toEqual(['ok']);
+    expect(await getSavedTag(1)).toMatchObject({
+      inspectionResult,
+      records: createLinks(getOldLink(1)),
+      passwordScope: 'writesOnly',
+    });
+  },
+);
+
+test('an unknown tag is listed once, with its content', async () => {
+  await startInspection();
+
+  await phone.presentTags(['url', 'sticker1', 'url']);
+
+  expect((await getReport()).unknownItems).toMatchObject([
+    {snapshot: {records: createLinks('https://example.com')}},
+  ]);
+});
+
+test.each([
+  [true, 'missing'],
+  [false, null],
+])(
+  'ending with isInspectionFinal=%s gives an unseen tag the result %s',
+  async (isInspectionFinal, result) => {
+    await startInspection();
+    await phone.presentTags(['sticker1']);
+
+    await phone.batches.end({isInspectionFinal});
+
+    expect((await getSavedTag(2)).inspectionResult).toBe(result);
+  },
+);
+
+describe('an entry that moved to a new sticker during the inspection', () => {
+  beforeEach(async () => {
+    await startInspection();
+    const {uid} = setSticker(phone, 9, {...PROTECTION, url: getOldLink(2)});
+    await phone.storage.savedTags.replace(savedTags[1].id, {
+      ...savedTags[1],
+      uid,
+    });
+  });
+
+  test('is found on that sticker', async () => {
+    await phone.presentTags(['sticker9']);
+
+    expect((await getSavedTag(2)).inspectionResult).toBe('intact');
+  });
+
+  test('is not recorded as missing', async () => {
+    await phone.batches.end({isInspectionFinal: true});
+
+    expect((await getSavedTag(2)).inspectionResult).toBeNull();
+  });
+});
+
+test('a change that the user has accepted leaves the findings', async () => {
+  await startInspection();
+  setSticker(phone, 1, {url: OTHER_LINK});
+  await phone.presentTags(['sticker1']);
+  const [{snapshot}] = (await getReport()).anomalousItems;
+
+  await phone.storage.savedTags.replace(savedTags[0].id, snapshot);
+
+  expect((await getReport()).anomalousItems).toEqual([]);
+});
+
+describe('tags whose content needs the password', () => {
+  beforeEach(() => startInspection('wholeTag'));
+
+  test('ask for it once', async () => {
+    const {codes} = await phone.presentTags(['sticker1']);
+    const request = {password: OLD_PASSWORD, expectedUid: savedTags[0].uid};
+
+    await phone.presentTags(['sticker1', 'sticker2'], request);
+
+    expect(codes).toEqual(['passwordRequired']);
+    expect((await getReport()).intactItems).toHaveLength(2);
+  });
+
+  test('are unreadable without further prompts once the user declines', async () => {
+    await phone.presentTags(['sticker1']);
+    await phone.batches.skipTag(savedTags[0].uid, 'passwordRequired');
+
+    expect((await phone.presentTags(['sticker2'])).codes).toEqual(['ok']);
+    expect((await getReport()).anomalousItems).toHaveLength(2);
+  });
+
+  test('do not pass it on to an unknown tag', async () => {
+    const passwords = recordPasswords(phone, 'passwordWholeTag');
+    const request = {password: OLD_PASSWORD, expectedUid: savedTags[0].uid};
+
+    await phone.presentTags(['sticker1', 'passwordWholeTag'], request);
+
+    expect(passwords).toEqual([]);
+  });
+});
+
+test('a plan takes the typed name of two entries with one UID, and no entry without a UID', () => {
+  const entry = {uid: '0A', updatedAt: '2027-01-01', isNameTyped: false};
+  const {items} = createInspectionPlan([
+    {...entry, id: 'newer', updatedAt: '2027-01-02'},
+    {...entry, id: 'typed', isNameTyped: true},
+    {...entry, id: 'noUid', uid: null},
+  ]);
+
+  expect(items.map(({savedTagId}) => savedTagId)).toEqual(['typed']);
+});

@@ -1,0 +1,166 @@
+// Each scenario serves three stickers. The second meets a fault, the third is
+// served, and the second is presented again.
+import {createInspectionPlan} from '../../src/batch';
+import {formatHex} from '../../src/utils/bytes';
+import {
+  createBatchPhone,
+  createUpdatePlan,
+  createWritePlan,
+  deployStickers,
+  getNewLink,
+  getOldLink,
+  listNumbers,
+  readSticker,
+  setSticker,
+} from '../support/batch';
+import {NEW_PASSWORD, OLD_PASSWORD} from '../support/nfcPhone';
+
+const NUMBERS = listNumbers(3);
+const OLD_HEX = formatHex(OLD_PASSWORD);
+const NEW_HEX = formatHex(NEW_PASSWORD);
+
+const defineWrite = passwordScope => ({
+  createPlan: () => createWritePlan(3, {passwordScope}),
+  getLink: getOldLink,
+  password: passwordScope && NEW_HEX,
+});
+const defineUpdate = (scope, passwordAction, password) => ({
+  createPlan: async phone =>
+    createUpdatePlan(await deployStickers(phone, 3, scope), {passwordAction}),
+  getLink: getNewLink,
+  password,
+});
+
+const SCENARIOS = Object.entries({
+  write: defineWrite(null),
+  'write and protect writes': defineWrite('writesOnly'),
+  'write and protect the whole tag': defineWrite('wholeTag'),
+  update: defineUpdate('wholeTag', 'keep', OLD_HEX),
+  'update and change the password': defineUpdate('writesOnly', 'set', NEW_HEX),
+  'update and remove the password': defineUpdate('wholeTag', 'remove', null),
+  inspect: {
+    createPlan: async phone =>
+      createInspectionPlan(await deployStickers(phone, 3, 'writesOnly')),
+    getLink: getOldLink,
+    password: OLD_HEX,
+  },
+  register: {
+    createPlan(phone) {
+      NUMBERS.forEach(number =>
+        setSticker(phone, number, {url: getOldLink(number)}),
+      );
+      return {mode: 'register', items: []};
+    },
+    getLink: getOldLink,
+    password: null,
+  },
+});
+
+/** Presents a sticker, and types its old password if the batch asks. */
+async function serveSticker(phone, number) {
+  const tagIds = [`sticker${number}`];
+  const {outcome} = await phone.presentTags(tagIds);
+  if (['passwordRequired', 'authFailed'].includes(outcome.error?.code)) {
+    await phone.presentTags(tagIds, {
+      password: OLD_PASSWORD,
+      expectedUid: outcome.uid,
+    });
+  }
+}
+
+async function restartBatch(phone) {
+  await phone.restart();
+  if (phone.batches.isNewPasswordMissing()) {
+    phone.batches.checkNewPassword(NEW_PASSWORD);
+    await phone.presentTags(['sticker1']);
+  }
+}
+
+async function findSavedTag(phone, number) {
+  const {uid} = phone.simulator.getTag(`sticker${number}`);
+  const [savedTag] = await phone.storage.savedTags.listByUid(uid);
+  return savedTag;
+}
+
+/** Resolves to whether the fault was reached. */
+async function runWithFault(scenario, {platform, injectFault, isRestarted}) {
+  const phone = await createBatchPhone(platform);
+  await phone.batches.start(await scenario.createPlan(phone), {
+    currentPassword: OLD_PASSWORD,
+    newPassword: NEW_PASSWORD,
+  });
+  await phone.presentTags(['sticker1']);
+
+  injectFault(phone);
+  const {codes} = await phone.presentTags(['sticker2']);
+  if (codes[0] === 'ok') {
+    return false;
+  }
+  phone.storage.sqlite.clearFailures();
+  if (!readSticker(phone, 2).password) {
+    expect((await findSavedTag(phone, 2))?.passwordScope ?? null).toBeNull();
+  }
+  if (isRestarted) {
+    await restartBatch(phone);
+  }
+  await serveSticker(phone, 3);
+  await serveSticker(phone, 2);
+
+  const stickers = NUMBERS.map(number => readSticker(phone, number));
+  expect(stickers.map(({url}) => url).sort()).toEqual(
+    NUMBERS.map(scenario.getLink),
+  );
+  expect(phone.getBatch().items.map(({status}) => status)).toEqual([
+    'done',
+    'done',
+    'done',
+  ]);
+  expect((await phone.storage.savedTags.getSummary()).count).toBe(3);
+  for (const [index, {url, password}] of stickers.entries()) {
+    const {records, passwordScope} = await findSavedTag(phone, index + 1);
+    expect([password, records[0].data.url, Boolean(passwordScope)]).toEqual([
+      scenario.password,
+      url,
+      Boolean(password),
+    ]);
+  }
+  return true;
+}
+
+/** Injects `createFault(0)`, `createFault(1)` and so on, and resolves to how many were reached. */
+async function sweepFaults(scenario, createFault, options) {
+  let index = 0;
+  while (
+    await runWithFault(scenario, {...options, injectFault: createFault(index)})
+  ) {
+    index++;
+  }
+  return index;
+}
+
+describe.each(SCENARIOS)('%s', (_, scenario) => {
+  test.each([
+    {platform: 'android', isCommandApplied: false, isRestarted: false},
+    {platform: 'android', isCommandApplied: true, isRestarted: true},
+    {platform: 'ios', isCommandApplied: false, isRestarted: true},
+  ])('ends in agreement after a removal at any command: %j', async options => {
+    const createFault = index => phone =>
+      phone.simulator.removeTagAtCommand(index, options);
+
+    expect(await sweepFaults(scenario, createFault, options)).toBeGreaterThan(
+      2,
+    );
+  });
+
+  test.each([false, true])(
+    'ends in agreement after a failure of any statement, with isRestarted=%s',
+    async isRestarted => {
+      const createFault = skipCount => phone =>
+        phone.storage.sqlite.failStatements(/^(?!ROLLBACK)/, {skipCount});
+
+      expect(
+        await sweepFaults(scenario, createFault, {isRestarted}),
+      ).toBeGreaterThan(2);
+    },
+  );
+});

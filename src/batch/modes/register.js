@@ -1,0 +1,45 @@
+import {createSnapshot} from '../../nfc/scan';
+import {assertNdef} from '../../nfc/tagState';
+import {createError} from '../../utils/errors';
+import {createItem, findItemByUid, finishItem} from '../model';
+
+/** Returns the name of the next tag of a registration. */
+export function getNextRegisteredName({options, items}) {
+  const {namePrefix, firstNumber} = options;
+  const number = String(BigInt(firstNumber) + BigInt(items.length));
+  return `${namePrefix} ${number.padStart(firstNumber.length, '0')}`.trim();
+}
+
+/** @type {import('../series').BatchMode} */
+export default {
+  isFree: true,
+  findItem: findItemByUid,
+
+  async processTag({batch, passwords, save, listSavedTags}, tagHandle, item) {
+    const {uid} = tagHandle;
+    if (item) {
+      throw createError('alreadyDone', `item index=${item.index} is done`);
+    }
+    const [savedTag] = await listSavedTags(uid);
+    if (savedTag) {
+      throw createError('alreadySaved', `uid=${uid} is already saved`, {
+        question: {savedTag},
+      });
+    }
+    const password = passwords.select(uid);
+    const tagState = await tagHandle.inspect({password});
+    if (password && tagState.passwordScope === 'wholeTag') {
+      passwords.recordAcceptance(password);
+    }
+    assertNdef(tagState);
+    if (tagState.problem) {
+      throw createError('malformed', `uid=${uid} holds a damaged message`);
+    }
+    const name = getNextRegisteredName(batch);
+    await save({
+      item: finishItem(createItem({uid, name}, batch.items.length)),
+      savedTagChange: {snapshot: createSnapshot(tagState), details: {name}},
+    });
+    return tagState;
+  },
+};

@@ -1,0 +1,80 @@
+import {holdsRecords} from '../../nfc/content';
+import {getStoredSize, encodeMessage} from '../../ndef';
+import {createError} from '../../utils/errors';
+import {changeTag, inspectForChange} from '../changeTag';
+import {ITEM_STATUS, findItemByUid, getNextItem} from '../model';
+
+function hasOtherContent(tagState, item) {
+  // A damaged message can be the item's own interrupted write.
+  if (tagState.problem === 'damaged') {
+    return item.status !== ITEM_STATUS.STARTED;
+  }
+  return tagState.usedBytes > 0 && !holdsRecords(tagState, item.records);
+}
+
+/** Moves `item` behind the others when the one after it would fit this tag. */
+async function postponeOversizedItem({batch, save}, item, {availableBytes}) {
+  const postponedItem = {...item, problem: 'capacity'};
+  const items = batch.items.map(other =>
+    other === item ? postponedItem : other,
+  );
+  const {records} = getNextItem({...batch, items});
+  if (getStoredSize(encodeMessage(records).length) <= availableBytes) {
+    await save({item: postponedItem});
+  }
+}
+
+/** Resolves to the entry that the item replaces, if any. Throws when the user must choose. */
+async function resolveConflicts(context, item, tagState) {
+  const {batch, getAnswers, listSavedTags} = context;
+  const {uid} = tagState;
+  const {shouldSave, contentPolicy, duplicatePolicy} = {
+    ...batch.options,
+    ...getAnswers(uid),
+  };
+  const isOccupied = hasOtherContent(tagState, item);
+  if (isOccupied && contentPolicy === 'skip') {
+    throw createError('hasContent', `uid=${uid} holds other content`);
+  }
+  const isStarted = item.status === ITEM_STATUS.STARTED;
+  const [savedTag] = shouldSave && !isStarted ? await listSavedTags(uid) : [];
+  const question = {
+    isAboutContent: isOccupied && contentPolicy === 'ask',
+    savedTag: duplicatePolicy === 'ask' ? savedTag : undefined,
+  };
+  if (question.isAboutContent || question.savedTag) {
+    const message = `uid=${uid} holds other content or is already saved`;
+    throw createError('answerRequired', message, {tagState, question});
+  }
+  return duplicatePolicy === 'replace' ? savedTag : undefined;
+}
+
+/** @type {import('../series').BatchMode} */
+export default {
+  findItem: (batch, uid) => findItemByUid(batch, uid) ?? getNextItem(batch),
+
+  async processTag(context, tagHandle, item) {
+    if (!item) {
+      throw createError(
+        'noItemLeft',
+        `no item is left for uid=${tagHandle.uid}`,
+      );
+    }
+    let tagState;
+    try {
+      tagState = await inspectForChange(context, tagHandle, item);
+    } catch (error) {
+      if (error.code === 'capacity' && item.status === ITEM_STATUS.PENDING) {
+        await postponeOversizedItem(context, item, error);
+      }
+      throw error;
+    }
+    const replacedTag = await resolveConflicts(context, item, tagState);
+    const {name, note} = item;
+    return changeTag(context, tagHandle, {
+      item: {...item, savedTagId: replacedTag?.id ?? item.savedTagId},
+      tagState,
+      details: context.batch.options.shouldSave ? {name, note} : undefined,
+    });
+  },
+};

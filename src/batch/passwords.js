@@ -1,0 +1,57 @@
+/**
+ * Holds a batch's passwords in memory, and decides which one a tag may get.
+ *
+ * @param {object} [passwords]
+ * @param {Uint8Array} [passwords.currentPassword] What the tags have now.
+ * @param {Uint8Array} [passwords.newPassword] What the batch sets.
+ */
+export function createBatchPasswords({currentPassword, newPassword} = {}) {
+  // A password typed for one tag, or undefined for a tag that refused one.
+  const passwordsByUid = new Map();
+  let isCurrentProven = false;
+
+  const passwords = {
+    newPassword,
+    /** Typed on resuming. It becomes `newPassword` once a finished tag accepts it. */
+    uncheckedPassword: undefined,
+
+    getCurrent: () => currentPassword,
+
+    /** The new password goes only to a tag that this batch has begun to protect. */
+    select(uid, item) {
+      if (passwordsByUid.has(uid)) {
+        return passwordsByUid.get(uid);
+      }
+      return item?.isNewPasswordExpected
+        ? passwords.newPassword
+        : currentPassword;
+    },
+
+    /** A typed password goes to no other tag until this one has accepted it. */
+    offer(uid, password) {
+      passwordsByUid.set(uid, password);
+    },
+
+    /** The first password that a tag accepts serves the rest of the batch. */
+    recordAcceptance(password) {
+      if (!isCurrentProven && password !== passwords.newPassword) {
+        currentPassword = password;
+        isCurrentProven = true;
+      }
+    },
+
+    /** Chips may count attempts, so nothing is sent again until the user types it. */
+    recordRefusal(uid, item) {
+      if (!isCurrentProven && passwords.select(uid, item) === currentPassword) {
+        currentPassword = undefined;
+      }
+      passwordsByUid.set(uid, undefined);
+    },
+
+    /** For a tag whose password is about to change. */
+    forget(uid) {
+      passwordsByUid.delete(uid);
+    },
+  };
+  return passwords;
+}

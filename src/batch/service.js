@@ -1,0 +1,148 @@
+import {
+  ITEM_STATUS,
+  completePlan,
+  createItem,
+  findItemByUid,
+  finishItem,
+  listItems,
+} from './model';
+import {listProtectedItems} from './modes/passwordCheck';
+import {createBatchPasswords} from './passwords';
+import {getSavedTagFields} from './plans';
+import {createSeriesJob, isFreeMode} from './series';
+import {accessStorage, createBatchStore} from './store';
+
+/**
+ * Returns the one active batch. Its progress is stored; its passwords and the
+ * answers about single tags last until it ends or the app does.
+ */
+export function createBatchService({storage, membership}) {
+  const store = createBatchStore(storage.batch);
+  const answersByUid = new Map();
+  let passwords = createBatchPasswords();
+  let isPasswordDeclined = false;
+
+  function resetMemory(typedPasswords) {
+    answersByUid.clear();
+    passwords = createBatchPasswords(typedPasswords);
+    isPasswordDeclined = false;
+  }
+
+  /** A started item is not skipped, because its tag is half changed. */
+  async function skipItem(index, problem) {
+    const item = store.getBatch().items[index];
+    const status =
+      item.status === ITEM_STATUS.STARTED ? item.status : ITEM_STATUS.SKIPPED;
+    await store.save({item: {...item, status, problem}});
+  }
+
+  /** @returns {import('./series').ModeContext} */
+  const createContext = () => ({
+    batch: store.getBatch(),
+    passwords,
+    isMember: membership.isMember,
+    getAnswers: uid => ({isPasswordDeclined, ...answersByUid.get(uid)}),
+    listSavedTags: uid => accessStorage(() => storage.savedTags.listByUid(uid)),
+    save: changes => accessStorage(() => store.save(changes)),
+    skipItem: (index, problem) => accessStorage(() => skipItem(index, problem)),
+  });
+
+  return {
+    getSnapshot: store.getSnapshot,
+    subscribe: store.subscribe,
+    load: store.load,
+
+    /**
+     * Replaces the active batch.
+     *
+     * @param {import('./model').BatchPlan} plan
+     * @param {{currentPassword?: Uint8Array, newPassword?: Uint8Array}} [typedPasswords]
+     */
+    async start(plan, typedPasswords) {
+      await store.start(completePlan(plan));
+      resetMemory(typedPasswords);
+    },
+
+    /** With `isInspectionFinal`, the items that were not seen are recorded as missing. */
+    async end({isInspectionFinal = false} = {}) {
+      const missingItems = isInspectionFinal
+        ? listItems(store.getBatch(), ITEM_STATUS.PENDING)
+        : [];
+      await store.clear({missingItems});
+      resetMemory();
+    },
+
+    /** Without `isMembershipRequired`, a non-member may still finish half-changed tags. */
+    createJob({isMembershipRequired = false} = {}) {
+      const batch = store.getBatch();
+      const canFinishTags = listItems(batch, ITEM_STATUS.STARTED).length > 0;
+      const isFree =
+        isFreeMode(batch.mode) || (canFinishTags && !isMembershipRequired);
+      return createSeriesJob({store, createContext}, {isFree});
+    },
+
+    /** Whether the batch sets a password that has to be typed again first. */
+    isNewPasswordMissing: () =>
+      store.getBatch().options.passwordAction === 'set' &&
+      !passwords.newPassword &&
+      !passwords.uncheckedPassword,
+
+    isCheckingPassword: () => Boolean(passwords.uncheckedPassword),
+
+    /** The next contact checks `password` against a finished tag. */
+    checkNewPassword(password) {
+      passwords.uncheckedPassword = password;
+    },
+
+    /** The remaining tags get `password`, which the finished ones do not have. */
+    async replaceNewPassword(password) {
+      const batch = store.getBatch();
+      if (listProtectedItems(batch).length > 0) {
+        const passwordVersion = batch.options.passwordVersion + 1;
+        await store.save({options: {passwordVersion}});
+      }
+      passwords.newPassword = password;
+      passwords.uncheckedPassword = undefined;
+    },
+
+    /** Returns the password that a tag may still have after an interrupted change, if known. */
+    getPreviousPassword: uid =>
+      findItemByUid(store.getBatch(), uid)?.isNewPasswordExpected
+        ? passwords.getCurrent()
+        : undefined,
+
+    /** `answers` holds a `contentPolicy`, a `duplicatePolicy` or both. */
+    async answerQuestion(uid, answers, {isForRest}) {
+      if (isForRest) {
+        await store.save({options: answers});
+      } else {
+        answersByUid.set(uid, {...answersByUid.get(uid), ...answers});
+      }
+    },
+
+    /** Goes on without the tag `uid`, for which the batch paused with the code `problem`. */
+    async skipTag(uid, problem) {
+      const batch = store.getBatch();
+      isPasswordDeclined ||= batch.mode === 'inspect';
+      if (batch.mode === 'update') {
+        await skipItem(findItemByUid(batch, uid).index, problem);
+      }
+    },
+
+    skipItem: index => skipItem(index),
+
+    /** Records that an inspection's unknown tag is now the entry `savedTag`. */
+    adoptItem(index, savedTag) {
+      const item = createItem(getSavedTagFields(savedTag), index);
+      return store.save({item: finishItem(item, {result: 'intact'})});
+    },
+
+    /** Makes an item the next one. A started item gives up its tag. */
+    async pickItem(index) {
+      const {name, note, records, passwordScope} =
+        store.getBatch().items[index];
+      const item = createItem({name, note, records, passwordScope}, index);
+      await store.save({item, options: {nextIndex: index}});
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import {createError} from '../utils/errors';
+
+/**
+ * What the last contact came to.
+ *
+ * @typedef {object} BatchNotice
+ * @property {import('./model').BatchItem} [item]
+ * @property {import('../nfc/contact').Outcome} outcome
+ */
+
+/**
+ * Returns the active batch in memory. A change is stored first and shown after,
+ * so the cost of a tag does not depend on the number of items.
+ */
+export function createBatchStore(repository) {
+  const listeners = new Set();
+  // `batch` is undefined until it is loaded, and null when there is none.
+  let snapshot = {batch: undefined, notice: null};
+
+  function publish(changes) {
+    snapshot = {...snapshot, ...changes};
+    listeners.forEach(listener => listener());
+  }
+
+  return {
+    getSnapshot: () => snapshot,
+    getBatch: () => snapshot.batch,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async load() {
+      if (snapshot.batch === undefined) {
+        publish({batch: await repository.get()});
+      }
+      return snapshot.batch;
+    },
+
+    async start(plan) {
+      publish({batch: await repository.start(plan), notice: null});
+    },
+
+    /** Stores an `item`, changed `options` and a `savedTagChange` in one transaction. */
+    async save({item, options: changedOptions, savedTagChange}) {
+      const options = changedOptions && {
+        ...snapshot.batch.options,
+        ...changedOptions,
+      };
+      await repository.save({item, options, savedTagChange});
+      const {batch} = snapshot;
+      const items = [...batch.items];
+      if (item) {
+        items[item.index] = item;
+      }
+      publish({batch: {...batch, items, options: options ?? batch.options}});
+    },
+
+    async clear(options) {
+      await repository.clear(options);
+      publish({batch: null, notice: null});
+    },
+
+    setNotice: notice => publish({notice}),
+  };
+}
+
+/** Resolves to `task()`, a storage call made during a contact. */
+export async function accessStorage(task) {
+  try {
+    return await task();
+  } catch (cause) {
+    const message = `batch storage failed: ${cause.message}`;
+    throw createError('storageFailed', message, {cause});
+  }
+}

@@ -1,0 +1,54 @@
+import {ITEM_STATUS, getItemName, listItems} from '../../batch/model';
+import Notice from '../base/Notice';
+
+const MAX_NAME_COUNT = 3;
+
+function listNames(items) {
+  const names = items.slice(0, MAX_NAME_COUNT).map(getItemName).join('、');
+  return items.length > MAX_NAME_COUNT
+    ? `${names} 等 ${items.length} 个`
+    : names;
+}
+
+function describePasswordVersions({options}, doneItems) {
+  const lines = Array.from(
+    {length: options.passwordVersion + 1},
+    (_, version) => {
+      const items = doneItems.filter(item => item.passwordVersion === version);
+      return (
+        items.length > 0 && `第 ${version + 1} 个密码：${listNames(items)}`
+      );
+    },
+  );
+  return [
+    '这一批用了不止一个密码，下面的列表标出了每个标签用的是哪个。',
+    ...lines,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** What the user has to know about the passwords of the finished tags. */
+export default function BatchSummary({batch}) {
+  const doneItems = listItems(batch, ITEM_STATUS.DONE);
+  const unprotectedItems =
+    batch.mode === 'update'
+      ? doneItems.filter(({result}) => result === 'unprotected')
+      : [];
+  return (
+    <>
+      {batch.options.passwordVersion > 0 && (
+        <Notice
+          icon="key-outline"
+          text={describePasswordVersions(batch, doneItems)}
+        />
+      )}
+      {unprotectedItems.length > 0 && (
+        <Notice
+          icon="shield-off-outline"
+          text={`${listNames(unprotectedItems)} 的密码之前已被移除，现在没有保护。可以用“只改密码”重新设置。`}
+        />
+      )}
+    </>
+  );
+}

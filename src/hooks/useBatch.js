@@ -1,0 +1,14 @@
+import {useSyncExternalStore} from 'react';
+import useLoadedData from './useLoadedData';
+import useServices from './useServices';
+
+/**
+ * Returns the active `batch` and its last `notice`. `batch` is null when there
+ * is none, and undefined while it loads or after an `error`.
+ */
+export default function useBatch() {
+  const {batches} = useServices();
+  const {error, reload} = useLoadedData(batches.load);
+  const snapshot = useSyncExternalStore(batches.subscribe, batches.getSnapshot);
+  return {...snapshot, error, reload};
+}
