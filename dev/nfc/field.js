@@ -3,6 +3,8 @@ import {createTagSupply} from './tagSupply';
 
 // A tag that left during a command stays away longer than a reconnection waits.
 const RETURN_DELAY_MS = 2500;
+// Without it, an endless roll would never let the clock advance.
+const MIN_SWAP_DELAY_MS = 50;
 
 /**
  * Returns the space in front of the antenna, and the user who fills it. The
@@ -68,7 +70,7 @@ export function createField(device) {
     if (hasChanged('tagId') || hasChanged('tagFault')) {
       liftTag();
     } else if (hasVibrated && presentTag && supply.isSequence()) {
-      liftTag();
+      liftTag({returnDelayMs: MIN_SWAP_DELAY_MS});
     }
     previousSettings = settings;
     previousEvents = events;

@@ -9,6 +9,7 @@ function createWritePlan({records, values, passwordScope, shouldSaveTags}) {
       passwordAction: passwordScope ? 'set' : 'keep',
     },
     items: values.map(value => ({
+      name: value.slice(0, 40),
       records: fillRecords(records, value),
       passwordScope,
     })),

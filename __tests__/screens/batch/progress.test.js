@@ -152,6 +152,26 @@ describe('a write batch', () => {
     expectText('大厅 1 已写好');
   });
 
+  test.each([
+    ['结束这一批', '结束'],
+    ['放弃：大厅 1', '放弃'],
+  ])(
+    'keeps its progress when %s cannot be stored',
+    async (label, confirmLabel) => {
+      const phone = await interruptFirstSticker(2);
+      await pauseBatch(phone);
+      const batch = await phone.storage.batch.get();
+      phone.libraries.sqlite.failStatements(/batch_items/);
+      await tap(label);
+
+      await answerDialog(confirmLabel);
+
+      expectText('没能保存这次更改');
+      phone.libraries.sqlite.clearFailures();
+      expect(await phone.storage.batch.get()).toEqual(batch);
+    },
+  );
+
   test('warns when the screen is left during a write', async () => {
     const phone = await openWriteBatch(2);
     phone.simulator.presentTags(['sticker1']);

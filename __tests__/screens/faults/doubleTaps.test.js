@@ -8,6 +8,8 @@ import {
   enterText,
   tapInSuccession,
 } from '../../support/app';
+import {createWritePlan} from '../../support/batch';
+import {openStoredBatch} from '../../support/batchScreens';
 import {expectNoText, expectText} from '../../support/assertions';
 import {
   BATCH_DELAY_MS,
@@ -17,7 +19,6 @@ import {
   launchComposer,
   launchMemberApp,
   openTool,
-  startBatch,
   typeNewPassword,
 } from '../../support/writing';
 import {recordPasswords} from '../../support/writingDevice';
@@ -117,14 +118,11 @@ test('double taps through a batch write each tag once and return to the composer
 });
 
 test('a double tap on 继续写入 shows the batch as running', async () => {
-  const phone = await launchBatchSetup(2, {tagId: 'readOnly'});
-  await startBatch();
-  await tap('关闭');
-  phone.device.updateSettings({tagFault: 'noTag'});
+  await openStoredBatch(() => createWritePlan(2));
 
   await doubleTap('继续写入');
 
-  expectText('第 1 个，共 2 个');
+  expectText('下一个');
 });
 
 describe('a second tap 150 ms later, at the same position', () => {

@@ -3,6 +3,7 @@ import {Buffer} from 'buffer';
 import {createType2Tag} from '../../../dev/tags/type2Tag';
 import {DATABASE_NAME} from '../../../src/storage/database';
 import {advanceTime, tap, enterText} from '../../support/app';
+import {pauseBatch} from '../../support/batchScreens';
 import {expectText} from '../../support/assertions';
 import {
   LINK,
@@ -173,7 +174,7 @@ test('no tag password reaches the database, the settings or the log', async () =
   await enableBatchPassword();
   await tap('把每个标签加入“已保存”', 'switch');
   await startBatch();
-  await tap('关闭');
+  await pauseBatch(phone);
   await returnHome();
   await setPassword(SAMPLE_PASSWORD);
   await answerPasswordPrompt(NEW_PASSWORD);
