@@ -1,33 +1,12 @@
 import {hasUnfinishedChange, isInterruption} from '../nfc/attempt';
 import {getCapacityAdvice} from './capacityAdvice';
+import {describeIncompatibility} from './incompatibleReasons';
 import {OPERATIONS} from './nfcOperations';
 
-const INCOMPATIBLE_REASONS = {
-  unformatted:
-    '这个标签还没有格式化，iPhone 无法为它格式化。用安卓手机写入一次后即可使用。',
-  notNdef: '它可能是门禁卡、公交卡或银行卡。请换用 NTAG 等可写入的标签。',
-  protected:
-    '它有橙签不支持的保护。请用设置保护的那个应用先解除，或换一个标签。',
-  blank: '它还是空白的，锁定后就再也无法使用。请先写入内容。',
-  lockUnsupported: '这个标签不支持锁定。',
-  lockBitsFrozen: '其他应用冻结了它的锁定设置，它无法再被完整锁定。',
-  passwordUnsupported:
-    '这种芯片不支持密码。请换用 NTAG213、NTAG215、NTAG216 或它们的兼容芯片。',
-  tagLocked: '它已被锁定，内容无法再改动，也不能再设置密码。',
-  protectionIneffective:
-    '这种芯片设了密码仍能被改写，起不到保护作用。请换一个标签。',
-  readProtectionIneffective:
-    '这种芯片挡不住读取。请把保护范围改为“仅写入”，或换一个标签。',
-  noUid: '这个标签没有固定的序列号，批量操作无法区分它。',
-};
-
-const INCOMPATIBLE_TITLES = {
-  protected: '标签受到保护',
-  blank: '空白标签不能锁定',
-  tagLocked: '标签已锁定',
-  protectionIneffective: '密码没有起作用',
-  readProtectionIneffective: '密码没有起作用',
-};
+const INEFFECTIVE_PASSWORD_REASONS = [
+  'protectionIneffective',
+  'readProtectionIneffective',
+];
 
 const INTERRUPTED_ADVICE = {
   write: '标签内容可能不完整，请重新写入。',
@@ -36,6 +15,11 @@ const INTERRUPTED_ADVICE = {
   setPwd:
     '新密码可能已经生效；也可能仍是旧密码，或没有密码。请用同一个标签重试。',
   removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
+};
+
+const CONFIG_LOCKED_ADVICE = {
+  setPwd: '它的密码永远无法再设置或更换，请换一个标签。',
+  removePwd: '它的密码永远无法移除，但输入密码后仍可照常使用。',
 };
 
 const AVAILABILITY_FAILURES = {
@@ -51,6 +35,16 @@ const AVAILABILITY_FAILURES = {
   },
 };
 
+function describeRestoration({error, job}) {
+  if (job.operation === 'setPwd') {
+    return '标签已恢复原样。';
+  }
+  // A write that also sets a password restores only the previous protection.
+  return INEFFECTIVE_PASSWORD_REASONS.includes(error.reason)
+    ? '内容已写入，但新密码没有设上。'
+    : '已恢复原来的内容。';
+}
+
 /** Says what the last contact did to the tag. */
 function describeChange(state) {
   const {error, isTagChanged, job} = state;
@@ -61,9 +55,7 @@ function describeChange(state) {
     return INTERRUPTED_ADVICE[job.operation];
   }
   if (error.isRestored) {
-    return job.operation === 'setPwd'
-      ? '标签已恢复原样。'
-      : '已恢复原来的内容。';
+    return describeRestoration(state);
   }
   // Android learns a tag's capacity only by formatting it.
   return error.code === 'capacity'
@@ -78,7 +70,7 @@ const FAILURES = {
     // After a WRITE, readOnly means that the tag refused the first one.
     advice: state.isTagChanged
       ? '标签拒绝了写入，内容没有改动。它可能被锁定或有其他保护，请换一个标签。'
-      : `${describeChange(state)}它已被锁定，无法再修改，请换一个标签。`,
+      : `${describeChange(state)}它已被锁定或部分锁定，橙签无法改写，请换一个标签。`,
   }),
   capacity(state) {
     const {error, job} = state;
@@ -91,22 +83,31 @@ const FAILURES = {
         getCapacityAdvice(error, job.isDraft ? job.records : []),
     };
   },
-  incompatible: state => ({
-    icon: 'tag-off-outline',
-    title: INCOMPATIBLE_TITLES[state.error.reason] ?? '标签不兼容',
-    advice:
-      describeChange(state) +
-      (INCOMPATIBLE_REASONS[state.error.reason] ?? '请换一个标签。'),
-  }),
+  incompatible(state) {
+    const failure = describeIncompatibility(state);
+    return {...failure, advice: describeChange(state) + failure.advice};
+  },
   malformed: state => ({
     icon: 'file-alert-outline',
     title: '标签内容已损坏',
-    advice: `${describeChange(state)}请先擦除或重新写入。`,
+    advice:
+      describeChange(state) +
+      (state.error.tagState?.writable === false
+        ? '它是只读的，无法修复，请换一个标签。'
+        : '请先擦除或重新写入。'),
   }),
   configLocked: state => ({
     icon: 'cog-off-outline',
-    title: '密码设置已被冻结',
-    advice: `${describeChange(state)}这个标签的设置已被永久冻结，密码无法再设置或移除。`,
+    title: '标签的设置已被冻结',
+    advice:
+      describeChange(state) +
+      (CONFIG_LOCKED_ADVICE[state.job.operation] ??
+        '这次操作要改动已被永久冻结的设置，请换一个标签。'),
+  }),
+  factoryPassword: state => ({
+    icon: 'key-remove',
+    title: '不能使用出厂密码',
+    advice: `${describeChange(state)}FFFFFFFF 谁都能打开，请换一个密码。`,
   }),
   contentChanged: () => ({
     icon: 'file-replace-outline',
@@ -125,10 +126,10 @@ const FAILURES = {
     title: '核对不一致',
     advice: `读回来的结果和预期不同。${describeChange(state)}如果仍然失败，标签可能已损坏。`,
   }),
-  uidMismatch: () => ({
+  uidMismatch: ({job}) => ({
     icon: 'swap-horizontal',
     title: '不是同一个标签',
-    advice: '这个标签没有改动。请靠近刚才的那个标签再试。',
+    advice: `这个标签没有改动。请换成${job.tagName ? `“${job.tagName}”` : '原来那个标签'}再试。`,
   }),
   passwordRequired: state => ({
     icon: 'key-outline',
@@ -139,7 +140,7 @@ const FAILURES = {
   authFailed: state => ({
     icon: 'key-alert-outline',
     title: '密码没有通过',
-    advice: `${describeChange(state)}可能是密码错误，也可能是标签刚好没贴稳。有些标签输错多次会永久拒绝密码，请核对后再试。`,
+    advice: `${describeChange(state)}可能是密码错误，也可能是标签刚好没贴稳。有些标签输错多次会永久拒绝密码，请确认密码和它的格式后再试。`,
   }),
   readerFailed: () => ({
     icon: 'cellphone-remove',

@@ -56,6 +56,13 @@ export function getLogLabel({result, errorCode}) {
   return LOG_ERROR_LABELS[errorCode] ?? LOG_RESULT_LABELS[result];
 }
 
+function describeExpectedTag({tagName, isUndo}) {
+  if (tagName) {
+    return `“${tagName}”`;
+  }
+  return isUndo ? '刚才的标签' : '标签';
+}
+
 export function describeStep(job, step) {
   const {label, verb} = OPERATIONS[job.operation];
   if (step === NFC_STEP.STARTING) {
@@ -65,7 +72,7 @@ export function describeStep(job, step) {
     return (
       job.waitingMessage ?? {
         title: `准备${job.isUndo ? '撤销' : label}`,
-        description: `请将手机顶部靠近${job.isUndo ? '刚才的' : ''}标签`,
+        description: `请将手机顶部靠近${describeExpectedTag(job)}`,
       }
     );
   }
@@ -88,13 +95,15 @@ export function describeSuccess({job, result, change}) {
   if (!change && unchangedTitle) {
     return {title: unchangedTitle, description: '标签没有改动。'};
   }
-  const {usedBytes, passwordScope} = result.tagState;
+  const {usedBytes, writable, passwordScope} = result.tagState;
   const descriptions = {
     write: `已核对无误，共 ${job.records?.length} 条记录、${usedBytes} 字节。`,
     erase: '已核对无误，标签现在是空的。',
-    lock: '标签已变为只读，内容仍可正常读取。',
+    lock: `标签已变为只读，${passwordScope === 'wholeTag' ? '读取仍需要密码' : '内容仍可正常读取'}。`,
     setPwd: `现在${PASSWORD_SCOPE_LABELS[passwordScope]}。橙签不保存密码，请自己记好。`,
-    removePwd: '已核对无误，读写都不再需要密码。',
+    removePwd: writable
+      ? '已核对无误，读写都不再需要密码。'
+      : '已核对无误，读取不再需要密码。标签仍是只读的。',
   };
   return {title: successTitle, description: descriptions[job.operation]};
 }

@@ -11,6 +11,14 @@ import {
 } from '../nfc/jobs';
 
 const NTAG_CHIPS = ['NTAG213', 'NTAG215', 'NTAG216'];
+const PASSWORD_CHIPS = [
+  ...NTAG_CHIPS,
+  'NTAG213F / 213C / 213TT',
+  'NTAG216F',
+  '飞聚 213 / 215',
+  '复旦 FM11NT021',
+];
+const COMMON_CHIPS = [...NTAG_CHIPS, '飞聚、复旦等兼容芯片', 'Ultralight'];
 
 const createBenefit = text => ({
   icon: 'check-circle-outline',
@@ -47,7 +55,7 @@ const LOCK_DIALOGS = [
 
 /**
  * The tools, by OperationLog `op`. Besides its wording, each has
- * `start(attempt, {expectedUid, password, scope})`, and may have:
+ * `createJob({expectedUid, password, scope})`, and may have:
  * - `acknowledgement`: a checkbox that its Warning requires
  * - `dialogs`: confirmations that follow the Warning
  * - `passwordFields`: the form that follows the Warning and supplies `password` and `scope`
@@ -69,10 +77,10 @@ export const TOOLS = {
       createRisk('关闭完成提示后就无法撤销'),
       createTip('已锁定的标签无法擦除'),
     ],
-    supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可写入的标签'],
+    supportedTags: [...COMMON_CHIPS, '其他可写入的标签'],
+    supportNote: '门禁卡、公交卡等存有其他数据的卡不会被改动。',
     isDestructive: true,
-    start: (attempt, {expectedUid}) =>
-      attempt.startJob(createEraseJob({expectedUid})),
+    createJob: createEraseJob,
   },
   lock: {
     title: '锁定标签',
@@ -87,16 +95,16 @@ export const TOOLS = {
     },
     points: [
       createBenefit('标签仍可正常读取'),
-      createRisk('无法解锁，也无法再写入'),
+      createRisk('无法解锁，无法再写入，也不能再加密码'),
       createTip('只想防止他人改动？密码保护可以随时移除'),
     ],
-    supportedTags: [...NTAG_CHIPS, 'Ultralight', '其他可锁定的标签'],
+    supportedTags: [...COMMON_CHIPS, '其他可锁定的标签'],
+    supportNote: '空白或内容损坏的标签不会被锁定。锁到一半的标签会接着锁完。',
     isDestructive: true,
     acknowledgement: '我已了解锁定后无法恢复',
     dialogs: LOCK_DIALOGS,
     alternative: {label: '改用密码保护', operation: 'setPwd'},
-    start: (attempt, {expectedUid}) =>
-      attempt.startJob(createLockJob({expectedUid})),
+    createJob: createLockJob,
   },
   setPwd: {
     title: '设置密码',
@@ -113,11 +121,13 @@ export const TOOLS = {
       createRisk('没有密码，就无法再修改这个标签'),
       createTip('标签已有密码时，会先请你输入旧密码'),
     ],
-    supportedTags: NTAG_CHIPS,
+    supportedTags: PASSWORD_CHIPS,
+    supportNote:
+      '设置后会核对保护是否生效，没有生效就恢复原样。已锁定的标签不能再加密码。',
     passwordFields: [...NEW_PASSWORD_FIELDS, SCOPE_FIELD],
     passwordNotice: '请把密码记在安全的地方。橙签不保存密码，忘记后无法找回。',
-    start: (attempt, {expectedUid, password, scope}) =>
-      attempt.startJob(createSetPasswordJob(password, scope, {expectedUid})),
+    createJob: ({expectedUid, password, scope}) =>
+      createSetPasswordJob(password, scope, {expectedUid}),
   },
   removePwd: {
     title: '移除密码',
@@ -132,11 +142,12 @@ export const TOOLS = {
     points: [
       createBenefit('标签上的内容保持不变'),
       createRisk('有些标签输错多次会永久拒绝密码'),
+      createRisk('已锁定的标签仍是只读的，而且不能再加密码'),
     ],
-    supportedTags: NTAG_CHIPS,
+    supportedTags: PASSWORD_CHIPS,
+    supportNote: '在 NFC Tools 里设置的密码也可以移除。',
     passwordFields: CURRENT_PASSWORD_FIELDS,
     passwordNotice: '橙签只会尝试你输入的这一个密码，也不会保存它。',
-    start: (attempt, {expectedUid, password}) =>
-      attempt.startJob(createRemovePasswordJob({expectedUid}), {password}),
+    createJob: createRemovePasswordJob,
   },
 };

@@ -18,6 +18,7 @@ import {assertNdef} from './tagState';
  *   of several tags, and resolves to one Outcome. Its result has a `message` to show.
  * @property {boolean} [isFree] It only reads, so it needs no membership.
  * @property {string | null} [expectedUid] The only tag that it accepts.
+ * @property {string} [tagName] What the sheets call that tag.
  * @property {boolean} [isSingleTag] Its confirmation covers the first tag found and no other.
  * @property {Uint8Array} [newPassword] The password that it sets.
  * @property {boolean} [isUndo]

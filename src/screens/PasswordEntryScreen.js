@@ -4,40 +4,34 @@ import AppCard from '../components/base/AppCard';
 import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
 import FormFields from '../components/form/FormFields';
-import NfcSheet from '../components/nfc/NfcSheet';
-import {TOOLS} from '../constants/tools';
-import useAttempt from '../hooks/useAttempt';
+import TargetTagCard from '../components/tools/TargetTagCard';
+import ToolSheet from '../components/tools/ToolSheet';
 import useFieldsForm from '../hooks/useFieldsForm';
 import usePasswordFields from '../hooks/usePasswordFields';
+import useTool from '../hooks/useTool';
 
-export default function PasswordEntryScreen({navigation, route}) {
-  const {operation, expectedUid} = route.params;
-  const {title, passwordFields, passwordNotice, start} = TOOLS[operation];
-  const {fields, getPassword} = usePasswordFields(passwordFields);
-  const {control, handleSubmit} = useFieldsForm(fields);
-  const attempt = useAttempt({onSuccessClose: navigation.goBack});
+/** Its params are the ToolParams of src/hooks/useTool.js. */
+export default function PasswordEntryScreen({route}) {
+  const {expectedUid, tagName, scope} = route.params;
+  const {tool, attempt, startTool} = useTool(route.params);
+  const {fields, getPassword} = usePasswordFields(tool.passwordFields);
+  const {control, handleSubmit} = useFieldsForm(fields, scope && {scope});
 
-  const startTool = values =>
-    start(attempt, {
-      expectedUid,
-      password: getPassword(values),
-      scope: values.scope,
-    });
+  const submitForm = handleSubmit(values =>
+    startTool({password: getPassword(values), scope: values.scope}),
+  );
 
   return (
     <ScreenLayout
       footer={
-        <AppButton
-          label={title}
-          icon="nfc-variant"
-          onPress={handleSubmit(startTool)}
-        />
+        <AppButton label={tool.title} icon="nfc-variant" onPress={submitForm} />
       }>
+      <TargetTagCard expectedUid={expectedUid} tagName={tagName} />
       <AppCard contentStyle={styles.form}>
         <FormFields control={control} fields={fields} />
       </AppCard>
-      <Notice text={passwordNotice} />
-      <NfcSheet attempt={attempt} />
+      <Notice text={tool.passwordNotice} />
+      <ToolSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

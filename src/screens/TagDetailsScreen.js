@@ -10,8 +10,9 @@ import RecordField from '../components/tag/RecordField';
 import {RECORD_KINDS} from '../constants/recordKinds';
 import {
   PASSWORD_SCOPE_LABELS,
-  TAG_TYPE_LABELS,
   formatUid,
+  getChipLabel,
+  getLockChip,
 } from '../constants/tagLabels';
 import useScanAttempt from '../hooks/useScanAttempt';
 import {createReadJob} from '../nfc/jobs';
@@ -28,9 +29,23 @@ const TNF_NAMES = [
   '保留',
 ];
 
-function getTagFields({snapshot, problem}) {
+const PROBLEM_LABELS = {
+  unformatted: '未格式化',
+  notNdef: '不是 NDEF 格式',
+  protected: '受到保护，橙签无法解除',
+};
+
+// Every Type 2 chip that is not identified has the type `ultralight`.
+function describeChip(snapshot) {
+  const isUnidentified =
+    snapshot.tagType === 'ultralight' && !snapshot.chipName;
+  return isUnidentified ? 'Ultralight 或兼容芯片' : getChipLabel(snapshot);
+}
+
+/** A saved tag has no `problem` and no `isPasswordSupported`. */
+function getTagFields({snapshot, problem, isPasswordSupported}) {
   const identityFields = [
-    {label: '芯片', value: TAG_TYPE_LABELS[snapshot.tagType]},
+    {label: '芯片', value: describeChip(snapshot)},
     {
       label: 'UID',
       value: snapshot.uid ? formatUid(snapshot.uid) : '无',
@@ -38,18 +53,22 @@ function getTagFields({snapshot, problem}) {
     },
   ];
   if (problem && problem !== 'damaged') {
-    return identityFields;
+    return [...identityFields, {label: '内容', value: PROBLEM_LABELS[problem]}];
   }
   const usedSize = problem ? '未知' : snapshot.usedBytes;
   return [
     ...identityFields,
     {label: '容量', value: `${usedSize} / ${snapshot.capacityBytes} 字节`},
-    {label: '锁定', value: snapshot.locked ? '已锁定' : '未锁定'},
+    {label: '锁定', value: getLockChip(snapshot)?.label ?? '未锁定'},
     {
       label: '密码',
       value: PASSWORD_SCOPE_LABELS[snapshot.passwordScope] ?? '无密码',
     },
-  ];
+    isPasswordSupported !== undefined && {
+      label: '密码功能',
+      value: isPasswordSupported ? '支持' : '不支持设置和移除',
+    },
+  ].filter(Boolean);
 }
 
 function getRecordFields({rawTnf, rawType, rawId, rawPayload}) {
@@ -73,10 +92,10 @@ function renderFields(fields) {
 }
 
 export default function TagDetailsScreen({navigation, route}) {
-  const {scan} = route.params;
+  const {scan, isFullRead} = route.params;
   const {snapshot, pages, pageCount} = scan;
   const attempt = useScanAttempt(fullScan =>
-    navigation.setParams({scan: fullScan}),
+    navigation.setParams({scan: fullScan, isFullRead: true}),
   );
   const readAllPages = () =>
     attempt.startJob(
@@ -86,6 +105,7 @@ export default function TagDetailsScreen({navigation, route}) {
   return (
     <ScreenLayout
       footer={
+        !isFullRead &&
         pages?.length < pageCount && (
           <AppButton
             label="读取全部页面"
@@ -106,7 +126,11 @@ export default function TagDetailsScreen({navigation, route}) {
       {pages && (
         <>
           <SectionLabel>存储页（每页 4 字节，十六进制）</SectionLabel>
-          <PageMap pages={pages} pageCount={pageCount} />
+          <PageMap
+            pages={pages}
+            pageCount={pageCount}
+            isFullRead={isFullRead}
+          />
         </>
       )}
       <NfcSheet attempt={attempt} />

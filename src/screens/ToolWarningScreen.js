@@ -9,20 +9,19 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import StatusChip from '../components/base/StatusChip';
 import StatusMessage from '../components/base/StatusMessage';
 import Checkbox from '../components/form/Checkbox';
-import NfcSheet from '../components/nfc/NfcSheet';
+import TargetTagCard from '../components/tools/TargetTagCard';
+import ToolSheet from '../components/tools/ToolSheet';
 import {ROUTES} from '../constants/routes';
-import {TOOLS} from '../constants/tools';
 import useDialog from '../hooks/useDialog';
 import useMemberGate from '../hooks/useMemberGate';
-import useAttempt from '../hooks/useAttempt';
+import useTool from '../hooks/useTool';
 
-/** With `expectedUid` in its params, the tool accepts only that tag. */
+/** Its params are the ToolParams of src/hooks/useTool.js. */
 export default function ToolWarningScreen({navigation, route}) {
-  const {operation, expectedUid} = route.params;
-  const tool = TOOLS[operation];
-  const {icon, warning, points, supportedTags} = tool;
+  const {expectedUid, tagName} = route.params;
+  const {tool, attempt, startTool} = useTool(route.params);
+  const {icon, warning, points, supportedTags, supportNote} = tool;
   const {acknowledgement, alternative, dialogs = []} = tool;
-  const attempt = useAttempt({onSuccessClose: navigation.goBack});
   const runAsMember = useMemberGate();
   const showDialog = useDialog();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
@@ -34,9 +33,9 @@ export default function ToolWarningScreen({navigation, route}) {
       }
     }
     if (tool.passwordFields) {
-      navigation.replace(ROUTES.passwordEntry, {operation, expectedUid});
+      navigation.replace(ROUTES.passwordEntry, route.params);
     } else {
-      tool.start(attempt, {expectedUid});
+      startTool();
     }
   }
 
@@ -64,6 +63,7 @@ export default function ToolWarningScreen({navigation, route}) {
         </>
       }>
       <StatusMessage icon={icon} {...warning} />
+      <TargetTagCard expectedUid={expectedUid} tagName={tagName} />
       <AppCard>
         {points.map(point => (
           <IconLine key={point.text} {...point} />
@@ -86,8 +86,9 @@ export default function ToolWarningScreen({navigation, route}) {
             <StatusChip key={label} label={label} />
           ))}
         </Row>
+        <AppText variant="caption">{supportNote}</AppText>
       </AppCard>
-      <NfcSheet attempt={attempt} />
+      <ToolSheet attempt={attempt} />
     </ScreenLayout>
   );
 }

@@ -8,7 +8,7 @@ import {TOOLS} from '../constants/tools';
 export default function ToolsScreen({navigation}) {
   return (
     <ScreenLayout>
-      <SectionLabel>每项操作都会先说明风险，完成后回读确认</SectionLabel>
+      <SectionLabel>每项操作都会先说明风险，完成后自动核对</SectionLabel>
       <ListCard>
         {Object.entries(TOOLS).map(([operation, tool]) => (
           <ListRow

@@ -22,6 +22,32 @@ test('shows the chip, lock state and protection', async () => {
   ['NTAG213', '未锁定', '写入需密码'].forEach(expectText);
 });
 
+test.each([
+  ['ntag213f', 'NTAG213F', '支持'],
+  ['fudan', '复旦 FM11NT021', '支持'],
+  ['ntag212', 'NTAG212', '不支持设置和移除'],
+  ['clone', 'Ultralight 或兼容芯片', '不支持设置和移除'],
+])('names the %s chip and its password support', async (tagId, ...texts) => {
+  await openDetails(tagId);
+
+  texts.forEach(expectText);
+});
+
+test('describes an unsupported protection as protection', async () => {
+  await openDetails('unsupportedProtected');
+
+  expectText('受到保护，橙签无法解除');
+});
+
+test('offers no second full read of pages that the tag refuses', async () => {
+  await openDetails('unsupportedProtected');
+
+  await tap('读取全部页面');
+
+  expectText('读不出');
+  expectNoButton('读取全部页面');
+});
+
 test('shows the raw fields of a record', async () => {
   await openDetails('url');
 

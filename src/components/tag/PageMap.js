@@ -17,23 +17,25 @@ const ROLES = {
   other: {label: '其他'},
 };
 
-function formatPageIndex(index) {
-  return formatHex([index]);
+function formatPageRange(firstIndex, lastIndex) {
+  const indexes =
+    firstIndex === lastIndex ? [firstIndex] : [firstIndex, lastIndex];
+  return formatHex(indexes, '–');
 }
 
 /** Returns one row for each page that was read and one for each unread range. */
-function createRows(pages, pageCount) {
+function createRows(pages, pageCount, unreadLabel) {
   const rows = [];
   let nextIndex = 0;
   for (const page of [...pages, {index: pageCount}]) {
     if (page.index > nextIndex) {
-      const range = `${formatPageIndex(nextIndex)}–${formatPageIndex(page.index - 1)}`;
-      rows.push({address: range, bytes: '', label: '未读取'});
+      const address = formatPageRange(nextIndex, page.index - 1);
+      rows.push({address, bytes: '', label: unreadLabel});
     }
     if (page.hex) {
       const bytes = formatHex(parseHex(page.hex), ' ');
       rows.push({
-        address: formatPageIndex(page.index),
+        address: formatHex([page.index]),
         bytes,
         ...ROLES[page.role],
       });
@@ -43,10 +45,12 @@ function createRows(pages, pageCount) {
   return rows;
 }
 
-export default function PageMap({pages, pageCount}) {
+/** After a full read, a page that is missing was refused by the tag. */
+export default function PageMap({pages, pageCount, isFullRead}) {
+  const rows = createRows(pages, pageCount, isFullRead ? '读不出' : '未读取');
   return (
     <AppCard contentStyle={styles.content}>
-      {createRows(pages, pageCount).map(({address, bytes, label, color}) => (
+      {rows.map(({address, bytes, label, color}) => (
         <Row key={address} accessible>
           <AppText variant="code">{address}</AppText>
           <AppText variant="code" color={color} style={styles.bytes}>
