@@ -11,6 +11,8 @@ export const ROUTES = {
   recordTypePicker: 'recordTypePicker',
   recordEditor: 'recordEditor',
   batchSetup: 'batchSetup',
+  batchTable: 'batchTable',
+  batchCounter: 'batchCounter',
   batchProgress: 'batchProgress',
   inspectionItem: 'inspectionItem',
   tools: 'tools',
@@ -25,4 +27,8 @@ export const ROUTES = {
 };
 
 /** Starting a batch removes these from the stack, with the passwords typed in them. */
-export const BATCH_SETUP_ROUTES = [ROUTES.batchSetup];
+export const BATCH_SETUP_ROUTES = [
+  ROUTES.batchSetup,
+  ROUTES.batchTable,
+  ROUTES.batchCounter,
+];
