@@ -12,7 +12,6 @@ import {
   shareWorkbook,
 } from './files';
 import {openRecord} from './links';
-import {guardAction} from './promises';
 import {openAppSettings, openSubscriptionSettings} from './settings';
 import {joinWifi, openWifiSettings} from './wifi';
 
@@ -32,8 +31,9 @@ function keepScreenAwake(keepAwake) {
  */
 export function createActions(libraries) {
   const {clipboard, haptics, keepAwake} = libraries;
-  const bindAction = (action, failureOutcome = 'failed') =>
-    guardAction(argument => action(libraries, argument), failureOutcome);
+  function bindAction(action, failureOutcome = 'failed') {
+    return argument => action(libraries, argument).catch(() => failureOutcome);
+  }
 
   return {
     /** 'opened', 'noHandler' or 'blocked'. */
@@ -63,7 +63,7 @@ export function createActions(libraries) {
     /** 'opened' or 'failed'. */
     openSubscriptionSettings: bindAction(openSubscriptionSettings),
     /** The clipboard's text; '' if it has none or the user refuses access. */
-    readClipboard: guardAction(() => clipboard.getString(), ''),
+    readClipboard: bindAction(() => clipboard.getString(), ''),
     copyText: text => clipboard.setString(text),
     // The library's notificationSuccess is two pulses and notificationError three.
     signalSuccess: () => haptics.trigger('impactMedium'),

@@ -12,7 +12,6 @@ import {showErrorToast, showSuccessToast} from '../actions/toast';
 import QrImage from '../components/tag/QrImage';
 import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';
-import useExclusiveTask from '../hooks/useExclusiveTask';
 import usePermissionGuidance from '../hooks/usePermissionGuidance';
 import useServices from '../hooks/useServices';
 import {MAX_QR_BYTES, getQrText} from '../ndef';
@@ -24,7 +23,6 @@ export default function QrCodeScreen({route}) {
   const {actions} = useServices();
   const copyText = useCopyAction();
   const showPermissionGuidance = usePermissionGuidance();
-  const {runTask} = useExclusiveTask();
   const imageRef = useRef(null);
   const {icon, color, qrCaption} = RECORD_KINDS[record.kind];
   const {auth, password} = record.data;
@@ -69,12 +67,12 @@ export default function QrCodeScreen({route}) {
           secondary={{
             label: '保存图片',
             icon: 'tray-arrow-down',
-            onPress: () => runTask(saveImage),
+            onPress: saveImage,
           }}
           primary={{
             label: '分享',
             icon: 'share-variant-outline',
-            onPress: () => runTask(shareImage),
+            onPress: shareImage,
           }}
         />
       }>

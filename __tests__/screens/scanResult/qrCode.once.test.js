@@ -24,10 +24,10 @@ test('Share opens the share sheet once with a PNG, even on a double tap', async 
   ]);
 });
 
-test('Save image adds it to the photo library', async () => {
+test('Save image adds it to the photo library once, even on a double tap', async () => {
   const phone = await openQrCode('url');
 
-  await tap('保存图片');
+  await doubleTap('保存图片');
 
   expect(phone.getEvents('savedImage')).toHaveLength(1);
   expectText('已保存到相册');
