@@ -3,6 +3,9 @@ const fs = require('fs');
 const path = require('path');
 
 const PORT = Number(process.env.E2E_PORT ?? 8099);
+// React's development build makes a long flow more than twice as slow. Uncaught
+// errors fail a flow with either bundle, and React's warnings only with this one.
+const IS_DEVELOPMENT_BUNDLE = process.env.E2E_BUNDLE === 'development';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
@@ -33,7 +36,8 @@ module.exports = defineConfig({
   timeout: 180000,
   expect: {timeout: 15000},
   fullyParallel: true,
-  workers: 2,
+  // A flow spends much of its time waiting for the simulated phone.
+  workers: '150%',
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,
@@ -51,7 +55,7 @@ module.exports = defineConfig({
     createScreenshotProject('largeText', {textScale: 2}),
   ],
   webServer: {
-    command: `npm run dev -- --port ${PORT}`,
+    command: `npm run dev -- --port ${PORT} ${IS_DEVELOPMENT_BUNDLE ? '' : '--no-dev'}`,
     // With CI set, Metro does not reload the page when a file changes.
     env: {BROWSER: 'none', CI: '1'},
     port: PORT,

@@ -1,4 +1,4 @@
-import {useState, useSyncExternalStore} from 'react';
+import {memo, useState, useSyncExternalStore} from 'react';
 import {Platform, StyleSheet, View, useWindowDimensions} from 'react-native';
 import {initialWindowMetrics} from 'react-native-safe-area-context';
 import App from '../../App';
@@ -11,6 +11,8 @@ const MIN_WIDE_WINDOW_WIDTH = 1140;
 const MAX_PHONE_WINDOW_WIDTH = 500;
 // A browser can scroll a 'hidden' overflow to the sheets positioned off screen.
 const CLIPPED_OVERFLOW = Platform.select({web: 'clip', default: 'hidden'});
+// A change of the device's settings must not render the app again.
+const MemoizedApp = memo(App);
 
 /** The app at phone size, centred, with the control panel to its right. */
 export default function PreviewLayout({phone, libraries, onRestart}) {
@@ -33,7 +35,7 @@ export default function PreviewLayout({phone, libraries, onRestart}) {
             ? [styles.framedPhone, {width, height}]
             : StyleSheet.absoluteFill
         }>
-        {libraries && <App libraries={libraries} />}
+        {libraries && <MemoizedApp libraries={libraries} />}
         <SystemNfcSheet
           sheet={settings.systemSheet}
           onCancel={standIns.nfcLibrary.simulator.cancelSystemSheet}
