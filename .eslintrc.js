@@ -16,6 +16,10 @@ const UNGUARDED_CONTROL = {
     'ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name=/^(Button|IconButton|Pressable|Touchable.*)$/]',
   message: 'Use a control of src/components/base, which ignores a double tap.',
 };
+const PLATFORM_BRANCH = {
+  selector: 'ImportSpecifier[imported.name=/^(IS_IOS|Platform)$/]',
+  message: 'A *.once.test.js suite never runs as Android.',
+};
 
 /** Returns an override that forbids `files` to import `directories` or dev/. */
 function restrictImports(files, directories, packageNames = []) {
@@ -72,6 +76,10 @@ module.exports = {
       rules: {'no-restricted-syntax': ['error', FONT_SIZE_LITERAL]},
     },
     {files: ['__tests__/**'], env: {jest: true}},
+    {
+      files: ['*.once.test.js'],
+      rules: {'no-restricted-syntax': ['error', PLATFORM_BRANCH]},
+    },
     {files: ['bench/**', 'e2e/**', 'scripts/**'], env: {node: true}},
     {files: ['e2e/**'], rules: {'jest/valid-expect': 'off'}},
   ],

@@ -52,7 +52,7 @@ export async function createPhone(settings) {
     /** A second connection to the app's database, to arrange and inspect it. */
     storage,
     simulator: libraries.nfcLibrary.simulator,
-    /** Returns the details of each event of `eventType` that left the app. */
+    /** Returns the details of each recorded device event of `eventType`. */
     getEvents: eventType =>
       device.events
         .filter(event => event.type === eventType)
@@ -153,7 +153,7 @@ export async function swipeLeft(name) {
   await advanceTime();
 }
 
-/** Types into the field with `label` and leaves it. */
+/** Sets the text of the field with `label`, then blurs it. */
 export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');

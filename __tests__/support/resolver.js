@@ -1,6 +1,6 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
-// As Metro does. The prebuilt CommonJS files hide their worklets from Babel.
+// Resolves as Metro does. Babel detects no worklets in the CommonJS build.
 function selectSourceEntry(manifest, directory) {
   return directory.includes('react-native-gesture-handler')
     ? {...manifest, main: manifest['react-native'] ?? manifest.main}

@@ -7,13 +7,13 @@ const ERROR_CODE = 'ERR_INTERNAL_SQLITE_ERROR';
 function createConnection(database, onStatement) {
   let isClosed = false;
 
-  function execute(source, run) {
+  function executeStatement(source, runStatement) {
     if (isClosed) {
       throw createError('ERR_ACCESS_CLOSED_RESOURCE', 'connection is closed');
     }
     onStatement(source);
     try {
-      return run();
+      return runStatement();
     } catch (error) {
       throw createError(ERROR_CODE, error.message);
     }
@@ -40,10 +40,10 @@ function createConnection(database, onStatement) {
 
   const connection = {
     async execAsync(source) {
-      execute(source, () => database.exec(source));
+      executeStatement(source, () => database.exec(source));
     },
     async getAllAsync(source, ...params) {
-      return execute(source, () => selectRows(source, params));
+      return executeStatement(source, () => selectRows(source, params));
     },
     async getFirstAsync(source, ...params) {
       return (await connection.getAllAsync(source, ...params))[0] ?? null;

@@ -51,7 +51,7 @@ class Phone {
     return this.panel.getByRole('button', {name}).click();
   }
 
-  /** Returns the panel's log lines for what left the app. */
+  /** Returns the panel's log lines for the device events of `type`. */
   getEvents(type) {
     return this.panel.getByTestId(`event-${type}`);
   }
@@ -88,7 +88,7 @@ class Phone {
     return this.tapControl(this.getControl(role, name).first());
   }
 
-  /** Clicks `locator`, late enough not to make a double tap of the last one. */
+  /** Clicks `locator`, at least DOUBLE_TAP_TIMEOUT_MS after the last click. */
   async tapControl(locator) {
     this.tapCount += 1;
     await this.page.waitForTimeout(Math.max(0, this.nextTapTime - Date.now()));
@@ -96,7 +96,7 @@ class Phone {
     this.nextTapTime = Date.now() + DOUBLE_TAP_TIMEOUT_MS;
   }
 
-  /** Counts one tap, on the field. */
+  /** Adds 1 to `tapCount`, for focusing the field. */
   async enterText(label, text) {
     this.tapCount += 1;
     await this.page

@@ -7,7 +7,7 @@ function decodeQrCode(pngBytes) {
   return jsQR(new Uint8ClampedArray(data), width, height)?.data;
 }
 
-/** Resolves to the text that a camera would read off the QR screen. */
+/** Resolves to the text decoded from a screenshot of the QR image. */
 async function readQrCode(phone) {
   return decodeQrCode(await phone.getControl('img', '二维码图片').screenshot());
 }

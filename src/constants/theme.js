@@ -13,8 +13,8 @@ export const RADIUS = {
   sheet: 30,
   pill: 999,
 };
-// Larger text leaves no room above a pinned footer, and truncates the one-line
-// label of a Paper button.
+// At a larger scale a pinned footer fills the screen, and the one-line label of
+// a Paper button is truncated.
 export const MAX_FONT_SCALE = {text: 2, button: 1.4};
 export const BRAND_GRADIENT = ['#F58340', '#D9500B'];
 

@@ -1,6 +1,6 @@
 import useDialog from './useDialog';
 
-/** Returns a function that asks a yes-or-no question and resolves to true on yes. */
+/** Returns `confirmAction(options)`, which resolves to true if the user confirms. */
 export default function useConfirmation() {
   const showDialog = useDialog();
   return ({confirmLabel, cancelLabel = '取消', isDestructive, ...texts}) =>

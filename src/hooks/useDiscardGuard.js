@@ -3,8 +3,8 @@ import {useRef} from 'react';
 import useConfirmation from './useConfirmation';
 
 /**
- * Asks before the screen is left while `isDirty`. Returns a function that
- * lifts the guard, for leaving after a save.
+ * Requires a confirmation to leave the screen while `isDirty`. Returns
+ * `allowExit`, which disables the guard after a save.
  */
 export default function useDiscardGuard(isDirty) {
   const navigation = useNavigation();

@@ -8,15 +8,19 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
 export const LastPressContext = createContext(null);
 
 // `timeStamp` is the time of the touch, even when a slow render delays its event.
-function toPress({timeStamp = Date.now(), nativeEvent} = {}) {
+function createPress({timeStamp = Date.now(), nativeEvent} = {}) {
   return {timeStamp, x: nativeEvent?.pageX, y: nativeEvent?.pageY};
 }
 
-function isDoubleTap(first, second) {
+function isDoubleTap(firstPress, secondPress) {
   // NaN for a screen reader's press, which has no position.
-  const distance = Math.hypot(second.x - first.x, second.y - first.y);
+  const distance = Math.hypot(
+    secondPress.x - firstPress.x,
+    secondPress.y - firstPress.y,
+  );
   return (
-    Math.abs(second.timeStamp - first.timeStamp) < DOUBLE_TAP_TIMEOUT_MS &&
+    Math.abs(secondPress.timeStamp - firstPress.timeStamp) <
+      DOUBLE_TAP_TIMEOUT_MS &&
     (Number.isNaN(distance) || distance < MIN_TOUCH_SIZE)
   );
 }
@@ -42,7 +46,7 @@ export default function useGuardedPress(onPress, {label, isToggle} = {}) {
   }
 
   return function handlePress(event) {
-    const press = toPress(event);
+    const press = createPress(event);
     if (lastPressRef.current && isDoubleTap(lastPressRef.current, press)) {
       return;
     }

@@ -8,16 +8,16 @@ import {useCallback, useRef, useState} from 'react';
  */
 export default function useLoadedData(loadData) {
   const [state, setState] = useState({});
-  const latestRequestRef = useRef(0);
+  const latestRequestIdRef = useRef(0);
 
   const reload = useCallback(async () => {
-    const request = ++latestRequestRef.current;
+    const requestId = ++latestRequestIdRef.current;
     setState(({data}) => ({data}));
     const nextState = await loadData().then(
       data => ({data}),
       error => ({error}),
     );
-    if (request === latestRequestRef.current) {
+    if (requestId === latestRequestIdRef.current) {
       setState(nextState);
     }
     return nextState.data;

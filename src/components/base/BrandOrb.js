@@ -14,7 +14,7 @@ const [LIGHT_ORANGE, DARK_ORANGE] = BRAND_GRADIENT;
 
 /**
  * The orange disc inside its rings, with `children` on top. Reanimated skips
- * the pulse when the system asks for reduced motion.
+ * the pulse when reduced motion is enabled.
  */
 export default function BrandOrb({size, isPulsing = false, children}) {
   const gradientId = useId();

@@ -1,7 +1,7 @@
 import {createContext, useCallback, useEffect, useRef} from 'react';
 import {Keyboard, ScrollView} from 'react-native';
 
-// Room for the field's label above the input, and for its error below.
+// Margins above and below the input, for the field's label and error message.
 const LABEL_HEIGHT = 36;
 const ERROR_HEIGHT = 48;
 

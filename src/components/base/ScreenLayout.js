@@ -7,7 +7,7 @@ import FormScrollView from './FormScrollView';
 
 /**
  * A scrolling column with `footer` pinned above the safe area and the keyboard.
- * A screen that brings its own list passes `isScrollable={false}`.
+ * A screen that renders its own list passes `isScrollable={false}`.
  */
 export default function ScreenLayout({footer, isScrollable = true, children}) {
   const {colors} = useTheme();

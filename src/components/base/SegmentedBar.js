@@ -9,7 +9,7 @@ import Animated, {
 
 /**
  * A bar that `segments` (`{size, color}`) fill out of `total`. Reanimated skips
- * the animation when the system asks for reduced motion.
+ * the animation when reduced motion is enabled.
  */
 export default function SegmentedBar({label, segments, total}) {
   const {colors} = useTheme();

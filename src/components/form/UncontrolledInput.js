@@ -33,7 +33,7 @@ export default function UncontrolledInput({style, ...inputProps}) {
   const {fontScale} = useWindowDimensions();
   return (
     <InputWithInitialText
-      // The native input returns to its default text when either changes.
+      // The native input resets to `defaultValue` when `dark` or `fontScale` changes.
       key={`${dark}:${fontScale}`}
       placeholderTextColor={colors.onSurfaceVariant}
       cursorColor={colors.primary}

@@ -3,7 +3,7 @@ import {DialogContext} from '../../hooks/useDialog';
 import AppDialog from './AppDialog';
 
 // iOS drops a modal that is presented while another is being dismissed. An
-// answered dialog stays mounted this long, so the next one swaps its content.
+// answered dialog stays mounted for this delay, and the next one reuses its modal.
 const UNMOUNT_DELAY_MS = 150;
 
 export default function DialogHost({children}) {

@@ -11,8 +11,8 @@ import {SheetHostContext} from './SheetHost';
 const SHEET_PADDING = 20;
 
 /**
- * A bottom sheet. It is drawn in the app's own view tree (`coverScreen` off),
- * because iOS presents one native modal at a time and dialogs need that one.
+ * A bottom sheet. It is rendered in the app's own view tree (`coverScreen` off),
+ * because iOS presents one native modal at a time and dialogs use it.
  */
 export default function Sheet({
   isVisible,
@@ -26,7 +26,7 @@ export default function Sheet({
   const handleBackdropPress = useGuardedPress(
     () => isBackdropClosing && onClose(),
   );
-  // The last visible content stays on screen while the sheet slides out.
+  // The last visible content stays mounted during the closing animation.
   const contentRef = useRef(null);
   if (isVisible) {
     contentRef.current = children;

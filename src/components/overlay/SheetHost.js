@@ -4,7 +4,7 @@ import {Portal} from 'react-native-paper';
 
 export const SheetHostContext = createContext(null);
 
-/** Draws sheets above `children`, and hides those from screen readers meanwhile. */
+/** Renders sheets above `children`, which screen readers skip while one is open. */
 export default function SheetHost({children}) {
   const [sheetCount, setSheetCount] = useState(0);
   const registerSheet = useCallback(() => {
