@@ -5,7 +5,10 @@ import {Keyboard, ScrollView} from 'react-native';
 const LABEL_HEIGHT = 36;
 const ERROR_HEIGHT = 48;
 
-/** A text input calls this with its instance when it gains focus. */
+/**
+ * A text input calls this with its ref when it gains focus. With `autoFocus`
+ * that can precede the attachment of the ref.
+ */
 export const InputFocusContext = createContext(() => {});
 
 /**
@@ -15,11 +18,15 @@ export const InputFocusContext = createContext(() => {});
 export default function FormScrollView(scrollViewProps) {
   const scrollViewRef = useRef(null);
   const viewportRef = useRef({top: 0, height: Infinity});
-  const inputRef = useRef(null);
+  // The ref of the input that gained focus last.
+  const lastInputRef = useRef(null);
 
-  const revealInput = useCallback(input => {
-    inputRef.current = input;
+  const revealFocusedInput = useCallback(() => {
+    const input = lastInputRef.current?.current;
     const scrollView = scrollViewRef.current;
+    if (!scrollView || !input?.isFocused()) {
+      return;
+    }
     input.measureLayout(scrollView.getInnerViewRef(), (x, y, width, height) => {
       const viewport = viewportRef.current;
       const minTop = Math.min(
@@ -33,11 +40,13 @@ export default function FormScrollView(scrollViewProps) {
     });
   }, []);
 
-  const revealFocusedInput = useCallback(() => {
-    if (inputRef.current?.isFocused()) {
-      revealInput(inputRef.current);
-    }
-  }, [revealInput]);
+  const handleInputFocus = useCallback(
+    inputRef => {
+      lastInputRef.current = inputRef;
+      revealFocusedInput();
+    },
+    [revealFocusedInput],
+  );
 
   // iOS animates the new height, and until then limits `scrollTo` by the old one.
   useEffect(() => {
@@ -58,7 +67,7 @@ export default function FormScrollView(scrollViewProps) {
   }
 
   return (
-    <InputFocusContext value={revealInput}>
+    <InputFocusContext value={handleInputFocus}>
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"

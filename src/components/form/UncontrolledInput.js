@@ -5,12 +5,12 @@ import {InputFocusContext} from '../base/FormScrollView';
 
 function InputWithInitialText({ref, text, onFocus, ...inputProps}) {
   const [initialText] = useState(text);
-  const revealInput = useContext(InputFocusContext);
+  const reportFocus = useContext(InputFocusContext);
   const inputRef = useRef(null);
   useImperativeHandle(ref, () => inputRef.current, []);
 
   function handleFocus(event) {
-    revealInput(inputRef.current);
+    reportFocus(inputRef);
     onFocus?.(event);
   }
 
