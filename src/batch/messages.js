@@ -10,7 +10,7 @@ import {
   listItems,
 } from './model';
 import {listProtectedItems} from './modes/passwordCheck';
-import {getNextRegisteredName} from './modes/register';
+import {getRegisteredName} from './modes/register';
 
 /** `verb` completes "继续…", and `doneLabel` follows the name of a finished tag. */
 export const MODE_LABELS = {
@@ -88,7 +88,10 @@ export function describeNextTag(batch, {isPasswordCheck} = {}) {
     return {label: '先核对密码，请靠近一个已完成的标签，例如', title: name};
   }
   if (batch.mode === 'register') {
-    return {label: '下一个', title: getNextRegisteredName(batch)};
+    return {
+      label: '下一个',
+      title: getRegisteredName(batch.options, batch.items.length),
+    };
   }
   if (batch.mode !== 'write') {
     return {title: '靠近任意一个，不分顺序'};

@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
+import {MODE_LABELS} from '../batch/messages';
 import BackButton from '../components/header/BackButton';
 import {LEGAL_DOCUMENTS} from '../constants/legalDocuments';
 import {RECORD_FORM_TILES} from '../constants/recordForms';
@@ -9,7 +10,12 @@ import {FONTS} from '../constants/theme';
 import {TOOLS} from '../constants/tools';
 import AboutScreen from './AboutScreen';
 import BackupScreen from './BackupScreen';
+import BatchModesScreen from './BatchModesScreen';
 import BatchProgressScreen from './BatchProgressScreen';
+import BatchRegisterScreen from './BatchRegisterScreen';
+import BatchSelectionScreen from './BatchSelectionScreen';
+import BatchUpdatePreviewScreen from './BatchUpdatePreviewScreen';
+import BatchUpdateScreen from './BatchUpdateScreen';
 import BatchSetupScreen from './BatchSetupScreen';
 import ComposerScreen from './ComposerScreen';
 import HomeScreen from './HomeScreen';
@@ -58,6 +64,17 @@ const SCREENS = {
     title: ({formKind, title}) => title ?? RECORD_FORM_TILES[formKind].label,
   },
   [ROUTES.batchSetup]: {component: BatchSetupScreen, title: '批量写入'},
+  [ROUTES.batchModes]: {component: BatchModesScreen, title: '批量'},
+  [ROUTES.batchSelection]: {
+    component: BatchSelectionScreen,
+    title: ({mode}) => MODE_LABELS[mode].title,
+  },
+  [ROUTES.batchUpdate]: {component: BatchUpdateScreen, title: '批量更新'},
+  [ROUTES.batchUpdatePreview]: {
+    component: BatchUpdatePreviewScreen,
+    title: '预览',
+  },
+  [ROUTES.batchRegister]: {component: BatchRegisterScreen, title: '连续登记'},
   [ROUTES.batchProgress]: {component: BatchProgressScreen, title: '批量'},
   [ROUTES.tools]: {component: ToolsScreen, title: '工具'},
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},

@@ -7,7 +7,7 @@ import EmptyState from '../components/base/EmptyState';
 import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
 import TileButton from '../components/base/TileButton';
-import BatchBanner from '../components/home/BatchBanner';
+import BatchBanner from '../components/batch/BatchBanner';
 import SavedSummary from '../components/home/SavedSummary';
 import ScanButton from '../components/home/ScanButton';
 import NfcSheet from '../components/nfc/NfcSheet';
@@ -79,22 +79,27 @@ export default function HomeScreen({navigation}) {
           />
         </Row>
         {renderScanArea()}
-        <BatchBanner
-          onPress={() => navigation.navigate(ROUTES.batchProgress)}
-        />
+        <BatchBanner />
         {hasReader && (
-          <Row style={styles.tiles}>
+          <Row gap={10} style={styles.tiles}>
             <TileButton
               icon="pencil-outline"
               title="写入"
-              caption="网址、Wi-Fi 等"
+              caption="网址、Wi-Fi"
               onPress={openComposer}
+            />
+            <TileButton
+              icon="layers-triple-outline"
+              color="teal"
+              title="批量"
+              caption="写入、巡检"
+              onPress={() => navigation.navigate(ROUTES.batchModes)}
             />
             <TileButton
               icon="tools"
               color="indigo"
               title="工具"
-              caption="擦除、锁定、密码"
+              caption="擦除、密码"
               onPress={() => navigation.navigate(ROUTES.tools)}
             />
           </Row>

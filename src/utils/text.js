@@ -33,3 +33,30 @@ export function truncateLink(link, maxLength) {
     .findIndex(character => '/?&#'.includes(character));
   return [...head, '…', ...tail.slice(Math.max(delimiterIndex, 0))].join('');
 }
+
+function countCommonItems(leftItems, rightItems) {
+  const index = leftItems.findIndex(
+    (item, itemIndex) => item !== rightItems[itemIndex],
+  );
+  return index === -1 ? leftItems.length : index;
+}
+
+/** Splits two texts into what they share at both ends and the whole words between. */
+export function findDifference(oldText, newText) {
+  const [oldWords, newWords] = [oldText, newText].map(
+    text => text.match(/[A-Za-z\d]+|[^]/gu) ?? [],
+  );
+  const prefixCount = countCommonItems(oldWords, newWords);
+  const suffixCount = countCommonItems(
+    oldWords.slice(prefixCount).reverse(),
+    newWords.slice(prefixCount).reverse(),
+  );
+  const getMiddle = words =>
+    words.slice(prefixCount, words.length - suffixCount).join('');
+  return {
+    prefix: oldWords.slice(0, prefixCount).join(''),
+    removed: getMiddle(oldWords),
+    added: getMiddle(newWords),
+    suffix: oldWords.slice(oldWords.length - suffixCount).join(''),
+  };
+}

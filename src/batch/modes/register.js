@@ -3,10 +3,9 @@ import {assertNdef} from '../../nfc/tagState';
 import {createError} from '../../utils/errors';
 import {createItem, findItemByUid, finishItem} from '../model';
 
-/** Returns the name of the next tag of a registration. */
-export function getNextRegisteredName({options, items}) {
-  const {namePrefix, firstNumber} = options;
-  const number = String(BigInt(firstNumber) + BigInt(items.length));
+/** Returns the name that the item at `index` of a registration gets. */
+export function getRegisteredName({namePrefix, firstNumber}, index) {
+  const number = String(Number(firstNumber) + index);
   return `${namePrefix} ${number.padStart(firstNumber.length, '0')}`.trim();
 }
 
@@ -35,7 +34,7 @@ export default {
     if (tagState.problem) {
       throw createError('malformed', `uid=${uid} holds a damaged message`);
     }
-    const name = getNextRegisteredName(batch);
+    const name = getRegisteredName(batch.options, batch.items.length);
     await save({
       item: finishItem(createItem({uid, name}, batch.items.length)),
       savedTagChange: {snapshot: createSnapshot(tagState), details: {name}},

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {createInspectionReport} from '../../batch/report';
 import {ROUTES} from '../../constants/routes';
 import {GAP} from '../../constants/theme';
 import useDialog from '../../hooks/useDialog';
-import useLoadedData from '../../hooks/useLoadedData';
+import useSelectedTags from '../../hooks/useSelectedTags';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import useTagExport from '../../hooks/useTagExport';
@@ -51,18 +51,16 @@ function groupRows(rows) {
 /** The results of a paused or complete inspection. Each leads to its remedy. */
 export default function InspectionReport({batch, onResume}) {
   const navigation = useNavigation();
-  const {batches, storage} = useServices();
+  const {batches} = useServices();
   const showDialog = useDialog();
   const runWrite = useStorageWrite();
   const {exportWorkbook, progress} = useTagExport();
   const [areIntactShown, setAreIntactShown] = useState(false);
-  const loaded = useLoadedData(
-    useCallback(
-      () =>
-        storage.savedTags.list({ids: batch.items.map(item => item.savedTagId)}),
-      [storage, batch],
-    ),
+  const selection = useMemo(
+    () => ({ids: batch.items.map(item => item.savedTagId)}),
+    [batch],
   );
+  const loaded = useSelectedTags(selection);
 
   if (!loaded.data) {
     return <LoadState {...loaded} />;
@@ -128,7 +126,7 @@ export default function InspectionReport({batch, onResume}) {
           label="导出表格"
           icon="export-variant"
           color="onSurface"
-          onPress={() => exportWorkbook({ids: loaded.data.map(({id}) => id)})}
+          onPress={() => exportWorkbook(selection)}
         />
       </HeaderAction>
       {progress && <TaskProgress {...progress} />}

@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {showErrorToast, showSuccessToast} from '../../actions/toast';
 import useConfirmation from '../../hooks/useConfirmation';
+import useNfcAvailability from '../../hooks/useNfcAvailability';
+import useSelectionBatches from '../../hooks/useSelectionBatches';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import useTagExport from '../../hooks/useTagExport';
@@ -21,6 +23,8 @@ export default function LibraryFooter({library, selection, backupAction}) {
   const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
   const {progress, exportWorkbook, printCards} = useTagExport();
+  const {inspectTags, updateTags} = useSelectionBatches();
+  const hasReader = useNfcAvailability() !== 'unsupported';
   const {removeTags} = useTagRemover(finishSelection);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -69,6 +73,18 @@ export default function LibraryFooter({library, selection, backupAction}) {
     }
   }
 
+  const batchActions = hasReader
+    ? [
+        createTagAction(
+          {title: '巡检', icon: 'clipboard-check-outline', color: 'teal'},
+          inspectTags,
+        ),
+        createTagAction(
+          {title: '更新内容', icon: 'find-replace', color: 'violet'},
+          updateTags,
+        ),
+      ]
+    : [];
   const tagActions = [
     createTagAction(
       {
@@ -90,6 +106,7 @@ export default function LibraryFooter({library, selection, backupAction}) {
     ),
   ];
   const selectionActions = [
+    ...batchActions,
     {
       title: '移动',
       caption: '放进另一个分组',
@@ -107,6 +124,7 @@ export default function LibraryFooter({library, selection, backupAction}) {
     },
   ];
   const listActions = [
+    ...batchActions,
     ...tagActions,
     group && {
       title: '重命名分组',

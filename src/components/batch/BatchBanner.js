@@ -1,13 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet} from 'react-native';
 import {useTheme} from 'react-native-paper';
 import {describeBatch, describeProgress} from '../../batch/messages';
 import {isComplete} from '../../batch/model';
+import {ROUTES} from '../../constants/routes';
 import {RADIUS} from '../../constants/theme';
 import useBatch from '../../hooks/useBatch';
 import ListRow from '../base/ListRow';
 
 /** Leads back to the active batch, if there is one. */
-export default function BatchBanner({onPress}) {
+export default function BatchBanner() {
+  const navigation = useNavigation();
   const {colors} = useTheme();
   const {batch} = useBatch();
   return (
@@ -21,7 +24,7 @@ export default function BatchBanner({onPress}) {
         }
         caption={describeProgress(batch)}
         numberOfLines={1}
-        onPress={onPress}
+        onPress={() => navigation.navigate(ROUTES.batchProgress)}
         style={[styles.banner, {backgroundColor: colors.primaryContainer}]}
       />
     )
