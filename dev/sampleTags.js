@@ -3,7 +3,7 @@ import {createNdefTag} from './tags/ndefTag';
 import {getSampleMessage} from './tags/sampleMessages';
 import {createType2Tag} from './tags/type2Tag';
 
-const SAMPLE_PASSWORD = '1234ABCD';
+export const SAMPLE_PASSWORD = '1234ABCD';
 // The first four bytes of the MD5 of the text 1234.
 const TEXT_PASSWORD = '81DC9BDB';
 

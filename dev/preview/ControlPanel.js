@@ -1,4 +1,6 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {SAMPLE_PASSWORD} from '../sampleTags';
+import {createDeployedTagCommands} from './deployedTags';
 import {CAN_DOWNLOAD, downloadFile} from './downloadFile';
 import EventLog from './EventLog';
 import PanelButton from './PanelButton';
@@ -33,6 +35,9 @@ export default function ControlPanel({phone, settings, onRestart}) {
     重启应用: () => onRestart(),
     重新安装: () => onRestart(phone.uninstallApp),
     '存入 200 个标签': () => onRestart(phone.addSampleTags),
+    [`存入在用的桌贴和 Wi-Fi 贴（密码 ${SAMPLE_PASSWORD}）`]: () =>
+      onRestart(phone.addDeployedTags),
+    ...createDeployedTagCommands(simulator),
     把标签放在手机上: simulator.placeTag,
     拿开标签: simulator.liftTag,
     还原所有标签: simulator.resetTags,

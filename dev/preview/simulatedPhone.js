@@ -4,6 +4,7 @@ import {DATABASE_NAME, openStorage} from '../../src/storage';
 import {createAppProcess} from '../appProcess';
 import {createDevice} from '../device';
 import {createStandIns} from '../standIns';
+import {deployTags} from './deployedTags';
 import {addSampleCollection} from './sampleCollection';
 
 const SETTINGS_KEY = 'previewSettings';
@@ -56,6 +57,11 @@ export async function createSimulatedPhone() {
       connections.splice(0).map(connection => connection.closeAsync()),
     );
 
+  async function editStorage(edit) {
+    await edit(await openStorage({sqlite, crypto: standIns.crypto}));
+    await closeConnections();
+  }
+
   return {
     device,
     standIns,
@@ -73,11 +79,11 @@ export async function createSimulatedPhone() {
       appProcess.exit();
       await closeConnections();
     },
-    async addSampleTags() {
-      const storage = await openStorage({sqlite, crypto: standIns.crypto});
-      await addSampleCollection(storage);
-      await closeConnections();
-    },
+    addSampleTags: () => editStorage(addSampleCollection),
+    addDeployedTags: () =>
+      editStorage(storage =>
+        deployTags(storage, standIns.nfcLibrary.simulator),
+      ),
     /** Deletes what the app stored. The store account keeps its purchase. */
     async uninstallApp() {
       await deleteDatabaseAsync(DATABASE_NAME);

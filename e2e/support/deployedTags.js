@@ -1,0 +1,25 @@
+const {expect} = require('@playwright/test');
+
+const TAG_PASSWORD = '1234ABCD';
+const BATCH_TIMEOUT = {timeout: 120000};
+
+/** Opens Home with 40 table stickers and 12 Wi-Fi stickers saved and protected. */
+async function launchWithDeployedTags(phone, settings) {
+  await phone.launch(settings);
+  await phone.runPanelCommand('存入在用的桌贴');
+  await expect(phone.getButton('已保存 52 个标签')).toBeVisible();
+}
+
+/** From Home, opens the batch mode `title` for the group `groupName`. */
+async function openGroupBatch(phone, title, groupName) {
+  await phone.tap('批量');
+  await phone.tap(new RegExp(`^${title}`));
+  await phone.tap(new RegExp(`^${groupName}`));
+}
+
+module.exports = {
+  BATCH_TIMEOUT,
+  TAG_PASSWORD,
+  launchWithDeployedTags,
+  openGroupBatch,
+};
