@@ -1,23 +1,23 @@
-import AppButton from '../base/AppButton';
+import {memo} from 'react';
+import ListCardItem from '../base/ListCardItem';
 import ListRow from '../base/ListRow';
 import {describeItem} from './describeItem';
+import PickItemButton from './PickItemButton';
 
-/** `action` is `{label, onPress}`. */
-export default function BatchItemRow({batch, item, action}) {
-  const row = describeItem(batch, item);
+/** With `onPicked`, the row has a button that makes its item the next one. */
+function BatchItemRow({mode, options, item, isFirst, isLast, onPicked}) {
   return (
-    <ListRow
-      {...row}
-      numberOfLines={2}
-      trailing={
-        action && (
-          <AppButton
-            variant="link"
-            accessibilityLabel={`${action.label}：${row.title}`}
-            {...action}
-          />
-        )
-      }
-    />
+    <ListCardItem isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        {...describeItem({mode, options}, item)}
+        numberOfLines={2}
+        trailing={
+          onPicked && <PickItemButton item={item} onPicked={onPicked} />
+        }
+      />
+    </ListCardItem>
   );
 }
+
+// The screen renders at each step of a contact, on the thread that sends the commands.
+export default memo(BatchItemRow);

@@ -1,11 +1,9 @@
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {ITEM_STATUS, listItems} from '../../batch/model';
+import {ITEM_STATUS, countItems, listItems} from '../../batch/model';
 import {GAP} from '../../constants/theme';
-import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
-import ListCardItem from '../base/ListCardItem';
 import ScreenLayout from '../base/ScreenLayout';
 import SectionLabel from '../base/SectionLabel';
 import SegmentedControl from '../base/SegmentedControl';
@@ -45,7 +43,6 @@ const LISTS = {
 /** The progress of any mode. `runner` comes from useBatchRunner. */
 export default function BatchProgress({batch, notice, runner}) {
   const {batches} = useServices();
-  const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
   const hasTabs = ['update', 'inspect'].includes(batch.mode);
   const [selectedList, setSelectedList] = useState(
@@ -53,37 +50,12 @@ export default function BatchProgress({batch, notice, runner}) {
   );
   const remainingCount = LISTS.remaining(batch).length;
   const listName = hasTabs && remainingCount === 0 ? 'finished' : selectedList;
-  const items = LISTS[listName](batch);
+  const items = useMemo(() => LISTS[listName](batch), [listName, batch]);
   // The item of a contact is fixed once the tag has arrived.
   const canChangeOrder =
     batch.mode === 'write' && (!runner.isRunning || runner.isWaiting);
 
-  async function pickItem({index}) {
-    await runWrite(() => batches.pickItem(index));
-    setSelectedList('history');
-  }
-
-  async function releaseItem(item) {
-    const isConfirmed = await confirmAction({
-      title: '放弃那张贴纸？',
-      description:
-        '这份内容会写到下一个标签上。那张贴纸上可能已有同样的内容，请不要再使用它。',
-      confirmLabel: '放弃',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await pickItem(item);
-    }
-  }
-
-  function getRowAction(item) {
-    if (!canChangeOrder || item.status === DONE) {
-      return undefined;
-    }
-    return item.status === STARTED
-      ? {label: '放弃', onPress: () => releaseItem(item)}
-      : {label: '写这个', onPress: () => pickItem(item)};
-  }
+  const showHistory = useCallback(() => setSelectedList('history'), []);
 
   const header = (
     <View style={styles.header}>
@@ -102,7 +74,7 @@ export default function BatchProgress({batch, notice, runner}) {
             {value: 'remaining', label: `还剩 ${remainingCount}`},
             {
               value: 'finished',
-              label: `已完成 ${listItems(batch, DONE).length}`,
+              label: `已完成 ${countItems(batch).doneCount}`,
             },
           ]}
           value={listName}
@@ -110,8 +82,7 @@ export default function BatchProgress({batch, notice, runner}) {
         />
       )}
       {listName === 'choices' && (
-        <SectionLabel
-          action={{label: '收起', onPress: () => setSelectedList('history')}}>
+        <SectionLabel action={{label: '收起', onPress: showHistory}}>
           接下来写哪一个？
         </SectionLabel>
       )}
@@ -129,15 +100,14 @@ export default function BatchProgress({batch, notice, runner}) {
         windowSize={3}
         ListHeaderComponent={header}
         renderItem={({item, index}) => (
-          <ListCardItem
+          <BatchItemRow
+            mode={batch.mode}
+            options={batch.options}
+            item={item}
             isFirst={index === 0}
-            isLast={index === items.length - 1}>
-            <BatchItemRow
-              batch={batch}
-              item={item}
-              action={getRowAction(item)}
-            />
-          </ListCardItem>
+            isLast={index === items.length - 1}
+            onPicked={canChangeOrder && item.status !== DONE && showHistory}
+          />
         )}
       />
     </ScreenLayout>

@@ -26,7 +26,7 @@ import InspectionCounts from './InspectionCounts';
 function createEndDialog(missingCount) {
   return {
     title: `还有 ${missingCount} 个没扫到`,
-    description: '记为“没扫到”后，它们会出现在“已保存”的待处理里。',
+    description: '记下来的话，它们会在“已保存”里标为没扫到，方便之后处理。',
     buttons: [
       {label: '记为没扫到', value: {isInspectionFinal: true}},
       {

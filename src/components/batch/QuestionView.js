@@ -103,7 +103,7 @@ export default function QuestionView({runner}) {
           onChange={setIsForRest}
         />
       )}
-      <AppButton label="跳过这个标签" onPress={skipTag} />
+      <AppButton label="跳过这个标签" variant="neutral" onPress={skipTag} />
       {listAnswers(error.question).map(({answers, ...button}) => (
         <AppButton
           key={button.label}

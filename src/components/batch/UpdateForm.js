@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {showErrorToast} from '../../actions/toast';
 import {getCommonGroupName} from '../../batch';
 import {
@@ -10,6 +11,7 @@ import {
   previewUpdate,
 } from '../../batch/updatePlan';
 import {ROUTES} from '../../constants/routes';
+import {isFieldVisible} from '../../forms';
 import {
   CONTENT_FIELDS,
   METHOD_FIELD,
@@ -26,6 +28,7 @@ import AppCard from '../base/AppCard';
 import AppText from '../base/AppText';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
+import Row from '../base/Row';
 import ScreenLayout from '../base/ScreenLayout';
 import SectionLabel from '../base/SectionLabel';
 import SegmentedControl from '../base/SegmentedControl';
@@ -131,7 +134,15 @@ export default function UpdateForm({selection, savedTags}) {
             onChange={({label}) => setTargetLabel(label)}
           />
         )}
-        <FormFields control={control} fields={CONTENT_FIELDS} />
+        <Row gap={10} isWrapping style={styles.contentFields}>
+          {CONTENT_FIELDS.filter(field => isFieldVisible(field, values)).map(
+            field => (
+              <View key={field.name} style={styles.contentField}>
+                <FormFields control={control} fields={[field]} />
+              </View>
+            ),
+          )}
+        </Row>
       </AppCard>
       {hasInput && (
         <>
@@ -166,3 +177,8 @@ export default function UpdateForm({selection, savedTags}) {
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  contentFields: {alignItems: 'flex-start'},
+  contentField: {flexGrow: 1, flexBasis: 140},
+});
