@@ -92,7 +92,7 @@ export default function HomeScreen({navigation}) {
               icon="layers-triple-outline"
               color="teal"
               title="批量"
-              caption="写入、巡检"
+              caption="表格、巡检"
               onPress={() => navigation.navigate(ROUTES.batchModes)}
             />
             <TileButton
