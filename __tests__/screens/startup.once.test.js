@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {DATABASE_NAME} from '../../src/storage';
 import {waitMs} from '../../src/utils/timers';
 import {
   advanceTime,
@@ -11,6 +12,8 @@ import {
 } from '../support/app';
 import {expectText} from '../support/assertions';
 import {returnToForeground} from '../support/membership';
+import {readProjectFile} from '../support/projectFiles';
+import {createSqlite} from '../support/sqlite';
 
 const OPEN_DELAY_MS = 5000;
 
@@ -20,6 +23,31 @@ async function countForegroundQueries(phone) {
   await returnToForeground(phone);
   return getEntitlement.mock.calls.length;
 }
+
+/** Gives `phone` a version 1 database whose transactions take OPEN_DELAY_MS. */
+async function installVersion1Database(phone) {
+  const connection = await createSqlite().openDatabaseAsync(DATABASE_NAME);
+  await connection.execAsync(
+    readProjectFile('__tests__/storage/fixtures/databaseVersion1.sql'),
+  );
+  phone.libraries.sqlite.openDatabaseAsync = async () => ({
+    ...connection,
+    withTransactionAsync: task =>
+      connection.withTransactionAsync(task).then(() => waitMs(OPEN_DELAY_MS)),
+  });
+}
+
+test('a database migration shows its progress until the app opens', async () => {
+  const phone = await createPhone();
+  await installVersion1Database(phone);
+
+  await startApp(phone);
+
+  expect(screen.getByRole('progressbar', {name: '整理进度'})).toBeOnTheScreen();
+  await advanceTime(OPEN_DELAY_MS);
+  await advanceTime();
+  expect(getButton('知道了')).toBeOnTheScreen();
+});
 
 describe('a recreated activity', () => {
   test('keeps the database connection', async () => {
