@@ -8,6 +8,7 @@ const PLATFORMS = ['ios', 'android'];
 const OUTPUT_DIRECTORY = 'dist';
 const MAX_BUNDLE_BYTES = 6_000_000;
 
+/** With source maps, as Gradle and, through ios/.xcode.env, Xcode build them. */
 function exportBundles() {
   const cliArguments = [
     require.resolve('expo/bin/cli'),
@@ -37,7 +38,7 @@ function listUnlicensedPackages(modulePaths) {
     )
     .filter(Boolean);
   return [...new Set(packageNames)].filter(
-    name => !licenses.some(notice => notice.name === name),
+    name => !licenses.packages.some(notice => notice.name === name),
   );
 }
 

@@ -3,12 +3,13 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const {packages: lockEntries} = require('../package-lock.json');
+const {extractTerms, listCopyrights} = require('./licenseText');
 
 const PROJECT_ROOT = path.join(__dirname, '..');
 const OUTPUT_PATH = 'src/constants/licenses.json';
 
 // The lockfile lists these as production dependencies, but they run only at
-// build time, in a debug build or in a browser. `npm run bundle` fails if a
+// build time, in a debug build, in a browser or in Node. `npm run bundle` fails if a
 // pattern hides a package that is in a release bundle.
 const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@babel\/(?!runtime$)/,
@@ -22,6 +23,7 @@ const UNSHIPPED_PACKAGE_PATTERNS = [
   /^(opencollective-postinstall|sf-symbols-typescript|type-fest)$/,
   /^(pretty-format|react-devtools-core|react-refresh)$/,
   /^(@egjs\/hammerjs|fontfaceobserver|html2canvas)$/,
+  /^(archiver-node|graceful-fs|unzipper-esm)$/,
 ];
 
 /** Returns the lockfile key that Node resolves `name` to from `parentKey`. */
@@ -52,32 +54,70 @@ function listShippedLockKeys() {
   return [...keys];
 }
 
-function readCopyright(lockKey) {
+function readPackage(lockKey) {
   const directory = path.join(PROJECT_ROOT, lockKey);
-  const fileName = fs
+  const texts = fs
     .readdirSync(directory)
-    .find(name => /^licen[sc]e/i.test(name));
-  const text = fileName
-    ? fs.readFileSync(path.join(directory, fileName), 'utf8')
-    : '';
-  return text.match(/^\s*(Copyright (?:\([cC]\)|©|\d{4}).*)/m)?.[1].trim();
-}
-
-function createNotice(lockKey) {
+    .filter(fileName => /^(licen[sc]e|notice)/i.test(fileName))
+    .map(fileName => fs.readFileSync(path.join(directory, fileName), 'utf8'));
   const {version, license} = lockEntries[lockKey];
-  const name = lockKey.split('node_modules/').at(-1);
-  return {name, version, license, copyright: readCopyright(lockKey)};
+  return {
+    name: lockKey.split('node_modules/').at(-1),
+    version,
+    license,
+    copyright: texts.flatMap(listCopyrights).join('\n'),
+    terms: texts.map(extractTerms).join('\n\n'),
+  };
 }
 
-/** Returns the JSON text of the distinct `notices`, sorted by name. */
-function formatNotices(notices) {
-  const distinctTexts = new Set(notices.map(notice => JSON.stringify(notice)));
-  const sortedNotices = [...distinctTexts].sort().map(text => JSON.parse(text));
-  return `${JSON.stringify(sortedNotices, null, 2)}\n`;
+/** Terms that differ only in case, spacing or punctuation have the same key. */
+function getTermsKey(terms) {
+  return terms.toLowerCase().replace(/[^a-z0-9]/g, '');
+}
+
+/** For a package without a licence file: the usual terms under its `license`. */
+function findUsualTerms(packages, {name, license}) {
+  const candidates = packages
+    .filter(other => other.license === license && other.terms)
+    .map(({terms}) => terms);
+  if (candidates.length === 0) {
+    throw new Error(`No text for package name=${name}, license=${license}`);
+  }
+  const countUses = terms => candidates.filter(other => other === terms).length;
+  return [...candidates].sort(
+    (left, right) => countUses(right) - countUses(left),
+  )[0];
+}
+
+/** Returns `{packages, texts}`. A package's `textIndex` points into `texts`. */
+function createNotices(lockKeys) {
+  const packagesById = new Map(
+    lockKeys
+      .map(readPackage)
+      .map(item => [`${item.name} ${item.version}`, item]),
+  );
+  const packages = [...packagesById.keys()]
+    .sort()
+    .map(id => packagesById.get(id));
+  const texts = [];
+
+  function addText(terms) {
+    const key = getTermsKey(terms);
+    const index = texts.findIndex(text => getTermsKey(text) === key);
+    return index >= 0 ? index : texts.push(terms) - 1;
+  }
+
+  return {
+    packages: packages.map(({terms, ...notice}) => ({
+      ...notice,
+      textIndex: addText(terms || findUsualTerms(packages, notice)),
+    })),
+    texts,
+  };
 }
 
 const outputFile = path.join(PROJECT_ROOT, OUTPUT_PATH);
-const expectedText = formatNotices(listShippedLockKeys().map(createNotice));
+const expectedText = `${JSON.stringify(createNotices(listShippedLockKeys()), null, 2)}\n`;
 
 if (!process.argv.includes('--check')) {
   fs.writeFileSync(outputFile, expectedText);

@@ -54,7 +54,7 @@ describe('About', () => {
   test.each([
     ['使用条款', '续订与取消'],
     ['隐私政策', '不收集数据'],
-    ['开源许可', licenses[0].name],
+    ['开源许可', licenses.packages[0].name],
   ])('opens %s', async (title, text) => {
     await launchApp();
     await openSettingsItem('关于橙签');
@@ -62,5 +62,16 @@ describe('About', () => {
     await tap(title);
 
     expectText(text);
+  });
+
+  test("shows a package's copyright and licence text", async () => {
+    await launchApp();
+    await openSettingsItem('关于橙签');
+    await tap('开源许可');
+
+    await tap(/^@babel\/runtime/);
+
+    expectText(/^Copyright .* Sebastian McKenzie/);
+    expectText(/^Permission is hereby granted, free of charge/);
   });
 });

@@ -67,6 +67,9 @@ test('Settings and its pages', async ({phone, capture}) => {
     await capture(name, text);
     await phone.tap('返回');
   }
+  await phone.tap('开源许可');
+  await phone.tap(/^@craftzdog/);
+  await capture('license-text', 'Permission is hereby granted');
 });
 
 test('recent operations', async ({phone, capture}) => {

@@ -29,6 +29,7 @@ export const ROUTES = {
   about: 'about',
   legalDocument: 'legalDocument',
   licenses: 'licenses',
+  licenseText: 'licenseText',
 };
 
 /** Starting a batch removes these from the stack, with the passwords typed in them. */

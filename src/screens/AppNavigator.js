@@ -21,6 +21,7 @@ import ComposerScreen from './ComposerScreen';
 import HomeScreen from './HomeScreen';
 import LegalDocumentScreen from './LegalDocumentScreen';
 import LicensesScreen from './LicensesScreen';
+import LicenseTextScreen from './LicenseTextScreen';
 import OperationLogScreen from './OperationLogScreen';
 import PasswordEntryScreen from './PasswordEntryScreen';
 import PaywallScreen from './PaywallScreen';
@@ -88,6 +89,7 @@ const SCREENS = {
     title: ({documentId}) => LEGAL_DOCUMENTS[documentId].title,
   },
   [ROUTES.licenses]: {component: LicensesScreen, title: '开源许可'},
+  [ROUTES.licenseText]: {component: LicenseTextScreen, title: '许可全文'},
 };
 
 function getScreenOptions({route}) {
