@@ -1,3 +1,4 @@
+import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
 import {DARK_THEME, LIGHT_THEME, TONES} from '../../src/constants/theme';
 import {parseHex} from '../../src/utils/bytes';
 
@@ -50,4 +51,14 @@ describe.each([
       ).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
     },
   );
+});
+
+test("the dark theme keeps none of Paper's light colors", () => {
+  const lightTokens = Object.keys(MD3LightTheme.colors).filter(
+    token =>
+      DARK_THEME.colors[token] === MD3LightTheme.colors[token] &&
+      MD3DarkTheme.colors[token] !== MD3LightTheme.colors[token],
+  );
+
+  expect(lightTokens).toEqual([]);
 });

@@ -28,6 +28,12 @@ function formatAssetColor({color}) {
 }
 
 describe('iOS project', () => {
+  test('emits a source map, without which the bundle is 1 MB larger', () => {
+    expect(readProjectFile('ios/.xcode.env')).toMatch(
+      /^export SOURCEMAP_FILE="\$DERIVED_FILE_DIR\//m,
+    );
+  });
+
   it('has the version that the About screen shows', () => {
     expect(getProjectValues('MARKETING_VERSION')).toEqual([
       appConfig.expo.version,

@@ -1,6 +1,6 @@
 import {DarkTheme, DefaultTheme} from '@react-navigation/native';
 import {Platform} from 'react-native';
-import {MD3DarkTheme, MD3LightTheme} from 'react-native-paper';
+import {DefaultTheme as PaperTheme} from 'react-native-paper';
 
 export const SCREEN_PADDING = 16;
 export const GAP = 12;
@@ -77,6 +77,21 @@ const COLORS = {
   indigo: ['#4F46E5', '#A09BF5'],
 };
 
+// The other tokens of Paper's components, and the token that each one equals.
+const COLOR_ALIASES = {
+  onBackground: 'onSurface',
+  secondary: 'onSurfaceVariant',
+  onSecondary: 'surface',
+  secondaryContainer: 'surfaceVariant',
+  onSecondaryContainer: 'onSurface',
+  tertiary: 'primary',
+  onTertiary: 'onPrimary',
+  tertiaryContainer: 'primaryContainer',
+  onTertiaryContainer: 'onPrimaryContainer',
+  onErrorContainer: 'error',
+  inversePrimary: 'primaryContainer',
+};
+
 /** Foreground and background tokens of chips, notices and status icons. */
 export const TONES = {
   neutral: {color: 'onSurfaceVariant', background: 'surfaceVariant'},
@@ -86,17 +101,30 @@ export const TONES = {
   error: {color: 'error', background: 'errorContainer'},
 };
 
-function createTheme(paperTheme, navigationTheme) {
-  const colors = Object.fromEntries(
-    Object.entries(COLORS).map(([token, [light, dark]]) => [
-      token,
-      paperTheme.dark ? dark : light,
-    ]),
+function mapValues(object, transform) {
+  return Object.fromEntries(
+    Object.entries(object).map(([key, value]) => [key, transform(value)]),
   );
+}
+
+// Both themes extend Paper's default one. Its Babel plugin cannot rewrite an
+// import of MD3LightTheme or MD3DarkTheme, which would bundle all of Paper.
+function createTheme(navigationTheme) {
+  const isDark = navigationTheme.dark;
+  const colors = mapValues(COLORS, ([light, dark]) => (isDark ? dark : light));
   return {
-    ...paperTheme,
-    colors: {...paperTheme.colors, ...colors},
-    fonts: {...paperTheme.fonts, ...FONTS},
+    ...PaperTheme,
+    dark: isDark,
+    colors: {
+      ...PaperTheme.colors,
+      ...colors,
+      ...mapValues(COLOR_ALIASES, token => colors[token]),
+      elevation: {
+        ...mapValues(PaperTheme.colors.elevation, () => colors.surface),
+        level0: 'transparent',
+      },
+    },
+    fonts: {...PaperTheme.fonts, ...FONTS},
     navigation: {
       ...navigationTheme,
       colors: {
@@ -110,5 +138,5 @@ function createTheme(paperTheme, navigationTheme) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, DefaultTheme);
-export const DARK_THEME = createTheme(MD3DarkTheme, DarkTheme);
+export const LIGHT_THEME = createTheme(DefaultTheme);
+export const DARK_THEME = createTheme(DarkTheme);
