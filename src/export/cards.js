@@ -29,7 +29,8 @@ const STYLES = `
   section { display: flex; flex-wrap: wrap; padding: 5% 5% 0; }
   section + section { page-break-before: always; }
   figure { padding: 8pt 4pt; border: 0.5pt dashed #AAA; page-break-inside: avoid; }
-  h2 { font-size: 13pt; line-height: 1.25; overflow-wrap: anywhere; }
+  h2 { display: flex; align-items: center; justify-content: center; min-height: 34pt;
+    font-size: 13pt; line-height: 1.25; overflow-wrap: anywhere; }
   h2.long { font-size: 9pt; }
   svg { display: block; width: 90%; margin: auto; }
   p { font-size: 8pt; color: #555; }
