@@ -49,9 +49,9 @@ test('saving and naming', async ({phone, capture}) => {
   await phone.tap('保存');
   await phone.getButton('全部 6').waitFor();
   await phone.tap('关闭提示');
-  await phone.swipeLeft(/^example\.com\/menu/);
+  await phone.swipeLeft(new RegExp(`^${LONG_NAME}`));
   await capture('saved-list', LONG_NAME);
-  await phone.tap('删除example.com/menu');
+  await phone.tap(`删除${LONG_NAME}`);
   await capture('saved-delete', '删除这个标签？');
   await phone.tap('取消');
   await phone.tap(new RegExp(`^${LONG_NAME}`));

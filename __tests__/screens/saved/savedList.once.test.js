@@ -73,7 +73,7 @@ test('a row shows the name, content, chip, record count, date, protection and in
   ]);
 
   expect(getButton(/^大厅 01，/)).toHaveAccessibleName(
-    /，order\.example\.cn\/…\?code=7f3a91，NTAG213 · 1 条记录，今天 .*，写入需密码，巡检内容被改$/,
+    /，order\.example\.cn\/…\?code=7f3a91，NTAG213 · 1 条记录，今天，写入需密码，巡检内容被改$/,
   );
 });
 

@@ -19,6 +19,11 @@ export default function StatusChip({label, icon, tone = 'neutral'}) {
 }
 
 const styles = StyleSheet.create({
-  chip: {borderRadius: RADIUS.chip, paddingHorizontal: 8, paddingVertical: 3},
+  chip: {
+    maxWidth: '100%',
+    borderRadius: RADIUS.chip,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+  },
   label: {flexShrink: 1},
 });

@@ -6,7 +6,7 @@ import {
 } from '../../constants/tagLabels';
 import {GAP, SCREEN_PADDING} from '../../constants/theme';
 import {getDefaultTagName} from '../../storage';
-import {formatRelativeDate} from '../../utils/dates';
+import {formatRelativeDay} from '../../utils/dates';
 import AppIcon from '../base/AppIcon';
 import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
@@ -25,7 +25,7 @@ export default function SavedTagRow({savedTag, isSelected, ...touchableProps}) {
   // Typed names and links often differ only at the end.
   const isNameCut = !hasSummary && kind !== 'url';
   const chipText = `${getChipLabel(savedTag)} · ${records.length} 条记录`;
-  const date = formatRelativeDate(updatedAt);
+  const date = formatRelativeDay(updatedAt);
   const protections = getProtectionChips(savedTag);
   const inspection = INSPECTION_LABELS[inspectionResult];
   const label = [
@@ -103,8 +103,8 @@ const styles = StyleSheet.create({
   },
   // As wide as the icon tile, so that the text does not move.
   checkbox: {width: 42, alignItems: 'center'},
-  texts: {flex: 1},
+  texts: {flex: 1, minWidth: 0},
   titleLine: {alignItems: 'baseline'},
-  date: {maxWidth: '45%', textAlign: 'right'},
+  date: {flexShrink: 0, maxWidth: '45%', textAlign: 'right'},
   inspection: {marginLeft: 'auto'},
 });
