@@ -40,6 +40,7 @@ test('shows a write password apart from the lock state', async () => {
   await openScanResult('passwordWritesOnly');
 
   ['写入需密码', '未锁定'].forEach(expectText);
+  expectNoText('可写入');
 });
 
 test('says that a blank tag has no records', async () => {
