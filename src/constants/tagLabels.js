@@ -1,4 +1,3 @@
-import {getDefaultTagName} from '../storage';
 import {formatHex, parseHex} from '../utils/bytes';
 
 export const TAG_TYPE_LABELS = {
@@ -50,9 +49,4 @@ export function formatUid(uid) {
 /** Returns the name of the chip variant of a snapshot, else that of its type. */
 export function getChipLabel({chipName, tagType}) {
   return chipName ?? TAG_TYPE_LABELS[tagType];
-}
-
-/** Returns a name that tells one tag of a batch from the others, even when cut short. */
-export function getBatchTagName(records, value) {
-  return `${value} · ${getDefaultTagName(records)}`;
 }
