@@ -66,3 +66,23 @@ export async function createWorkbookFile(name, rows) {
 export function createBusinessCardFile() {
   return createWorkbookFile('名片.xlsx', BUSINESS_CARD_ROWS);
 }
+
+const ROOM_ROWS = [
+  ['客房网络一览'],
+  ['房间', 'Wi-Fi 名称', '密码', '房型'],
+  ...[801, 802, 803, 805].map(room => [
+    `${room} 房`,
+    `Hotel-${room}`,
+    `sunny${room}day`,
+    '大床房',
+  ]),
+];
+
+/** Resolves to a workbook with two sheets, of which the first has a title row. */
+export async function createHotelFile() {
+  const arrayBuffer = await writeXlsxFile([
+    {sheet: '客房', data: ROOM_ROWS},
+    {sheet: '餐厅', data: RESTAURANT_ROWS},
+  ]).toArrayBuffer();
+  return {name: '西湖店.xlsx', bytes: new Uint8Array(arrayBuffer)};
+}

@@ -25,9 +25,13 @@ function defineNdef(label, family, uid, {message, ...options}) {
   };
 }
 
-function createSticker(stickerNumber = 1) {
-  const suffix = stickerNumber.toString(16).toUpperCase().padStart(4, '0');
-  return createType2Tag({chipName: 'ntag213', uid: `045C7E219A${suffix}`});
+/** `createTag` takes the number of a tag in the roll, from 1. */
+function defineRoll(label, chipName, uidPrefix) {
+  function createTag(tagNumber = 1) {
+    const suffix = tagNumber.toString(16).toUpperCase().padStart(4, '0');
+    return createType2Tag({chipName, uid: uidPrefix + suffix});
+  }
+  return {label, createTag};
 }
 
 /** The tags that the simulated phone can find, by `tagId`. */
@@ -86,10 +90,16 @@ export const SAMPLE_TAGS = {
   blank213: defineType2('空白 NTAG213', 'ntag213', '0413D5620B8A80'),
   blank215: defineType2('空白 NTAG215', 'ntag215', '0415A7C24E9380'),
   blank216: defineType2('空白 NTAG216', 'ntag216', '0416F18A37C580'),
-  stickerRoll: {
-    label: '一卷空白贴纸：每次一张新的 NTAG213',
-    createTag: createSticker,
-  },
+  stickerRoll: defineRoll(
+    '一卷空白贴纸：每次一张新的 NTAG213',
+    'ntag213',
+    '045C7E219A',
+  ),
+  cardRoll: defineRoll(
+    '一叠空白卡片：每次一张新的 NTAG215',
+    'ntag215',
+    '046D8F32AB',
+  ),
   readOnly: defineType2('已锁定（NTAG213）', 'ntag213', '04C4286A51F780', {
     message: 'url',
     pages: {2: '4C48FFFFE110120F', 0x28: 'FF0F3FBD', 0x2a: '40'},

@@ -1,7 +1,7 @@
 import {
   RECORD_FORMS,
   createRecordsFromForm,
-  fillFormValues,
+  fillFieldValues,
   getEditValues,
   hasPlaceholder,
   isTextField,
@@ -71,8 +71,8 @@ test.each([
     expect(validateFormValues(formKind, values)).toBeNull();
     const draft = restoreRecord(createRecordsFromForm(formKind, values)[0]);
 
-    const filledValues = fillFormValues(
-      formKind,
+    const filledValues = fillFieldValues(
+      RECORD_FORMS[formKind].fields,
       getEditValues(draft),
       replacement,
     );

@@ -75,12 +75,12 @@ export async function returnHome() {
 }
 
 export async function enableBatchPassword() {
-  await tap('同时设置密码', 'switch');
+  await tap('设置密码', 'switch');
   await typeNewPassword();
 }
 
 export async function startBatch() {
-  await tap('开始写入');
+  await tap(/^开始写入/);
   await advanceTime(BATCH_DELAY_MS);
 }
 

@@ -1,21 +1,24 @@
 import {SAMPLE_TAGS} from '../sampleTags';
 
-const STICKER_ID_PATTERN = /^sticker(\d+)$/;
+// The tags of `stickerRoll` are sticker1, sticker2, and so on; likewise `cardRoll`.
+const ROLL_ID_PATTERN = /^(sticker|card)Roll$/;
+const ROLL_TAG_ID_PATTERN = /^(sticker|card)(\d+)$/;
 
 /** Returns the simulated tags by id, and which one the user presents next. */
 export function createTagSupply(device) {
   const simulatedTags = new Map();
-  let stickerCount = 0;
+  let takenCounts = {sticker: 0, card: 0};
   // While it is not null, these ids take precedence over the `tagId` setting.
   let queuedTagIds = null;
 
-  const isRollSelected = () => device.settings.tagId === 'stickerRoll';
+  const getSelectedRollName = () =>
+    ROLL_ID_PATTERN.exec(device.settings.tagId)?.[1];
 
   function getTag(tagId) {
     if (!simulatedTags.has(tagId)) {
-      const [, stickerNumber] = STICKER_ID_PATTERN.exec(tagId) ?? [];
-      const simulatedTag = stickerNumber
-        ? SAMPLE_TAGS.stickerRoll.createTag(Number(stickerNumber))
+      const [, rollName, tagNumber] = ROLL_TAG_ID_PATTERN.exec(tagId) ?? [];
+      const simulatedTag = rollName
+        ? SAMPLE_TAGS[`${rollName}Roll`].createTag(Number(tagNumber))
         : SAMPLE_TAGS[tagId].createTag();
       simulatedTags.set(tagId, simulatedTag);
     }
@@ -27,8 +30,11 @@ export function createTagSupply(device) {
     if (queuedTagIds) {
       return queuedTagIds.length > 0 ? getTag(queuedTagIds[0]) : null;
     }
+    const rollName = getSelectedRollName();
     return getTag(
-      isRollSelected() ? `sticker${stickerCount + 1}` : device.settings.tagId,
+      rollName
+        ? `${rollName}${takenCounts[rollName] + 1}`
+        : device.settings.tagId,
     );
   }
 
@@ -39,20 +45,20 @@ export function createTagSupply(device) {
       const simulatedTag = peekTag();
       if (queuedTagIds) {
         queuedTagIds.shift();
-      } else if (isRollSelected()) {
-        stickerCount++;
+      } else if (getSelectedRollName()) {
+        takenCounts[getSelectedRollName()]++;
       }
       return simulatedTag;
     },
     /** Whether the user moves on to another tag after each one. */
-    isSequence: () => queuedTagIds !== null || isRollSelected(),
+    isSequence: () => queuedTagIds !== null || Boolean(getSelectedRollName()),
     setTag: (tagId, simulatedTag) => simulatedTags.set(tagId, simulatedTag),
     setQueue(tagIds) {
       queuedTagIds = tagIds && [...tagIds];
     },
     reset() {
       simulatedTags.clear();
-      stickerCount = 0;
+      takenCounts = {sticker: 0, card: 0};
       queuedTagIds = null;
     },
   };

@@ -1,5 +1,10 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {SAMPLE_PASSWORD} from '../sampleTags';
+import {
+  PASTED_RESTAURANT_TABLE,
+  createBusinessCardFile,
+  createHotelFile,
+} from '../sampleTables';
 import {createDeployedTagCommands} from './deployedTags';
 import {CAN_DOWNLOAD, downloadFile} from './downloadFile';
 import EventLog from './EventLog';
@@ -41,6 +46,12 @@ export default function ControlPanel({phone, settings, onRestart}) {
     把标签放在手机上: simulator.placeTag,
     拿开标签: simulator.liftTag,
     还原所有标签: simulator.resetTags,
+    '复制 40 张餐桌的表格': () =>
+      device.updateSettings({clipboardText: PASTED_RESTAURANT_TABLE}),
+    '下次选到 15 张名片的表格': async () =>
+      device.updateSettings({pickedFile: await createBusinessCardFile()}),
+    下次选到多个工作表的表格: async () =>
+      device.updateSettings({pickedFile: await createHotelFile()}),
     下次选到别的文件: () => device.updateSettings({pickedFile: FOREIGN_FILE}),
     ...(CAN_DOWNLOAD &&
       settings.pickedFile && {

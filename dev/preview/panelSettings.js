@@ -62,6 +62,7 @@ export const PANEL_SETTINGS = [
       ...Object.entries(SAMPLE_TAGS).map(([id, {label}]) => [id, label]),
       ['sticker1', '那卷贴纸的第 1 张'],
       ['sticker30', '那卷贴纸的第 30 张'],
+      ['card1', '那叠卡片的第 1 张'],
     ],
   },
   createSetting('billingMode', '应用商店', {

@@ -15,10 +15,10 @@ for (const platform of ['ios', 'android']) {
 
     await phone.tap('批量');
     await phone.enterText('标签数量', String(STICKER_COUNT));
-    await phone.tap('同时设置密码', 'switch');
+    await phone.tap('设置密码', 'switch');
     await phone.enterText('密码', 'cafe2027');
     await phone.enterText('确认密码', 'cafe2027');
-    await phone.tap('开始写入');
+    await phone.tap(`开始写入 ${STICKER_COUNT} 个`);
     await phone.expectText('全部写好了', {timeout: BATCH_TIMEOUT_MS});
     await phone.tap('完成');
     await phone.expectText('按顺序写入已勾选的记录');

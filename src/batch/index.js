@@ -6,11 +6,3 @@ export {
   selectOneEntryPerUid,
 } from './plans';
 export {createBatchService} from './service';
-export {
-  PLACEHOLDER,
-  fillRecords,
-  findInvalidValue,
-  getLargestStoredSize,
-  hasPlaceholder,
-} from './template';
-export {createCounterValues, parseValueList} from './values';

@@ -64,7 +64,7 @@ export function getRecordRemarks(record) {
 }
 
 // The bytes of an unknown record may be a Wi-Fi password too.
-function getPublicFields(record) {
+export function getPublicFields(record) {
   return getRecordFields(record).filter(
     ({isSecret, isCode}) => !isSecret && !isCode,
   );

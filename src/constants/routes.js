@@ -10,7 +10,6 @@ export const ROUTES = {
   composer: 'composer',
   recordTypePicker: 'recordTypePicker',
   recordEditor: 'recordEditor',
-  batchSetup: 'batchSetup',
   batchTable: 'batchTable',
   batchCounter: 'batchCounter',
   batchModes: 'batchModes',
@@ -18,6 +17,7 @@ export const ROUTES = {
   batchUpdate: 'batchUpdate',
   batchUpdatePreview: 'batchUpdatePreview',
   batchRegister: 'batchRegister',
+  batchWritePreview: 'batchWritePreview',
   batchProgress: 'batchProgress',
   inspectionItem: 'inspectionItem',
   tools: 'tools',
@@ -34,11 +34,11 @@ export const ROUTES = {
 
 /** Starting a batch removes these from the stack, with the passwords typed in them. */
 export const BATCH_SETUP_ROUTES = [
-  ROUTES.batchSetup,
   ROUTES.batchTable,
   ROUTES.batchCounter,
   ROUTES.batchModes,
   ROUTES.batchSelection,
   ROUTES.batchUpdate,
   ROUTES.batchRegister,
+  ROUTES.batchWritePreview,
 ];

@@ -150,3 +150,17 @@ export function findFieldError(fields, values, options) {
   }
   return null;
 }
+
+/**
+ * Returns `values` with `replacement` at each placeholder in one of `fields`.
+ * The result still needs repair and validation.
+ */
+export function fillFieldValues(fields, values, replacement) {
+  const filledEntries = fields
+    .filter(({name}) => containsPlaceholder(values[name]))
+    .map(({name, fillTemplate = replacePlaceholder}) => [
+      name,
+      fillTemplate(values[name], replacement),
+    ]);
+  return {...values, ...Object.fromEntries(filledEntries)};
+}

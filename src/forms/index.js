@@ -8,6 +8,7 @@ export {
   validateEditValues,
 } from './editing';
 export {
+  fillFieldValues,
   getFormValues,
   isFieldVisible,
   isTextField,
@@ -16,7 +17,6 @@ export {
 export {
   RECORD_FORMS,
   createRecordsFromForm,
-  fillFormValues,
   getRecordData,
   validateFormValues,
 } from './recordForms';

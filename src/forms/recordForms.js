@@ -1,5 +1,4 @@
 import {createRecord} from '../ndef';
-import {containsPlaceholder, replacePlaceholder} from '../ndef/placeholder';
 import {
   findFieldError,
   getFormValues,
@@ -83,23 +82,4 @@ export function createRecordsFromForm(formKind, values) {
 export function validateFormValues(formKind, values, options) {
   const {fields} = RECORD_FORMS[formKind];
   return findFieldError(fields, getFormValues(fields, values), options);
-}
-
-/**
- * Returns `values` with `replacement` at each placeholder. The result still
- * needs repair and validation.
- *
- * @param {string} formKind A key of RECORD_FORMS.
- * @param {FormValues} values
- * @param {string} replacement
- * @returns {FormValues}
- */
-export function fillFormValues(formKind, values, replacement) {
-  const filledEntries = RECORD_FORMS[formKind].fields
-    .filter(({name}) => containsPlaceholder(values[name]))
-    .map(({name, fillTemplate = replacePlaceholder}) => [
-      name,
-      fillTemplate(values[name], replacement),
-    ]);
-  return {...values, ...Object.fromEntries(filledEntries)};
 }

@@ -23,6 +23,8 @@ const SCHEME_AND_AUTHORITY =
 // `nas:5000` has the syntax of a scheme; `tel:110` is one.
 const HOST_AND_PORT = /^(?!(?:tel|sms|smsto):)[^:/?#]+:\d{1,5}(?:[/?#]|$)/i;
 const DOTLESS_HOST = /^(?:localhost|\{n\})(?:[/?#]|$)/i;
+const MINI_PROGRAM_PREFIX =
+  /^(?:weixin:\/\/dl\/business|https?:\/\/wx(?:a|mp)url\.cn\/|#?(?:小程序|mp):\/\/)/i;
 const HOST_LABEL = /^[\w\u00a1-\u2fff\u3040-\ufeff-]+$/;
 const IPV6_HOST = /^\[[\da-f:.]+\]$/i;
 // The letters of http(s) in another order or number, or with one wrong letter.
@@ -116,11 +118,17 @@ function validateUrlTemplate(url) {
   return validateUrl(replacePlaceholder(url, '1'));
 }
 
+/** Returns whether `text` is meant to open a mini program, complete or not. */
+export function isMiniProgramLike(text) {
+  return MINI_PROGRAM_PREFIX.test(repairUrl(text));
+}
+
 /** `value` stays text inside a link, unless it is the whole link. */
 function fillUrlTemplate(url, value) {
-  return repairUrl(url) === WHOLE_LINK_TEMPLATE
-    ? value
-    : replacePlaceholder(url, escapeComponent(value));
+  const isWholeLink =
+    repairUrl(url) === WHOLE_LINK_TEMPLATE ||
+    (isMiniProgramLike(url) && isMiniProgramLike(value));
+  return isWholeLink ? value : replacePlaceholder(url, escapeComponent(value));
 }
 
 /** Takes the link out of an app's share text, such as `快来点单 https://a.cn/1`. */

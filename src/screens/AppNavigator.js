@@ -10,13 +10,15 @@ import {FONTS} from '../constants/theme';
 import {TOOLS} from '../constants/tools';
 import AboutScreen from './AboutScreen';
 import BackupScreen from './BackupScreen';
+import BatchCounterScreen from './BatchCounterScreen';
 import BatchModesScreen from './BatchModesScreen';
 import BatchProgressScreen from './BatchProgressScreen';
 import BatchRegisterScreen from './BatchRegisterScreen';
 import BatchSelectionScreen from './BatchSelectionScreen';
+import BatchTableScreen from './BatchTableScreen';
 import BatchUpdatePreviewScreen from './BatchUpdatePreviewScreen';
 import BatchUpdateScreen from './BatchUpdateScreen';
-import BatchSetupScreen from './BatchSetupScreen';
+import BatchWritePreviewScreen from './BatchWritePreviewScreen';
 import ComposerScreen from './ComposerScreen';
 import HomeScreen from './HomeScreen';
 import LegalDocumentScreen from './LegalDocumentScreen';
@@ -64,7 +66,6 @@ const SCREENS = {
     component: RecordEditorScreen,
     title: ({formKind, title}) => title ?? RECORD_FORM_TILES[formKind].label,
   },
-  [ROUTES.batchSetup]: {component: BatchSetupScreen, title: '批量写入'},
   [ROUTES.batchModes]: {component: BatchModesScreen, title: '批量'},
   [ROUTES.batchSelection]: {
     component: BatchSelectionScreen,
@@ -76,6 +77,12 @@ const SCREENS = {
     title: '预览',
   },
   [ROUTES.batchRegister]: {component: BatchRegisterScreen, title: '连续登记'},
+  [ROUTES.batchTable]: {component: BatchTableScreen, title: '按表格写入'},
+  [ROUTES.batchCounter]: {component: BatchCounterScreen, title: '按编号写入'},
+  [ROUTES.batchWritePreview]: {
+    component: BatchWritePreviewScreen,
+    title: '预览',
+  },
   [ROUTES.batchProgress]: {component: BatchProgressScreen, title: '批量'},
   [ROUTES.tools]: {component: ToolsScreen, title: '工具'},
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},

@@ -51,14 +51,10 @@ export default function ComposerScreen({navigation}) {
 
   const {drafts, records} = loaded.data;
 
-  // The list on screen can be one save behind, so both actions read it again.
-  async function openBatch() {
-    const latest = await loaded.reload();
-    if (latest?.records.length > 0) {
-      navigation.navigate(ROUTES.batchSetup, {records: latest.records});
-    }
-  }
+  const openBatch = () =>
+    navigation.navigate(ROUTES.batchCounter, {shouldUseDrafts: true});
 
+  // The list on screen can be one save behind, so it is read again.
   async function writeRecords() {
     const selectedRecords = (await loaded.reload())?.records ?? [];
     if (selectedRecords.length === 0) {

@@ -9,7 +9,7 @@ const WHOLE_CHINESE_LABEL =
 const CHINESE_LABEL_SUFFIX =
   /(?:名称|姓名|链接|网址|密码|邮箱|邮件|编号|编码|序号|桌号|房间?号|工号|手机号|号码|联系电话|加密方式)$/;
 const ENGLISH_LABEL =
-  /^(?:(?:first|last|full|table|room|job|wi-?fi|network)_?)?(?:name|url|link|website|ssid|wi-?fi|password|phone|mobile|tel|e-?mail|company|title|address|area|note|text|id|no\.?|number|table|room)$/;
+  /^(?:(?:first|last|full|table|room|job|wi-?fi|network)_?)?(?:name|url|link|website|ssid|wi-?fi|network|password|key|wechat|phone|mobile|tel|e-?mail|company|title|address|area|note|text|id|no\.?|number|table|room)$/;
 const TITLE_WORD =
   /表(?:$|[\s（(])|清单|名单|名录|目录|通讯录|一览|汇总|\blist\b/i;
 const MISSING_VALUE =
@@ -21,7 +21,7 @@ const NUMBER_OR_DATE = /^[\d\s+./:-]+$/;
 const PHONE_NUMBER = /^(?:\+\d{8,}|1[3-9]\d{9}|0\d{9,11})$/;
 
 /** Returns `text` without the marks of a form, as in `*手机（必填）：`. */
-function getLabelText({text}) {
+export function getLabelText({text}) {
   return text.toLowerCase().replace(/[（(][^（()）]*[)）]|[\s*:：]/g, '');
 }
 
@@ -38,16 +38,20 @@ function isLabel(cell) {
   return isChineseLabel(cell) || ENGLISH_LABEL.test(getLabelText(cell));
 }
 
-/** A link or an email address. */
-function isAddress({text, linkTarget}) {
-  return Boolean(linkTarget) || isLink(text.trim()) || EMAIL_ADDRESS.test(text);
+export function isEmailAddress({text}) {
+  return EMAIL_ADDRESS.test(text);
 }
 
-function isPhoneNumber({text}) {
+/** A link or an email address. */
+function isAddress({text, linkTarget}) {
+  return Boolean(linkTarget) || isLink(text.trim()) || isEmailAddress({text});
+}
+
+export function isPhoneNumber({text}) {
   return PHONE_NUMBER.test(text.replace(/[\s()-]/g, ''));
 }
 
-function isMajority(cells, predicate) {
+export function isMajority(cells, predicate) {
   return cells.filter(predicate).length > cells.length / 2;
 }
 

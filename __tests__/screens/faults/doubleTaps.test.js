@@ -109,7 +109,7 @@ test('double taps through Set password set it once and return to Tools', async (
 test('double taps through a batch write each tag once and return to the composer', async () => {
   const phone = await launchBatchSetup(2);
 
-  await doubleTap('开始写入');
+  await doubleTap(/^开始写入/);
   await advanceTime(BATCH_DELAY_MS);
   await doubleTap('完成');
 
@@ -139,7 +139,7 @@ describe('a second tap 150 ms later, at the same position', () => {
   test('does not pause the batch that the first tap started', async () => {
     await launchBatchSetup(2, {tagFault: 'noTag'});
 
-    await tapInSuccession('开始写入', '暂停');
+    await tapInSuccession(/^开始写入/, '暂停');
 
     expect(getButton('暂停')).toBeOnTheScreen();
   });

@@ -70,7 +70,7 @@ describe('a non-member', () => {
     const phone = await launchFreeComposer({tagId: 'stickerRoll'});
     await tap('批量');
     await enterText('标签数量', '1');
-    await tap('开始写入');
+    await tap(/^开始写入/);
     expectPaywallWithoutContact(phone);
 
     await subscribe();

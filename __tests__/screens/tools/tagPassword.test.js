@@ -172,7 +172,6 @@ describe('an interrupted password change', () => {
 test('no tag password reaches the database, the settings or the log', async () => {
   const phone = await launchBatchSetup(2, {tagId: 'blank213'});
   await enableBatchPassword();
-  await tap('把每个标签加入“已保存”', 'switch');
   await startBatch();
   await pauseBatch(phone);
   await returnHome();

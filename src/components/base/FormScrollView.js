@@ -1,4 +1,10 @@
-import {createContext, useCallback, useEffect, useRef} from 'react';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import {Keyboard, ScrollView} from 'react-native';
 
 // Margins above and below the input, for the field's label and error message.
@@ -13,10 +19,17 @@ export const InputFocusContext = createContext(() => {});
 
 /**
  * A ScrollView that keeps its focused text input visible. It belongs inside a
- * KeyboardAvoidingView, which shrinks it but does not scroll it.
+ * KeyboardAvoidingView, which shrinks it but does not scroll it. A FlatList can
+ * use it as its scroll component.
  */
-export default function FormScrollView(scrollViewProps) {
+export default function FormScrollView({
+  ref,
+  onLayout,
+  onScroll,
+  ...scrollViewProps
+}) {
   const scrollViewRef = useRef(null);
+  useImperativeHandle(ref, () => scrollViewRef.current, []);
   const viewportRef = useRef({top: 0, height: Infinity});
   // The ref of the input that gained focus last.
   const lastInputRef = useRef(null);
@@ -36,6 +49,8 @@ export default function FormScrollView(scrollViewProps) {
       );
       if (viewport.top < minTop) {
         scrollView.scrollTo({y: minTop});
+      } else if (viewport.top > y + height) {
+        scrollView.scrollTo({y: y - LABEL_HEIGHT});
       }
     });
   }, []);
@@ -57,13 +72,15 @@ export default function FormScrollView(scrollViewProps) {
     return () => listener.remove();
   }, [revealFocusedInput]);
 
-  function handleLayout({nativeEvent}) {
-    viewportRef.current.height = nativeEvent.layout.height;
+  function handleLayout(event) {
+    viewportRef.current.height = event.nativeEvent.layout.height;
     revealFocusedInput();
+    onLayout?.(event);
   }
 
-  function handleScroll({nativeEvent}) {
-    viewportRef.current.top = nativeEvent.contentOffset.y;
+  function handleScroll(event) {
+    viewportRef.current.top = event.nativeEvent.contentOffset.y;
+    onScroll?.(event);
   }
 
   return (

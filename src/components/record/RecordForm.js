@@ -6,6 +6,7 @@ import AppCard from '../base/AppCard';
 import Notice from '../base/Notice';
 import Row from '../base/Row';
 import FormFields from '../form/FormFields';
+import PlaceholderButton from './PlaceholderButton';
 
 function getFilledSectionNames({fields, values}) {
   return fields
@@ -92,15 +93,7 @@ export default function RecordForm({form}) {
       {droppedLabels.length > 0 && (
         <Notice text={`这样修改会丢掉：${droppedLabels.join('；')}`} />
       )}
-      {!isLiteral && (
-        <AppButton
-          variant="link"
-          icon="pound"
-          label={`插入批量编号 ${PLACEHOLDER}`}
-          onPress={appendPlaceholder}
-          style={styles.placeholderButton}
-        />
-      )}
+      {!isLiteral && <PlaceholderButton onPress={appendPlaceholder} />}
     </>
   );
 }
@@ -108,5 +101,4 @@ export default function RecordForm({form}) {
 const styles = StyleSheet.create({
   card: {gap: 16},
   addButton: {paddingRight: 4},
-  placeholderButton: {alignSelf: 'flex-start'},
 });
