@@ -53,6 +53,16 @@ describe('describeFailure', () => {
     );
   });
 
+  test('does not call an unfinished erase a write while it is being undone', () => {
+    const state = createFailedState(
+      {operation: 'write', isUndo: true},
+      {code: 'uidMismatch'},
+      {change: {uid: '04', isComplete: false}},
+    );
+
+    expect(describeFailure(state).advice).toMatch(/\n原来的内容还没有恢复/);
+  });
+
   test('does not advise erasing a damaged tag that is read-only', () => {
     const error = {code: 'malformed', tagState: {writable: false}};
     const state = createFailedState({operation: 'lock'}, error);

@@ -16,13 +16,13 @@ test('erase and lock', async ({phone, capture}) => {
   await capture('lock-confirmation-1', '锁定这个标签？');
   await phone.tap('锁定');
   await capture('lock-confirmation-2', '最后确认');
-  await phone.setPanel({tagFault: 'removal'});
+  await phone.setPanel({tagFault: 'removal', tagId: 'contact'});
   await phone.tap('永久锁定');
   await phone.expectText('连接中断');
   await phone.setPanel({tagFault: 'none', tagId: 'url'});
   await phone.tap('重试');
   await capture('lock-other-tag', '不是同一个标签');
-  await phone.setPanel({tagId: 'cafe'});
+  await phone.setPanel({tagId: 'contact'});
   await phone.tap('重试');
   await capture('lock-done', '标签已变为只读');
 });
@@ -39,7 +39,7 @@ test('passwords', async ({phone, capture}) => {
   await capture('password-entry', '两次输入的密码不一样');
   await phone.enterText('确认密码', 'a1b2c3d4');
   await phone.tap('设置密码');
-  await capture('password-unsupported', '不支持这种芯片的密码');
+  await capture('password-unsupported', '无法给这种芯片设置密码');
   await phone.tap('关闭');
   await phone.setPanel({tagId: 'configLocked'});
   await phone.tap('设置密码');

@@ -36,7 +36,7 @@ const REASONS = {
   }),
   passwordUnsupported: ({job}) => ({
     icon: 'shield-off-outline',
-    title: '不支持这种芯片的密码',
+    title: `无法给这种芯片${job.operation === 'removePwd' ? '移除' : '设置'}密码`,
     advice:
       job.operation === 'removePwd'
         ? '如果它确实有密码，请用设置密码的那个应用来移除。'

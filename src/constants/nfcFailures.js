@@ -17,6 +17,8 @@ const INTERRUPTED_ADVICE = {
   removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
 };
 
+const INTERRUPTED_UNDO_ADVICE = '原来的内容还没有恢复，标签内容可能不完整。';
+
 const CONFIG_LOCKED_ADVICE = {
   setPwd: '它的密码永远无法再设置或更换，请换一个标签。',
   removePwd: '它的密码永远无法移除，但输入密码后仍可照常使用。',
@@ -52,7 +54,9 @@ function describeChange(state) {
     return state.change ? '这次没有改动标签。' : '标签内容没有改动。';
   }
   if (isInterruption(state)) {
-    return INTERRUPTED_ADVICE[job.operation];
+    return job.isUndo
+      ? INTERRUPTED_UNDO_ADVICE
+      : INTERRUPTED_ADVICE[job.operation];
   }
   if (error.isRestored) {
     return describeRestoration(state);
@@ -140,7 +144,7 @@ const FAILURES = {
   authFailed: state => ({
     icon: 'key-alert-outline',
     title: '密码没有通过',
-    advice: `${describeChange(state)}可能是密码错误，也可能是标签刚好没贴稳。有些标签输错多次会永久拒绝密码，请确认密码和它的格式后再试。`,
+    advice: `${describeChange(state)}可能是密码错误，也可能是标签刚好没贴稳。有些标签输错多次会永久拒绝密码，请检查密码和格式后再试。`,
   }),
   readerFailed: () => ({
     icon: 'cellphone-remove',
@@ -181,11 +185,12 @@ function getReminders(state) {
   if (!hasUnfinishedChange(state)) {
     return [];
   }
-  const {operation} = state.job;
-  const {label} = OPERATIONS[operation];
+  const {operation, isUndo} = state.job;
+  const reminder = isUndo
+    ? INTERRUPTED_UNDO_ADVICE
+    : `之前那次${OPERATIONS[operation].label}没有完成：${INTERRUPTED_ADVICE[operation]}`;
   return [
-    !isInterruption(state) &&
-      `之前那次${label}没有完成：${INTERRUPTED_ADVICE[operation]}`,
+    !isInterruption(state) && reminder,
     state.change.uid === null &&
       '这个标签没有序列号，橙签认不出它。请关闭后重新操作。',
   ].filter(Boolean);

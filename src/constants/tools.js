@@ -59,7 +59,7 @@ const LOCK_DIALOGS = [
  * - `acknowledgement`: a checkbox that its Warning requires
  * - `dialogs`: confirmations that follow the Warning
  * - `passwordFields`: the form that follows the Warning and supplies `password` and `scope`
- * - `alternative`: a safer tool that its Warning offers
+ * - `alternative`: a safer tool that its Warning offers, unless it is for one tag
  */
 export const TOOLS = {
   erase: {
@@ -96,14 +96,17 @@ export const TOOLS = {
     points: [
       createBenefit('标签仍可正常读取'),
       createRisk('无法解锁，无法再写入，也不能再加密码'),
-      createTip('只想防止他人改动？密码保护可以随时移除'),
     ],
     supportedTags: [...COMMON_CHIPS, '其他可锁定的标签'],
     supportNote: '空白或内容损坏的标签不会被锁定。锁到一半的标签会接着锁完。',
     isDestructive: true,
     acknowledgement: '我已了解锁定后无法恢复',
     dialogs: LOCK_DIALOGS,
-    alternative: {label: '改用密码保护', operation: 'setPwd'},
+    alternative: {
+      label: '改用密码保护',
+      operation: 'setPwd',
+      tip: createTip('只想防止他人改动？密码保护可以随时移除'),
+    },
     createJob: createLockJob,
   },
   setPwd: {
@@ -117,7 +120,8 @@ export const TOOLS = {
       description: '橙签不保存密码，也无法重置它',
     },
     points: [
-      createBenefit('可以保护整个标签，或只保护写入'),
+      createBenefit('可以只保护写入，其他手机照常读取'),
+      createRisk('保护整个标签时，其他手机读不出内容'),
       createRisk('没有密码，就无法再修改这个标签'),
       createTip('标签已有密码时，会先请你输入旧密码'),
     ],
@@ -142,7 +146,7 @@ export const TOOLS = {
     points: [
       createBenefit('标签上的内容保持不变'),
       createRisk('有些标签输错多次会永久拒绝密码'),
-      createRisk('已锁定的标签仍是只读的，而且不能再加密码'),
+      createRisk('已锁定的标签仍然只读，且不能再加密码'),
     ],
     supportedTags: PASSWORD_CHIPS,
     supportNote: '在 NFC Tools 里设置的密码也可以移除。',

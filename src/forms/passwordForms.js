@@ -69,7 +69,7 @@ function describeTextPassword(crypto, text) {
     return undefined;
   }
   const hint = `对应的十六进制：${formatHex(hashTextPassword(crypto, text))}`;
-  return text === text.trim() ? hint : `${hint}。首尾的空格也算在密码里。`;
+  return text === text.trim() ? hint : `${hint}（含首尾的空格）`;
 }
 
 /** `validateBytes` checks the password's 4 bytes, whichever mode gave them. */

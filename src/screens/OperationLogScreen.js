@@ -1,12 +1,15 @@
+import {StyleSheet, View} from 'react-native';
+import AppText from '../components/base/AppText';
 import EmptyState from '../components/base/EmptyState';
 import ListCard from '../components/base/ListCard';
-import ListRow from '../components/base/ListRow';
 import LoadState from '../components/base/LoadState';
+import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SectionLabel from '../components/base/SectionLabel';
 import StatusChip from '../components/base/StatusChip';
 import {OPERATIONS, getLogLabel} from '../constants/nfcOperations';
 import {formatUid} from '../constants/tagLabels';
+import {GAP, SCREEN_PADDING} from '../constants/theme';
 import useLoadedData from '../hooks/useLoadedData';
 import useServices from '../hooks/useServices';
 import {formatDateTime} from '../utils/dates';
@@ -44,16 +47,19 @@ export default function OperationLogScreen() {
       <SectionLabel>只保留最近 50 次的结果，不含标签内容</SectionLabel>
       <ListCard>
         {entries.map(entry => (
-          <ListRow
-            key={entry.id}
-            title={OPERATIONS[entry.op].label}
-            caption={getCaption(entry)}
-            trailing={
+          <View key={entry.id} accessible style={styles.entry}>
+            <Row gap={4} justify="space-between" isWrapping>
+              <AppText variant="title">{OPERATIONS[entry.op].label}</AppText>
               <StatusChip label={getLogLabel(entry)} tone={getTone(entry)} />
-            }
-          />
+            </Row>
+            <AppText variant="caption">{getCaption(entry)}</AppText>
+          </View>
         ))}
       </ListCard>
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: {gap: 2, paddingHorizontal: SCREEN_PADDING, paddingVertical: GAP},
+});

@@ -21,7 +21,9 @@ export default function ToolWarningScreen({navigation, route}) {
   const {expectedUid, tagName} = route.params;
   const {tool, attempt, startTool} = useTool(route.params);
   const {icon, warning, points, supportedTags, supportNote} = tool;
-  const {acknowledgement, alternative, dialogs = []} = tool;
+  const {acknowledgement, dialogs = []} = tool;
+  // A given tag may have just refused the alternative.
+  const alternative = expectedUid === undefined && tool.alternative;
   const runAsMember = useMemberGate();
   const showDialog = useDialog();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
@@ -69,14 +71,17 @@ export default function ToolWarningScreen({navigation, route}) {
           <IconLine key={point.text} {...point} />
         ))}
         {alternative && (
-          <AppButton
-            label={alternative.label}
-            variant="tonal"
-            isCompact
-            onPress={() =>
-              navigation.setParams({operation: alternative.operation})
-            }
-          />
+          <>
+            <IconLine {...alternative.tip} />
+            <AppButton
+              label={alternative.label}
+              variant="tonal"
+              isCompact
+              onPress={() =>
+                navigation.setParams({operation: alternative.operation})
+              }
+            />
+          </>
         )}
       </AppCard>
       <AppCard>

@@ -70,6 +70,16 @@ describe('a refused password', () => {
     expectText('密码已设置');
   });
 
+  test('leads to a Lock that does not offer the password again', async () => {
+    await launchMemberApp({tagId: 'clone'});
+    await setPassword();
+
+    await tap('改用锁定');
+
+    expectText('此操作不可逆');
+    expectNoButton('改用密码保护');
+  });
+
   test('leads to finishing a partial lock, on that tag only', async () => {
     const phone = await launchMemberApp({tagId: 'partlyLocked'});
     await setPassword();

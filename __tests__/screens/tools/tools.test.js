@@ -23,7 +23,7 @@ test.each([
   ['lock', 'readOnly', '这个标签早已锁定'],
   ['lock', 'damaged', '标签内容已损坏'],
   ['lock', 'blank213', '空白标签不能锁定'],
-  ['setPwd', 'clone', '不支持这种芯片的密码'],
+  ['setPwd', 'clone', '无法给这种芯片设置密码'],
   ['setPwd', 'configLocked', '标签的设置已被冻结'],
   ['setPwd', 'readOnly', '标签已锁定'],
   ['setPwd', 'lockedWithOpenConfig', '标签已锁定'],
