@@ -3,11 +3,32 @@ import {openTestStorage} from '../support/storage';
 test('lists the newest entry first', async () => {
   const {operationLog} = await openTestStorage();
   await operationLog.add({op: 'read', result: 'ok'});
-  await operationLog.add({op: 'write', result: 'lost'});
+  await operationLog.add({
+    op: 'write',
+    result: 'lost',
+    errorCode: 'verifyFailed',
+    uid: '0A',
+  });
 
   expect(await operationLog.list()).toEqual([
-    {id: 2, op: 'write', result: 'lost', at: expect.any(String)},
-    {id: 1, op: 'read', result: 'ok', at: expect.any(String)},
+    {
+      id: 2,
+      op: 'write',
+      result: 'lost',
+      errorCode: 'verifyFailed',
+      uid: '0A',
+      tagName: null,
+      at: expect.any(String),
+    },
+    {
+      id: 1,
+      op: 'read',
+      result: 'ok',
+      errorCode: null,
+      uid: null,
+      tagName: null,
+      at: expect.any(String),
+    },
   ]);
 });
 
