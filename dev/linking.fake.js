@@ -5,7 +5,7 @@ export function createLinking(device) {
   return {
     async openURL(url) {
       const {platform, hasUrlHandler} = device.settings;
-      const isAppleOnly = url.startsWith('facetime');
+      const isAppleOnly = /^(facetime|shortcuts)/.test(url);
       if (!hasUrlHandler || (isAppleOnly && platform === 'android')) {
         throw createError('EUNSPECIFIED', 'Unable to open URL.');
       }

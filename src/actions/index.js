@@ -11,7 +11,7 @@ import {
   sharePdf,
   shareWorkbook,
 } from './files';
-import {openRecord} from './links';
+import {openRecord, openShortcuts} from './links';
 import {openAppSettings, openSubscriptionSettings} from './settings';
 import {joinWifi, openWifiSettings} from './wifi';
 
@@ -38,6 +38,8 @@ export function createActions(libraries) {
   return {
     /** 'opened', 'noHandler' or 'blocked'. */
     openRecord: bindAction(openRecord, 'noHandler'),
+    /** 'opened' or 'failed'. */
+    openShortcuts: bindAction(openShortcuts),
     /** 'opened', 'denied' or 'failed'. */
     addContact: bindAction(addContact),
     /** 'joined', 'alreadyJoined', 'saved', 'exists', 'refused', 'manual' or 'failed'. */

@@ -39,3 +39,9 @@ export async function openRecord({platform, inAppBrowser, linking}, record) {
   }
   return 'opened';
 }
+
+/** Opens Apple's Shortcuts app; rejects when the user has deleted it. */
+export async function openShortcuts({linking}) {
+  await linking.openURL('shortcuts://');
+  return 'opened';
+}

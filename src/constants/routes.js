@@ -24,6 +24,8 @@ export const ROUTES = {
   toolWarning: 'toolWarning',
   passwordEntry: 'passwordEntry',
   paywall: 'paywall',
+  help: 'help',
+  helpTopic: 'helpTopic',
   settings: 'settings',
   operationLog: 'operationLog',
   about: 'about',

@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useTheme} from 'react-native-paper';
 import {MODE_LABELS} from '../batch/messages';
 import BackButton from '../components/header/BackButton';
+import {HELP_TOPICS} from '../constants/helpTopics';
 import {LEGAL_DOCUMENTS} from '../constants/legalDocuments';
 import {RECORD_FORM_TILES} from '../constants/recordForms';
 import {ROUTES} from '../constants/routes';
@@ -20,6 +21,8 @@ import BatchUpdatePreviewScreen from './BatchUpdatePreviewScreen';
 import BatchUpdateScreen from './BatchUpdateScreen';
 import BatchWritePreviewScreen from './BatchWritePreviewScreen';
 import ComposerScreen from './ComposerScreen';
+import HelpScreen from './HelpScreen';
+import HelpTopicScreen from './HelpTopicScreen';
 import HomeScreen from './HomeScreen';
 import LegalDocumentScreen from './LegalDocumentScreen';
 import LicensesScreen from './LicensesScreen';
@@ -88,6 +91,11 @@ const SCREENS = {
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},
   [ROUTES.passwordEntry]: {component: PasswordEntryScreen, title: getToolTitle},
   [ROUTES.paywall]: {component: PaywallScreen, title: '', isModal: true},
+  [ROUTES.help]: {component: HelpScreen, title: '帮助'},
+  [ROUTES.helpTopic]: {
+    component: HelpTopicScreen,
+    title: ({topicId}) => HELP_TOPICS[topicId].title,
+  },
   [ROUTES.settings]: {component: SettingsScreen, title: '设置'},
   [ROUTES.operationLog]: {component: OperationLogScreen, title: '最近操作'},
   [ROUTES.about]: {component: AboutScreen, title: '关于橙签'},

@@ -1,13 +1,12 @@
 import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import AppIconButton from '../components/base/AppIconButton';
-import AppText from '../components/base/AppText';
 import EmptyState from '../components/base/EmptyState';
 import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
 import TileButton from '../components/base/TileButton';
 import BatchBanner from '../components/batch/BatchBanner';
+import HomeHeader from '../components/home/HomeHeader';
 import SavedSummary from '../components/home/SavedSummary';
 import ScanButton from '../components/home/ScanButton';
 import NfcSheet from '../components/nfc/NfcSheet';
@@ -48,13 +47,19 @@ export default function HomeScreen({navigation}) {
       return <ScanButton onPress={scanTag} />;
     }
     const {icon, title, advice} = describeAvailability(availability);
+    const action = hasReader
+      ? {label: '去打开 NFC', onPress: nfc.openSettings}
+      : {
+          label: '从其他手机导入',
+          onPress: () => navigation.navigate(ROUTES.backup),
+        };
     return (
       <EmptyState
         icon={icon}
         tone="warning"
         title={title}
         description={advice}
-        action={hasReader && {label: '去打开 NFC', onPress: nfc.openSettings}}
+        action={action}
       />
     );
   }
@@ -62,22 +67,7 @@ export default function HomeScreen({navigation}) {
   return (
     <View style={[styles.fill, {paddingTop: insets.top}]}>
       <ScreenLayout>
-        <Row style={styles.header}>
-          <View style={styles.fill}>
-            <AppText variant="display" role="heading">
-              橙签
-            </AppText>
-            <AppText variant="caption">NFC 标签读写工具</AppText>
-          </View>
-          <AppIconButton
-            label="设置"
-            icon="cog-outline"
-            color="onSurface"
-            background="surface"
-            onPress={() => navigation.navigate(ROUTES.settings)}
-            style={styles.settingsButton}
-          />
-        </Row>
+        <HomeHeader />
         {renderScanArea()}
         <BatchBanner />
         {hasReader && (
@@ -117,7 +107,5 @@ export default function HomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  header: {marginTop: 12, marginLeft: 4},
-  settingsButton: {borderRadius: 22},
   tiles: {alignItems: 'stretch'},
 });

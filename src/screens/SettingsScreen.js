@@ -18,6 +18,12 @@ export default function SettingsScreen({navigation}) {
           onPress={() => setIsGuideVisible(true)}
         />
         <ListRow
+          icon="help-circle-outline"
+          color="violet"
+          title="帮助"
+          onPress={() => navigation.navigate(ROUTES.help)}
+        />
+        <ListRow
           icon="history"
           color="sky"
           title="最近操作"

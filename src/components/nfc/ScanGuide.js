@@ -1,8 +1,7 @@
-import {StyleSheet, View} from 'react-native';
-import {useTheme} from 'react-native-paper';
+import {StyleSheet} from 'react-native';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
-import Row from '../base/Row';
+import NumberedStep from '../base/NumberedStep';
 import Sheet from '../overlay/Sheet';
 import SensingAreaDiagram from './SensingAreaDiagram';
 
@@ -13,26 +12,14 @@ const STEPS = [
 ];
 
 export default function ScanGuide({isVisible, onClose}) {
-  const {colors} = useTheme();
   return (
     <Sheet isVisible={isVisible} onClose={onClose}>
       <AppText variant="heading" role="heading" align="center">
         这样扫描标签
       </AppText>
       <SensingAreaDiagram />
-      {STEPS.map(({title, caption}, index) => (
-        <Row key={title}>
-          <View
-            style={[styles.number, {backgroundColor: colors.primaryContainer}]}>
-            <AppText variant="title" color="onPrimaryContainer">
-              {index + 1}
-            </AppText>
-          </View>
-          <View style={styles.texts}>
-            <AppText variant="title">{title}</AppText>
-            <AppText variant="caption">{caption}</AppText>
-          </View>
-        </Row>
+      {STEPS.map((step, index) => (
+        <NumberedStep key={step.title} number={index + 1} {...step} />
       ))}
       <AppButton label="知道了" onPress={onClose} style={styles.button} />
     </Sheet>
@@ -40,13 +27,5 @@ export default function ScanGuide({isVisible, onClose}) {
 }
 
 const styles = StyleSheet.create({
-  number: {
-    minWidth: 32,
-    minHeight: 32,
-    borderRadius: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  texts: {flex: 1},
   button: {marginTop: 8},
 });
