@@ -52,11 +52,12 @@ test('every record kind', async ({phone, capture}) => {
 
 test('unusual tags', async ({phone, capture}) => {
   const expectedTexts = {
-    blank215: '这是一个空白标签',
-    readOnly: '已锁定',
-    damaged: '标签内容已损坏',
-    unformatted: '标签还没有格式化',
-    notNdef: '标签不兼容',
+    readOnly: '复制到新标签',
+    partlyLocked: '完成锁定',
+    lockedWithOpenConfig: '完成锁定',
+    fudan: '可设密码',
+    ntag212: '不能设密码',
+    feijuProtected: '写入需密码',
     noUid: '没有序列号',
     manyRecords: '20 条记录',
     unsafeLinks: '这类链接可能不安全',

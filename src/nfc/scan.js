@@ -17,7 +17,10 @@ import {getRecords} from './content';
  * @typedef {object} Scan A snapshot with what only a fresh read knows.
  * @property {Snapshot} snapshot
  * @property {import('./tagState').TagState['problem']} [problem]
+ * @property {number} [availableBytes]
  * @property {boolean} [isPasswordSupported]
+ * @property {'raw' | 'system'} [lockMethod]
+ * @property {boolean} [isConfigLocked]
  * @property {object[] | null} [pages]
  * @property {number | null} [pageCount]
  */
@@ -45,7 +48,16 @@ export function createSnapshot(tagState, records = getRecords(tagState)) {
 
 /** @returns {Scan} */
 export function createScan(tagState) {
-  const {problem, isPasswordSupported, pages, pageCount} = tagState;
-  const snapshot = createSnapshot(tagState);
-  return {snapshot, problem, isPasswordSupported, pages, pageCount};
+  const {problem, availableBytes, isPasswordSupported} = tagState;
+  const {lockMethod, isConfigLocked, pages, pageCount} = tagState;
+  return {
+    snapshot: createSnapshot(tagState),
+    problem,
+    availableBytes,
+    isPasswordSupported,
+    lockMethod,
+    isConfigLocked,
+    pages,
+    pageCount,
+  };
 }

@@ -1,47 +1,27 @@
 import AppButton from '../components/base/AppButton';
-import AppCard from '../components/base/AppCard';
 import ButtonPair from '../components/base/ButtonPair';
+import ListCard from '../components/base/ListCard';
+import ListRow from '../components/base/ListRow';
+import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
-import StatusMessage from '../components/base/StatusMessage';
-import NfcSheet from '../components/nfc/NfcSheet';
+import SectionLabel from '../components/base/SectionLabel';
 import HeaderMenu from '../components/header/HeaderMenu';
 import Recognition from '../components/library/Recognition';
 import SavedTagPickerSheet from '../components/library/SavedTagPickerSheet';
+import NfcSheet from '../components/nfc/NfcSheet';
+import NextSteps from '../components/scan/NextSteps';
+import ScanMessage from '../components/scan/ScanMessage';
+import UnfinishedLock from '../components/scan/UnfinishedLock';
 import RecordList from '../components/tag/RecordList';
 import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
+import {getScanState} from '../constants/scanStates';
 import useAttempt from '../hooks/useAttempt';
+import useSavedMatches from '../hooks/useSavedMatches';
 import useServices from '../hooks/useServices';
 import useTagSaver from '../hooks/useTagSaver';
 import useTagScanner from '../hooks/useTagScanner';
 import {createWriteJob} from '../nfc/jobs';
-
-function describeProblem({problem, snapshot}, platform) {
-  if (problem === 'damaged') {
-    return {
-      icon: 'file-alert-outline',
-      title: '标签内容已损坏',
-      description: snapshot.writable
-        ? '读不出里面的记录。擦除或重新写入后，标签可以继续使用。'
-        : '读不出里面的记录。标签是只读的，无法修复，请换一个标签。',
-    };
-  }
-  if (problem === 'unformatted') {
-    return {
-      icon: 'tag-hidden',
-      title: '标签还没有格式化',
-      description:
-        platform === 'ios'
-          ? 'iPhone 无法为它格式化。用安卓手机写入一次后即可使用。'
-          : '第一次写入时会自动格式化。',
-    };
-  }
-  return {
-    icon: 'tag-off-outline',
-    title: '标签不兼容',
-    description: '它可能是门禁卡、公交卡或银行卡，里面没有橙签能读的记录。',
-  };
-}
 
 export default function ScanResultScreen({navigation, route}) {
   const {scan} = route.params;
@@ -50,41 +30,57 @@ export default function ScanResultScreen({navigation, route}) {
   const {attempt: scanAttempt, scanTag} = useTagScanner();
   const writeAttempt = useAttempt();
   const {saveTag, picker} = useTagSaver(snapshot);
-  const isDamaged = problem === 'damaged';
+  const savedMatches = useSavedMatches(snapshot);
+  const savedTag = savedMatches.matches[0]?.savedTag;
+  const hasRecords = snapshot.records.length > 0;
+  const state = hasRecords ? null : getScanState(scan, platform);
+  const isContentLost = !hasRecords && savedTag?.records.length > 0;
 
-  function renderFooter() {
-    const scanButton = {label: '再扫一次', onPress: scanTag};
-    if (problem && !(isDamaged && snapshot.writable)) {
-      return <AppButton {...scanButton} />;
+  const copyRecords = () =>
+    writeAttempt.startJob(createWriteJob(snapshot.records));
+
+  const buttons = {
+    scan: {label: '再扫一次', onPress: scanTag},
+    save: {label: '保存', icon: 'bookmark-plus-outline', onPress: saveTag},
+    write: {
+      label: '写入内容',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate(ROUTES.composer),
+    },
+    erase: {
+      label: '擦除标签',
+      icon: 'eraser',
+      onPress: () =>
+        navigation.replace(ROUTES.toolWarning, {
+          operation: 'erase',
+          expectedUid: snapshot.uid,
+        }),
+    },
+    openSaved: {
+      label: '查看保存的内容',
+      onPress: () => navigation.navigate(ROUTES.savedDetail, {id: savedTag.id}),
+    },
+  };
+
+  function getMainButton() {
+    if (hasRecords) {
+      return buttons.save;
     }
-    const mainButton = isDamaged
-      ? {
-          label: '擦除标签',
-          icon: 'eraser',
-          onPress: () =>
-            navigation.replace(ROUTES.toolWarning, {
-              operation: 'erase',
-              expectedUid: snapshot.uid,
-            }),
-        }
-      : {
-          label: '保存',
-          icon: 'bookmark-plus-outline',
-          onPress: saveTag,
-        };
-    return <ButtonPair secondary={scanButton} primary={mainButton} />;
+    return isContentLost ? buttons.openSaved : buttons[state.mainAction];
   }
+
+  const mainButton = getMainButton();
+  const canSaveBlank = !problem && mainButton !== buttons.save;
 
   return (
     <>
       <HeaderMenu
         items={[
-          snapshot.records.length > 0 && {
+          hasRecords && {
             title: '写入这些记录',
             caption: '原样复制到另一个标签',
             icon: 'content-duplicate',
-            onPress: () =>
-              writeAttempt.startJob(createWriteJob(snapshot.records)),
+            onPress: copyRecords,
           },
           {
             title: '技术详情',
@@ -95,18 +91,55 @@ export default function ScanResultScreen({navigation, route}) {
         ]}
       />
       {/* Another tag starts from the top, where its recognition is shown. */}
-      <ScreenLayout key={snapshot.uid} footer={renderFooter()}>
-        <Recognition snapshot={snapshot} isUnreadable={Boolean(problem)} />
-        <TagSummaryCard snapshot={snapshot} problem={problem} />
-        {problem ? (
-          <AppCard>
-            <StatusMessage
-              tone="warning"
-              {...describeProblem(scan, platform)}
-            />
-          </AppCard>
+      <ScreenLayout
+        key={snapshot.uid}
+        footer={
+          mainButton ? (
+            <ButtonPair secondary={buttons.scan} primary={mainButton} />
+          ) : (
+            <AppButton {...buttons.scan} />
+          )
+        }>
+        {isContentLost && !problem && (
+          <Notice
+            icon="alert-outline"
+            text="这个标签现在是空的。橙签里保存的内容可能是唯一的一份。"
+          />
+        )}
+        <Recognition
+          snapshot={snapshot}
+          isUnreadable={Boolean(problem)}
+          savedMatches={savedMatches}
+        />
+        {hasRecords ? (
+          <>
+            <TagSummaryCard scan={scan} />
+            <UnfinishedLock scan={scan} tagName={savedTag?.name} />
+            <RecordList records={snapshot.records} />
+            {!snapshot.writable && (
+              <ListCard>
+                <ListRow
+                  icon="content-duplicate"
+                  title="复制到新标签"
+                  caption="这个标签不能再改写"
+                  onPress={copyRecords}
+                />
+              </ListCard>
+            )}
+          </>
         ) : (
-          <RecordList records={snapshot.records} />
+          <>
+            {(problem || !isContentLost) && (
+              <>
+                <ScanMessage {...state.message} />
+                <NextSteps state={state} />
+                <SectionLabel action={canSaveBlank && buttons.save}>
+                  标签
+                </SectionLabel>
+              </>
+            )}
+            <TagSummaryCard scan={scan} />
+          </>
         )}
       </ScreenLayout>
       <SavedTagPickerSheet {...picker} />

@@ -1,8 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
 import {ROUTES} from '../../constants/routes';
-import useLoadedData from '../../hooks/useLoadedData';
-import useServices from '../../hooks/useServices';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
 import Notice from '../base/Notice';
@@ -15,24 +12,17 @@ const SAVED_CHIP = {label: '已保存', icon: 'bookmark-outline'};
 const UNCHANGED_CHIP = {label: '内容没有变化', icon: 'check', tone: 'success'};
 
 /** Shows the saved entries of a scanned tag, and how it differs from the first. */
-export default function Recognition({snapshot, isUnreadable}) {
+export default function Recognition({snapshot, isUnreadable, savedMatches}) {
   const navigation = useNavigation();
-  const {savedTags} = useServices().storage;
-  const {data, error} = useLoadedData(
-    useCallback(
-      async () => ({snapshot, matches: await savedTags.listMatches(snapshot)}),
-      [savedTags, snapshot],
-    ),
-  );
+  const {matches, error} = savedMatches;
   if (error) {
     return <Notice text="没能与已保存的标签比对。" />;
   }
-  // The result for the previous scan stays loaded until this one's arrives.
-  if (data?.snapshot !== snapshot || data.matches.length === 0) {
+  if (matches.length === 0) {
     return null;
   }
 
-  const [firstMatch, ...otherMatches] = data.matches;
+  const [firstMatch, ...otherMatches] = matches;
   const {savedTag} = firstMatch;
   const isUnchanged = ({isContentEqual}) => isContentEqual && !isUnreadable;
   const isPasswordRemoved =

@@ -22,19 +22,37 @@ const READ_ONLY_CHIP = {
 };
 const UNLOCKED_CHIP = {label: '未锁定', icon: 'lock-open-variant-outline'};
 const NO_PASSWORD_CHIP = {label: '无密码', icon: 'key-outline'};
+const PASSWORD_SUPPORTED_CHIP = {label: '可设密码', icon: 'shield-key-outline'};
+const PASSWORD_UNSUPPORTED_CHIP = {
+  label: '不能设密码',
+  icon: 'shield-off-outline',
+};
 
-function getStatusChips(snapshot) {
-  const passwordChip = getPasswordChip(snapshot);
+function listPasswordChips({snapshot, isPasswordSupported, isConfigLocked}) {
+  if (snapshot.passwordScope) {
+    return [getPasswordChip(snapshot)];
+  }
+  // An unidentified chip can have a write protection that no read reveals.
+  if (!isPasswordSupported) {
+    return [PASSWORD_UNSUPPORTED_CHIP];
+  }
+  const canSetPassword = snapshot.writable && !isConfigLocked;
+  return [NO_PASSWORD_CHIP, canSetPassword && PASSWORD_SUPPORTED_CHIP];
+}
+
+function listStatusChips(scan) {
+  const {writable, passwordScope} = scan.snapshot;
   return [
     // The password chip already says whether a write is possible.
-    snapshot.writable ? !passwordChip && WRITABLE_CHIP : READ_ONLY_CHIP,
-    getLockChip(snapshot) ?? UNLOCKED_CHIP,
-    passwordChip ?? NO_PASSWORD_CHIP,
+    writable ? !passwordScope && WRITABLE_CHIP : READ_ONLY_CHIP,
+    getLockChip(scan.snapshot) ?? UNLOCKED_CHIP,
+    ...listPasswordChips(scan),
   ].filter(Boolean);
 }
 
-/** `problem` is a scan's. Of an incompatible tag only the type and UID are known. */
-export default function TagSummaryCard({snapshot, problem}) {
+/** The chip of a scan. Of an incompatible tag only the type and UID are known. */
+export default function TagSummaryCard({scan}) {
+  const {snapshot, problem} = scan;
   const copyText = useCopyAction();
   const {uid, usedBytes, capacityBytes, records} = snapshot;
   const isDamaged = problem === 'damaged';
@@ -76,7 +94,7 @@ export default function TagSummaryCard({snapshot, problem}) {
             <CapacityBar records={records} capacityBytes={capacityBytes} />
           </View>
           <Row gap={6} isWrapping>
-            {getStatusChips(snapshot).map(chip => (
+            {listStatusChips(scan).map(chip => (
               <StatusChip key={chip.label} {...chip} />
             ))}
           </Row>
