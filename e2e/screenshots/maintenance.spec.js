@@ -17,7 +17,7 @@ test('an update', async ({phone, capture}) => {
   await phone.enterText('替换为', 'dian.');
   await capture('update-replace', '40 个会改变');
   await phone.tap('全部');
-  await capture('update-preview', '大厅 05');
+  await capture('update-preview', '包间 05');
   await phone.tap('返回');
   await phone.tap('只改密码', 'radio');
   await capture('update-password', '更换标签密码');
