@@ -15,8 +15,9 @@ function findRecordToDeselect(records, availableBytes) {
   return records[sizes.lastIndexOf(Math.min(...sufficientSizes))];
 }
 
-/** Returns what to do about a `capacity` error. `draftRecords` can be deselected. */
-export function getCapacityAdvice(error, draftRecords = []) {
+/** Returns what to do about the `capacity` error of `job`. */
+export function getCapacityAdvice(error, job) {
+  const draftRecords = job.isDraft ? job.records : [];
   const {requiredBytes, availableBytes, capacityBytes} = error;
   const chip = findSmallestChip(requiredBytes);
   const chipAdvice = chip
@@ -32,6 +33,8 @@ export function getCapacityAdvice(error, draftRecords = []) {
     advice = `取消勾选“${title}”即可写入，或${chipAdvice}。`;
   } else if (draftRecords.length > 0) {
     advice = `请精简内容，或${chipAdvice}。`;
+  } else if (job.isEdited) {
+    advice = '请精简内容。';
   }
   return availableBytes < capacityBytes
     ? `${advice}芯片共 ${capacityBytes} 字节，但其他手机只会读取其中 ${availableBytes} 字节。`

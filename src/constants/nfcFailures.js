@@ -82,9 +82,7 @@ const FAILURES = {
       icon: 'database-alert-outline',
       title: '标签容量不足',
       detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
-      advice:
-        describeChange(state) +
-        getCapacityAdvice(error, job.isDraft ? job.records : []),
+      advice: describeChange(state) + getCapacityAdvice(error, job),
     };
   },
   incompatible(state) {
@@ -113,10 +111,29 @@ const FAILURES = {
     title: '不能使用出厂密码',
     advice: `${describeChange(state)}FFFFFFFF 谁都能打开，请换一个密码。`,
   }),
-  contentChanged: () => ({
-    icon: 'file-replace-outline',
-    title: '标签上的内容和预想的不同',
-    advice: '标签内容没有改动。覆盖前，请确认不再需要它现在的内容。',
+  contentChanged: ({job, error: {savedTag}}) =>
+    savedTag
+      ? {
+          icon: 'bookmark-outline',
+          title: '这张贴纸已经保存过',
+          advice: `它是“${savedTag.name}”，还没有被改动。覆盖后，“${savedTag.name}”仍留在“已保存”里，但不再和贴纸一致。`,
+        }
+      : {
+          icon: 'file-replace-outline',
+          title: job.expectedRecords?.length
+            ? '标签上的内容变了'
+            : '标签上已有内容',
+          advice: '这次还没有写入。覆盖前，请确认不再需要它现在的内容。',
+        },
+  sameUid: () => ({
+    icon: 'swap-horizontal',
+    title: '这是旧的那张贴纸',
+    advice: '它没有改动。请把它拿开，再靠近一张新贴纸。',
+  }),
+  lookupFailed: () => ({
+    icon: 'database-alert-outline',
+    title: '没能与已保存的标签比对',
+    advice: '标签没有改动。请确认手机还有存储空间，然后重试。',
   }),
   lost: state => ({
     icon: 'access-point-off',

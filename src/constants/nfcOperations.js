@@ -96,11 +96,12 @@ export function describeSuccess({job, result, change}) {
     return {title: unchangedTitle, description: '标签没有改动。'};
   }
   const {usedBytes, writable, passwordScope} = result.tagState;
+  const passwordText = `现在${PASSWORD_SCOPE_LABELS[passwordScope]}。橙签不保存密码，请自己记好。`;
   const descriptions = {
-    write: `已核对无误，共 ${job.records?.length} 条记录、${usedBytes} 字节。`,
+    write: `已核对无误，共 ${job.records?.length} 条记录、${usedBytes} 字节。${job.newPassword ? passwordText : ''}`,
     erase: '已核对无误，标签现在是空的。',
     lock: `标签已变为只读，${passwordScope === 'wholeTag' ? '读取仍需要密码' : '内容仍可正常读取'}。`,
-    setPwd: `现在${PASSWORD_SCOPE_LABELS[passwordScope]}。橙签不保存密码，请自己记好。`,
+    setPwd: passwordText,
     removePwd: writable
       ? '已核对无误，读写都不再需要密码。'
       : '已核对无误，读取不再需要密码。标签仍是只读的。',

@@ -5,9 +5,12 @@ import {
   reduceAttempt,
   requiresMembership,
 } from '../nfc/attempt';
+import {syncSavedTags, updateSavedTag} from '../nfc/savedTagSync';
 import useExclusiveTask from './useExclusiveTask';
 import useMemberGate from './useMemberGate';
 import useNfcRunner from './useNfcRunner';
+import useScanRefresh from './useScanRefresh';
+import useServices from './useServices';
 
 /**
  * @typedef {object} Attempt
@@ -18,6 +21,7 @@ import useNfcRunner from './useNfcRunner';
  * @property {(request: object) => void} retryJob
  * @property {(password: Uint8Array) => void} submitPassword
  * @property {() => void} undoJob
+ * @property {(savedTag: object) => Promise<void>} updateSavedTag Makes an entry follow a job that is done.
  * @property {() => void} cancelJob
  * @property {() => void} closeSheet
  */
@@ -32,6 +36,8 @@ import useNfcRunner from './useNfcRunner';
  * @returns {Attempt}
  */
 export default function useAttempt({onSettle, onSuccessClose} = {}) {
+  const {savedTags} = useServices().storage;
+  const refreshScan = useScanRefresh();
   const {runAttempt, ...runner} = useNfcRunner();
   const {runTask} = useExclusiveTask();
   const runAsMember = useMemberGate();
@@ -40,19 +46,42 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
   async function runUntilSettled(runningState) {
     setState(runningState);
     const settledState = await runAttempt(runningState);
-    const isHandled =
-      settledState !== runningState.fallback &&
-      (await onSettle?.(settledState));
-    setState(isHandled === true ? IDLE_ATTEMPT : settledState);
+    if (settledState === runningState.fallback) {
+      setState(settledState);
+    } else if ((await onSettle?.(settledState)) === true) {
+      setState(IDLE_ATTEMPT);
+    } else {
+      const sync = await syncSavedTags(savedTags, settledState);
+      setState({...settledState, sync});
+    }
   }
 
   function dispatchRun(action) {
-    const runningState = reduceAttempt(state, action);
-    const run = () => runTask(() => runUntilSettled(runningState));
-    if (requiresMembership(runningState)) {
+    const nextState = reduceAttempt(state, action);
+    const run = () =>
+      nextState.phase === ATTEMPT_PHASE.RUNNING
+        ? runTask(() => runUntilSettled(nextState))
+        : setState(nextState);
+    if (requiresMembership(nextState)) {
       runAsMember(run);
     } else {
       run();
+    }
+  }
+
+  async function followWrite(savedTag) {
+    const sync = await updateSavedTag(savedTags, state, savedTag);
+    // The sheet may have been closed meanwhile.
+    setState(current => (current === state ? {...state, sync} : current));
+  }
+
+  function closeSheet() {
+    setState(reduceAttempt(state, {type: 'dismiss'}));
+    if (state.phase === ATTEMPT_PHASE.DONE) {
+      if (state.result.tagState) {
+        refreshScan(state.result.tagState);
+      }
+      onSuccessClose?.(state);
     }
   }
 
@@ -63,11 +92,7 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
     retryJob: request => dispatchRun({type: 'retry', request}),
     submitPassword: password => dispatchRun({type: 'submitPassword', password}),
     undoJob: () => dispatchRun({type: 'undo'}),
-    closeSheet() {
-      setState(reduceAttempt(state, {type: 'dismiss'}));
-      if (state.phase === ATTEMPT_PHASE.DONE) {
-        onSuccessClose?.(state);
-      }
-    },
+    updateSavedTag: savedTag => runTask(() => followWrite(savedTag)),
+    closeSheet,
   };
 }

@@ -79,6 +79,16 @@ export function areRecordsEqual(leftRecord, rightRecord) {
   return RAW_FIELD_NAMES.every(name => leftRecord[name] === rightRecord[name]);
 }
 
+/** Returns whether two lists of records make the same message. */
+export function areRecordListsEqual(leftRecords, rightRecords) {
+  return (
+    leftRecords.length === rightRecords.length &&
+    leftRecords.every((record, index) =>
+      areRecordsEqual(record, rightRecords[index]),
+    )
+  );
+}
+
 /**
  * Returns `scannedRecords`, where each record whose bytes equal those of a saved
  * record has that record's app-only data: WPA3 and `hidden`.

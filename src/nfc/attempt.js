@@ -2,6 +2,7 @@
 // module is the only place that decides what may follow an outcome.
 
 import {areBytesEqual} from '../utils/bytes';
+import {createError} from '../utils/errors';
 import {createUndoJob} from './jobs';
 
 export const ATTEMPT_PHASE = {
@@ -32,6 +33,7 @@ export const ATTEMPT_PHASE = {
  * @property {import('./jobs').Job} [job]
  * @property {Request} [request]
  * @property {Change} [change]
+ * @property {import('./savedTagSync').SavedTagSync} [sync] Done: what it means for the Saved list.
  * @property {AttemptState} [fallback] Where a cancel returns to, so that it loses no offer.
  */
 
@@ -58,6 +60,17 @@ export function hasUnfinishedChange({change}) {
 
 function createRunningState(job, request, {change, fallback} = {}) {
   return {phase: ATTEMPT_PHASE.RUNNING, job, request, change, fallback};
+}
+
+function createInitialState(job, request) {
+  const {expectedUid, isPasswordRequired} = job;
+  const state = createRunningState(job, {expectedUid, ...request});
+  if (!isPasswordRequired) {
+    return state;
+  }
+  const error = createError('passwordRequired', 'job.isPasswordRequired=true');
+  const phase = ATTEMPT_PHASE.PASSWORD_PROMPT;
+  return {...state, phase, uid: expectedUid, error};
 }
 
 /** A retry finds the tag half changed, so what the first run saw is kept. */
@@ -127,12 +140,10 @@ export function requiresMembership(state) {
  * @returns {AttemptState}
  */
 export function reduceAttempt(state, action) {
-  const {job, request, change, fallback} = state;
+  const {job, request, change, sync, fallback} = state;
   switch (action.type) {
-    case 'start': {
-      const {expectedUid} = action.job;
-      return createRunningState(action.job, {expectedUid, ...action.request});
-    }
+    case 'start':
+      return createInitialState(action.job, action.request);
     case 'retry':
       return createRunningState(job, action.request, {
         change,
@@ -150,7 +161,11 @@ export function reduceAttempt(state, action) {
       );
     case 'undo':
       return createRunningState(
-        createUndoJob(getUndoMessage(state), change.uid),
+        createUndoJob(
+          getUndoMessage(state),
+          change.uid,
+          sync?.status === 'updated' ? sync.savedTag : undefined,
+        ),
         {password: request.password, expectedUid: change.uid},
         {change, fallback: state},
       );

@@ -24,7 +24,11 @@ import {assertNdef} from './tagState';
  * @property {boolean} [isUndo]
  * @property {{title: string, description: string}} [waitingMessage] Replaces the usual prompt.
  * @property {object[]} [records] What it writes.
+ * @property {object[]} [expectedRecords] What the tag should hold before that.
  * @property {boolean} [isDraft] The user can deselect one of `records` to make them fit.
+ * @property {boolean} [isEdited] `records` come from the tag editor.
+ * @property {boolean} [isPasswordRequired] The tag is known to have a password, which is asked for first.
+ * @property {import('../storage/savedTagRows').SavedTag} [savedTag] The entry that follows the write.
  */
 
 /** Unusable content rejects with its `tagState`. */
@@ -84,8 +88,15 @@ export function createWriteJob(records, options = {}) {
     };
   }
 
-  const newPassword = protection?.password;
-  return {operation: 'write', records, isDraft, expectedUid, newPassword, run};
+  return {
+    operation: 'write',
+    records,
+    expectedRecords,
+    isDraft,
+    expectedUid,
+    newPassword: protection?.password,
+    run,
+  };
 }
 
 /** Returns a job's `run` for `changeTag`, which resolves to the tag's new state. */
@@ -102,11 +113,12 @@ export function createEraseJob({expectedUid} = {}) {
   return {operation: 'erase', expectedUid, run};
 }
 
-export function createUndoJob(messageBytes, expectedUid) {
+/** `savedTag` is the entry as it was before it followed the write. */
+export function createUndoJob(messageBytes, expectedUid, savedTag) {
   const run = createRun((tagHandle, options) =>
     tagHandle.write(messageBytes, options),
   );
-  return {operation: 'write', isUndo: true, expectedUid, run};
+  return {operation: 'write', isUndo: true, expectedUid, savedTag, run};
 }
 
 export function createLockJob({expectedUid} = {}) {

@@ -9,7 +9,8 @@ function updateSavedProtection(savedTags, job, outcome) {
     return savedTags.updateProtection(outcome.result.tagState);
   }
   const isPasswordJob = job.newPassword || job.operation === 'removePwd';
-  if (isPasswordJob && isInterruption(outcome)) {
+  // A restore or a replacement needs its entry to keep the scope that it sets.
+  if (isPasswordJob && isInterruption(outcome) && !job.savedTag) {
     return savedTags.clearPasswordScope(outcome.uid);
   }
 }

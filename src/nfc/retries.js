@@ -1,7 +1,13 @@
 import {hasUnfinishedChange} from './attempt';
 
 // The tag itself is unsuitable, so only another one can succeed.
-const REFUSAL_CODES = ['readOnly', 'capacity', 'incompatible', 'configLocked'];
+const REFUSAL_CODES = [
+  'readOnly',
+  'capacity',
+  'incompatible',
+  'configLocked',
+  'sameUid',
+];
 // The same tag can succeed.
 const TRANSIENT_CODES = [
   'lost',
@@ -9,6 +15,7 @@ const TRANSIENT_CODES = [
   'uidMismatch',
   'readerFailed',
   'disabled',
+  'lookupFailed',
   'unexpected',
 ];
 

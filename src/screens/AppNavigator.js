@@ -33,12 +33,15 @@ import PaywallScreen from './PaywallScreen';
 import QrCodeScreen from './QrCodeScreen';
 import RecordEditorScreen from './RecordEditorScreen';
 import RecordTypePickerScreen from './RecordTypePickerScreen';
+import ReplaceStickerScreen from './ReplaceStickerScreen';
 import SavedDetailScreen from './SavedDetailScreen';
 import SavedListScreen from './SavedListScreen';
 import SavedTagEditorScreen from './SavedTagEditorScreen';
 import ScanResultScreen from './ScanResultScreen';
 import SettingsScreen from './SettingsScreen';
 import TagDetailsScreen from './TagDetailsScreen';
+import TagEditorScreen from './TagEditorScreen';
+import TagRecordEditorScreen from './TagRecordEditorScreen';
 import ToolWarningScreen from './ToolWarningScreen';
 import ToolsScreen from './ToolsScreen';
 
@@ -57,6 +60,15 @@ const SCREENS = {
   [ROUTES.savedTagEditor]: {
     component: SavedTagEditorScreen,
     title: '名称与备注',
+  },
+  [ROUTES.tagEditor]: {component: TagEditorScreen, title: '编辑标签'},
+  [ROUTES.tagRecordEditor]: {
+    component: TagRecordEditorScreen,
+    title: ({formKind}) => RECORD_FORM_TILES[formKind].label,
+  },
+  [ROUTES.replaceSticker]: {
+    component: ReplaceStickerScreen,
+    title: '换一张新贴纸',
   },
   [ROUTES.backup]: {component: BackupScreen, title: '备份与导入'},
   [ROUTES.composer]: {component: ComposerScreen, title: '写入'},

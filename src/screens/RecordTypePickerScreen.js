@@ -2,12 +2,16 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import RecordTypePicker from '../components/record/RecordTypePicker';
 import {ROUTES} from '../constants/routes';
 
-export default function RecordTypePickerScreen({navigation}) {
+const COMPOSER_PARAMS = {
+  editorRoute: ROUTES.recordEditor,
+  editorParams: {shouldKeepSelection: true},
+};
+
+/** Opens `editorRoute` with `editorParams` and the chosen `formKind`. */
+export default function RecordTypePickerScreen({navigation, route}) {
+  const {editorRoute, editorParams} = route.params ?? COMPOSER_PARAMS;
   const openEditor = formKind =>
-    navigation.navigate(ROUTES.recordEditor, {
-      formKind,
-      shouldKeepSelection: true,
-    });
+    navigation.navigate(editorRoute, {...editorParams, formKind});
   return (
     <ScreenLayout>
       <RecordTypePicker onSelect={openEditor} />

@@ -1,5 +1,8 @@
 import AppButton from '../components/base/AppButton';
 import AppText from '../components/base/AppText';
+import ButtonPair from '../components/base/ButtonPair';
+import ListCard from '../components/base/ListCard';
+import ListRow from '../components/base/ListRow';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SectionLabel from '../components/base/SectionLabel';
 import TaskProgress from '../components/base/TaskProgress';
@@ -14,6 +17,7 @@ import {INSPECTION_LABELS, getProtectionChips} from '../constants/tagLabels';
 import useAttempt from '../hooks/useAttempt';
 import useNfcAvailability from '../hooks/useNfcAvailability';
 import useSavedTag from '../hooks/useSavedTag';
+import useTagEditor from '../hooks/useTagEditor';
 import useTagExport from '../hooks/useTagExport';
 import useTagRemover from '../hooks/useTagRemover';
 import {createWriteJob} from '../nfc/jobs';
@@ -43,6 +47,7 @@ export default function SavedDetailScreen({navigation, route}) {
   const hasReader = useNfcAvailability() !== 'unsupported';
   const {removeTag} = useTagRemover(navigation.goBack);
   const {progress, printCards} = useTagExport();
+  const {editSavedTag} = useTagEditor();
   const savedTag = loaded.data;
 
   if (!savedTag) {
@@ -50,17 +55,24 @@ export default function SavedDetailScreen({navigation, route}) {
   }
 
   const hasRecords = savedTag.records.length > 0;
-  const writeButton = hasReader && hasRecords && (
-    <AppButton
-      label="写入这些记录"
-      icon="nfc-variant"
-      onPress={() => attempt.startJob(createWriteJob(savedTag.records))}
-    />
+  const editButton = {
+    label: '编辑',
+    icon: 'pencil-outline',
+    onPress: () => editSavedTag(savedTag),
+  };
+  const writeButton = {
+    label: '写入这些记录',
+    onPress: () => attempt.startJob(createWriteJob(savedTag.records)),
+  };
+  const buttons = hasRecords ? (
+    <ButtonPair secondary={writeButton} primary={editButton} />
+  ) : (
+    <AppButton {...editButton} />
   );
 
   return (
     <ScreenLayout
-      footer={progress ? <TaskProgress {...progress} /> : writeButton}>
+      footer={progress ? <TaskProgress {...progress} /> : hasReader && buttons}>
       <HeaderMenu
         items={[
           hasRecords && {
@@ -99,6 +111,17 @@ export default function SavedDetailScreen({navigation, route}) {
       <RecordList records={savedTag.records} />
       <SectionLabel>标签</SectionLabel>
       <SavedChipCard savedTag={savedTag} />
+      {hasReader && (
+        <ListCard>
+          <ListRow
+            icon="swap-horizontal"
+            color="slate"
+            title="换一张新贴纸"
+            caption="名称、分组和内容都不变"
+            onPress={() => navigation.navigate(ROUTES.replaceSticker, {id})}
+          />
+        </ListCard>
+      )}
       <AppText variant="caption" align="center">
         {describeHistory(savedTag)}
       </AppText>

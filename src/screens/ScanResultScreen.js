@@ -19,6 +19,7 @@ import {getScanState} from '../constants/scanStates';
 import useAttempt from '../hooks/useAttempt';
 import useSavedMatches from '../hooks/useSavedMatches';
 import useServices from '../hooks/useServices';
+import useTagEditor from '../hooks/useTagEditor';
 import useTagSaver from '../hooks/useTagSaver';
 import useTagScanner from '../hooks/useTagScanner';
 import {createWriteJob} from '../nfc/jobs';
@@ -30,6 +31,7 @@ export default function ScanResultScreen({navigation, route}) {
   const {attempt: scanAttempt, scanTag} = useTagScanner();
   const writeAttempt = useAttempt();
   const {saveTag, picker} = useTagSaver(snapshot);
+  const {editScannedTag} = useTagEditor();
   const savedMatches = useSavedMatches(snapshot);
   const savedTag = savedMatches.matches[0]?.savedTag;
   const hasRecords = snapshot.records.length > 0;
@@ -42,6 +44,11 @@ export default function ScanResultScreen({navigation, route}) {
   const buttons = {
     scan: {label: '再扫一次', onPress: scanTag},
     save: {label: '保存', icon: 'bookmark-plus-outline', onPress: saveTag},
+    edit: {
+      label: '编辑',
+      icon: 'pencil-outline',
+      onPress: () => editScannedTag(snapshot),
+    },
     write: {
       label: '写入内容',
       icon: 'pencil-outline',
@@ -115,7 +122,7 @@ export default function ScanResultScreen({navigation, route}) {
           <>
             <TagSummaryCard scan={scan} />
             <UnfinishedLock scan={scan} tagName={savedTag?.name} />
-            <RecordList records={snapshot.records} />
+            <RecordList records={snapshot.records} action={buttons.edit} />
             {!snapshot.writable && (
               <ListCard>
                 <ListRow

@@ -1,7 +1,7 @@
 // Changes to saved tags. They take the connection of a running task, so that
 // any repository can use them in its own transaction.
 import uuid from 'react-native-uuid';
-import {areRecordsEqual, getAppOnlyData, keepAppOnlyData} from '../ndef';
+import {areRecordListsEqual, getAppOnlyData, keepAppOnlyData} from '../ndef';
 import {createError} from '../utils/errors';
 import {computeFingerprint} from './fingerprint';
 import {getDefaultTagName, parseNote, resolveName} from './names';
@@ -47,13 +47,16 @@ async function selectExistingTag(connection, id) {
   return savedTag;
 }
 
-function areRecordListsEqual(leftRecords, rightRecords) {
-  return (
-    leftRecords.length === rightRecords.length &&
-    leftRecords.every((record, index) =>
-      areRecordsEqual(record, rightRecords[index]),
-    )
-  );
+async function storeSavedTag(connection, savedTag, otherColumns) {
+  const {id} = savedTag;
+  await updateRow(connection, 'saved_tags', id, {
+    ...getTagColumns(savedTag),
+    ...otherColumns,
+  });
+  await connection.runAsync('DELETE FROM tag_records WHERE saved_tag_id = ?', [
+    id,
+  ]);
+  await insertTagRecords(connection, [savedTag]);
 }
 
 /** Inserts SavedTags, or the tags of a backup, with two statements. */
@@ -119,14 +122,13 @@ export async function replaceSavedTag(
   const {sequence} = await connection.getFirstAsync(
     'SELECT max(sequence) + 1 AS sequence FROM saved_tags',
   );
-  await updateRow(connection, 'saved_tags', id, {
-    ...getTagColumns(savedTag),
-    sequence,
-  });
-  await connection.runAsync('DELETE FROM tag_records WHERE saved_tag_id = ?', [
-    id,
-  ]);
-  await insertTagRecords(connection, [savedTag]);
+  await storeSavedTag(connection, savedTag, {sequence});
+}
+
+/** Undoes a replacement. `savedTag` is the entry as it was read before it. */
+export async function revertSavedTag(connection, savedTag) {
+  await selectExistingTag(connection, savedTag.id);
+  await storeSavedTag(connection, savedTag);
 }
 
 /**

@@ -12,6 +12,7 @@ import {
   addSavedTag,
   recordInspection,
   replaceSavedTag,
+  revertSavedTag,
   updateSavedProtection,
   updateSavedTagDetails,
 } from './savedTagWrites';
@@ -77,10 +78,17 @@ export function createSavedTagRepository(database, crypto) {
         addSavedTag(connection, crypto, snapshot, details),
       ),
 
-    replace: (id, snapshot, options) =>
-      database.write(connection =>
-        replaceSavedTag(connection, crypto, id, snapshot, options),
-      ),
+    /** An `inspectionResult` is recorded in the same transaction. */
+    replace: (id, snapshot, {inspectionResult, ...options} = {}) =>
+      database.write(async connection => {
+        await replaceSavedTag(connection, crypto, id, snapshot, options);
+        if (inspectionResult) {
+          await recordInspection(connection, [id], inspectionResult);
+        }
+      }),
+
+    revert: savedTag =>
+      database.write(connection => revertSavedTag(connection, savedTag)),
 
     updateDetails: (id, details) =>
       database.write(connection =>

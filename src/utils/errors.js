@@ -10,6 +10,7 @@
  * @property {number} [requiredBytes] For `capacity`: the size of the message.
  * @property {number} [availableBytes] For `capacity`: the most that a write may use.
  * @property {{isAboutContent?: boolean, savedTag?: object}} [question] What a batch has to ask about a tag.
+ * @property {object} [savedTag] For `contentChanged`: the entry that a new sticker already has.
  * @property {number} [tagIndex] For `damagedFile`: the backup entry at fault.
  */
 export class AppError extends Error {

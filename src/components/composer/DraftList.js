@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {getRecordSummary} from '../../constants/recordKinds';
 import {ROUTES} from '../../constants/routes';
-import {canEditRecord} from '../../forms';
 import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
@@ -11,7 +10,7 @@ import SectionLabel from '../base/SectionLabel';
 import DraftRow from './DraftRow';
 import LinkWarning from './LinkWarning';
 import TapPreview from './TapPreview';
-import {groupDrafts, hasQrCode} from './draftEntries';
+import {groupDrafts} from './draftEntries';
 
 const getIds = entries => entries.flatMap(({ids}) => ids);
 
@@ -54,36 +53,6 @@ export default function DraftList({drafts, onChange}) {
       confirmLabel: '全部删除',
     });
 
-  const getMenuItems = (entry, index) => [
-    canEditRecord(entry.draft) && {
-      title: '编辑',
-      icon: 'pencil-outline',
-      onPress: () => editEntry(entry),
-    },
-    hasQrCode(entry.draft) && {
-      title: '二维码',
-      icon: 'qrcode',
-      onPress: () => showQrCode(entry.draft),
-    },
-    index > 0 && {
-      title: '上移',
-      icon: 'arrow-up',
-      onPress: () => moveEntry(entry, entries[index - 1].startIndex),
-    },
-    index < entries.length - 1 && {
-      title: '下移',
-      icon: 'arrow-down',
-      onPress: () =>
-        moveEntry(entry, entry.startIndex + entries[index + 1].ids.length),
-    },
-    {
-      title: '删除',
-      icon: 'trash-can-outline',
-      color: 'error',
-      onPress: () => removeEntry(entry),
-    },
-  ];
-
   return (
     <>
       <LinkWarning
@@ -99,10 +68,20 @@ export default function DraftList({drafts, onChange}) {
           <DraftRow
             key={entry.draft.id}
             entry={entry}
-            menuItems={getMenuItems(entry, index)}
-            onEdit={
-              canEditRecord(entry.draft) ? () => editEntry(entry) : undefined
+            onEdit={() => editEntry(entry)}
+            onMoveUp={
+              index > 0 &&
+              (() => moveEntry(entry, entries[index - 1].startIndex))
             }
+            onMoveDown={
+              index < entries.length - 1 &&
+              (() =>
+                moveEntry(
+                  entry,
+                  entry.startIndex + entries[index + 1].ids.length,
+                ))
+            }
+            onRemove={() => removeEntry(entry)}
             onSelect={isSelected => setSelected([entry], isSelected)}
           />
         ))}

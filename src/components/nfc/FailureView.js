@@ -2,11 +2,13 @@ import {describeFailure} from '../../constants/nfcFailures';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useServices from '../../hooks/useServices';
 import {getUndoMessage} from '../../nfc/attempt';
+import {getRecords} from '../../nfc/content';
 import {getRetries} from '../../nfc/retries';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
 import SegmentedBar from '../base/SegmentedBar';
 import StatusMessage from '../base/StatusMessage';
+import RecordComparison from '../tag/RecordComparison';
 
 const RETRY_BUTTONS = {
   sameTag: {label: '重试'},
@@ -23,7 +25,11 @@ function getButtons({state, retryJob, undoJob, closeSheet}, nfc) {
     ...RETRY_BUTTONS[type],
     onPress: () => retryJob(request),
   }));
-  if (error.code === 'capacity' && job.isDraft && !state.change) {
+  if (
+    error.code === 'capacity' &&
+    (job.isDraft || job.isEdited) &&
+    !state.change
+  ) {
     return [{label: '返回修改', onPress: closeSheet}, ...retryButtons];
   }
   return [
@@ -41,21 +47,37 @@ function getButtons({state, retryJob, undoJob, closeSheet}, nfc) {
   ].filter(Boolean);
 }
 
+/** Returns the props of RecordComparison for `contentChanged`. */
+function getComparison({job, error: {tagState}}) {
+  const currentRecords =
+    tagState.problem === 'damaged' ? null : getRecords(tagState);
+  return job.expectedRecords.length > 0
+    ? {
+        currentRecords,
+        savedLabel: '原来的内容',
+        savedRecords: job.expectedRecords,
+      }
+    : {currentRecords, savedLabel: '要写入的内容', savedRecords: job.records};
+}
+
 /** `buttons` replaces the attempt's own retries. */
 export default function FailureView({attempt, buttons}) {
   const {nfc} = useServices();
   const {icon, title, detail, advice} = describeFailure(attempt.state);
   const {code, requiredBytes, availableBytes} = attempt.state.error;
+  const isQuestion = code === 'contentChanged';
   useAnnouncement(title);
 
   return (
     <>
       <StatusMessage
         icon={icon}
+        illustration={isQuestion ? <></> : undefined}
         tone="error"
         title={title}
         description={detail ?? advice}
       />
+      {isQuestion && <RecordComparison {...getComparison(attempt.state)} />}
       {code === 'capacity' && (
         <>
           <SegmentedBar

@@ -13,7 +13,9 @@ function describePrompt(state) {
     icon: 'key-outline',
     title:
       state.job.operation === 'setPwd' ? '请先输入旧密码' : '这个标签需要密码',
-    description: '输入后，请再靠近同一个标签。',
+    description: state.job.isPasswordRequired
+      ? '输入后，请将手机顶部靠近它。'
+      : '输入后，请再靠近同一个标签。',
   };
 }
 

@@ -3,6 +3,7 @@ import useAnnouncement from '../../hooks/useAnnouncement';
 import {getUndoMessage} from '../../nfc/attempt';
 import AppButton from '../base/AppButton';
 import StatusMessage from '../base/StatusMessage';
+import SavedTagSyncView from './SavedTagSyncView';
 import StepIndicator from './StepIndicator';
 
 export default function SuccessView({attempt}) {
@@ -13,7 +14,16 @@ export default function SuccessView({attempt}) {
     <>
       <StatusMessage icon="check-bold" tone="success" {...message} />
       {state.change && <StepIndicator isDone />}
-      <AppButton label="完成" onPress={closeSheet} />
+      {state.sync && <SavedTagSyncView attempt={attempt} />}
+      {state.sync?.status === 'failed' ? (
+        <AppButton
+          label="不保存，关闭"
+          variant="neutral"
+          onPress={closeSheet}
+        />
+      ) : (
+        <AppButton label="完成" onPress={closeSheet} />
+      )}
       {getUndoMessage(state) && (
         <AppButton
           label="撤销，恢复原来的内容"

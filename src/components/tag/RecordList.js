@@ -3,7 +3,8 @@ import SectionLabel from '../base/SectionLabel';
 import StatusMessage from '../base/StatusMessage';
 import RecordCard from './RecordCard';
 
-export default function RecordList({records}) {
+/** `action` is a link beside the heading, as in SectionLabel. */
+export default function RecordList({records, action}) {
   if (records.length === 0) {
     return (
       <AppCard>
@@ -17,7 +18,7 @@ export default function RecordList({records}) {
   }
   return (
     <>
-      <SectionLabel>{`${records.length} 条记录`}</SectionLabel>
+      <SectionLabel action={action}>{`${records.length} 条记录`}</SectionLabel>
       {records.map((record, index) => (
         // A new scan reuses the screen, and must not inherit a revealed password.
         <RecordCard key={`${index}:${record.rawPayload}`} record={record} />

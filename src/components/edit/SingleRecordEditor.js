@@ -1,0 +1,34 @@
+import {RECORD_FORM_TILES} from '../../constants/recordForms';
+import useRecordForm from '../../hooks/useRecordForm';
+import AppButton from '../base/AppButton';
+import SectionLabel from '../base/SectionLabel';
+import RecordForm from '../record/RecordForm';
+import {replaceRecord} from './editedRecords';
+import WriteBackLayout from './WriteBackLayout';
+
+/** The form of a tag's first record. `onAddRecord` takes the edited records. */
+export default function SingleRecordEditor({source, formKind, onAddRecord}) {
+  const loadedRecords = source.snapshot.records;
+  const form = useRecordForm({
+    record: loadedRecords[0],
+    formKind,
+    isLiteral: true,
+  });
+  const records = replaceRecord(loadedRecords, 0, form);
+
+  return (
+    <WriteBackLayout
+      source={source}
+      records={records}
+      handleSubmit={form.handleSubmit}>
+      <SectionLabel>{RECORD_FORM_TILES[formKind].label}</SectionLabel>
+      <RecordForm form={form} />
+      <AppButton
+        label="添加记录"
+        icon="plus"
+        variant="tonal"
+        onPress={form.handleSubmit(() => onAddRecord(records))}
+      />
+    </WriteBackLayout>
+  );
+}

@@ -1,0 +1,95 @@
+import AppButton from '../components/base/AppButton';
+import AppCard from '../components/base/AppCard';
+import IconLine from '../components/base/IconLine';
+import ListCard from '../components/base/ListCard';
+import ListRow from '../components/base/ListRow';
+import ScreenLayout from '../components/base/ScreenLayout';
+import StatusMessage from '../components/base/StatusMessage';
+import {describeContent} from '../components/library/describeContent';
+import SavedTagLoadState from '../components/library/SavedTagLoadState';
+import NewPasswordSheet from '../components/nfc/NewPasswordSheet';
+import NfcSheet from '../components/nfc/NfcSheet';
+import RecordSize from '../components/record/RecordSize';
+import {PASSWORD_SCOPE_LABELS} from '../constants/tagLabels';
+import useSavedTag from '../hooks/useSavedTag';
+import useSavedTagWrite from '../hooks/useSavedTagWrite';
+import useServices from '../hooks/useServices';
+import {getExpectedScope} from '../nfc/inspection';
+import {createReplaceJob} from '../nfc/savedTagJobs';
+
+function listPoints({writable, locked}, scope) {
+  return [
+    {
+      icon: 'check-circle-outline',
+      color: 'success',
+      text: '名称、分组、备注和内容都不变',
+    },
+    scope && {
+      icon: 'key-outline',
+      text: `新贴纸同样${PASSWORD_SCOPE_LABELS[scope]}，下一步输入密码`,
+    },
+    !writable && {
+      icon: 'lock-open-variant-outline',
+      color: 'warning',
+      text: locked
+        ? '旧贴纸已锁定。新贴纸不会自动锁定，写好后再由你决定'
+        : '旧贴纸已部分锁定，新贴纸不会锁定',
+    },
+    {
+      icon: 'lightbulb-on-outline',
+      color: 'warning',
+      text: '旧贴纸上的内容还在，找得到的话请把它撕掉',
+    },
+  ].filter(Boolean);
+}
+
+/** Writes the saved tag `id` to a new sticker, and moves the entry to its UID. */
+export default function ReplaceStickerScreen({route}) {
+  const {savedTags} = useServices().storage;
+  const loaded = useSavedTag(route.params.id);
+  const savedTag = loaded.data;
+  const {attempt, startWrite, passwordSheet} = useSavedTagWrite(protection =>
+    createReplaceJob(savedTags, savedTag, protection),
+  );
+
+  if (!savedTag) {
+    return <SavedTagLoadState loaded={loaded} />;
+  }
+
+  const scope = getExpectedScope(savedTag);
+  const {icon, color, summary} = describeContent(savedTag);
+  return (
+    <ScreenLayout
+      footer={
+        <>
+          <RecordSize records={savedTag.records} />
+          <AppButton
+            label="写入新贴纸"
+            icon="nfc-variant"
+            onPress={() => startWrite(scope)}
+          />
+        </>
+      }>
+      <StatusMessage
+        icon="swap-horizontal"
+        title="准备一张空白贴纸"
+        description="写好后，橙签就认这张新的"
+      />
+      <ListCard>
+        <ListRow
+          icon={icon}
+          color={color}
+          title={savedTag.name}
+          caption={savedTag.isNameTyped && summary}
+        />
+      </ListCard>
+      <AppCard>
+        {listPoints(savedTag, scope).map(point => (
+          <IconLine key={point.icon} {...point} />
+        ))}
+      </AppCard>
+      <NewPasswordSheet {...passwordSheet} />
+      <NfcSheet attempt={attempt} />
+    </ScreenLayout>
+  );
+}
