@@ -120,6 +120,45 @@ test('a change that the user has accepted leaves the findings', async () => {
   expect((await getReport()).anomalousItems).toEqual([]);
 });
 
+test('an unknown tag that became the new sticker of an item leaves the findings', async () => {
+  await startInspection();
+  const {uid} = setSticker(phone, 9);
+  await phone.presentTags(['sticker9']);
+
+  await phone.storage.savedTags.replace(savedTags[1].id, {
+    ...savedTags[1],
+    uid,
+  });
+
+  expect((await getReport()).unknownItems).toEqual([]);
+});
+
+test('a changed tag that an edit left unprotected stays a finding, without its old content', async () => {
+  await startInspection();
+  setSticker(phone, 1, {url: OTHER_LINK});
+  await phone.presentTags(['sticker1']);
+
+  await phone.storage.savedTags.replace(savedTags[0].id, savedTags[0], {
+    inspectionResult: 'unprotected',
+  });
+
+  expect((await getReport()).anomalousItems).toMatchObject([
+    {result: 'unprotected', snapshot: undefined},
+  ]);
+});
+
+test('a tag that an update found unprotected stays so at the next inspection', async () => {
+  await startInspection(null);
+  await phone.storage.savedTags.recordInspection(
+    [savedTags[0].id],
+    'unprotected',
+  );
+
+  await phone.presentTags(['sticker1']);
+
+  expect((await getSavedTag(1)).inspectionResult).toBe('unprotected');
+});
+
 describe('tags whose content needs the password', () => {
   beforeEach(() => startInspection('wholeTag'));
 

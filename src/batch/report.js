@@ -1,13 +1,26 @@
+import {areRecordListsEqual} from '../ndef';
+
 const ANOMALIES = ['changed', 'unprotected', 'unreadable'];
 
-/** Whether the user has dealt with a finding since, on another screen. */
-function isResolved(item, savedTag) {
+/** Returns `item` with the result that is left after what the user did on other screens. */
+function updateFinding(item, savedTag) {
   if (!savedTag) {
-    return true;
+    return {...item, result: 'intact'};
   }
-  return item.result
-    ? savedTag.inspectionResult !== item.result
-    : savedTag.uid !== item.uid;
+  if (!item.result) {
+    return {...item, result: savedTag.uid === item.uid ? 'missing' : 'intact'};
+  }
+  if (savedTag.inspectionResult === 'unprotected') {
+    // An edit since then changes the content, and leaves the tag unprotected.
+    const isCurrent =
+      item.snapshot &&
+      areRecordListsEqual(item.snapshot.records, savedTag.records);
+    const snapshot = isCurrent ? item.snapshot : undefined;
+    return {...item, result: 'unprotected', snapshot};
+  }
+  return savedTag.inspectionResult === item.result
+    ? item
+    : {...item, result: 'intact'};
 }
 
 /**
@@ -21,12 +34,15 @@ export function createInspectionReport({items}, savedTags) {
   const savedTagsById = new Map(
     savedTags.map(savedTag => [savedTag.id, savedTag]),
   );
-  const getResult = item =>
-    item.result !== 'unknown' &&
-    isResolved(item, savedTagsById.get(item.savedTagId))
-      ? 'intact'
-      : (item.result ?? 'missing');
-  const reportedItems = items.map(item => ({...item, result: getResult(item)}));
+  // An unknown tag may have become the new sticker of an item.
+  const entryUids = new Set(savedTags.map(({uid}) => uid));
+  const reportedItems = items
+    .filter(item => item.result !== 'unknown' || !entryUids.has(item.uid))
+    .map(item =>
+      item.result === 'unknown'
+        ? item
+        : updateFinding(item, savedTagsById.get(item.savedTagId)),
+    );
   const filterItems = results =>
     reportedItems.filter(({result}) => results.includes(result));
   return {

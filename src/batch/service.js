@@ -3,9 +3,9 @@ import {
   completePlan,
   createItem,
   findItemByUid,
-  finishItem,
   listItems,
 } from './model';
+import {createFindingChanges} from './modes/inspect';
 import {listProtectedItems} from './modes/passwordCheck';
 import {createBatchPasswords} from './passwords';
 import {getSavedTagFields} from './plans';
@@ -132,9 +132,19 @@ export function createBatchService({storage, membership}) {
     skipItem: index => skipItem(index),
 
     /** Records that an inspection's unknown tag is now the entry `savedTag`. */
-    adoptItem(index, savedTag) {
+    adoptItem(index, savedTag, scan) {
       const item = createItem(getSavedTagFields(savedTag), index);
-      return store.save({item: finishItem(item, {result: 'intact'})});
+      return store.save(createFindingChanges(item, savedTag, scan));
+    },
+
+    /** Records the inspection of one tag outside the loop, for its item too if it has one. */
+    async recordFinding(savedTag, scan) {
+      const batch = await store.load();
+      const item =
+        batch?.mode === 'inspect' &&
+        batch.items.find(({savedTagId}) => savedTagId === savedTag.id);
+      const changes = createFindingChanges(item, savedTag, scan);
+      await (item ? store.save(changes) : storage.batch.save(changes));
     },
 
     /** Makes an item the next one. A started item gives up its tag. */

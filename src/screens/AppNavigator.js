@@ -33,6 +33,7 @@ import PaywallScreen from './PaywallScreen';
 import QrCodeScreen from './QrCodeScreen';
 import RecordEditorScreen from './RecordEditorScreen';
 import RecordTypePickerScreen from './RecordTypePickerScreen';
+import RemedyScreen from './RemedyScreen';
 import ReplaceStickerScreen from './ReplaceStickerScreen';
 import SavedDetailScreen from './SavedDetailScreen';
 import SavedListScreen from './SavedListScreen';
@@ -44,6 +45,7 @@ import TagEditorScreen from './TagEditorScreen';
 import TagRecordEditorScreen from './TagRecordEditorScreen';
 import ToolWarningScreen from './ToolWarningScreen';
 import ToolsScreen from './ToolsScreen';
+import UnknownTagScreen from './UnknownTagScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -99,6 +101,8 @@ const SCREENS = {
     title: '预览',
   },
   [ROUTES.batchProgress]: {component: BatchProgressScreen, title: '批量'},
+  [ROUTES.remedy]: {component: RemedyScreen, title: ({tagName}) => tagName},
+  [ROUTES.unknownTag]: {component: UnknownTagScreen, title: '陌生标签'},
   [ROUTES.tools]: {component: ToolsScreen, title: '工具'},
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},
   [ROUTES.passwordEntry]: {component: PasswordEntryScreen, title: getToolTitle},

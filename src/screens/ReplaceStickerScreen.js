@@ -1,12 +1,10 @@
 import AppButton from '../components/base/AppButton';
 import AppCard from '../components/base/AppCard';
 import IconLine from '../components/base/IconLine';
-import ListCard from '../components/base/ListCard';
-import ListRow from '../components/base/ListRow';
 import ScreenLayout from '../components/base/ScreenLayout';
 import StatusMessage from '../components/base/StatusMessage';
-import {describeContent} from '../components/library/describeContent';
 import SavedTagLoadState from '../components/library/SavedTagLoadState';
+import SavedTagSummaryCard from '../components/library/SavedTagSummaryCard';
 import NewPasswordSheet from '../components/nfc/NewPasswordSheet';
 import NfcSheet from '../components/nfc/NfcSheet';
 import RecordSize from '../components/record/RecordSize';
@@ -57,7 +55,6 @@ export default function ReplaceStickerScreen({route}) {
   }
 
   const scope = getExpectedScope(savedTag);
-  const {icon, color, summary} = describeContent(savedTag);
   return (
     <ScreenLayout
       footer={
@@ -75,14 +72,7 @@ export default function ReplaceStickerScreen({route}) {
         title="准备一张空白贴纸"
         description="写好后，橙签就认这张新的"
       />
-      <ListCard>
-        <ListRow
-          icon={icon}
-          color={color}
-          title={savedTag.name}
-          caption={savedTag.isNameTyped && summary}
-        />
-      </ListCard>
+      <SavedTagSummaryCard savedTag={savedTag} />
       <AppCard>
         {listPoints(savedTag, scope).map(point => (
           <IconLine key={point.icon} {...point} />

@@ -1,16 +1,16 @@
 import AppButton from '../components/base/AppButton';
 import AppText from '../components/base/AppText';
 import ButtonPair from '../components/base/ButtonPair';
-import ListCard from '../components/base/ListCard';
-import ListRow from '../components/base/ListRow';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SectionLabel from '../components/base/SectionLabel';
 import TaskProgress from '../components/base/TaskProgress';
 import HeaderMenu from '../components/header/HeaderMenu';
+import ReplaceStickerCard from '../components/library/ReplaceStickerCard';
 import SavedChipCard from '../components/library/SavedChipCard';
 import SavedTagHeading from '../components/library/SavedTagHeading';
 import SavedTagLoadState from '../components/library/SavedTagLoadState';
 import NfcSheet from '../components/nfc/NfcSheet';
+import RemedyLink from '../components/remedy/RemedyLink';
 import RecordList from '../components/tag/RecordList';
 import {ROUTES} from '../constants/routes';
 import {INSPECTION_LABELS, getProtectionChips} from '../constants/tagLabels';
@@ -55,6 +55,8 @@ export default function SavedDetailScreen({navigation, route}) {
   }
 
   const hasRecords = savedTag.records.length > 0;
+  const {inspectionResult} = savedTag;
+  const hasProblem = inspectionResult && inspectionResult !== 'intact';
   const editButton = {
     label: '编辑',
     icon: 'pencil-outline',
@@ -108,19 +110,16 @@ export default function SavedDetailScreen({navigation, route}) {
           onPress: () => navigation.navigate(ROUTES.savedTagEditor, {id}),
         }}
       />
+      {hasReader && hasProblem && (
+        <RemedyLink savedTag={savedTag} result={inspectionResult} />
+      )}
       <RecordList records={savedTag.records} />
       <SectionLabel>标签</SectionLabel>
       <SavedChipCard savedTag={savedTag} />
       {hasReader && (
-        <ListCard>
-          <ListRow
-            icon="swap-horizontal"
-            color="slate"
-            title="换一张新贴纸"
-            caption="名称、分组和内容都不变"
-            onPress={() => navigation.navigate(ROUTES.replaceSticker, {id})}
-          />
-        </ListCard>
+        <ReplaceStickerCard
+          onPress={() => navigation.navigate(ROUTES.replaceSticker, {id})}
+        />
       )}
       <AppText variant="caption" align="center">
         {describeHistory(savedTag)}

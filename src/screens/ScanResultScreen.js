@@ -113,11 +113,7 @@ export default function ScanResultScreen({navigation, route}) {
             text="这个标签现在是空的。橙签里保存的内容可能是唯一的一份。"
           />
         )}
-        <Recognition
-          snapshot={snapshot}
-          isUnreadable={Boolean(problem)}
-          savedMatches={savedMatches}
-        />
+        <Recognition scan={scan} savedMatches={savedMatches} />
         {hasRecords ? (
           <>
             <TagSummaryCard scan={scan} />

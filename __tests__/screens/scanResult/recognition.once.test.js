@@ -86,10 +86,10 @@ test('a password that is gone is reported', async () => {
     RECORDS,
   );
 
-  expectText('保存时它有密码，现在没有了。');
+  expectText(/内容正常，但密码没有了/);
 });
 
-test('a saved blank tag that is now damaged is reported as changed', async () => {
+test('a saved blank tag that is now damaged is reported as unreadable', async () => {
   const phone = await openScanResult('blank213');
   await tap('保存');
   await tap('返回');
@@ -98,7 +98,7 @@ test('a saved blank tag that is now damaged is reported as changed', async () =>
 
   await scanTag(phone, 'blank213');
 
-  ['内容和保存时不同', '读不出内容'].forEach(expectText);
+  expect(getButton(/^读不出内容，/)).toBeOnTheScreen();
 });
 
 test('the next tag does not inherit the name', async () => {

@@ -1,20 +1,25 @@
 import {PASSWORD_ERROR_CODES} from '../../nfc/attempt';
-import {holdsRecords} from '../../nfc/content';
-import {createSnapshot} from '../../nfc/scan';
+import {getInspectionResult} from '../../nfc/inspection';
+import {createScan} from '../../nfc/scan';
 import {createTagState} from '../../nfc/tagState';
 import {createItem, findItemByUid, finishItem} from '../model';
 
-function compareTag(tagState, savedTag) {
-  if (tagState.problem) {
-    return 'unreadable';
-  }
-  if (!holdsRecords(tagState, savedTag.records)) {
-    return 'changed';
-  }
-  const hasLostProtection =
-    (savedTag.passwordScope && !tagState.passwordScope) ||
-    (savedTag.locked && tagState.writable);
-  return hasLostProtection ? 'unprotected' : 'intact';
+function finishWithFinding(item, {snapshot, problem}, result) {
+  return finishItem(item, {
+    uid: snapshot.uid,
+    result,
+    snapshot: result === 'intact' ? undefined : snapshot,
+    tagProblem: problem,
+  });
+}
+
+/** Compares `scan` with `savedTag`, and returns what to save for `item` and that entry. */
+export function createFindingChanges(item, savedTag, scan) {
+  const result = getInspectionResult(scan, savedTag);
+  return {
+    item: item && finishWithFinding(item, scan, result),
+    savedTagChange: {savedTagId: savedTag.id, inspectionResult: result},
+  };
 }
 
 /** Resolves to `{tagState, passwordError}`. A tag that cannot be opened is `protected`. */
@@ -39,11 +44,6 @@ async function readTag({passwords}, tagHandle, password) {
   }
 }
 
-function describeFinding(tagState, result) {
-  const snapshot = result === 'intact' ? undefined : createSnapshot(tagState);
-  return {result, snapshot, tagProblem: tagState.problem};
-}
-
 /** A tag outside the batch gets no password. */
 async function recordUnknownTag(context, tagHandle, itemWithUid, savedTag) {
   const {batch, save} = context;
@@ -51,7 +51,7 @@ async function recordUnknownTag(context, tagHandle, itemWithUid, savedTag) {
   const index = itemWithUid?.index ?? batch.items.length;
   const {tagState} = await readTag(context, tagHandle);
   const item = createItem({uid, name: savedTag?.name ?? ''}, index);
-  await save({item: finishItem(item, describeFinding(tagState, 'unknown'))});
+  await save({item: finishWithFinding(item, createScan(tagState), 'unknown')});
   return tagState;
 }
 
@@ -80,11 +80,7 @@ export default {
       tagHandle,
       password,
     );
-    const result = compareTag(tagState, savedTag);
-    await save({
-      item: finishItem({...item, uid}, describeFinding(tagState, result)),
-      savedTagChange: {savedTagId: savedTag.id, inspectionResult: result},
-    });
+    await save(createFindingChanges(item, savedTag, createScan(tagState)));
     if (
       passwordError &&
       isPasswordOurs &&

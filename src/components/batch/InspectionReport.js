@@ -84,11 +84,27 @@ export default function InspectionReport({batch, onResume}) {
     }
   }
 
+  function openFinding({
+    index,
+    savedTagId,
+    name,
+    result,
+    snapshot,
+    tagProblem,
+  }) {
+    const scan = snapshot && {snapshot, problem: tagProblem};
+    if (result === 'unknown') {
+      navigation.navigate(ROUTES.unknownTag, {itemIndex: index, scan});
+    } else {
+      const params = {id: savedTagId, tagName: name, result, scan};
+      navigation.navigate(ROUTES.remedy, params);
+    }
+  }
+
   const findingRows = findings.map(item => ({
     ...describeFinding(item),
     key: String(item.index),
-    onPress: () =>
-      navigation.navigate(ROUTES.inspectionItem, {itemIndex: item.index}),
+    onPress: () => openFinding(item),
   }));
   const intactHeading = {
     key: 'intact',

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {ROUTES} from '../../constants/routes';
+import {getInspectionResult} from '../../nfc/inspection';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
 import Notice from '../base/Notice';
 import SectionLabel from '../base/SectionLabel';
+import RemedyLink from '../remedy/RemedyLink';
 import RecordComparison from '../tag/RecordComparison';
 import {describeContent} from './describeContent';
 import SavedTagHeading from './SavedTagHeading';
@@ -12,7 +14,7 @@ const SAVED_CHIP = {label: '已保存', icon: 'bookmark-outline'};
 const UNCHANGED_CHIP = {label: '内容没有变化', icon: 'check', tone: 'success'};
 
 /** Shows the saved entries of a scanned tag, and how it differs from the first. */
-export default function Recognition({snapshot, isUnreadable, savedMatches}) {
+export default function Recognition({scan, savedMatches}) {
   const navigation = useNavigation();
   const {matches, error} = savedMatches;
   if (error) {
@@ -24,9 +26,8 @@ export default function Recognition({snapshot, isUnreadable, savedMatches}) {
 
   const [firstMatch, ...otherMatches] = matches;
   const {savedTag} = firstMatch;
-  const isUnchanged = ({isContentEqual}) => isContentEqual && !isUnreadable;
-  const isPasswordRemoved =
-    savedTag.passwordScope && !snapshot.passwordScope && !isUnreadable;
+  const isUnchanged = ({isContentEqual}) => isContentEqual && !scan.problem;
+  const result = getInspectionResult(scan, savedTag);
   const openDetail = ({id}) => navigation.navigate(ROUTES.savedDetail, {id});
 
   return (
@@ -43,17 +44,14 @@ export default function Recognition({snapshot, isUnreadable, savedMatches}) {
           onPress: () => openDetail(savedTag),
         }}
       />
-      {isPasswordRemoved && (
-        <Notice icon="shield-off-outline" text="保存时它有密码，现在没有了。" />
+      {result !== 'intact' && (
+        <RemedyLink savedTag={savedTag} result={result} scan={scan} />
       )}
       {!isUnchanged(firstMatch) && (
-        <>
-          <Notice icon="alert-outline" text="内容和保存时不同" />
-          <RecordComparison
-            savedRecords={savedTag.records}
-            currentRecords={isUnreadable ? null : snapshot.records}
-          />
-        </>
+        <RecordComparison
+          savedRecords={savedTag.records}
+          currentRecords={scan.problem ? null : scan.snapshot.records}
+        />
       )}
       {otherMatches.length > 0 && (
         <>
