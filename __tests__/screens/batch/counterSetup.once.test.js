@@ -146,6 +146,16 @@ test('editing a record in the setup leaves its draft as it is', async () => {
   ]);
 });
 
+test('cancelling a changed record asks first', async () => {
+  await launchBatchSetup(1);
+  await tap(/^网址，/);
+  await enterText('网址', 'example.cn/other/{n}');
+
+  await tap('取消');
+
+  expectText('放弃修改？');
+});
+
 test('without a record, starting asks for one', async () => {
   await launchBatchSetup(1);
   await tap('移除网址');

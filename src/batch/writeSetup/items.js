@@ -11,14 +11,16 @@ import {
   getFieldLabel,
   getTemplateFields,
   hasColumn,
+  listUsedColumnIndexes,
 } from './templates';
 
-// Few enough business cards to encode between two frames.
+// Bounds the delay of a tap or a keystroke while a preview is being created.
 const CHUNK_SIZE = 50;
+const TOTAL_LABEL = /^(?:[合总小共]\s*计|(?:grand |sub)?total)(?:$|[:：\s\d])/i;
 
 /**
  * @typedef {object} RowProblem
- * @property {'invalid' | 'spaces' | 'oversized' | 'repeated'} code The user can
+ * @property {'invalid' | 'spaces' | 'footer' | 'oversized' | 'repeated'} code The user can
  *   accept any but `invalid`.
  * @property {string} message The cause, for the user.
  * @property {?number} [columnIndex] The cell that causes it.
@@ -27,7 +29,7 @@ const CHUNK_SIZE = 50;
  * @property {import('./source').SourceRow} row
  * @property {string} name
  * @property {string} note
- * @property {RowProblem[]} problems Those that an `invalid` one leaves undecided are absent.
+ * @property {RowProblem[]} problems An invalid row has only its `invalid` ones.
  * @property {import('../../ndef').TagRecord[]} [records] Absent from an invalid row.
  * @property {number} [byteCount] What `records` take on a tag.
  */
@@ -92,6 +94,17 @@ function fillTemplate(template, row, mapping) {
   return {template, values, problems};
 }
 
+/** A total or a remark below a table can be a valid record, such as a card with only a name. */
+function findFooterProblem({cells}, {templates}) {
+  const texts = cells.map(({text}) => text.trim()).filter(Boolean);
+  if (cells.length > 1 && TOTAL_LABEL.test(texts[0])) {
+    return {code: 'footer', message: '这一行像是表格的合计'};
+  }
+  return texts.length === 1 && listUsedColumnIndexes(templates, null).length > 1
+    ? {code: 'footer', message: '这一行只有一格有内容，像是表格的说明'}
+    : undefined;
+}
+
 export function isInvalid({code}) {
   return code === 'invalid';
 }
@@ -116,7 +129,10 @@ export function createPreviewItem(row, mapping) {
     fillTemplate(template, row, mapping),
   );
   const details = fillTemplate(mapping.details, row, mapping);
-  const problems = [...forms, details].flatMap(form => form.problems);
+  const problems = [
+    findFooterProblem(row, mapping),
+    ...[...forms, details].flatMap(form => form.problems),
+  ].filter(Boolean);
   const {name, note} = details.values;
   const item = {row, name: name.trim(), note: note.trim()};
   if (problems.some(isInvalid)) {

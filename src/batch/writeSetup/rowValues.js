@@ -6,6 +6,8 @@ const NO_PASSWORD = /^(?:无|[无免]密码|没有密码|开放|open|none|nopass
 // As routers write them: WPA, WPA2-PSK, WPA/WPA2, WPA2/WPA3, WPA3-SAE.
 const WPA2 = /^wpa(?!3)/i;
 const WPA3 = /^wpa3/i;
+// A phone number in a cell with a number format: 13,800,138,001.00.
+const THOUSANDS = /^\s*(\d{1,3}(?:,\d{3}){2,})(?:\.0+)?\s*$/;
 // A comma more often separates two numbers.
 const EXTENSION_WORD = /转|分机|x/i;
 
@@ -15,6 +17,9 @@ function getCellValue(field, {text, linkTarget}, fixedValue) {
   }
   if (field.type === 'link') {
     return linkTarget ?? text;
+  }
+  if (field.keyboardType === 'phone-pad') {
+    return text.replace(THOUSANDS, (_, digits) => digits.replaceAll(',', ''));
   }
   if (field.isVerbatim) {
     return text;

@@ -12,35 +12,31 @@ import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
 import Notice from '../base/Notice';
 import Row from '../base/Row';
-import Sheet from '../overlay/Sheet';
 import ContentSection from './ContentSection';
-import RecordEditorForm from './RecordEditorForm';
+import RecordEditorSheet from './RecordEditorSheet';
 import RemoveRecordButton from './RemoveRecordButton';
 import {summarizeRecord} from './describePreviewItem';
 
 /** The records of a numbered batch. Each of `templates` has its `records`. */
 export default function CounterContent({templates, onChange}) {
-  // A template, or `{formKind}` for a new one.
-  const [editedTemplate, setEditedTemplate] = useState(null);
-  const closeEditor = () => setEditedTemplate(null);
+  // `template` is only `{formKind}` for a new record.
+  const [editor, setEditor] = useState({revision: 0});
+  const openEditor = template =>
+    setEditor({template, isOpen: true, revision: editor.revision + 1});
 
   function saveRecords(records) {
-    const template = createTemplateFromRecords(
-      editedTemplate.formKind,
-      records,
-    );
-    closeEditor();
+    const {template} = editor;
+    const newTemplate = createTemplateFromRecords(template.formKind, records);
     onChange(
-      editedTemplate.records
-        ? replaceTemplate(templates, editedTemplate, template)
-        : addTemplate(templates, template),
+      template.records
+        ? replaceTemplate(templates, template, newTemplate)
+        : addTemplate(templates, newTemplate),
     );
   }
 
   function renderTemplate(template, index) {
     const {label, icon, color} = RECORD_FORM_TILES[template.formKind];
     const [record] = template.records;
-    const openEditor = () => setEditedTemplate(template);
     return (
       <Row key={index} gap={0} style={styles.row}>
         <ListRow
@@ -50,7 +46,9 @@ export default function CounterContent({templates, onChange}) {
           caption={summarizeRecord(record)}
           numberOfLines={3}
           trailing={null}
-          onPress={canEditRecord(record) ? openEditor : undefined}
+          onPress={
+            canEditRecord(record) ? () => openEditor(template) : undefined
+          }
           style={styles.content}
         />
         <RemoveRecordButton
@@ -66,7 +64,7 @@ export default function CounterContent({templates, onChange}) {
       templates={templates}
       sampleRecords={templates.map(({records}) => records)}
       onChange={onChange}
-      onAdd={formKind => setEditedTemplate({formKind})}>
+      onAdd={formKind => openEditor({formKind})}>
       {templates.length > 0 ? (
         <ListCard>{templates.map(renderTemplate)}</ListCard>
       ) : (
@@ -75,17 +73,16 @@ export default function CounterContent({templates, onChange}) {
           text="先添加网址、Wi-Fi 或名片。内容里的 {n} 会换成每个标签的编号，如 example.com/t/{n}。"
         />
       )}
-      <Sheet
-        isVisible={Boolean(editedTemplate)}
-        isBackdropClosing={false}
-        onClose={closeEditor}>
-        <RecordEditorForm
-          formKind={editedTemplate?.formKind}
-          records={editedTemplate?.records}
+      {editor.template && (
+        <RecordEditorSheet
+          key={editor.revision}
+          isVisible={editor.isOpen}
+          formKind={editor.template.formKind}
+          records={editor.template.records}
           onSubmit={saveRecords}
-          onCancel={closeEditor}
+          onClose={() => setEditor({...editor, isOpen: false})}
         />
-      </Sheet>
+      )}
     </ContentSection>
   );
 }

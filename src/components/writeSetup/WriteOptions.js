@@ -10,6 +10,7 @@ import FormFields from '../form/FormFields';
 const ACCEPTANCE_SWITCHES = {
   repeated: {title: '重复的也写入', caption: '几个标签本来就该一样时打开'},
   spaces: {title: '带空格的也写入', caption: '开头和结尾的空格会原样写入'},
+  footer: {title: '像合计或说明的也写入', caption: '这些行确实是标签时打开'},
   oversized: {title: '过大的也写入', caption: '需要比 NTAG216 更大的标签'},
 };
 

@@ -1,38 +1,50 @@
 import {StyleSheet, View} from 'react-native';
 import {RECORD_FORM_TILES} from '../../constants/recordForms';
 import {GAP} from '../../constants/theme';
+import useConfirmation from '../../hooks/useConfirmation';
+import {DISCARD_QUESTION} from '../../hooks/useDiscardGuard';
 import useRecordForm from '../../hooks/useRecordForm';
 import ButtonPair from '../base/ButtonPair';
+import Sheet from '../overlay/Sheet';
+import SheetTitle from '../overlay/SheetTitle';
 import RecordForm from '../record/RecordForm';
 import RecordSize from '../record/RecordSize';
-import SheetTitle from '../overlay/SheetTitle';
 
-/** The content of a sheet that edits `records`, or creates those of `formKind`. */
-export default function RecordEditorForm({
+/** Edits `records`, or creates those of `formKind`. Each edit needs its own `key`. */
+export default function RecordEditorSheet({
+  isVisible,
   formKind,
   records = [],
   onSubmit,
-  onCancel,
+  onClose,
 }) {
+  const confirmAction = useConfirmation();
   const [record, ...otherRecords] = records;
   const form = useRecordForm({formKind, record});
+
+  async function cancelEdit() {
+    if (!form.isDirty || (await confirmAction(DISCARD_QUESTION))) {
+      onClose();
+    }
+  }
+
+  function submitRecords(result) {
+    onClose();
+    onSubmit([...result.records, ...otherRecords]);
+  }
+
   return (
-    <>
+    <Sheet isVisible={isVisible} onClose={cancelEdit}>
       <SheetTitle>{RECORD_FORM_TILES[formKind].label}</SheetTitle>
       <View style={styles.form}>
         <RecordForm form={form} />
       </View>
       {!form.isEmpty && <RecordSize records={form.records} />}
       <ButtonPair
-        secondary={{label: '取消', onPress: onCancel}}
-        primary={{
-          label: '确定',
-          onPress: form.handleSubmit(result =>
-            onSubmit([...result.records, ...otherRecords]),
-          ),
-        }}
+        secondary={{label: '取消', onPress: cancelEdit}}
+        primary={{label: '确定', onPress: form.handleSubmit(submitRecords)}}
       />
-    </>
+    </Sheet>
   );
 }
 
