@@ -48,6 +48,18 @@ test('a table and its preview', async ({phone, capture}) => {
   await capture('preview-password', '保护范围');
 });
 
+test('tables that give no tag', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true});
+  await openTableSetup(phone);
+  await readText(phone, '桌号\t点餐链接');
+  await capture('table-header-only', '只有标题');
+  await phone.tap('更换表格');
+  await readText(phone, `大厅 01，${LINK_PREFIX}1\n大厅 02，${LINK_PREFIX}2`);
+  await capture('table-unsplit', '每行只读到一格');
+  await phone.tap('预览 2 个标签');
+  await capture('preview-empty', '没有可以写入的行');
+});
+
 test('workbooks', async ({phone, capture}) => {
   await phone.launch({platform: 'android', isMember: true});
   await phone.runPanelCommand('下次选到 15 张名片的表格');

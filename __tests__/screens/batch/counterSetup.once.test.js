@@ -60,6 +60,14 @@ test('another column of a list can fill the placeholder', async () => {
   expectText('example.cn/t/x9');
 });
 
+test('rows that will not be written are counted beside the start button', async () => {
+  await launchBatchSetup(1);
+
+  await enterList('A1\nA1');
+
+  expectText('1 行有问题，不会写入');
+});
+
 test('a correction outlives a change to another line of the list', async () => {
   await launchBatchSetup(1);
   await enterList('A1\nA1');
@@ -204,7 +212,7 @@ test('the batch password protects only writes by default', async () => {
 
 test('each tag is saved under its number', async () => {
   await launchBatchSetup(2);
-  await tap('名称：编号 {n}');
+  await tap('名称：跟随编号');
   await enterText('名称（选填）', '{n} 号桌');
   await tap('确定');
   await startBatch();

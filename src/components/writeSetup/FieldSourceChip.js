@@ -16,7 +16,7 @@ function describeFixedValue(field, value) {
     return field.createOption(value).label;
   }
   if (value === PLACEHOLDER) {
-    return `编号 ${PLACEHOLDER}`;
+    return '跟随编号';
   }
   return field.type === 'secret' && value
     ? '已填写'

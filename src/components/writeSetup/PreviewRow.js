@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {SCREEN_PADDING} from '../../constants/theme';
 import AppText from '../base/AppText';
+import Row from '../base/Row';
 import Touchable from '../base/Touchable';
 import {describePreviewItem} from './describePreviewItem';
 
@@ -35,9 +36,12 @@ export default function PreviewRow({item, onPress}) {
         </AppText>
       </View>
       {sizeText ? (
-        <AppText variant="caption" align="right" style={styles.size}>
-          {sizeText}
-        </AppText>
+        <Row gap={0} justify="flex-end" isWrapping style={styles.size}>
+          <AppText variant="caption">{byteCount}</AppText>
+          <AppText variant="caption" style={styles.unit}>
+            字节
+          </AppText>
+        </Row>
       ) : (
         <AppText variant="labelBold" color="onPrimaryContainer">
           修改
@@ -59,4 +63,5 @@ const styles = StyleSheet.create({
   texts: {flex: 1},
   skippedTitle: {textDecorationLine: 'line-through'},
   size: {maxWidth: '25%'},
+  unit: {marginLeft: 3},
 });

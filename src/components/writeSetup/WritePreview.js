@@ -11,6 +11,7 @@ import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useWriteOptions from '../../hooks/useWriteOptions';
 import useWritePreview from '../../hooks/useWritePreview';
 import AppButton from '../base/AppButton';
+import AppText from '../base/AppText';
 import FormScrollView from '../base/FormScrollView';
 import ListCardItem from '../base/ListCardItem';
 import ScreenLayout from '../base/ScreenLayout';
@@ -92,15 +93,24 @@ export default function WritePreview({
     <ScreenLayout
       isScrollable={false}
       footer={
-        <AppButton
-          label={
-            writableCount > 0 ? `开始写入 ${writableCount} 个` : '开始写入'
-          }
-          icon="nfc-variant"
-          isLoading={isLoading}
-          isDisabled={!onIncomplete && writableCount === 0}
-          onPress={onIncomplete ?? (() => options.submit(startWriting))}
-        />
+        <>
+          {/* Below a setup, the summary can be out of view. */}
+          {header && problemItems.length > 0 && (
+            <AppText
+              variant="caption"
+              color="warning"
+              align="center">{`${problemItems.length} 行有问题，不会写入`}</AppText>
+          )}
+          <AppButton
+            label={
+              writableCount > 0 ? `开始写入 ${writableCount} 个` : '开始写入'
+            }
+            icon="nfc-variant"
+            isLoading={isLoading}
+            isDisabled={!onIncomplete && writableCount === 0}
+            onPress={onIncomplete ?? (() => options.submit(startWriting))}
+          />
+        </>
       }>
       <FlatList
         data={shownItems}
