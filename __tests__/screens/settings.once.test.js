@@ -18,6 +18,14 @@ test('shows the Scan guide again', async () => {
   ['保持标签不动', '相距约 1 厘米', '等待振动'].forEach(expectText);
 });
 
+test('opens the help', async () => {
+  await launchApp();
+
+  await openSettingsItem('帮助');
+
+  expectText('该买哪种贴纸');
+});
+
 describe('recent operations', () => {
   test('start empty', async () => {
     await launchApp();

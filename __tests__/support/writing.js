@@ -1,6 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createRecord} from '../../src/ndef';
-import {MEMBER, advanceTime, launchApp, startApp, tap, enterText} from './app';
+import {
+  MEMBER,
+  advanceTime,
+  launchApp,
+  scanTag,
+  startApp,
+  tap,
+  enterText,
+} from './app';
 
 /** Long enough for a batch of a few tags. */
 export const BATCH_DELAY_MS = 5000;
@@ -72,6 +80,13 @@ export async function returnHome() {
   while (!screen.queryByText('NFC 标签读写工具')) {
     await tap('返回');
   }
+}
+
+/** From a Done sheet, returns to Home and scans `tagId`. */
+export async function rescanTag(phone, tagId) {
+  await tap('完成');
+  await returnHome();
+  await scanTag(phone, tagId);
 }
 
 export async function enableBatchPassword() {

@@ -66,7 +66,7 @@ test('the help', async ({phone, capture}) => {
 test('Home with an unfinished batch', async ({phone, capture}) => {
   await launchWithDeployedTags(phone, {platform: 'android', tagFault: 'noTag'});
   await openGroupBatch(phone, '巡检', '门店餐桌');
-  await phone.tap('暂停');
+  await phone.tap('查看结果');
   await phone.tap('返回');
   await capture('home-unfinished', '继续巡检');
   await phone.getButton(/^已保存/).scrollIntoViewIfNeeded();

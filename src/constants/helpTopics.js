@@ -48,7 +48,7 @@ export const HELP_TOPICS = {
     icon: 'lightbulb-on-outline',
     color: 'primary',
     summary:
-      '标签是一张不用电池的小贴纸，能存一点内容。写好以后，别人用手机碰一下就能用，不必安装橙签。',
+      '标签是一张不用电池的小贴纸，能存一点内容。写好以后，别人用带 NFC 的手机碰一下就行，不必安装橙签。',
     sections: [
       {heading: '写入内容（需要会员）', rows: [...COMMON_USES, ...OTHER_USES]},
       {
@@ -142,7 +142,7 @@ export const HELP_TOPICS = {
     icon: 'apple',
     color: 'slate',
     summary:
-      '不打开应用时，iPhone 只认链接一类的记录，而且只看第一条。这是系统的限制，标签没有坏。',
+      '不打开应用时，iPhone 只认链接一类的记录，有几条也只认第一条。这是系统的限制，标签没有坏。',
     sections: [
       {
         heading: '看看写的是什么',
@@ -163,7 +163,7 @@ export const HELP_TOPICS = {
             icon: 'qrcode',
             color: 'blue',
             title: '在标签旁边贴一个二维码',
-            caption: '保存标签后可以打印，iPhone 用相机扫。',
+            caption: '保存标签后就能打印，用相机扫。',
             routeName: ROUTES.savedList,
           },
         ],
@@ -192,7 +192,8 @@ export const HELP_TOPICS = {
     caption: '位置、手机壳和金属表面',
     icon: 'access-point-off',
     color: 'sky',
-    summary: '多半是没对准或移开太早。让标签贴着手机不动，等振动之后再拿开。',
+    summary:
+      '多半是没对准或移开太早。让标签靠近手机，保持不动，等振动之后再拿开。',
     sections: [
       {
         heading: '扫不到',
@@ -200,13 +201,13 @@ export const HELP_TOPICS = {
         rows: [
           {
             title: '慢慢换个位置',
-            caption: 'iPhone 在顶端；安卓多在背面的摄像头附近或正中。',
+            caption: 'iPhone 在顶端，安卓多在背面上半部。',
           },
           {title: '取下手机壳', caption: '厚壳、金属环和壳里的卡都会干扰。'},
           {title: '一次只放一个标签', caption: '并且远离金属表面。'},
           {
             title: '换一个标签试试',
-            caption: 'ID 门禁卡手机扫不到；折过的贴纸可能已经坏了。',
+            caption: 'ID 门禁卡扫不到；贴纸折过可能会坏。',
           },
         ],
       },

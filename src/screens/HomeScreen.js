@@ -50,7 +50,7 @@ export default function HomeScreen({navigation}) {
     const action = hasReader
       ? {label: '去打开 NFC', onPress: nfc.openSettings}
       : {
-          label: '从其他手机导入',
+          label: '导入备份',
           onPress: () => navigation.navigate(ROUTES.backup),
         };
     return (

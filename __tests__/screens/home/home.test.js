@@ -67,6 +67,14 @@ describe('without an NFC reader', () => {
     expectNoButton(/^(扫描|写入|工具)/);
   });
 
+  test('leads to the import of a backup', async () => {
+    await launchApp(settings);
+
+    await tap('导入备份');
+
+    expect(getButton('选择备份文件')).toBeOnTheScreen();
+  });
+
   test('keeps the Saved list usable', async () => {
     await openSavedList(['前台'], settings);
 

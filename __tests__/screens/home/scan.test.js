@@ -19,7 +19,7 @@ function isWaitingForTag({device}) {
   );
 }
 
-async function startWaiting() {
+async function startScanWithoutTag() {
   const phone = await launchApp({tagFault: 'noTag'});
   await tap('扫描');
   return phone;
@@ -34,22 +34,22 @@ async function cancelScan(phone) {
   }
 }
 
-function expectQuietHome(phone) {
+function expectHomeWithoutFeedback(phone) {
   expect(isWaitingForTag(phone)).toBe(false);
   expect(getButton('扫描')).toBeOnTheScreen();
   expect(phone.getEvents('haptic')).toEqual([]);
 }
 
-test('a cancel returns to Home quietly', async () => {
-  const phone = await startWaiting();
+test('a cancel returns to Home without feedback', async () => {
+  const phone = await startScanWithoutTag();
 
   await cancelScan(phone);
 
-  expectQuietHome(phone);
+  expectHomeWithoutFeedback(phone);
 });
 
 test('a scan works after a cancelled one', async () => {
-  const phone = await startWaiting();
+  const phone = await startScanWithoutTag();
   await cancelScan(phone);
   await phone.updateSettings({tagFault: 'none'});
 
@@ -58,25 +58,25 @@ test('a scan works after a cancelled one', async () => {
   expectText('NTAG213');
 });
 
-test('a scan waits 60 s for a tag, then returns to Home quietly', async () => {
-  const phone = await startWaiting();
+test('a scan waits 60 s for a tag, then returns to Home without feedback', async () => {
+  const phone = await startScanWithoutTag();
   await advanceTime(SESSION_TIMEOUT_MS - 2000);
   expect(isWaitingForTag(phone)).toBe(true);
 
   await advanceTime(3000);
 
-  expectQuietHome(phone);
+  expectHomeWithoutFeedback(phone);
 });
 
-test('backgrounding the app ends the scan quietly', async () => {
-  const phone = await startWaiting();
+test('backgrounding the app ends the scan without feedback', async () => {
+  const phone = await startScanWithoutTag();
 
   act(() => phone.libraries.appState.setState('background'));
   await advanceTime();
   act(() => phone.libraries.appState.setState('active'));
   await advanceTime();
 
-  expectQuietHome(phone);
+  expectHomeWithoutFeedback(phone);
 });
 
 test('a double tap scans once', async () => {
@@ -108,21 +108,21 @@ test('a successful scan gives one haptic tap', async () => {
   expect(phone.getEvents('haptic')).toEqual([{tapCount: 1}]);
 });
 
-describe('when the tag leaves during the read', () => {
-  async function loseTag() {
+describe('when the tag is removed during the read', () => {
+  async function scanWithRemoval() {
     const phone = await openScanResult('url', {tagFault: 'readRemoval'});
     await advanceTime(10000);
     return phone;
   }
 
   test('gives two haptic taps', async () => {
-    const phone = await loseTag();
+    const phone = await scanWithRemoval();
 
     expect(phone.getEvents('haptic')).toEqual([{tapCount: 2}]);
   });
 
   test('a retry shows the result', async () => {
-    const phone = await loseTag();
+    const phone = await scanWithRemoval();
     expectText('连接中断');
     await phone.updateSettings({tagFault: 'none'});
 

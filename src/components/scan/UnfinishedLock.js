@@ -35,7 +35,7 @@ export default function UnfinishedLock({scan, tagName}) {
       <ListRow
         icon="lock-alert-outline"
         color="warning"
-        title={canFinish ? '完成锁定' : '这种芯片无法补锁'}
+        title={canFinish ? '完成锁定' : '橙签无法把它锁完'}
         caption={risk}
         onPress={canFinish ? finishLock : undefined}
       />
