@@ -3,7 +3,7 @@ import {advanceTime, enterText, launchApp, tap} from './app';
 import {tapMenuItem} from './reading';
 import {createNames, createTag} from './storage';
 
-export const SEARCH_LABEL = '搜索名称、内容、备注或 UID';
+export const SEARCH_LABEL = '搜索名称、内容、备注或序列号';
 
 /**
  * Starts the app on the Saved list of `entries`, oldest first. Each is `{name,

@@ -41,7 +41,7 @@ test('12 protected tags get a new Wi-Fi password', async ({phone}) => {
   await phone.runPanelCommand('逐个靠近：Wi-Fi 贴');
 
   await openGroupBatch(phone, '批量更新', '民宿客房');
-  await phone.tap('改一个字段', 'radio');
+  await phone.tap('改其中一项', 'radio');
   await phone.enterText('改成', 'spring2027');
   await finishUpdate(phone, 12);
 

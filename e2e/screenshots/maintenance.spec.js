@@ -21,7 +21,7 @@ test('an update', async ({phone, capture}) => {
   await phone.tap('返回');
   await phone.tap('只改密码', 'radio');
   await capture('update-password', '更换标签密码');
-  await phone.tap('改一个字段', 'radio');
+  await phone.tap('改其中一项', 'radio');
   await phone.enterText('改成', 'htp://a.cn');
   await capture('update-invalid', '40 个改不了');
 

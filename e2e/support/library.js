@@ -1,6 +1,6 @@
 const fs = require('fs');
 
-const SEARCH_LABEL = '搜索名称、内容、备注或 UID';
+const SEARCH_LABEL = '搜索名称、内容、备注或序列号';
 const SEED_TIMEOUT_MS = 90000;
 
 /** From Home, saves the 200 tags of dev/preview/sampleCollection.js. */

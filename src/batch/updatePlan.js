@@ -166,7 +166,7 @@ export function previewUpdate(savedTags, change) {
     }
     if (!reachableTags.has(savedTag)) {
       const problem = savedTag.uid
-        ? '和另一条记录是同一个标签，会按那一条更新'
+        ? '这个标签保存了不止一份，会按另一份更新'
         : '没有序列号，批量更新认不出它';
       return {...row, problem};
     }

@@ -10,7 +10,7 @@ export const RENEWAL_TERMS = {
 };
 
 export const NO_STORE_MESSAGES = {
-  ios: '此设备限制了 App 内购买，暂时无法通过 App Store 开通会员。读取、保存和二维码仍可免费使用。',
+  ios: '此设备限制了 App 内购买，暂时无法通过 App Store 开通会员。扫描、保存和二维码仍可免费使用。',
   android:
-    '此设备无法使用 Google Play，暂时无法开通会员。读取、保存和二维码仍可免费使用。',
+    '此设备无法使用 Google Play，暂时无法开通会员。扫描、保存和二维码仍可免费使用。',
 };

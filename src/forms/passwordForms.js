@@ -39,7 +39,8 @@ const SCOPE_HINTS = {
   writesOnly: '任何手机都能照常读取，只有修改时需要密码。',
 };
 
-function createModeField({name, label, isVisible}, properties) {
+/** `hexHint` tells a user of the default mode when to choose the other. */
+function createModeField({name, label, isVisible}, hexHint) {
   return {
     name: `${name}Mode`,
     label: `${label}格式`,
@@ -50,7 +51,7 @@ function createModeField({name, label, isVisible}, properties) {
       {value: 'text', label: '文本'},
     ],
     isVisible,
-    ...properties,
+    getHint: values => (values[`${name}Mode`] === 'hex' ? hexHint : undefined),
   };
 }
 
@@ -98,7 +99,7 @@ function createConfirmationInput(group, mode, passwordInput) {
   return createInput(group, mode, {
     name: `${passwordInput.name}Confirmation`,
     label: '确认密码',
-    placeholder: '再输入一次',
+    placeholder: '和上面的密码一样',
     validate: (confirmation, values) =>
       confirmation === getRepairedValue(passwordInput, values)
         ? undefined
@@ -113,11 +114,10 @@ export function createCurrentPasswordFields({
   isVisible = () => true,
 } = {}) {
   const group = {name, label, isVisible};
-  const getHint = values =>
-    values[`${name}Mode`] === 'hex'
-      ? '在 NFC Tools 里设置的密码，请选“文本”。'
-      : undefined;
-  return [createModeField(group, {getHint}), ...createPasswordInputs(group)];
+  return [
+    createModeField(group, '在 NFC Tools 里设置的密码，请选“文本”。'),
+    ...createPasswordInputs(group),
+  ];
 }
 
 /**
@@ -136,7 +136,7 @@ export function createNewPasswordFields({
     validateNewPassword,
   );
   return [
-    createModeField(group),
+    createModeField(group, '想用平常的字母、数字或汉字，请选“文本”。'),
     hexInput,
     createConfirmationInput(group, 'hex', hexInput),
     textInput,

@@ -22,7 +22,7 @@ export const METHOD_FIELD = {
   defaultValue: 'replace',
   options: [
     {value: 'replace', label: '查找替换'},
-    {value: 'assign', label: '改一个字段'},
+    {value: 'assign', label: '改其中一项'},
     {value: 'password', label: '只改密码'},
   ],
 };
@@ -31,7 +31,7 @@ export const CONTENT_FIELDS = [
   createInput({
     name: 'search',
     label: '查找',
-    placeholder: '如旧的域名',
+    placeholder: '如旧的网址',
     isVisible: isMethod('replace'),
   }),
   createInput({
@@ -95,7 +95,7 @@ export function createUpdatePasswordFields(hasProtectedTags) {
 
 /**
  * @param {object} values
- * @param {{kind: string, fieldName: string}} [target] The field that 改一个字段 sets.
+ * @param {{kind: string, fieldName: string}} [target] The field that 改其中一项 sets.
  * @returns {import('../batch/updatePlan').UpdateChange}
  */
 export function getUpdateChange(values, target) {

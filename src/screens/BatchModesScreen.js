@@ -37,7 +37,7 @@ const SECTIONS = {
       icon: 'find-replace',
       color: 'violet',
       title: '批量更新',
-      caption: '换域名、换 Wi-Fi 密码、换标签密码',
+      caption: '换网址、换 Wi-Fi 密码、换标签密码',
       routeName: ROUTES.batchSelection,
       params: {mode: 'update'},
     },

@@ -101,7 +101,7 @@ export default function SavedListScreen({navigation, route}) {
           />
         </HeaderAction>
         <SearchField
-          label="搜索名称、内容、备注或 UID"
+          label="搜索名称、内容、备注或序列号"
           text={filter.query}
           onChangeText={library.setQuery}
         />

@@ -47,7 +47,7 @@ function getTagFields({snapshot, problem, isPasswordSupported}) {
   const identityFields = [
     {label: '芯片', value: describeChip(snapshot)},
     {
-      label: 'UID',
+      label: '序列号',
       value: snapshot.uid ? formatUid(snapshot.uid) : '无',
       isCode: true,
     },

@@ -221,7 +221,7 @@ describe('a tag with other content', () => {
   });
 });
 
-test('a saved tag that was erased keeps its entry with 两条记录都保留', async () => {
+test('a saved tag that was erased keeps its entry with 两个都保留', async () => {
   const phone = await openStoredBatch(async newPhone => {
     await deployStickers(newPhone, 1);
     setSticker(newPhone, 1);
@@ -229,7 +229,7 @@ test('a saved tag that was erased keeps its entry with 两条记录都保留', a
   });
   await tapAndPresent(phone, '继续写入', ['sticker1']);
 
-  await tapAndPresent(phone, '写入，两条记录都保留', ['sticker1']);
+  await tapAndPresent(phone, '写入，两个都保留', ['sticker1']);
 
   expect((await phone.storage.savedTags.getSummary()).count).toBe(2);
 });

@@ -160,7 +160,7 @@ describe('the mapping', () => {
     await tap(/^固定内容/, 'radio');
     await enterText('文本', '欢迎光临 {n}');
     await tap('确定');
-    await tap('{n} 换成：顺序号');
+    await tap('{n} 换成：自动编号');
     await tap(/^桌号/, 'radio');
 
     await writeTable();

@@ -4,7 +4,7 @@ import PickerChip from '../base/PickerChip';
 import Row from '../base/Row';
 import MenuSheet from '../overlay/MenuSheet';
 
-/** Picks the `target` of 改一个字段 from the `choices` of listAssignableFields. */
+/** Picks the `target` of 改其中一项 from the `choices` of listAssignableFields. */
 export default function FieldPicker({choices, target, onChange}) {
   const [isOpen, setIsOpen] = useState(false);
   if (!target) {
@@ -12,11 +12,11 @@ export default function FieldPicker({choices, target, onChange}) {
   }
   return (
     <Row justify="space-between">
-      <AppText>要改的字段</AppText>
+      <AppText>要改哪一项</AppText>
       <PickerChip
         tone="primary"
         label={target.label}
-        accessibilityLabel={`要改的字段：${target.label}`}
+        accessibilityLabel={`要改哪一项：${target.label}`}
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet

@@ -24,7 +24,7 @@ function describeQuestion(mode, item, {isAboutContent, savedTag}) {
       }
     : {
         title: '这个标签保存过',
-        description: `${savedText}替换后，那条记录原来的内容就没有了。`,
+        description: `${savedText}替换后，原来保存的内容就没有了。`,
       };
 }
 
@@ -37,12 +37,12 @@ function listAnswers({isAboutContent, savedTag}) {
   const verb = isAboutContent ? '覆盖' : '写入';
   return [
     {
-      label: `${verb}，两条记录都保留`,
+      label: `${verb}，两个都保留`,
       variant: 'tonal',
       answers: {...contentAnswer, duplicatePolicy: 'keepBoth'},
     },
     {
-      label: `${verb}并替换那条记录`,
+      label: `${verb}，并替换已保存的`,
       variant: 'danger',
       answers: {...contentAnswer, duplicatePolicy: 'replace'},
     },
@@ -60,7 +60,7 @@ function getComparison(mode, item, {tagState, question}) {
     ? {...newContent, currentRecords: tagRecords}
     : {
         ...newContent,
-        currentLabel: '那条记录的内容',
+        currentLabel: '保存的内容',
         currentRecords: question.savedTag.records,
       };
 }

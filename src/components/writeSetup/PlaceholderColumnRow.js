@@ -16,7 +16,7 @@ export default function PlaceholderColumnRow({
   const ordinalChoice = {
     icon: 'pound',
     color: 'slate',
-    title: '顺序号',
+    title: '自动编号',
     caption: '1、2、3',
     isChecked: !column,
     onPress: () => onChange(null),

@@ -8,6 +8,11 @@ const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 63;
 const WEP_KEY = /^(?:[ -~]{5}|[ -~]{13}|[\da-f]{10}|[\da-f]{26})$/i;
 
+const AUTH_HINTS = {
+  wpa2: '不确定就选 WPA2，大多数路由器都是它',
+  wpa3: '标签无法记录 WPA3，会按 WPA2 写入。只支持 WPA3 的网络请改用二维码',
+};
+
 function validateSsid(ssid) {
   const byteCount = Buffer.byteLength(ssid);
   if (byteCount > MAX_SSID_BYTES) {
@@ -61,10 +66,7 @@ export default {
       defaultValue: 'wpa2',
       optionValues: ['open', 'wpa2', 'wpa3'],
       labels: WIFI_AUTH_LABELS,
-      getHint: ({auth}) =>
-        auth === 'wpa3'
-          ? '标签无法记录 WPA3，会按 WPA2 写入。只支持 WPA3 的网络请改用二维码'
-          : undefined,
+      getHint: ({auth}) => AUTH_HINTS[auth],
     }),
     createTextField({
       ...VERBATIM,
