@@ -58,9 +58,10 @@ export default function ScanResultScreen({navigation, route}) {
       label: '擦除标签',
       icon: 'eraser',
       onPress: () =>
-        navigation.replace(ROUTES.toolWarning, {
+        navigation.navigate(ROUTES.toolWarning, {
           operation: 'erase',
           expectedUid: snapshot.uid,
+          tagName: savedTag?.name,
         }),
     },
     openSaved: {
@@ -71,7 +72,7 @@ export default function ScanResultScreen({navigation, route}) {
 
   function getMainButton() {
     if (hasRecords) {
-      return buttons.save;
+      return savedTag ? buttons.edit : buttons.save;
     }
     return isContentLost ? buttons.openSaved : buttons[state.mainAction];
   }
@@ -118,7 +119,10 @@ export default function ScanResultScreen({navigation, route}) {
           <>
             <TagSummaryCard scan={scan} />
             <UnfinishedLock scan={scan} tagName={savedTag?.name} />
-            <RecordList records={snapshot.records} action={buttons.edit} />
+            <RecordList
+              records={snapshot.records}
+              action={savedTag ? buttons.save : buttons.edit}
+            />
             {!snapshot.writable && (
               <ListCard>
                 <ListRow

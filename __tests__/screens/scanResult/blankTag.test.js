@@ -31,6 +31,18 @@ test('a use is written without the earlier drafts', async () => {
   ['1 条记录', '13800138000'].forEach(expectText);
 });
 
+test('Back after the write shows the new content, not the blank tag', async () => {
+  await openScanResult('blank213', MEMBER);
+  await draftPhoneNumber();
+  await tap('写入');
+  await tap('完成');
+
+  await tap('返回');
+
+  expectText('13800138000');
+  expectNoButton('写入内容');
+});
+
 // Only Android formats a tag, and only Android detects MIFARE Classic.
 if (!IS_IOS) {
   test.each(['unformatted', 'blankClassic'])(
