@@ -6,8 +6,8 @@ import {openHelpTopic} from '../support/help';
 test.each([
   ['标签能做什么', '给物品登记', /^登记只读取标签/],
   ['iPhone 快捷指令', '只对你自己的 iPhone 有效', '报修短信'],
-  ['iPhone 碰了没反应', '在标签旁边贴一个二维码', '还没有保存的标签'],
-  ['扫不到或写不进', '标签容量不足', '496 字节'],
+  ['iPhone 碰了没反应', '在旁边贴个二维码', '还没有保存的标签'],
+  ['扫不到或写不进', '标签容量不足', 'NTAG215 · 496 字节'],
   ['扫不到或写不进', '查看扫描指引', '这样扫描标签'],
   ['密码不对或忘了', '不想再用密码', '标签将不再受保护'],
 ])('in %s, %s leads to its action', async (title, label, expectedText) => {
@@ -48,7 +48,7 @@ describe('without an NFC reader', () => {
   test('the sticker topic offers no scan', async () => {
     await openHelpTopic('该买哪种贴纸', settings);
 
-    expectText('NTAG215');
+    expectText('先买几张试试');
     expectNoButton('扫描手上的贴纸');
   });
 });

@@ -35,9 +35,8 @@ export const SHORTCUTS_ROW = {
 
 const createChipRow = ({tagType, availableBytes}) => ({
   icon: 'nfc-variant',
-  title: TAG_TYPE_LABELS[tagType],
+  title: `${TAG_TYPE_LABELS[tagType]} · ${availableBytes} 字节`,
   caption: describeCapacity(availableBytes),
-  value: `${availableBytes} 字节`,
 });
 
 /** @type {Object<string, HelpTopic>} */
@@ -107,7 +106,7 @@ export const HELP_TOPICS = {
   },
   shortcuts: {
     title: SHORTCUTS_ROW.title,
-    caption: '碰一下就开灯、计时或放音乐',
+    caption: '碰一下就计时或放音乐',
     icon: SHORTCUTS_ROW.icon,
     color: SHORTCUTS_ROW.color,
     summary:
@@ -162,7 +161,7 @@ export const HELP_TOPICS = {
           {
             icon: 'qrcode',
             color: 'blue',
-            title: '在标签旁边贴一个二维码',
+            title: '在旁边贴个二维码',
             caption: '保存标签后就能打印，用相机扫。',
             routeName: ROUTES.savedList,
           },

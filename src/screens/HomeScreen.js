@@ -2,11 +2,10 @@ import {useEffect, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import EmptyState from '../components/base/EmptyState';
-import Row from '../components/base/Row';
 import ScreenLayout from '../components/base/ScreenLayout';
-import TileButton from '../components/base/TileButton';
 import BatchBanner from '../components/batch/BatchBanner';
 import HomeHeader from '../components/home/HomeHeader';
+import HomeTiles from '../components/home/HomeTiles';
 import SavedSummary from '../components/home/SavedSummary';
 import ScanButton from '../components/home/ScanButton';
 import NfcSheet from '../components/nfc/NfcSheet';
@@ -18,7 +17,7 @@ import useServices from '../hooks/useServices';
 import useTagScanner from '../hooks/useTagScanner';
 
 export default function HomeScreen({navigation}) {
-  const {settings, membership, nfc} = useServices();
+  const {settings, nfc} = useServices();
   const insets = useSafeAreaInsets();
   const availability = useNfcAvailability();
   const {attempt, scanTag} = useTagScanner();
@@ -32,14 +31,6 @@ export default function HomeScreen({navigation}) {
   function closeGuide() {
     setIsGuideSeen(true);
     settings.markGuideSeen();
-  }
-
-  function openComposer() {
-    if (membership.isMember()) {
-      navigation.navigate(ROUTES.composer);
-    } else {
-      navigation.navigate(ROUTES.paywall, {isComposerNext: true});
-    }
   }
 
   function renderScanArea() {
@@ -70,30 +61,7 @@ export default function HomeScreen({navigation}) {
         <HomeHeader />
         {renderScanArea()}
         <BatchBanner />
-        {hasReader && (
-          <Row gap={10} style={styles.tiles}>
-            <TileButton
-              icon="pencil-outline"
-              title="写入"
-              caption="网址、Wi-Fi"
-              onPress={openComposer}
-            />
-            <TileButton
-              icon="layers-triple-outline"
-              color="teal"
-              title="批量"
-              caption="表格、巡检"
-              onPress={() => navigation.navigate(ROUTES.batchModes)}
-            />
-            <TileButton
-              icon="tools"
-              color="indigo"
-              title="工具"
-              caption="擦除、密码"
-              onPress={() => navigation.navigate(ROUTES.tools)}
-            />
-          </Row>
-        )}
+        {hasReader && <HomeTiles />}
         <SavedSummary
           hasReader={hasReader}
           onPress={() => navigation.navigate(ROUTES.savedList)}
@@ -107,5 +75,4 @@ export default function HomeScreen({navigation}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  tiles: {alignItems: 'stretch'},
 });

@@ -9,18 +9,16 @@ import HeaderMenu from '../components/header/HeaderMenu';
 import Recognition from '../components/library/Recognition';
 import SavedTagPickerSheet from '../components/library/SavedTagPickerSheet';
 import NfcSheet from '../components/nfc/NfcSheet';
-import NextSteps from '../components/scan/NextSteps';
-import ScanMessage from '../components/scan/ScanMessage';
+import ScanAdvice from '../components/scan/ScanAdvice';
 import UnfinishedLock from '../components/scan/UnfinishedLock';
 import RecordList from '../components/tag/RecordList';
 import TagSummaryCard from '../components/tag/TagSummaryCard';
 import {ROUTES} from '../constants/routes';
-import {getScanState} from '../constants/scanStates';
+import {getScanAdvice} from '../constants/scanAdvice';
 import useAttempt from '../hooks/useAttempt';
 import useSavedMatches from '../hooks/useSavedMatches';
+import useScanActions from '../hooks/useScanActions';
 import useServices from '../hooks/useServices';
-import useTagEditor from '../hooks/useTagEditor';
-import useTagSaver from '../hooks/useTagSaver';
 import useTagScanner from '../hooks/useTagScanner';
 import {createWriteJob} from '../nfc/jobs';
 
@@ -30,55 +28,63 @@ export default function ScanResultScreen({navigation, route}) {
   const {platform} = useServices();
   const {attempt: scanAttempt, scanTag} = useTagScanner();
   const writeAttempt = useAttempt();
-  const {saveTag, picker} = useTagSaver(snapshot);
-  const {editScannedTag} = useTagEditor();
   const savedMatches = useSavedMatches(snapshot);
   const savedTag = savedMatches.matches[0]?.savedTag;
+  const {buttons, picker} = useScanActions(scan, savedTag);
   const hasRecords = snapshot.records.length > 0;
-  const state = hasRecords ? null : getScanState(scan, platform);
   const isContentLost = !hasRecords && savedTag?.records.length > 0;
 
   const copyRecords = () =>
     writeAttempt.startJob(createWriteJob(snapshot.records));
 
-  const buttons = {
-    scan: {label: '再扫一次', onPress: scanTag},
-    save: {label: '保存', icon: 'bookmark-plus-outline', onPress: saveTag},
-    edit: {
-      label: '编辑',
-      icon: 'pencil-outline',
-      onPress: () => editScannedTag(snapshot),
-    },
-    write: {
-      label: '写入内容',
-      icon: 'pencil-outline',
-      onPress: () => navigation.navigate(ROUTES.composer),
-    },
-    erase: {
-      label: '擦除标签',
-      icon: 'eraser',
-      onPress: () =>
-        navigation.navigate(ROUTES.toolWarning, {
-          operation: 'erase',
-          expectedUid: snapshot.uid,
-          tagName: savedTag?.name,
-        }),
-    },
-    openSaved: {
-      label: '查看保存的内容',
-      onPress: () => navigation.navigate(ROUTES.savedDetail, {id: savedTag.id}),
-    },
-  };
-
-  function getMainButton() {
-    if (hasRecords) {
-      return savedTag ? buttons.edit : buttons.save;
-    }
-    return isContentLost ? buttons.openSaved : buttons[state.mainAction];
+  // Each layout is `{body, mainButton}`.
+  function createRecordsLayout() {
+    const body = (
+      <>
+        <TagSummaryCard scan={scan} />
+        <UnfinishedLock scan={scan} tagName={savedTag?.name} />
+        <RecordList
+          records={snapshot.records}
+          action={savedTag ? buttons.save : buttons.edit}
+        />
+        {!snapshot.writable && (
+          <ListCard>
+            <ListRow
+              icon="content-duplicate"
+              title="复制到新标签"
+              caption="这个标签不能再改写"
+              onPress={copyRecords}
+            />
+          </ListCard>
+        )}
+      </>
+    );
+    return {body, mainButton: savedTag ? buttons.edit : buttons.save};
   }
 
-  const mainButton = getMainButton();
-  const canSaveBlank = !problem && mainButton !== buttons.save;
+  function createEmptyLayout() {
+    if (isContentLost) {
+      return {
+        body: <TagSummaryCard scan={scan} />,
+        mainButton: buttons.restore,
+      };
+    }
+    const advice = getScanAdvice(scan, platform);
+    const hasSaveLink = !problem && advice.mainAction !== 'save';
+    const body = (
+      <>
+        <ScanAdvice advice={advice} />
+        <SectionLabel action={hasSaveLink && buttons.save}>标签</SectionLabel>
+        <TagSummaryCard scan={scan} />
+      </>
+    );
+    return {body, mainButton: buttons[advice.mainAction]};
+  }
+
+  const {body, mainButton} = hasRecords
+    ? createRecordsLayout()
+    : createEmptyLayout();
+  const scanButton = {label: '再扫一次', onPress: scanTag};
 
   return (
     <>
@@ -103,51 +109,19 @@ export default function ScanResultScreen({navigation, route}) {
         key={snapshot.uid}
         footer={
           mainButton ? (
-            <ButtonPair secondary={buttons.scan} primary={mainButton} />
+            <ButtonPair secondary={scanButton} primary={mainButton} />
           ) : (
-            <AppButton {...buttons.scan} />
+            <AppButton {...scanButton} />
           )
         }>
-        {isContentLost && !problem && (
+        {isContentLost && (
           <Notice
             icon="alert-outline"
-            text="这个标签现在是空的。橙签里保存的内容可能是唯一的一份。"
+            text={`这个标签现在${problem ? '读不出内容' : '是空的'}。橙签里保存的可能是唯一的一份。`}
           />
         )}
         <Recognition scan={scan} savedMatches={savedMatches} />
-        {hasRecords ? (
-          <>
-            <TagSummaryCard scan={scan} />
-            <UnfinishedLock scan={scan} tagName={savedTag?.name} />
-            <RecordList
-              records={snapshot.records}
-              action={savedTag ? buttons.save : buttons.edit}
-            />
-            {!snapshot.writable && (
-              <ListCard>
-                <ListRow
-                  icon="content-duplicate"
-                  title="复制到新标签"
-                  caption="这个标签不能再改写"
-                  onPress={copyRecords}
-                />
-              </ListCard>
-            )}
-          </>
-        ) : (
-          <>
-            {(problem || !isContentLost) && (
-              <>
-                <ScanMessage {...state.message} />
-                <NextSteps state={state} />
-                <SectionLabel action={canSaveBlank && buttons.save}>
-                  标签
-                </SectionLabel>
-              </>
-            )}
-            <TagSummaryCard scan={scan} />
-          </>
-        )}
+        {body}
       </ScreenLayout>
       <SavedTagPickerSheet {...picker} />
       <NfcSheet attempt={scanAttempt} />

@@ -5,12 +5,16 @@ import AppText from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
-/** A card that is one button: an icon tile above its title. */
+/**
+ * A card that is one button: an icon tile above its title. With `isCompact`,
+ * `caption` is only its accessibility hint.
+ */
 export default function TileButton({
   icon,
   color,
   title,
   caption,
+  isCompact = false,
   onPress,
   style,
 }) {
@@ -20,13 +24,20 @@ export default function TileButton({
       label={title}
       accessibilityHint={caption}
       onPress={onPress}
-      style={[styles.tile, {backgroundColor: colors.surface}, style]}>
+      style={[
+        styles.tile,
+        isCompact && styles.compactTile,
+        {backgroundColor: colors.surface},
+        style,
+      ]}>
       <IconTile icon={icon} color={color} />
       <View style={styles.texts}>
         <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
           {title}
         </AppText>
-        {caption && <AppText variant="caption">{caption}</AppText>}
+        {caption && !isCompact && (
+          <AppText variant="caption">{caption}</AppText>
+        )}
       </View>
     </Touchable>
   );
@@ -41,4 +52,5 @@ const styles = StyleSheet.create({
     padding: SCREEN_PADDING,
     borderRadius: RADIUS.card,
   },
+  compactTile: {alignItems: 'center', gap: 6, padding: GAP},
 });

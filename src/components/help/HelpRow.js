@@ -8,7 +8,7 @@ import ListRow from '../base/ListRow';
  */
 export default function HelpRow({row, hasReader = true}) {
   const navigation = useNavigation();
-  const {icon, color, title, caption, value} = row;
+  const {icon, color, title, caption} = row;
   const {topicId, formKind, routeName, params} = row;
 
   function openTarget() {
@@ -28,7 +28,6 @@ export default function HelpRow({row, hasReader = true}) {
       color={color}
       title={title}
       caption={caption}
-      value={value}
       onPress={hasTarget ? openTarget : undefined}
     />
   );

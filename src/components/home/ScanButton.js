@@ -5,7 +5,7 @@ import AppText from '../base/AppText';
 import BrandOrb from '../base/BrandOrb';
 import Touchable from '../base/Touchable';
 
-const MIN_SIZE = 170;
+const MIN_SIZE = 150;
 const MAX_SIZE = 296;
 
 /** The Scan button, as large as the free height allows. */

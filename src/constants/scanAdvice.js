@@ -5,8 +5,8 @@ import {describeCapacity, listFittingUses} from './tagUses';
 /**
  * What Scan Result says and offers for a tag that has no record to show.
  *
- * @typedef {object} ScanState
- * @property {object} message StatusMessage props.
+ * @typedef {object} ScanAdvice
+ * @property {object} message ScanMessage props.
  * @property {'write' | 'erase' | 'save'} [mainAction] Without one, it is another scan.
  * @property {import('./helpTopics').HelpSection} nextSteps
  * @property {string} [notice]
@@ -16,7 +16,7 @@ const STICKERS_ROW = createTopicRow('stickers');
 
 const createNextSteps = (...rows) => ({heading: '接下来', rows});
 
-function createWritableState({snapshot}, message, availableBytes) {
+function createWritableAdvice({snapshot}, message, availableBytes) {
   const isClassic = snapshot.tagType === 'mifareClassic';
   const isShortcutTrigger = snapshot.uid && !isClassic;
   return {
@@ -35,7 +35,7 @@ function createWritableState({snapshot}, message, availableBytes) {
   };
 }
 
-function getBlankState(scan) {
+function getBlankAdvice(scan) {
   const {snapshot, availableBytes} = scan;
   if (snapshot.writable) {
     const message = {
@@ -43,7 +43,7 @@ function getBlankState(scan) {
       title: '这是一个空白标签',
       description: describeCapacity(availableBytes),
     };
-    return createWritableState(scan, message, availableBytes);
+    return createWritableAdvice(scan, message, availableBytes);
   }
   return {
     message: {
@@ -57,7 +57,7 @@ function getBlankState(scan) {
   };
 }
 
-function getDamagedState({snapshot}) {
+function getDamagedAdvice({snapshot}) {
   const message = {
     icon: 'file-alert-outline',
     tone: 'warning',
@@ -78,12 +78,12 @@ function getDamagedState({snapshot}) {
   return {message, mainAction: 'erase', nextSteps: createNextSteps(rewriteRow)};
 }
 
-function getUnformattedState(scan, platform) {
+function getUnformattedAdvice(scan, platform) {
   const message = {icon: 'tag-hidden', title: '标签还没有格式化'};
   if (platform === 'android') {
     const description = '可以直接用，第一次写入时会自动格式化。';
     // The capacity is known only after formatting.
-    return createWritableState(scan, {...message, description}, Infinity);
+    return createWritableAdvice(scan, {...message, description}, Infinity);
   }
   return {
     message: {
@@ -95,7 +95,7 @@ function getUnformattedState(scan, platform) {
   };
 }
 
-function getProtectedState() {
+function getProtectedAdvice() {
   return {
     message: {
       icon: 'shield-lock-outline',
@@ -116,7 +116,7 @@ function describeForeignData({tagType, chipName}) {
     : '它可能是门禁卡、公交卡或银行卡。';
 }
 
-function getForeignState({snapshot}) {
+function getForeignAdvice({snapshot}) {
   return {
     message: {
       icon: 'tag-off-outline',
@@ -128,19 +128,19 @@ function getForeignState({snapshot}) {
   };
 }
 
-const STATES_BY_PROBLEM = {
-  damaged: getDamagedState,
-  unformatted: getUnformattedState,
-  protected: getProtectedState,
-  notNdef: getForeignState,
+const ADVICE_BY_PROBLEM = {
+  damaged: getDamagedAdvice,
+  unformatted: getUnformattedAdvice,
+  protected: getProtectedAdvice,
+  notNdef: getForeignAdvice,
 };
 
 /**
  * @param {import('../nfc/scan').Scan} scan Without records.
  * @param {'ios' | 'android'} platform
- * @returns {ScanState}
+ * @returns {ScanAdvice}
  */
-export function getScanState(scan, platform) {
-  const getState = STATES_BY_PROBLEM[scan.problem] ?? getBlankState;
-  return getState(scan, platform);
+export function getScanAdvice(scan, platform) {
+  const getAdvice = ADVICE_BY_PROBLEM[scan.problem] ?? getBlankAdvice;
+  return getAdvice(scan, platform);
 }
