@@ -85,6 +85,8 @@ export function createDeployedTagCommands(simulator) {
     '逐个靠近：桌贴，乱序': () => presentStickers(SHUFFLED_TABLES),
     '逐个靠近：前 6 张桌贴': () => presentStickers(TABLES.slice(0, 6)),
     '逐个靠近：桌贴，有异常': () => presentTamperedTables(simulator),
+    '靠近一次：大厅 02': () => presentStickers([TABLES[1]]),
+    '靠近一次：大厅 06': () => presentStickers([TABLES[5]]),
     '逐个靠近：Wi-Fi 贴': () => presentStickers(ROOMS),
   };
 }

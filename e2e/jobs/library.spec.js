@@ -1,4 +1,8 @@
 const {default: readXlsxFile} = require('read-excel-file/node');
+const {
+  launchWithDeployedTags,
+  typeNewPassword,
+} = require('../support/deployedTags');
 const {expect, test} = require('../support/fixtures');
 const {
   SEARCH_LABEL,
@@ -69,6 +73,32 @@ test('a scanned tag is named and grouped on saving, and recognized later', async
   await phone.scan('cafe');
 
   for (const text of ['吧台', '一楼', '收银机左侧', '内容没有变化']) {
+    await phone.expectText(text);
+  }
+});
+
+test('a lost sticker is replaced with its password, and recognized later', async ({
+  phone,
+}) => {
+  await launchWithDeployedTags(phone, {
+    platform: 'android',
+    isMember: true,
+    tagId: 'blank213',
+  });
+  await phone.tap(/^已保存/);
+  await phone.enterText(SEARCH_LABEL, '大厅 04');
+  await phone.tap(/^大厅 04，/);
+
+  await phone.tap(/^换一张新贴纸/);
+  await phone.tap('写入新贴纸');
+  await typeNewPassword(phone);
+  await phone.tap('继续');
+  await phone.expectText('“大厅 04”已换到这张贴纸。');
+  await phone.tap('完成');
+
+  await phone.runPanelCommand('重启应用');
+  await phone.scan('blank213');
+  for (const text of ['大厅 04', '门店餐桌', '内容没有变化', '写入需密码']) {
     await phone.expectText(text);
   }
 });

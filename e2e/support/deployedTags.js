@@ -17,7 +17,22 @@ async function openGroupBatch(phone, title, groupName) {
   await phone.tap(new RegExp(`^${groupName}`));
 }
 
+/** From Home, inspects the tampered table stickers and opens the report. */
+async function inspectTamperedTables(phone) {
+  await phone.runPanelCommand('逐个靠近：桌贴，有异常');
+  await openGroupBatch(phone, '巡检', '门店餐桌');
+  await phone.expectText('已完成 39 / 40', BATCH_TIMEOUT);
+  await phone.tap('查看结果');
+}
+
+async function typeNewPassword(phone) {
+  await phone.enterText('密码', TAG_PASSWORD);
+  await phone.enterText('确认密码', TAG_PASSWORD);
+}
+
 module.exports = {
+  inspectTamperedTables,
+  typeNewPassword,
   BATCH_TIMEOUT,
   TAG_PASSWORD,
   launchWithDeployedTags,

@@ -123,7 +123,7 @@ const FAILURES = {
           title: job.expectedRecords?.length
             ? '标签上的内容变了'
             : '标签上已有内容',
-          advice: '这次还没有写入。覆盖前，请确认不再需要它现在的内容。',
+          advice: '还没有写入。覆盖会替换它现在的内容。',
         },
   sameUid: () => ({
     icon: 'swap-horizontal',

@@ -30,17 +30,19 @@ function describeRefusal({writable, locked}) {
 function createRefusalDialog({snapshot, savedTag}) {
   const {title, reason} = describeRefusal(snapshot);
   const hasRecords = snapshot.records.length > 0;
-  const target = snapshot.writable ? '它或别的标签' : '新的标签';
+  const target = snapshot.writable ? '它或别的标签' : '新标签';
+  const buttons = [
+    hasRecords && {label: '复制并编辑', value: 'copy'},
+    savedTag && {label: '换一张新贴纸', value: 'replace', variant: 'tonal'},
+    {label: '取消'},
+  ].filter(Boolean);
   return {
     title,
     description: hasRecords
-      ? `${reason}可以把记录复制到“写入”页，改好后写到${target}。`
+      ? `${reason}可以复制这些记录，改好后写到${target}。`
       : reason,
-    buttons: [
-      hasRecords && {label: '复制到“写入”页', value: 'copy'},
-      savedTag && {label: '换一张新贴纸', value: 'replace', variant: 'tonal'},
-      {label: '取消'},
-    ].filter(Boolean),
+    // Two buttons stand side by side, with the main one on the right.
+    buttons: buttons.length === 2 ? buttons.reverse() : buttons,
   };
 }
 

@@ -8,7 +8,6 @@ import SavedTagSummaryCard from '../components/library/SavedTagSummaryCard';
 import NewPasswordSheet from '../components/nfc/NewPasswordSheet';
 import NfcSheet from '../components/nfc/NfcSheet';
 import RecordSize from '../components/record/RecordSize';
-import {PASSWORD_SCOPE_LABELS} from '../constants/tagLabels';
 import useSavedTag from '../hooks/useSavedTag';
 import useSavedTagWrite from '../hooks/useSavedTagWrite';
 import useServices from '../hooks/useServices';
@@ -24,7 +23,7 @@ function listPoints({writable, locked}, scope) {
     },
     scope && {
       icon: 'key-outline',
-      text: `新贴纸同样${PASSWORD_SCOPE_LABELS[scope]}，下一步输入密码`,
+      text: '新贴纸也会设置密码，下一步输入',
     },
     !writable && {
       icon: 'lock-open-variant-outline',
@@ -36,7 +35,7 @@ function listPoints({writable, locked}, scope) {
     {
       icon: 'lightbulb-on-outline',
       color: 'warning',
-      text: '旧贴纸上的内容还在，找得到的话请把它撕掉',
+      text: '旧贴纸不会失效，还在的话请撕掉',
     },
   ].filter(Boolean);
 }

@@ -185,7 +185,7 @@ test.each([
     const phone = await openEditor(tagId);
     expectText(title);
 
-    await tap('复制到“写入”页');
+    await tap('复制并编辑');
 
     expectText('已选 1 条');
     expect(await phone.storage.drafts.list()).toMatchObject(

@@ -21,7 +21,7 @@ export default function SingleRecordEditor({source, formKind, onAddRecord}) {
       source={source}
       records={records}
       handleSubmit={form.handleSubmit}>
-      <SectionLabel>{RECORD_FORM_TILES[formKind].label}</SectionLabel>
+      <SectionLabel>{`1 条记录 · ${RECORD_FORM_TILES[formKind].label}`}</SectionLabel>
       <RecordForm form={form} />
       <AppButton
         label="添加记录"

@@ -14,7 +14,7 @@ export default function NewPasswordSheet({scope, onSubmit, onClose}) {
       <StatusMessage
         illustration={<></>}
         title="输入要设置的密码"
-        description={`写好后${PASSWORD_SCOPE_LABELS[scope]}。橙签不保存密码，可以用原来的，也可以换一个。`}
+        description={`保护方式不变：${PASSWORD_SCOPE_LABELS[scope]}。密码可以用原来的，也可以换一个，橙签不会保存它。`}
       />
       <PasswordForm
         fields={NEW_PASSWORD_FIELDS}

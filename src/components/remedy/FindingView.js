@@ -17,7 +17,7 @@ function describeHistory({lastIntactAt, updatedAt}, result) {
   }
   return lastIntactAt > updatedAt
     ? `${formatRelativeDay(lastIntactAt)}巡检时还是正常的`
-    : `内容是${formatRelativeDay(updatedAt)}保存的`;
+    : `保存于${formatRelativeDay(updatedAt)}`;
 }
 
 /** What is wrong with the tag of `savedTag`, and its remedies. `scan` is optional. */
