@@ -21,7 +21,7 @@ import BatchUpdatePreviewScreen from './BatchUpdatePreviewScreen';
 import BatchUpdateScreen from './BatchUpdateScreen';
 import BatchWritePreviewScreen from './BatchWritePreviewScreen';
 import ComposerScreen from './ComposerScreen';
-import HelpScreen from './HelpScreen';
+import HelpIndexScreen from './HelpIndexScreen';
 import HelpTopicScreen from './HelpTopicScreen';
 import HomeScreen from './HomeScreen';
 import LegalDocumentScreen from './LegalDocumentScreen';
@@ -107,7 +107,7 @@ const SCREENS = {
   [ROUTES.toolWarning]: {component: ToolWarningScreen, title: getToolTitle},
   [ROUTES.passwordEntry]: {component: PasswordEntryScreen, title: getToolTitle},
   [ROUTES.paywall]: {component: PaywallScreen, title: '', isModal: true},
-  [ROUTES.help]: {component: HelpScreen, title: '帮助'},
+  [ROUTES.help]: {component: HelpIndexScreen, title: '帮助'},
   [ROUTES.helpTopic]: {
     component: HelpTopicScreen,
     title: ({topicId}) => HELP_TOPICS[topicId].title,
