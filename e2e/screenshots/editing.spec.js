@@ -122,8 +122,8 @@ test('the remedies of an inspection', async ({phone, capture}) => {
   await phone.tap('返回');
   await phone.tap(/^大厅 02，/);
   await capture('remedy-changed', '现在标签上的内容');
-  await phone.tap('是我改的，更新记录');
-  await capture('remedy-accept', '更新这条记录？');
+  await phone.tap('是我改的，以标签为准');
+  await capture('remedy-accept', '以标签为准？');
   await phone.tap('取消');
   await phone.tap('返回');
   await phone.tap('完成');

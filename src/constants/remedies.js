@@ -21,7 +21,7 @@ const RESTORE = {
   label: '恢复为保存的内容',
   icon: 'nfc-variant',
 };
-const ACCEPT = {action: 'accept', label: '是我改的，更新记录'};
+const ACCEPT = {action: 'accept', label: '是我改的，以标签为准'};
 const PROTECT = {action: 'protect', label: '重新设置密码', icon: 'key-outline'};
 const LOCK = {action: 'lock', label: '重新锁定', icon: 'lock-outline'};
 const REPLACE = {
@@ -51,7 +51,7 @@ const UNREADABLE = {
 const STORED_FINDINGS = {
   changed: {
     ...CHANGED,
-    advice: '先扫描一次，看看它现在的内容，再决定恢复还是更新记录。',
+    advice: '先扫描一次，看看它现在的内容，再决定要不要恢复。',
     remedies: [RESCAN],
   },
   unprotected: {

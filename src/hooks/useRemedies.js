@@ -38,14 +38,14 @@ export default function useRemedies(savedTag, scan) {
     const isConfirmed =
       areRecordListsEqual(scan.snapshot.records, savedTag.records) ||
       (await confirmAction({
-        title: '更新这条记录？',
+        title: '以标签为准？',
         description: `“${tagName}”会换成标签现在的内容，原来保存的内容无法找回。`,
         confirmLabel: '更新',
       }));
     if (isConfirmed) {
       await runWrite(async () => {
         await storage.savedTags.replace(id, scan.snapshot);
-        showSuccessToast('记录已更新');
+        showSuccessToast('保存的内容已更新');
         navigation.goBack();
       });
     }

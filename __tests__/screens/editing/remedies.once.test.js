@@ -33,7 +33,7 @@ import {
 
 const OTHER_LINK = 'https://pay.example.net/x';
 const RESTORE = '恢复为保存的内容';
-const ACCEPT = '是我改的，更新记录';
+const ACCEPT = '是我改的，以标签为准';
 const PROTECTION = {password: SAMPLE_PASSWORD, passwordScope: 'writesOnly'};
 
 /** Shows the report on the protected 大厅 1, whose sticker now has `options`. */

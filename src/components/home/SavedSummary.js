@@ -17,7 +17,7 @@ function getCaption(summary, error, hasReader) {
     ];
     return counts.filter(Boolean).join(' · ') || `最近：${latestName}`;
   }
-  return hasReader ? '扫描后可以保存到这里' : '可以从其他手机的备份导入';
+  return hasReader ? '扫描后可以保存到这里' : '可以从备份导入';
 }
 
 export default function SavedSummary({hasReader, onPress}) {
