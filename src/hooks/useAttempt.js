@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {showErrorToast} from '../actions/toast';
 import {
   ATTEMPT_PHASE,
   IDLE_ATTEMPT,
@@ -71,6 +72,9 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
 
   async function followWrite(savedTag) {
     const sync = await updateSavedTag(savedTags, state, savedTag);
+    if (sync.status === 'failed' && state.sync.status === 'failed') {
+      showErrorToast('仍然没能保存');
+    }
     // The sheet may have been closed meanwhile.
     setState(current => (current === state ? {...state, sync} : current));
   }

@@ -6,7 +6,12 @@ const SILENT_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 /** Keeps saved entries from showing a protection that their tag may not have. */
 function updateSavedProtection(savedTags, job, outcome) {
   if (outcome.result && !job.isFree) {
-    return savedTags.updateProtection(outcome.result.tagState);
+    const {tagState} = outcome.result;
+    // These remove no password, so one that is gone stays a finding for its entry.
+    const isContentJob = job.records || job.isUndo || job.operation === 'erase';
+    return isContentJob && !tagState.passwordScope
+      ? undefined
+      : savedTags.updateProtection(tagState);
   }
   const isPasswordJob = job.newPassword || job.operation === 'removePwd';
   // A restore or a replacement needs its entry to keep the scope that it sets.

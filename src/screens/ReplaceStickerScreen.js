@@ -23,7 +23,7 @@ function listPoints({writable, locked}, scope) {
     },
     scope && {
       icon: 'key-outline',
-      text: '新贴纸也会设置密码，下一步输入',
+      text: '下一步给新贴纸设置密码',
     },
     !writable && {
       icon: 'lock-open-variant-outline',

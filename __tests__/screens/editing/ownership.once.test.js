@@ -141,6 +141,15 @@ test('an edit that finds the password gone marks the entry', async () => {
   });
 });
 
+test('another write does not make the entry forget a password that is gone', async () => {
+  const phone = await launchWithSticker({passwordScope: 'writesOnly'});
+  setSticker(phone, 1);
+
+  await writeDraft(phone);
+
+  expect(await phone.getSavedTag()).toEqual(phone.savedTag);
+});
+
 test('a failed lookup is reported on the Done sheet', async () => {
   const phone = await launchWithSticker();
   phone.libraries.sqlite.failStatements(/fingerprint = /);

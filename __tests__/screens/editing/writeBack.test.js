@@ -136,6 +136,16 @@ test('a failed save is shown, and succeeds later without the tag', async () => {
   expect(await getSavedLink(phone)).toBe(EDITED_LINK);
 });
 
+test('a save that fails again says so', async () => {
+  const phone = await openSavedSticker();
+  phone.libraries.sqlite.failStatements(RECORD_INSERT);
+  await editLink();
+
+  await tap('重新保存');
+
+  expectText('仍然没能保存');
+});
+
 test('a non-member edits first, and the write follows the purchase', async () => {
   const phone = await openSavedSticker({storePurchase: 'none'});
   await tap('编辑');
