@@ -8,7 +8,7 @@ import {
   getOldLink,
   setSticker,
 } from '../support/batch';
-import {OLD_PASSWORD, recordPasswords} from '../support/nfcPhone';
+import {NEW_PASSWORD, OLD_PASSWORD, recordPasswords} from '../support/nfcPhone';
 
 const OTHER_LINK = 'https://other.example.cn';
 const PROTECTION = {
@@ -102,11 +102,31 @@ describe('an entry that moved to a new sticker during the inspection', () => {
     expect((await getSavedTag(2)).inspectionResult).toBe('intact');
   });
 
+  test('is found on that sticker after the old one was seen', async () => {
+    await phone.presentTags(['sticker2', 'sticker9']);
+
+    expect((await getSavedTag(2)).inspectionResult).toBe('intact');
+  });
+
+  test('has its old sticker listed as unknown', async () => {
+    await phone.presentTags(['sticker2']);
+
+    expect(phone.getNoticeText()).toBe('发现一个陌生标签');
+  });
+
   test('is not recorded as missing', async () => {
     await phone.batches.end({isInspectionFinal: true});
 
     expect((await getSavedTag(2)).inspectionResult).toBeNull();
   });
+});
+
+test('an entry that was deleted during the inspection is not counted as intact', async () => {
+  await startInspection();
+
+  await phone.storage.savedTags.remove([savedTags[0].id]);
+
+  expect((await getReport()).intactItems).toEqual([]);
 });
 
 test('a change that the user has accepted leaves the findings', async () => {
@@ -178,6 +198,28 @@ describe('tags whose content needs the password', () => {
 
     expect((await phone.presentTags(['sticker2'])).codes).toEqual(['ok']);
     expect((await getReport()).anomalousItems).toHaveLength(2);
+  });
+
+  test('get a password that they refuse only once, also after a decline', async () => {
+    setSticker(phone, 2, {password: formatHex(NEW_PASSWORD)});
+    const passwords = recordPasswords(phone, 'sticker2');
+    const request = {password: OLD_PASSWORD, expectedUid: savedTags[0].uid};
+    await phone.batches.skipTag(savedTags[0].uid, 'passwordRequired');
+    await phone.presentTags(['sticker1', 'sticker2'], request);
+
+    await phone.presentTags(['sticker2']);
+
+    expect(passwords).toHaveLength(1);
+  });
+
+  test('end the inspection when the last one has needed the prompt', async () => {
+    await phone.batches.start(createInspectionPlan(savedTags.slice(0, 1)));
+    await phone.presentTags(['sticker1']);
+    const request = {password: OLD_PASSWORD, expectedUid: savedTags[0].uid};
+
+    const {outcome} = await phone.presentTags(['sticker1'], request);
+
+    expect(outcome.result.message.title).toBe('全部扫到了');
   });
 
   test('do not pass it on to an unknown tag', async () => {

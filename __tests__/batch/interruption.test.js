@@ -1,8 +1,9 @@
-// Each scenario serves three stickers. The second meets a fault, the third is
-// served, and the second is presented again.
+// Each scenario serves three stickers. The second meets a fault, and is
+// presented again before or after the third.
 import {createInspectionPlan} from '../../src/batch';
 import {formatHex} from '../../src/utils/bytes';
 import {
+  LOCKED_PAGES,
   createBatchPhone,
   createUpdatePlan,
   createWritePlan,
@@ -30,6 +31,27 @@ const defineUpdate = (scope, passwordAction, password) => ({
   getLink: getNewLink,
   password,
 });
+/** Changes only the password, of stickers that have `stickerOptions`. */
+const definePasswordChange = (stickerOptions, passwordAction, password) => ({
+  async createPlan(phone) {
+    const savedTags = await deployStickers(phone, 3, 'wholeTag');
+    NUMBERS.forEach(number =>
+      setSticker(phone, number, {
+        url: getOldLink(number),
+        password: OLD_HEX,
+        ...stickerOptions,
+      }),
+    );
+    const plan = createUpdatePlan(savedTags, {passwordAction});
+    const items = plan.items.map(item => ({
+      ...item,
+      records: item.savedRecords,
+    }));
+    return {...plan, items};
+  },
+  getLink: getOldLink,
+  password,
+});
 
 const SCENARIOS = Object.entries({
   write: defineWrite(null),
@@ -38,6 +60,16 @@ const SCENARIOS = Object.entries({
   update: defineUpdate('wholeTag', 'keep', OLD_HEX),
   'update and change the password': defineUpdate('writesOnly', 'set', NEW_HEX),
   'update and remove the password': defineUpdate('wholeTag', 'remove', null),
+  'change the password of locked tags': definePasswordChange(
+    {pages: LOCKED_PAGES},
+    'set',
+    NEW_HEX,
+  ),
+  'remove the password of locked tags': definePasswordChange(
+    {pages: LOCKED_PAGES},
+    'remove',
+    null,
+  ),
   inspect: {
     createPlan: async phone =>
       createInspectionPlan(await deployStickers(phone, 3, 'writesOnly')),
@@ -103,8 +135,10 @@ async function runWithFault(scenario, {platform, injectFault, isRestarted}) {
   if (isRestarted) {
     await restartBatch(phone);
   }
-  await serveSticker(phone, 3);
-  await serveSticker(phone, 2);
+  // After a restart, the interrupted sticker meets a batch that knows no old password.
+  for (const number of isRestarted ? [2, 3] : [3, 2]) {
+    await serveSticker(phone, number);
+  }
 
   const stickers = NUMBERS.map(number => readSticker(phone, number));
   expect(stickers.map(({url}) => url).sort()).toEqual(

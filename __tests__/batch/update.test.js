@@ -1,5 +1,6 @@
-import {formatHex} from '../../src/utils/bytes';
+import {formatHex, parseHex} from '../../src/utils/bytes';
 import {
+  LOCKED_PAGES,
   createBatchPhone,
   createLinks,
   createUpdatePlan,
@@ -19,12 +20,13 @@ let phone;
 let savedTags;
 
 async function startUpdate({
+  count = 3,
   scope = 'writesOnly',
   passwords = PASSWORDS,
   ...options
 } = {}) {
   phone = await createBatchPhone();
-  savedTags = await deployStickers(phone, 3, scope);
+  savedTags = await deployStickers(phone, count, scope);
   await phone.batches.start(createUpdatePlan(savedTags, options), passwords);
 }
 
@@ -76,7 +78,7 @@ test('a tag outside the batch gets no command', async () => {
 
 test('a tag that was locked since is skipped, and the batch completes', async () => {
   await startUpdate();
-  setSticker(phone, 1, {url: getOldLink(1), pages: {2: '0000FFFFE110120F'}});
+  setSticker(phone, 1, {url: getOldLink(1), pages: LOCKED_PAGES});
 
   const {outcome} = await phone.presentTags([
     'sticker1',
@@ -85,6 +87,65 @@ test('a tag that was locked since is skipped, and the batch completes', async ()
   ]);
 
   expect(outcome.result.message.description).toMatch('1 个已跳过');
+});
+
+test('a resumed update ends once its last skipped tag is updated', async () => {
+  await startUpdate({count: 1});
+  await phone.batches.skipItem(0);
+
+  const {outcome} = await phone.presentTags(['sticker1']);
+
+  expect(outcome.result.message.title).toBe('全部更新好了');
+});
+
+describe('a clone that cannot take the new scope', () => {
+  beforeEach(async () => {
+    phone = await createBatchPhone();
+    savedTags = await deployStickers(phone, 1, 'writesOnly');
+    setSticker(phone, 1, {
+      chipName: 'feiju213',
+      chipTraits: {isProtIgnored: true},
+      url: getOldLink(1),
+      password: OLD_HEX,
+      passwordScope: 'writesOnly',
+    });
+    const plan = createUpdatePlan(savedTags, {passwordAction: 'set'});
+    plan.items[0].passwordScope = 'wholeTag';
+    await phone.batches.start(plan, PASSWORDS);
+    await phone.presentTags(['sticker1']);
+  });
+
+  test('is skipped', () => {
+    expect(phone.getBatch().items[0].status).toBe('skipped');
+  });
+
+  test('has an entry with its new content and its old protection', async () => {
+    expect(await getSavedTag(1)).toMatchObject({
+      records: createLinks(getNewLink(1)),
+      passwordScope: 'writesOnly',
+    });
+  });
+});
+
+describe('an entry that moved to a new sticker during a pause', () => {
+  beforeEach(async () => {
+    await startUpdate({scope: null});
+    const {uid} = setSticker(phone, 9, {url: getOldLink(1)});
+    await phone.storage.savedTags.replace(savedTags[0].id, {
+      ...savedTags[0],
+      uid,
+    });
+  });
+
+  test('is updated on that sticker', async () => {
+    await phone.presentTags(['sticker9']);
+
+    expect((await getSavedTag(1)).records).toEqual(createLinks(getNewLink(1)));
+  });
+
+  test('is not finished by its old sticker', async () => {
+    expect(await listCodes(['sticker1'])).toEqual(['notInBatch']);
+  });
 });
 
 test('a tag whose password was removed is updated and reported', async () => {
@@ -180,4 +241,19 @@ describe('a refused password', () => {
       ]);
     });
   });
+});
+
+test('the password of an odd first tag gives way to that of the rest', async () => {
+  await startUpdate({count: 4, passwords: {}});
+  setSticker(phone, 1, {url: getOldLink(1), password: NEW_HEX});
+  const typePassword = (number, hex) =>
+    phone.presentTags([`sticker${number}`], {
+      password: parseHex(hex),
+      expectedUid: savedTags[number - 1].uid,
+    });
+  await typePassword(1, NEW_HEX);
+  await typePassword(2, OLD_HEX);
+  await typePassword(3, OLD_HEX);
+
+  expect(await listCodes(['sticker4'])).toEqual(['ok']);
 });

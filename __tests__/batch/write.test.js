@@ -1,7 +1,9 @@
 import {getNextItem} from '../../src/batch/model';
 import {createRecord} from '../../src/ndef';
 import {formatHex} from '../../src/utils/bytes';
+import {waitMs} from '../../src/utils/timers';
 import {
+  LOCKED_PAGES,
   createBatchPhone,
   createLinks,
   createWritePlan,
@@ -13,6 +15,9 @@ import {
 import {NEW_PASSWORD, OLD_PASSWORD, recordPasswords} from '../support/nfcPhone';
 
 const OTHER_LINK = 'https://other.example.cn';
+const LARGE_RECORDS = [
+  createRecord('text', {text: 'a'.repeat(300), lang: 'zh'}),
+];
 const FIRST_WRITE_INDEX = 3;
 const OLD_HEX = formatHex(OLD_PASSWORD);
 const NEW_HEX = formatHex(NEW_PASSWORD);
@@ -94,6 +99,70 @@ test.each([
   },
 );
 
+describe('a clone that ignores its password', () => {
+  beforeEach(async () => {
+    await startBatch(1, {passwordScope: 'writesOnly'});
+    setSticker(phone, 1, {
+      chipName: 'feiju213',
+      chipTraits: {isAuth0Ignored: true},
+    });
+  });
+
+  test('leaves its item to the next tag', async () => {
+    await phone.presentTags(['sticker1', 'sticker2']);
+
+    expect(readSticker(phone, 2).url).toBe(getOldLink(1));
+  });
+
+  test('is said to hold the content', async () => {
+    await phone.presentTags(['sticker1']);
+
+    expect(phone.getNoticeText()).toMatch('内容已写入，但新密码没有设上');
+  });
+});
+
+test('a locked tag that holds the item gets no password and no item', async () => {
+  await startBatch(1, {passwordScope: 'writesOnly'});
+  setSticker(phone, 1, {url: getOldLink(1), pages: LOCKED_PAGES});
+
+  expect(await listCodes(['sticker1', 'sticker2'])).toEqual([
+    'incompatible',
+    'ok',
+  ]);
+});
+
+test('a contact that ends during a storage read binds no item', async () => {
+  await startBatch(1);
+  const {listByUid} = phone.storage.savedTags;
+  phone.storage.savedTags.listByUid = async uid => {
+    phone.appState.setState('background');
+    await waitMs(100);
+    return listByUid(uid);
+  };
+
+  await phone.presentTags(['sticker1']);
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await phone.storage.batch.get()).toMatchObject({
+    items: [{status: 'pending'}],
+  });
+});
+
+test('NFC being switched off during a read pauses, and blames no tag', async () => {
+  await startBatch(1);
+  const {listByUid} = phone.storage.savedTags;
+  phone.storage.savedTags.listByUid = async uid => {
+    phone.device.updateSettings({nfcState: 'off'});
+    await waitMs(100);
+    return listByUid(uid);
+  };
+
+  const {outcome} = await phone.presentTags(['sticker1']);
+
+  expect(outcome.error.code).toBe('disabled');
+  expect(phone.getNoticeText()).toBeUndefined();
+});
+
 test('an unformatted tag is written without a question', async () => {
   await startBatch(1);
 
@@ -129,6 +198,31 @@ describe('an interrupted tag', () => {
     await phone.presentTags(['sticker9']);
 
     expect(readSticker(phone, 9).url).toBe(getOldLink(1));
+  });
+
+  test('is no longer asked for once it is released', async () => {
+    await phone.batches.pickItem(0);
+
+    expect(phone.getNoticeText()).toBeUndefined();
+  });
+
+  test.each(['pickItem', 'skipItem'])(
+    'stays done when %s comes after it was finished',
+    async methodName => {
+      await phone.presentTags(['sticker1']);
+
+      await phone.batches[methodName](0);
+
+      expect(phone.getBatch().items[0].status).toBe('done');
+    },
+  );
+
+  test('is not asked for again once it is read-only', async () => {
+    setSticker(phone, 1, {pages: LOCKED_PAGES});
+
+    await phone.presentTags(['sticker1']);
+
+    expect(phone.getNoticeText()).toBe('标签是只读的，大厅 1 没能完成');
   });
 
   test('is asked about when it was rewritten since', async () => {
@@ -169,15 +263,34 @@ describe('the next item', () => {
 
   test('moves past an item that is too large for the tag', async () => {
     const plan = createWritePlan(2);
-    plan.items[0].records = [
-      createRecord('text', {text: 'a'.repeat(300), lang: 'zh'}),
-    ];
+    plan.items[0].records = LARGE_RECORDS;
     await phone.batches.start(plan);
 
     const codes = await listCodes(['sticker1', 'sticker2', 'blank215']);
 
     expect(codes).toEqual(['capacity', 'ok', 'ok']);
     expect(readSticker(phone, 2).url).toBe(getOldLink(2));
+  });
+
+  test('moves past two items in a row that are too large', async () => {
+    const plan = createWritePlan(3);
+    plan.items[0].records = LARGE_RECORDS;
+    plan.items[1].records = LARGE_RECORDS;
+    await phone.batches.start(plan);
+
+    await phone.presentTags(['sticker1', 'sticker2', 'sticker3']);
+
+    expect(readSticker(phone, 3).url).toBe(getOldLink(3));
+  });
+
+  test('is not said to be too large for a tag with another fault', async () => {
+    const plan = createWritePlan(2);
+    plan.items[0].records = LARGE_RECORDS;
+    await phone.batches.start(plan);
+
+    await phone.presentTags(['sticker1', 'sticker2', 'readOnly']);
+
+    expect(phone.getNoticeText()).toMatch('标签是只读的');
   });
 
   test('stays when the tag is too small for the following item too', async () => {
@@ -256,6 +369,16 @@ describe('an erased tag that is still saved', () => {
     expect(await listSavedLinks()).toEqual([getOldLink(1)]);
   });
 
+  test('is passed over once that is the answer for the rest', async () => {
+    await phone.batches.answerQuestion(
+      getUid('sticker1'),
+      {duplicatePolicy: 'skip'},
+      {isForRest: true},
+    );
+
+    expect(await listCodes(['sticker1'])).toEqual(['alreadySaved']);
+  });
+
   test.each([
     ['replace', [OTHER_LINK]],
     ['keepBoth', [getOldLink(1), OTHER_LINK]],
@@ -331,6 +454,14 @@ describe('after a restart', () => {
     phone.batches.checkNewPassword(OLD_PASSWORD);
 
     expect(await listCodes(['sticker1'])).toEqual(['authFailed']);
+    expect(phone.batches.isNewPasswordMissing()).toBe(true);
+  });
+
+  test('it is asked for again when the check was paused', async () => {
+    phone.batches.checkNewPassword(NEW_PASSWORD);
+
+    await phone.presentTags([]);
+
     expect(phone.batches.isNewPasswordMissing()).toBe(true);
   });
 

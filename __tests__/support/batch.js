@@ -1,6 +1,7 @@
 import {createType2Tag} from '../../dev/tags/type2Tag';
 import {createBatchService, getSavedTagFields} from '../../src/batch';
 import {createRecord, decodeMessage, encodeMessage} from '../../src/ndef';
+import {describeNotice} from '../../src/batch/messages';
 import {createScan} from '../../src/nfc/scan';
 import {formatHex} from '../../src/utils/bytes';
 import {OLD_PASSWORD, createPhone, runUntilSettled} from './nfcPhone';
@@ -8,6 +9,8 @@ import {openTestStorage} from './storage';
 
 const NTAG213_CONFIG_PAGE = 0x29;
 const NO_PROTECTION_AUTH0 = 0xff;
+
+export const LOCKED_PAGES = {2: '0000FFFFE110120F', 0x28: 'FF0F3FBD'};
 
 export const createLinks = url => [createRecord('url', {url})];
 export const getOldLink = number => `https://order.example.cn/t/${number}`;
@@ -115,6 +118,7 @@ export async function createBatchPhone(platform = 'android', sqlite) {
       await phone.batches.load();
     },
     getBatch: () => phone.batches.getSnapshot().batch,
+    getNoticeText: () => describeNotice(phone.batches.getSnapshot())?.text,
     /**
      * Runs the batch while `tagIds` are presented in turn. Resolves to the error
      * code of each contact, 'ok' for none, and to the `outcome` of the series.

@@ -5,11 +5,12 @@ import {
   holdsRecords,
 } from '../nfc/content';
 import {createSnapshot} from '../nfc/scan';
+import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
-import {ITEM_STATUS, finishItem} from './model';
+import {ITEM_STATUS, finishItem, resetItem} from './model';
 
 // After these, a tag that the item has just been bound to holds what it held.
-const REFUSAL_CODES = ['readOnly', 'capacity'];
+const UNCHANGED_TAG_CODES = ['readOnly', 'capacity'];
 
 /**
  * Reads the tag for `item`, and throws unless the batch can change it.
@@ -33,7 +34,12 @@ export async function inspectForChange(context, tagHandle, item) {
   if (!holdsRecords(tagState, item.records)) {
     await assertCanWrite(tagHandle, tagState, encodeMessage(item.records));
   }
-  if (batch.options.passwordAction !== 'keep') {
+  const {passwordAction} = batch.options;
+  // Removing the password of a locked tag ends by freezing its configuration.
+  if (
+    passwordAction === 'set' ||
+    (passwordAction === 'remove' && tagState.passwordScope)
+  ) {
     assertPasswordChangeable(tagState);
   }
   return tagState;
@@ -44,7 +50,7 @@ async function writeRecords(context, tagHandle, {item, password}) {
     return await tagHandle.write(encodeMessage(item.records), {password});
   } catch (error) {
     const isTagUnchanged =
-      REFUSAL_CODES.includes(error.code) || error.isRestored;
+      UNCHANGED_TAG_CODES.includes(error.code) || error.isRestored;
     if (isTagUnchanged && item.status !== ITEM_STATUS.STARTED) {
       await context.save({item: context.batch.items[item.index]});
     }
@@ -52,13 +58,43 @@ async function writeRecords(context, tagHandle, {item, password}) {
   }
 }
 
-function changePassword({batch, passwords}, tagHandle, item, password) {
-  return batch.options.passwordAction === 'set'
-    ? tagHandle.setPassword(passwords.newPassword, {
-        password,
-        scope: item.passwordScope,
-      })
-    : tagHandle.removePassword({password});
+function createSavedTagChange({savedTagId, records}, tagState) {
+  return {savedTagId, snapshot: createSnapshot(tagState, records)};
+}
+
+async function setNewPassword(context, tagHandle, {item, password, tagState}) {
+  const {batch, passwords, save} = context;
+  passwords.forget(tagHandle.uid);
+  try {
+    return await tagHandle.setPassword(passwords.newPassword, {
+      password,
+      scope: item.passwordScope,
+    });
+  } catch (error) {
+    if (error.reason === 'tagLocked' && item.status === ITEM_STATUS.STARTED) {
+      const code = password ? 'authFailed' : 'passwordRequired';
+      const message = `locked tag uid=${item.uid} needs its previous password`;
+      throw createError(code, message, {cause: error});
+    }
+    // The tag has the protection that it had, and a repetition would not help.
+    if (error.code === 'incompatible') {
+      await save({
+        item: resetItem(batch, item),
+        savedTagChange: createSavedTagChange(item, tagState),
+      });
+    }
+    throw error;
+  }
+}
+
+function selectPassword({passwords}, item, {uid, passwordScope}) {
+  if (passwordScope) {
+    return passwords.select(uid, item);
+  }
+  // A locked tag that an interruption left unprotected needs its previous one.
+  return item.status === ITEM_STATUS.STARTED
+    ? passwords.select(uid)
+    : undefined;
 }
 
 /**
@@ -81,27 +117,22 @@ export async function changeTag(context, tagHandle, change) {
   const {uid} = tagHandle;
   const isSettingPassword = passwordAction === 'set';
   const wasProtected = foundState.passwordScope !== null;
-  // An unprotected locked tag takes a password only with its previous one.
-  const password = wasProtected
-    ? passwords.select(uid, item)
-    : passwords.getCurrent();
-  const createSavedTagChange = tagState => ({
-    savedTagId: item.savedTagId,
-    snapshot: createSnapshot(tagState, item.records),
-  });
+  const password = selectPassword(context, item, foundState);
 
   await tagHandle.authenticate(password);
-  if (wasProtected) {
-    passwords.recordAcceptance(password);
+  const isNewPasswordExpected =
+    isSettingPassword &&
+    (!wasProtected || areBytesEqual(password, passwords.newPassword));
+  // A password that the batch has set says nothing about the remaining tags.
+  if (wasProtected && !(item.isNewPasswordExpected && isNewPasswordExpected)) {
+    passwords.recordAcceptance(uid, password);
   }
   const startedItem = {
     ...item,
     uid,
     status: ITEM_STATUS.STARTED,
     problem: undefined,
-    isNewPasswordExpected:
-      isSettingPassword &&
-      (!wasProtected || password === passwords.newPassword),
+    isNewPasswordExpected,
   };
   await save({item: startedItem});
 
@@ -109,21 +140,22 @@ export async function changeTag(context, tagHandle, change) {
     ? foundState
     : await writeRecords(context, tagHandle, {item, password});
 
-  if (passwordAction !== 'keep') {
-    if (wasProtected) {
-      // From here until the read-back, the tag may have no password.
-      await save({
-        item: {...startedItem, isNewPasswordExpected: isSettingPassword},
-        savedTagChange: createSavedTagChange({
-          ...tagState,
-          passwordScope: null,
-        }),
-      });
-    }
-    if (isSettingPassword) {
-      passwords.forget(uid);
-    }
-    tagState = await changePassword(context, tagHandle, item, password);
+  if (passwordAction !== 'keep' && wasProtected) {
+    // From here until the read-back, the tag may have no password.
+    const unprotectedState = {...tagState, passwordScope: null};
+    await save({
+      item: {...startedItem, isNewPasswordExpected: isSettingPassword},
+      savedTagChange: createSavedTagChange(item, unprotectedState),
+    });
+  }
+  if (isSettingPassword) {
+    tagState = await setNewPassword(context, tagHandle, {
+      item,
+      password,
+      tagState,
+    });
+  } else if (passwordAction === 'remove') {
+    tagState = await tagHandle.removePassword({password});
   }
 
   const hasLostProtection = item.passwordScope && !tagState.passwordScope;
@@ -131,7 +163,7 @@ export async function changeTag(context, tagHandle, change) {
   await save({
     item: finishItem(startedItem, {passwordVersion, result}),
     savedTagChange: {
-      ...createSavedTagChange(tagState),
+      ...createSavedTagChange(item, tagState),
       details,
       inspectionResult: result,
     },

@@ -7,6 +7,7 @@ import {
   getItemName,
   getNextItem,
   isPause,
+  isRefusal,
   listItems,
 } from './model';
 import {listProtectedItems} from './modes/passwordCheck';
@@ -29,7 +30,7 @@ const RESULT_LABELS = {
 const FAILURE_NOTICES = {
   alreadyDone: ({name}) => `${name} 已经完成了，请换下一个`,
   alreadySaved: ({error}) =>
-    `它已经保存为“${error.question.savedTag.name}”，没有重复登记`,
+    `它已经保存为“${error.question.savedTag.name}”，已跳过`,
   notInBatch: () => '这个标签不在这一批里，没有改动',
   noItemLeft: () => '没有新的内容可写了，请靠近没写完的那几张',
   hasContent: () => '这个标签已有内容，已跳过',
@@ -55,25 +56,33 @@ function getFailureText({outcome, item}) {
   if (error.code in FAILURE_NOTICES) {
     return FAILURE_NOTICES[error.code]({name, error});
   }
-  const {title, detail} = describeFailure({
+  const {title, detail, advice} = describeFailure({
     ...outcome,
     job: {operation: 'write'},
   });
   if (item?.status === ITEM_STATUS.STARTED) {
-    return `${title}，${name} 还没完成，请重新靠近它`;
+    return isRefusal(error)
+      ? `${title}，${name} 没能完成`
+      : `${title}，${name} 还没完成，请重新靠近它`;
   }
   if (error.code === 'lost') {
     return '没有读完，请重新靠近，并保持不动';
   }
-  if (item?.problem === 'capacity' && item.status === ITEM_STATUS.PENDING) {
+  const isPostponed = item?.problem && item.status === ITEM_STATUS.PENDING;
+  if (error.code === 'capacity' && isPostponed) {
     return `${name} 装不进这个标签，已排到最后`;
+  }
+  if (outcome.isTagChanged) {
+    return `${title}。${advice}`;
   }
   return `${detail ? `${title}：${detail}` : title}，请换下一个`;
 }
 
 /** Returns `{tone, text}` for what the last contact came to. A pause has its sheet instead. */
 export function describeNotice({batch, notice}) {
-  if (!notice || isPause(notice.outcome.error)) {
+  const isOutdated =
+    notice?.item && notice.item !== batch.items[notice.item.index];
+  if (!notice || isOutdated || isPause(notice.outcome.error)) {
     return null;
   }
   return notice.outcome.error

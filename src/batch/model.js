@@ -1,3 +1,5 @@
+import {REFUSAL_CODES} from '../nfc/retries';
+
 export const MAX_BATCH_SIZE = 1000;
 
 export const ITEM_STATUS = {
@@ -21,7 +23,7 @@ export const ITEM_STATUS = {
  * @typedef {object} BatchOptions
  * @property {boolean} shouldSave write: save each tag.
  * @property {'ask' | 'overwrite' | 'skip'} contentPolicy write: for a tag with other content.
- * @property {'ask' | 'replace' | 'keepBoth'} duplicatePolicy write: for a UID that is already saved.
+ * @property {'ask' | 'replace' | 'keepBoth' | 'skip'} duplicatePolicy write: for a UID that is already saved.
  * @property {'keep' | 'set' | 'remove'} passwordAction write and update.
  * @property {number} passwordVersion Counts the times that the user chose another new password.
  * @property {number} nextIndex write: where the search for the next item starts.
@@ -64,6 +66,8 @@ const PAUSE_CODES = [
   'unexpected',
   'cancelled',
   'timeout',
+  'disabled',
+  'readerFailed',
 ];
 
 const DEFAULT_OPTIONS = {
@@ -110,6 +114,17 @@ export function finishItem(item, fields) {
   };
 }
 
+/** Returns `item` as pending again. In write mode it gives up its tag. */
+export function resetItem({mode}, item) {
+  return {
+    ...item,
+    ...(mode === 'write' && {uid: null, savedTagId: null}),
+    status: ITEM_STATUS.PENDING,
+    problem: undefined,
+    isNewPasswordExpected: undefined,
+  };
+}
+
 export function listItems({items}, ...statuses) {
   return items.filter(item => statuses.includes(item.status));
 }
@@ -151,6 +166,11 @@ export function getNextItem(batch) {
 
 export function isPause(error) {
   return PAUSE_CODES.includes(error?.code);
+}
+
+/** Whether presenting the tag again would give the same `error`. */
+export function isRefusal(error) {
+  return REFUSAL_CODES.includes(error.code);
 }
 
 export function getItemName({name, index}) {

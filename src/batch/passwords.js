@@ -1,3 +1,5 @@
+import {areBytesEqual} from '../utils/bytes';
+
 /**
  * Holds a batch's passwords in memory, and decides which one a tag may get.
  *
@@ -8,7 +10,8 @@
 export function createBatchPasswords({currentPassword, newPassword} = {}) {
   // A password typed for one tag, or undefined for a tag that refused one.
   const passwordsByUid = new Map();
-  let isCurrentProven = false;
+  // {uid, password}, or null while no tag has accepted a password.
+  let lastAcceptance = null;
 
   const passwords = {
     newPassword,
@@ -32,17 +35,21 @@ export function createBatchPasswords({currentPassword, newPassword} = {}) {
       passwordsByUid.set(uid, password);
     },
 
-    /** The first password that a tag accepts serves the rest of the batch. */
-    recordAcceptance(password) {
-      if (!isCurrentProven && password !== passwords.newPassword) {
+    /** The first accepted password serves the rest, until two tags in a row accept another. */
+    recordAcceptance(uid, password) {
+      if (
+        !lastAcceptance ||
+        (lastAcceptance.uid !== uid &&
+          areBytesEqual(lastAcceptance.password, password))
+      ) {
         currentPassword = password;
-        isCurrentProven = true;
       }
+      lastAcceptance = {uid, password};
     },
 
     /** Chips may count attempts, so nothing is sent again until the user types it. */
     recordRefusal(uid, item) {
-      if (!isCurrentProven && passwords.select(uid, item) === currentPassword) {
+      if (!lastAcceptance && passwords.select(uid, item) === currentPassword) {
         currentPassword = undefined;
       }
       passwordsByUid.set(uid, undefined);

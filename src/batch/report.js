@@ -4,9 +4,6 @@ const ANOMALIES = ['changed', 'unprotected', 'unreadable'];
 
 /** Returns `item` with the result that is left after what the user did on other screens. */
 function updateFinding(item, savedTag) {
-  if (!savedTag) {
-    return {...item, result: 'intact'};
-  }
   if (!item.result) {
     return {...item, result: savedTag.uid === item.uid ? 'missing' : 'intact'};
   }
@@ -26,6 +23,7 @@ function updateFinding(item, savedTag) {
 /**
  * Sorts the items of an inspection by their result. An item that was not seen
  * gets the result 'missing', and one that was resolved since counts as intact.
+ * One whose entry was deleted is left out.
  *
  * @param {import('./model').Batch} batch
  * @param {import('../storage/savedTagRows').SavedTag[]} savedTags The items' entries as they are now.
@@ -37,7 +35,11 @@ export function createInspectionReport({items}, savedTags) {
   // An unknown tag may have become the new sticker of an item.
   const entryUids = new Set(savedTags.map(({uid}) => uid));
   const reportedItems = items
-    .filter(item => item.result !== 'unknown' || !entryUids.has(item.uid))
+    .filter(item =>
+      item.result === 'unknown'
+        ? !entryUids.has(item.uid)
+        : savedTagsById.has(item.savedTagId),
+    )
     .map(item =>
       item.result === 'unknown'
         ? item

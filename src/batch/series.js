@@ -2,27 +2,37 @@
 
 import {createError} from '../utils/errors';
 import {describeCompletion, describePrompt} from './messages';
-import {findItemByUid, isComplete, isPause} from './model';
+import {
+  ITEM_STATUS,
+  findItemByUid,
+  isComplete,
+  isPause,
+  listItems,
+} from './model';
 import inspect from './modes/inspect';
 import passwordCheck from './modes/passwordCheck';
 import register from './modes/register';
 import update from './modes/update';
 import write from './modes/write';
+import {followMovedEntries} from './movedEntries';
 
 /**
  * How a tag finds its item, and what happens to it.
  *
  * @typedef {object} BatchMode
  * @property {boolean} [isFree] It only reads tags.
- * @property {(batch: Batch, uid: string) => BatchItem | undefined} findItem
+ * @property {boolean} [hasSavedItems] Its items are entries of the Saved list.
+ * @property {(batch: Batch, uid: string) => BatchItem | undefined} [findItem] By UID unless given.
  * @property {(context: ModeContext, tagHandle: object, item?: BatchItem) => Promise<object>} processTag
  *   Resolves to the tag's state once its item is stored.
  *
- * @typedef {object} ModeContext Its storage calls reject with `storageFailed`.
+ * @typedef {object} ModeContext Its storage calls reject with `storageFailed`, and
+ *   start only while the contact lasts.
  * @property {Batch} batch As it was when the tag arrived.
  * @property {ReturnType<import('./passwords').createBatchPasswords>} passwords
  * @property {() => boolean} isMember
  * @property {(uid: string) => object} getAnswers What the user answered about this tag.
+ * @property {(id: string) => Promise<object | null>} getSavedTag
  * @property {(uid: string) => Promise<object[]>} listSavedTags
  * @property {(changes: {item?: BatchItem, savedTagChange?: object}) => Promise<void>} save
  * @property {(index: number, problem: string) => Promise<void>} skipItem
@@ -38,77 +48,96 @@ export function isFreeMode(modeName) {
 }
 
 /** Resolves to the Outcome of one contact, and publishes it as the notice. */
-async function serveNextTag({store, createContext}, runContact, skippedUid) {
-  const {batch, passwords} = createContext();
+async function serveNextTag(services, runContact, skippedUid) {
+  const {store, passwords, createContext} = services;
   const isPasswordCheck = Boolean(passwords.uncheckedPassword);
-  const mode = isPasswordCheck ? passwordCheck : MODES[batch.mode];
-  let item;
+  const mode = isPasswordCheck ? passwordCheck : MODES[store.getBatch().mode];
+  const {isFree, hasSavedItems, findItem = findItemByUid, processTag} = mode;
+  let itemIndex;
 
   async function run(tagHandle) {
     const {uid} = tagHandle;
     if (!uid) {
       throw createError('incompatible', 'tag has no uid', {reason: 'noUid'});
     }
-    // The user may have skipped or picked an item during the wait.
-    const context = createContext();
-    item = mode.findItem(context.batch, uid);
-    const tagState = await mode.processTag(context, tagHandle, item);
+    if (hasSavedItems) {
+      await followMovedEntries(createContext(tagHandle), uid);
+    }
+    const context = createContext(tagHandle);
+    const item = findItem(context.batch, uid);
+    itemIndex = item?.index;
+    const tagState = await processTag(context, tagHandle, item);
     const {result = 'intact'} = findItemByUid(store.getBatch(), uid);
     return {tagState, hasWarning: result !== 'intact'};
   }
 
   const job = {
-    operation: mode.isFree ? 'read' : 'write',
-    isFree: mode.isFree,
-    waitingMessage: describePrompt(store.getSnapshot(), {isPasswordCheck}),
+    operation: isFree ? 'read' : 'write',
+    isFree,
+    // The user may skip or pick an item before the iOS sheet opens.
+    get waitingMessage() {
+      return describePrompt(store.getSnapshot(), {isPasswordCheck});
+    },
     run,
   };
   const outcome = await runContact(job, {skippedUid});
   const {uid, error} = outcome;
   if (uid !== undefined) {
-    const {items} = store.getBatch();
-    const currentItem =
-      (uid && findItemByUid({items}, uid)) || items[item?.index];
-    store.setNotice({outcome, item: currentItem, isPasswordCheck});
-  }
-  if (error?.code === 'authFailed' && isPasswordCheck) {
-    passwords.uncheckedPassword = undefined;
-  } else if (error?.code === 'authFailed') {
-    passwords.recordRefusal(uid, findItemByUid(store.getBatch(), uid));
+    const batch = store.getBatch();
+    const item = (uid && findItemByUid(batch, uid)) || batch.items[itemIndex];
+    store.setNotice({outcome, item, isPasswordCheck});
+    if (error?.code === 'authFailed' && !isPasswordCheck) {
+      passwords.recordRefusal(uid, item);
+    }
   }
   return outcome;
+}
+
+/** A complete batch is continued to look for unknown tags, or to retry skipped ones. */
+function isSeriesOver(batch, isContinuation) {
+  const hasFurtherTags =
+    batch.mode === 'inspect' ||
+    listItems(batch, ITEM_STATUS.SKIPPED).length > 0;
+  return isComplete(batch) && !(isContinuation && hasFurtherTags);
+}
+
+async function serveTags(services, runContact, request) {
+  const {store} = services;
+  // A password prompt may be about the tag that has completed an inspection.
+  const isContinuation = isComplete(store.getBatch()) && !request.password;
+  let {skippedUid} = request;
+  for (;;) {
+    const outcome = await serveNextTag(services, runContact, skippedUid);
+    // Without a tag, the failure is the session's.
+    if (outcome.uid === undefined || isPause(outcome.error)) {
+      return outcome;
+    }
+    if (isSeriesOver(store.getBatch(), isContinuation)) {
+      const message = describeCompletion(store.getBatch());
+      return {isTagChanged: false, result: {message}};
+    }
+    skippedUid = outcome.uid;
+  }
 }
 
 /**
  * Returns the job that serves tag after tag, until the batch is complete or
  * needs the user.
  *
- * @param {{store: object, createContext: () => ModeContext}} services
+ * @param {{store: object, passwords: object, createContext: (tagHandle: object) => ModeContext}} services
  * @returns {import('../nfc/jobs').Job}
  */
 export function createSeriesJob(services, {isFree}) {
-  const {store, createContext} = services;
+  const {store, passwords} = services;
 
   async function runSeries(runContact, request) {
     if (request.password) {
-      createContext().passwords.offer(request.expectedUid, request.password);
+      passwords.offer(request.expectedUid, request.password);
     }
-    let {skippedUid} = request;
-    for (;;) {
-      // A complete inspection can be continued, to look for unknown tags.
-      const wasComplete = isComplete(store.getBatch());
-      const outcome = await serveNextTag(services, runContact, skippedUid);
-      const {uid, error} = outcome;
-      // Without a tag, the failure is the session's.
-      if (uid === undefined || isPause(error)) {
-        return outcome;
-      }
-      if (!wasComplete && isComplete(store.getBatch())) {
-        const message = describeCompletion(store.getBatch());
-        return {isTagChanged: false, result: {message}};
-      }
-      skippedUid = uid;
-    }
+    const outcome = await serveTags(services, runContact, request);
+    // It was refused, or no finished tag was at hand. The user chooses again.
+    passwords.uncheckedPassword = undefined;
+    return outcome;
   }
 
   const operation = isFreeMode(store.getBatch().mode) ? 'read' : 'write';

@@ -1,16 +1,31 @@
+import {createError} from '../utils/errors';
 import {
   ITEM_STATUS,
   completePlan,
   createItem,
   findItemByUid,
   listItems,
+  resetItem,
 } from './model';
 import {createFindingChanges} from './modes/inspect';
 import {listProtectedItems} from './modes/passwordCheck';
 import {createBatchPasswords} from './passwords';
 import {getSavedTagFields} from './plans';
 import {createSeriesJob, isFreeMode} from './series';
-import {accessStorage, createBatchStore} from './store';
+import {createBatchStore} from './store';
+
+/** Returns `storageCall` for use during the contact of `tagHandle`. */
+function bindToContact(tagHandle, storageCall) {
+  return async (...parameters) => {
+    tagHandle.assertActive();
+    try {
+      return await storageCall(...parameters);
+    } catch (cause) {
+      const message = `batch storage failed: ${cause.message}`;
+      throw createError('storageFailed', message, {cause});
+    }
+  };
+}
 
 /**
  * Returns the one active batch. Its progress is stored; its passwords and the
@@ -28,23 +43,24 @@ export function createBatchService({storage, membership}) {
     isPasswordDeclined = false;
   }
 
-  /** A started item is not skipped, because its tag is half changed. */
+  /** A started item stays open, because its tag is half changed. */
   async function skipItem(index, problem) {
     const item = store.getBatch().items[index];
     const status =
-      item.status === ITEM_STATUS.STARTED ? item.status : ITEM_STATUS.SKIPPED;
+      item.status === ITEM_STATUS.PENDING ? ITEM_STATUS.SKIPPED : item.status;
     await store.save({item: {...item, status, problem}});
   }
 
   /** @returns {import('./series').ModeContext} */
-  const createContext = () => ({
+  const createContext = tagHandle => ({
     batch: store.getBatch(),
     passwords,
     isMember: membership.isMember,
     getAnswers: uid => ({isPasswordDeclined, ...answersByUid.get(uid)}),
-    listSavedTags: uid => accessStorage(() => storage.savedTags.listByUid(uid)),
-    save: changes => accessStorage(() => store.save(changes)),
-    skipItem: (index, problem) => accessStorage(() => skipItem(index, problem)),
+    getSavedTag: bindToContact(tagHandle, storage.savedTags.get),
+    listSavedTags: bindToContact(tagHandle, storage.savedTags.listByUid),
+    save: bindToContact(tagHandle, store.save),
+    skipItem: bindToContact(tagHandle, skipItem),
   });
 
   return {
@@ -78,7 +94,7 @@ export function createBatchService({storage, membership}) {
       const canFinishTags = listItems(batch, ITEM_STATUS.STARTED).length > 0;
       const isFree =
         isFreeMode(batch.mode) || (canFinishTags && !isMembershipRequired);
-      return createSeriesJob({store, createContext}, {isFree});
+      return createSeriesJob({store, passwords, createContext}, {isFree});
     },
 
     /** Whether the batch sets a password that has to be typed again first. */
@@ -129,7 +145,7 @@ export function createBatchService({storage, membership}) {
       }
     },
 
-    skipItem: index => skipItem(index),
+    skipItem,
 
     /** Records that an inspection's unknown tag is now the entry `savedTag`. */
     adoptItem(index, savedTag, scan) {
@@ -149,10 +165,13 @@ export function createBatchService({storage, membership}) {
 
     /** Makes an item the next one. A started item gives up its tag. */
     async pickItem(index) {
-      const {name, note, records, passwordScope} =
-        store.getBatch().items[index];
-      const item = createItem({name, note, records, passwordScope}, index);
-      await store.save({item, options: {nextIndex: index}});
+      const batch = store.getBatch();
+      const item = batch.items[index];
+      // Its tag may have been finished while the user was confirming.
+      if (item.status !== ITEM_STATUS.DONE) {
+        const options = {nextIndex: index};
+        await store.save({item: resetItem(batch, item), options});
+      }
     },
   };
 }

@@ -1,10 +1,9 @@
-import {createError} from '../utils/errors';
-
 /**
  * What the last contact came to.
  *
  * @typedef {object} BatchNotice
- * @property {import('./model').BatchItem} [item]
+ * @property {import('./model').BatchItem} [item] As it was then.
+ * @property {boolean} isPasswordCheck
  * @property {import('../nfc/contact').Outcome} outcome
  */
 
@@ -63,14 +62,4 @@ export function createBatchStore(repository) {
 
     setNotice: notice => publish({notice}),
   };
-}
-
-/** Resolves to `task()`, a storage call made during a contact. */
-export async function accessStorage(task) {
-  try {
-    return await task();
-  } catch (cause) {
-    const message = `batch storage failed: ${cause.message}`;
-    throw createError('storageFailed', message, {cause});
-  }
 }

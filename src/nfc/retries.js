@@ -1,7 +1,7 @@
 import {hasUnfinishedChange} from './attempt';
 
 // The tag itself is unsuitable, so only another one can succeed.
-const REFUSAL_CODES = [
+export const REFUSAL_CODES = [
   'readOnly',
   'capacity',
   'incompatible',

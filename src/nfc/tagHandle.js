@@ -29,6 +29,7 @@ import {openType2Tag} from './type2';
  *
  * @typedef {object} TagHandle
  * @property {string | null} uid
+ * @property {() => void} assertActive Throws once the contact has ended.
  * @property {(options?: {password?: Uint8Array, isFullRead?: boolean, isBeforeWrite?: boolean}) => Promise<TagState>} inspect
  * @property {(password?: Uint8Array) => Promise<void>} authenticate Sends nothing to an unprotected tag.
  * @property {() => Promise<boolean>} canFormat
@@ -82,6 +83,7 @@ export function createTagHandle(contact, link) {
   const {inspect, authenticate, setPassword, removePassword} = operations;
   return {
     uid,
+    assertActive: contact.assertActive,
     inspect,
     authenticate,
     canFormat,

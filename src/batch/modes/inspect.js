@@ -2,7 +2,7 @@ import {PASSWORD_ERROR_CODES} from '../../nfc/attempt';
 import {getInspectionResult} from '../../nfc/inspection';
 import {createScan} from '../../nfc/scan';
 import {createTagState} from '../../nfc/tagState';
-import {createItem, findItemByUid, finishItem} from '../model';
+import {createItem, finishItem} from '../model';
 
 function finishWithFinding(item, {snapshot, problem}, result) {
   return finishItem(item, {
@@ -27,7 +27,7 @@ async function readTag({passwords}, tagHandle, password) {
   try {
     const tagState = await tagHandle.inspect({password});
     if (password && tagState.passwordScope === 'wholeTag') {
-      passwords.recordAcceptance(password);
+      passwords.recordAcceptance(tagHandle.uid, password);
     }
     return {tagState};
   } catch (error) {
@@ -44,7 +44,7 @@ async function readTag({passwords}, tagHandle, password) {
   }
 }
 
-/** A tag outside the batch gets no password. */
+/** A tag outside the batch gets no password. It replaces the item of a deleted entry. */
 async function recordUnknownTag(context, tagHandle, itemWithUid, savedTag) {
   const {batch, save} = context;
   const {uid} = tagHandle;
@@ -58,20 +58,16 @@ async function recordUnknownTag(context, tagHandle, itemWithUid, savedTag) {
 /** @type {import('../series').BatchMode} */
 export default {
   isFree: true,
-  findItem: findItemByUid,
+  hasSavedItems: true,
 
-  async processTag(context, tagHandle, itemWithUid) {
-    const {batch, passwords, save, listSavedTags, getAnswers} = context;
+  async processTag(context, tagHandle, item) {
+    const {passwords, save, listSavedTags, getAnswers} = context;
     const {uid} = tagHandle;
     const savedTags = await listSavedTags(uid);
-    const findSavedTag = ({savedTagId}) =>
-      savedTags.find(({id}) => id === savedTagId);
-    // An entry may have moved to a new sticker since the batch began.
-    const item = batch.items.find(findSavedTag);
-    if (!item) {
-      return recordUnknownTag(context, tagHandle, itemWithUid, savedTags[0]);
+    const savedTag = savedTags.find(({id}) => id === item?.savedTagId);
+    if (!savedTag) {
+      return recordUnknownTag(context, tagHandle, item, savedTags[0]);
     }
-    const savedTag = findSavedTag(item);
     // Any other password is one that somebody else has set.
     const isPasswordOurs = savedTag.passwordScope === 'wholeTag';
     const password = isPasswordOurs ? passwords.select(uid) : undefined;
@@ -81,11 +77,9 @@ export default {
       password,
     );
     await save(createFindingChanges(item, savedTag, createScan(tagState)));
-    if (
-      passwordError &&
-      isPasswordOurs &&
-      !getAnswers(uid).isPasswordDeclined
-    ) {
+    // A refusal pauses even after a decline, so that it is not repeated.
+    const canAsk = password || !getAnswers(uid).isPasswordDeclined;
+    if (passwordError && isPasswordOurs && canAsk) {
       throw passwordError;
     }
     return tagState;

@@ -1,5 +1,5 @@
 import {createError} from '../../utils/errors';
-import {ITEM_STATUS, findItemByUid, listItems} from '../model';
+import {ITEM_STATUS, listItems} from '../model';
 
 /** Returns the finished items that got the batch's latest new password. */
 export function listProtectedItems(batch) {
@@ -16,7 +16,6 @@ export function listProtectedItems(batch) {
  */
 export default {
   isFree: true,
-  findItem: findItemByUid,
 
   async processTag({batch, passwords}, tagHandle, item) {
     const password = passwords.uncheckedPassword;

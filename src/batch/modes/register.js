@@ -1,7 +1,7 @@
 import {createSnapshot} from '../../nfc/scan';
 import {assertNdef} from '../../nfc/tagState';
 import {createError} from '../../utils/errors';
-import {createItem, findItemByUid, finishItem} from '../model';
+import {createItem, finishItem} from '../model';
 
 /** Returns the name that the item at `index` of a registration gets. */
 export function getRegisteredName({namePrefix, firstNumber}, index) {
@@ -12,7 +12,6 @@ export function getRegisteredName({namePrefix, firstNumber}, index) {
 /** @type {import('../series').BatchMode} */
 export default {
   isFree: true,
-  findItem: findItemByUid,
 
   async processTag({batch, passwords, save, listSavedTags}, tagHandle, item) {
     const {uid} = tagHandle;
@@ -28,7 +27,7 @@ export default {
     const password = passwords.select(uid);
     const tagState = await tagHandle.inspect({password});
     if (password && tagState.passwordScope === 'wholeTag') {
-      passwords.recordAcceptance(password);
+      passwords.recordAcceptance(uid, password);
     }
     assertNdef(tagState);
     if (tagState.problem) {

@@ -1,10 +1,7 @@
 import {holdsRecords} from '../../nfc/content';
 import {createError} from '../../utils/errors';
 import {changeTag, inspectForChange} from '../changeTag';
-import {ITEM_STATUS, findItemByUid} from '../model';
-
-// Presenting the tag again does not change these.
-const SKIP_CODES = ['readOnly', 'capacity', 'incompatible', 'configLocked'];
+import {ITEM_STATUS, isRefusal} from '../model';
 
 function isContentExpected(tagState, item) {
   const isOwnInterruptedWrite =
@@ -30,7 +27,7 @@ async function updateTag(context, tagHandle, item) {
 
 /** @type {import('../series').BatchMode} */
 export default {
-  findItem: findItemByUid,
+  hasSavedItems: true,
 
   async processTag(context, tagHandle, item) {
     if (!item) {
@@ -39,7 +36,7 @@ export default {
     try {
       return await updateTag(context, tagHandle, item);
     } catch (error) {
-      if (SKIP_CODES.includes(error.code)) {
+      if (isRefusal(error)) {
         await context.skipItem(item.index, error.code);
       }
       throw error;

@@ -2,7 +2,7 @@ import {holdsRecords} from '../../nfc/content';
 import {getStoredSize, encodeMessage} from '../../ndef';
 import {createError} from '../../utils/errors';
 import {changeTag, inspectForChange} from '../changeTag';
-import {ITEM_STATUS, findItemByUid, getNextItem} from '../model';
+import {ITEM_STATUS, findItemByUid, getNextItem, listItems} from '../model';
 
 function hasOtherContent(tagState, item) {
   // A damaged message can be the item's own interrupted write.
@@ -12,15 +12,14 @@ function hasOtherContent(tagState, item) {
   return tagState.usedBytes > 0 && !holdsRecords(tagState, item.records);
 }
 
-/** Moves `item` behind the others when the one after it would fit this tag. */
+/** Moves `item` behind the others when one of them would fit this tag. */
 async function postponeOversizedItem({batch, save}, item, {availableBytes}) {
-  const postponedItem = {...item, problem: 'capacity'};
-  const items = batch.items.map(other =>
-    other === item ? postponedItem : other,
+  const hasFittingItem = listItems(batch, ITEM_STATUS.PENDING).some(
+    ({records}) =>
+      getStoredSize(encodeMessage(records).length) <= availableBytes,
   );
-  const {records} = getNextItem({...batch, items});
-  if (getStoredSize(encodeMessage(records).length) <= availableBytes) {
-    await save({item: postponedItem});
+  if (hasFittingItem) {
+    await save({item: {...item, problem: 'capacity'}});
   }
 }
 
@@ -38,6 +37,11 @@ async function resolveConflicts(context, item, tagState) {
   }
   const isStarted = item.status === ITEM_STATUS.STARTED;
   const [savedTag] = shouldSave && !isStarted ? await listSavedTags(uid) : [];
+  if (savedTag && duplicatePolicy === 'skip') {
+    throw createError('alreadySaved', `uid=${uid} is already saved`, {
+      question: {savedTag},
+    });
+  }
   const question = {
     isAboutContent: isOccupied && contentPolicy === 'ask',
     savedTag: duplicatePolicy === 'ask' ? savedTag : undefined,
