@@ -114,6 +114,22 @@ describe('a series', () => {
     },
   );
 
+  test('closes a sheet that it replaces without naming a tag or a step', async () => {
+    const phone = createPhone('ios', 'stickerRoll', {
+      tagDelayMs: 4600,
+      commandDelayMs: 100,
+    });
+    const messages = [];
+    phone.device.subscribe(() =>
+      messages.push(phone.device.settings.systemSheet?.message),
+    );
+
+    await runSeries(phone, 4, writeMessage);
+
+    const closeIndex = messages.indexOf(undefined, messages.indexOf('waiting'));
+    expect(messages[closeIndex - 1]).toBe('starting');
+  });
+
   test('goes on in the same sheet after a tag was removed', async () => {
     const phone = createPhone('ios', 'stickerRoll', {tagDelayMs: 3000});
     phone.simulator.removeTagAtCommand(5);

@@ -77,3 +77,19 @@ describe.each(PLATFORMS)('a tag that stays on the phone on %s', platform => {
     });
   });
 });
+
+test('on Android, a tag that follows a failed connection gets no command meant for the first', async () => {
+  const phone = createPhone('android', 'url', {tagFault: 'noTag'});
+  const {device, simulator} = phone;
+  const outcome = phone.startContact(tagHandle => {
+    device.updateSettings({tagId: 'blank213'});
+    simulator.placeTag();
+    return writeMessage(tagHandle);
+  });
+  await jest.advanceTimersByTimeAsync(0);
+
+  simulator.passTag();
+
+  expect((await runUntilSettled(outcome)).error?.code).toBe('lost');
+  expect(simulator.getCommandCount()).toBe(0);
+});

@@ -10,8 +10,8 @@ const REDISCOVERY_DELAY_MS = 100;
 /** Imitates the library's Java module. A failure rejects with a string. */
 export function createAndroidNative({device, field, emitEvent}) {
   let registration = null;
-  // {tech}, from requestTechnology or connect until it is closed. While it
-  // waits for a discovery it is {techs, resolve, reject}.
+  // {techs, tech}, from requestTechnology or connect until it is closed. While
+  // it waits for a discovery it is {techs, resolve, reject}.
   let request = null;
   // The tag discovered last, and what the system recorded about it then.
   let discoveredTag = null;
@@ -49,11 +49,12 @@ export function createAndroidNative({device, field, emitEvent}) {
     }
     discoveredTag = simulatedTag;
     tagInfo = createTagInfo(simulatedTag);
-    if (request?.resolve) {
+    // A request that failed to connect takes the next tag, without a callback.
+    if (request && !request.tech) {
       const {techs, resolve} = request;
       field.setPolling(null);
-      request = {tech: connectTech(techs)};
-      resolve(request.tech);
+      request = {techs, tech: connectTech(techs)};
+      resolve?.(request.tech);
     }
   }
   field.watchArrivals(discoverTag);
@@ -144,7 +145,7 @@ export function createAndroidNative({device, field, emitEvent}) {
       if (!tech) {
         throw discoveredTag ? UNSUPPORTED_API : 'no reference available';
       }
-      request = {tech};
+      request = {techs, tech};
     },
 
     async getTag() {

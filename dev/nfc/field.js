@@ -156,6 +156,11 @@ export function createField(device) {
       /** Lays the selected tag on the phone, whether or not the app asks for it. */
       placeTag,
       liftTag: () => liftTag(),
+      /** The selected tag is discovered, but leaves before the phone connects. */
+      passTag() {
+        const simulatedTag = supply.takeTag();
+        arrivalListeners.forEach(listener => listener(simulatedTag));
+      },
       /** Counts the commands since the tag arrived, system NDEF calls included. */
       getCommandCount: () => commandCount,
       /** The tag leaves at the command with the 0-based `commandIndex` from now. */

@@ -48,8 +48,8 @@ test('an update that meets a rewritten tag', async ({phone, capture}) => {
   await phone.enterText('标签当前的密码', TAG_PASSWORD);
   await phone.runPanelCommand('逐个靠近：桌贴，有异常');
   await phone.tap('开始更新 40 个');
-  await phone.expectText('的内容和保存的不同', BATCH_TIMEOUT);
-  await capture('update-question', '的内容和保存的不同');
+  await phone.expectText('的内容被改过', BATCH_TIMEOUT);
+  await capture('update-question', '的内容被改过');
   await phone.tap('跳过这个标签');
   await phone.expectText('已完成 38 / 40', BATCH_TIMEOUT);
   await capture('update-unprotected', '的密码之前已被移除');

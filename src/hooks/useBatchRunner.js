@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {ITEM_STATUS} from '../batch/model';
+import {ITEM_STATUS, isComplete} from '../batch/model';
 import {NFC_STEP} from '../nfc';
 import {ATTEMPT_PHASE} from '../nfc/attempt';
 import useAttempt from './useAttempt';
@@ -8,7 +8,8 @@ import useServices from './useServices';
 /**
  * Returns an Attempt that runs the active batch. `resume(request)` starts its
  * loop; if the batch's new password has to be typed again first, it sets
- * `isAskingNewPassword` instead.
+ * `isAskingNewPassword` instead. `skipTag()` goes on without the tag that the
+ * batch paused for, and `skipItem(item)` without an item; both may reject.
  */
 export default function useBatchRunner() {
   const {batches} = useServices();
@@ -19,6 +20,7 @@ export default function useBatchRunner() {
     const isPasswordMissing = batches.isNewPasswordMissing();
     setIsAskingNewPassword(isPasswordMissing);
     if (isPasswordMissing) {
+      attempt.closeSheet();
       return;
     }
     // The tag that was finished last may still lie on the phone.
@@ -27,12 +29,33 @@ export default function useBatchRunner() {
     attempt.startJob(batches.createJob(jobOptions), {skippedUid, ...request});
   }
 
+  const isBatchComplete = () => isComplete(batches.getSnapshot().batch);
+
+  async function skipTag() {
+    const {uid, error} = attempt.state;
+    await batches.skipTag(uid, error.code);
+    if (isBatchComplete()) {
+      attempt.closeSheet();
+    } else {
+      resume({skippedUid: uid});
+    }
+  }
+
+  async function skipItem({index}) {
+    await batches.skipItem(index);
+    if (isBatchComplete()) {
+      attempt.cancelJob();
+    }
+  }
+
   return {
     ...attempt,
     isRunning: attempt.state.phase === ATTEMPT_PHASE.RUNNING,
     isWaiting: [NFC_STEP.STARTING, NFC_STEP.WAITING].includes(attempt.step),
     isAskingNewPassword,
     resume,
+    skipTag,
+    skipItem,
     cancelNewPassword: () => setIsAskingNewPassword(false),
   };
 }

@@ -38,30 +38,6 @@ export function createAndroidReader(nfcLibrary) {
     }
   }
 
-  /** Resolves to the info of the next tag that enters the field. */
-  async function waitForDiscovery(contact) {
-    await contact.callLibrary(cancelRequest);
-    await contact.callLibrary(() => {
-      pendingRequest = manager.requestTechnology(technologies);
-      return pendingRequest.finally(() => {
-        pendingRequest = null;
-      });
-    });
-    isTagInfoOutdated = false;
-    return getTagInfo(contact);
-  }
-
-  /** Restarts polling, which discovers the tag in the field again. */
-  async function rediscoverTag(contact) {
-    await contact.callLibrary(() =>
-      Promise.all([
-        manager.unregisterTagEvent(),
-        registerReaderMode(nfcLibrary),
-      ]),
-    );
-    return waitForDiscovery(contact);
-  }
-
   /** A request ignores a tag that already lies on the phone; `connect` finds it. */
   async function findPresentTag(contact) {
     await contact.callLibrary(cancelRequest);
@@ -74,6 +50,32 @@ export function createAndroidReader(nfcLibrary) {
       throw error;
     }
     return getTagInfo(contact);
+  }
+
+  /** Resolves to the info of the next tag that enters the field. */
+  async function waitForDiscovery(contact) {
+    await contact.callLibrary(cancelRequest);
+    const technology = await contact.callLibrary(() => {
+      pendingRequest = manager.requestTechnology(technologies);
+      return pendingRequest.finally(() => {
+        pendingRequest = null;
+      });
+    });
+    isTagInfoOutdated = false;
+    const tagInfo = await getTagInfo(contact);
+    // A request that failed to connect would take the next tag without a callback.
+    return technology ? tagInfo : ((await findPresentTag(contact)) ?? tagInfo);
+  }
+
+  /** Restarts polling, which discovers the tag in the field again. */
+  async function rediscoverTag(contact) {
+    await contact.callLibrary(() =>
+      Promise.all([
+        manager.unregisterTagEvent(),
+        registerReaderMode(nfcLibrary),
+      ]),
+    );
+    return waitForDiscovery(contact);
   }
 
   async function findTagInfo(contact, skippedUid) {

@@ -124,6 +124,8 @@ export function createIosReader(nfcLibrary) {
             'no tag before the deadline of the sheet',
           );
         }
+        // iOS closes its sheet with a tick, which must not confirm the next tag.
+        contact.setStep(NFC_STEP.STARTING);
         await release();
       }
       const pollDurationMs = await pollForTag(contact, options);

@@ -38,6 +38,9 @@ import {
   tapUntilStep,
 } from '../../support/writingDevice';
 
+// From the end of `startWriteBatch` to the gap after iOS's first sheet.
+const SHEET_REPLACEMENT_MS = 49000;
+
 const openWriteBatch = (count, options) =>
   openStoredBatch(() => createWritePlan(count, options));
 
@@ -120,6 +123,17 @@ describe('a write batch', () => {
     await presentTags(phone, ['sticker1']);
 
     expect(readSticker(phone, 1).url).toBeUndefined();
+  });
+
+  test('stops waiting once its last item is skipped', async () => {
+    const phone = await startWriteBatch(2, ['sticker1']);
+    if (IS_IOS) {
+      await pauseBatch(phone);
+    }
+
+    await tap('跳过这个');
+
+    expectText('这一批结束了');
   });
 
   test('names a half-written tag before it is ended', async () => {
@@ -234,6 +248,20 @@ test('a saved tag that was erased keeps its entry with 两个都保留', async (
   expect((await phone.storage.savedTags.getSummary()).count).toBe(2);
 });
 
+test('a saved tag can be skipped together with the rest', async () => {
+  const phone = await openStoredBatch(async newPhone => {
+    await deployStickers(newPhone, 2);
+    [1, 2].forEach(number => setSticker(newPhone, number));
+    return createWritePlan(1);
+  });
+  await tapAndPresent(phone, '继续写入', ['sticker1']);
+  await tap('之后的都这样处理', 'switch');
+
+  await tapAndPresent(phone, '跳过这个标签', ['sticker2']);
+
+  expectText('它已经保存为“大厅 2”，已跳过');
+});
+
 describe('a protected batch after a restart', () => {
   async function restartAfterFirstSticker() {
     const phone = await openWriteBatch(2, {passwordScope: 'writesOnly'});
@@ -264,6 +292,16 @@ describe('a protected batch after a restart', () => {
     await tapAndPresent(phone, '继续', ['sticker1']);
 
     expectText('和已完成标签的密码不一样');
+  });
+
+  test('claims no second password before a tag has it', async () => {
+    const phone = await restartAfterFirstSticker();
+    await tap('换一个新的', 'radio');
+    await typeNewPassword(SAMPLE_PASSWORD);
+
+    await tapAndPresent(phone, '继续', []);
+
+    expect(screen.queryByText(/不止一个密码/)).toBeNull();
   });
 
   test('says which tags have a password that was stated as new', async () => {
@@ -327,8 +365,18 @@ describe('an update', () => {
 
     await tapAndPresent(phone, '跳过这个标签', ['sticker2']);
 
-    expectText('已跳过：内容和保存的不同');
+    expectText('已跳过：内容被改过');
     expect(readSticker(phone, 2).url).toBe(getNewLink(2));
+  });
+
+  test('ends when its last tag is skipped', async () => {
+    const phone = await openUpdate(null);
+    setSticker(phone, 1, {url: 'https://pay.example.net/x'});
+    await tapAndPresent(phone, '继续更新', ['sticker2', 'sticker1']);
+
+    await tapAndPresent(phone, '跳过这个标签', []);
+
+    expectText('这一批结束了');
   });
 
   test('says which tag it found without its password', async () => {
@@ -349,6 +397,16 @@ if (IS_IOS) {
     expect(phone.device.settings.systemSheet.message).toBe(
       '下一个：大厅 2\n大厅 1 已写好\n已完成 1 / 3',
     );
+  });
+
+  test('the system sheet names an item that was picked while it was opening', async () => {
+    const phone = await startWriteBatch(3, []);
+    await advanceTime(SHEET_REPLACEMENT_MS);
+
+    await tap('跳过这个');
+    await advanceTime(2000);
+
+    expect(phone.device.settings.systemSheet.message).toMatch('下一个：大厅 2');
   });
 
   test('40 protected tags, one every 3 s, need at most 8 system sheets', async () => {

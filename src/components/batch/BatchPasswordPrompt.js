@@ -32,16 +32,9 @@ export default function BatchPasswordPrompt({attempt: runner}) {
   const runWrite = useStorageWrite();
   // The sheet keeps this view while it slides out, when the batch has moved on.
   const [{notice}] = useState(batches.getSnapshot);
-  const {uid, error} = runner.state;
   const message = describePrompt(runner.state, notice.item);
-  const previousPassword = batches.getPreviousPassword(uid);
+  const previousPassword = batches.getPreviousPassword(runner.state.uid);
   useAnnouncement(message.title);
-
-  const skipTag = () =>
-    runWrite(async () => {
-      await batches.skipTag(uid, error.code);
-      runner.resume({skippedUid: uid});
-    });
 
   if (notice.isPasswordCheck) {
     return (
@@ -67,7 +60,11 @@ export default function BatchPasswordPrompt({attempt: runner}) {
         onSubmit={runner.submitPassword}
         onCancel={runner.closeSheet}
       />
-      <AppButton label="跳过这个标签" variant="link" onPress={skipTag} />
+      <AppButton
+        label="跳过这个标签"
+        variant="link"
+        onPress={() => runWrite(runner.skipTag)}
+      />
     </>
   );
 }

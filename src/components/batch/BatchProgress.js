@@ -2,7 +2,6 @@ import {useCallback, useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {ITEM_STATUS, countItems, listItems} from '../../batch/model';
 import {GAP} from '../../constants/theme';
-import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import ScreenLayout from '../base/ScreenLayout';
 import SectionLabel from '../base/SectionLabel';
@@ -42,7 +41,6 @@ const LISTS = {
 
 /** The progress of any mode. `runner` comes from useBatchRunner. */
 export default function BatchProgress({batch, notice, runner}) {
-  const {batches} = useServices();
   const runWrite = useStorageWrite();
   const hasTabs = ['update', 'inspect'].includes(batch.mode);
   const [selectedList, setSelectedList] = useState(
@@ -64,7 +62,7 @@ export default function BatchProgress({batch, notice, runner}) {
         notice={notice}
         runner={runner}
         canChangeOrder={canChangeOrder}
-        onSkip={({index}) => runWrite(() => batches.skipItem(index))}
+        onSkip={item => runWrite(() => runner.skipItem(item))}
         onChoose={() => setSelectedList('choices')}
       />
       {hasTabs && remainingCount > 0 && (

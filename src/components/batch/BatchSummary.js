@@ -37,7 +37,7 @@ export default function BatchSummary({batch}) {
       : [];
   return (
     <>
-      {batch.options.passwordVersion > 0 && (
+      {doneItems.some(({passwordVersion}) => passwordVersion > 0) && (
         <Notice
           icon="key-outline"
           text={describePasswordVersions(batch, doneItems)}

@@ -12,8 +12,8 @@ import RecordComparison from '../tag/RecordComparison';
 function describeQuestion(mode, item, {isAboutContent, savedTag}) {
   if (mode === 'update') {
     return {
-      title: `${getItemName(item)} 的内容和保存的不同`,
-      description: '标签还没有改动。更新会覆盖它现在的内容。',
+      title: `${getItemName(item)} 的内容被改过`,
+      description: '这次还没有改动它。更新会覆盖它现在的内容。',
     };
   }
   const savedText = savedTag ? `它已经保存为“${savedTag.name}”。` : '';
@@ -53,7 +53,13 @@ function getComparison(mode, item, {tagState, question}) {
   const tagRecords =
     tagState.problem === 'damaged' ? null : getRecords(tagState);
   if (mode === 'update') {
-    return {savedRecords: item.savedRecords, currentRecords: tagRecords};
+    // The entry itself may have been edited during a pause.
+    const savedLabel = '这一批开始时保存的内容';
+    return {
+      savedLabel,
+      savedRecords: item.savedRecords,
+      currentRecords: tagRecords,
+    };
   }
   const newContent = {savedLabel: '要写入的内容', savedRecords: item.records};
   return question.isAboutContent
@@ -84,11 +90,13 @@ export default function QuestionView({runner}) {
 
   const skipTag = () =>
     runWrite(async () => {
-      if (isForRest && error.question.isAboutContent) {
-        await batches.answerQuestion(uid, {contentPolicy: 'skip'}, {isForRest});
+      if (isForRest) {
+        const answers = error.question.isAboutContent
+          ? {contentPolicy: 'skip'}
+          : {duplicatePolicy: 'skip'};
+        await batches.answerQuestion(uid, answers, {isForRest});
       }
-      await batches.skipTag(uid, error.code);
-      runner.resume({skippedUid: uid});
+      await runner.skipTag();
     });
 
   return (

@@ -8,7 +8,7 @@ const PROBLEM_LABELS = {
   readOnly: '标签是只读的',
   incompatible: '标签不兼容',
   configLocked: '密码设置已被冻结',
-  answerRequired: '内容和保存的不同',
+  answerRequired: '内容被改过',
   passwordRequired: '需要密码',
   authFailed: '密码没有通过',
 };
