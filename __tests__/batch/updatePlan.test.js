@@ -126,3 +126,11 @@ test.each([
 
   expect(items[0].passwordScope).toBe(expectedScope);
 });
+
+test('a tag that was found unprotected is still expected to have a password', () => {
+  const savedTag = createSavedTag({inspectionResult: 'unprotected'});
+
+  const {items} = createUpdatePlan([savedTag], replaceText('order', 'dian'));
+
+  expect(items[0].passwordScope).toBe('writesOnly');
+});

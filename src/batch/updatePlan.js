@@ -10,6 +10,7 @@ import {
 } from '../forms';
 import {encodeMessage, getStoredSize} from '../ndef';
 import {NTAG_CAPACITIES} from '../nfc';
+import {getExpectedScope} from '../nfc/inspection';
 import {
   getCommonGroupName,
   getSavedTagFields,
@@ -185,7 +186,7 @@ function getNewScope({passwordAction, passwordScope}, savedTag) {
   if (passwordAction === 'set') {
     return passwordScope ?? savedTag.passwordScope ?? 'writesOnly';
   }
-  return passwordAction === 'keep' ? savedTag.passwordScope : null;
+  return passwordAction === 'keep' ? getExpectedScope(savedTag) : null;
 }
 
 /** @returns {import('./model').BatchPlan} */
