@@ -1,14 +1,16 @@
 // The fixtures are what version 1 left on users' phones. Never regenerate them.
-import {readFileSync} from 'fs';
 import {createCrypto} from '../../dev/crypto.fake';
 import {createType2Tag} from '../../dev/tags/type2Tag';
 import {isComplete} from '../../src/batch/model';
 import {createRecord} from '../../src/ndef';
-import {DATABASE_NAME, openStorage} from '../../src/storage';
+import {openStorage} from '../../src/storage';
 import {computeFingerprint} from '../../src/storage/fingerprint';
 import {createBatchPhone} from '../support/batch';
-import {createSqlite} from '../support/sqlite';
-import {importText, openTestStorage} from '../support/storage';
+import {
+  createFixtureSqlite,
+  importText,
+  openTestStorage,
+} from '../support/storage';
 import BACKUP from './fixtures/backupVersion1.json';
 
 const NEW_FIELDS = {
@@ -24,17 +26,8 @@ function getBackupTags({savedTags}) {
   return Promise.all(BACKUP.tags.map(tag => savedTags.get(tag.id)));
 }
 
-/** Resolves to a stand-in that holds the fixture, changed by `extraSql`. */
-async function createVersion1Sqlite(extraSql = '') {
-  const sqlite = createSqlite();
-  const connection = await sqlite.openDatabaseAsync(DATABASE_NAME);
-  const dumpPath = require.resolve('./fixtures/databaseVersion1.sql');
-  await connection.execAsync(readFileSync(dumpPath, 'utf8') + extraSql);
-  return sqlite;
-}
-
 async function openVersion1Storage(extraSql) {
-  return openTestStorage(await createVersion1Sqlite(extraSql));
+  return openTestStorage(await createFixtureSqlite(1, extraSql));
 }
 
 afterEach(() => jest.useRealTimers());
@@ -83,7 +76,7 @@ describe('a version 1 database', () => {
   test('has an unfinished batch that can be finished', async () => {
     const phone = await createBatchPhone(
       'android',
-      await createVersion1Sqlite(),
+      await createFixtureSqlite(1),
     );
     phone.simulator.setTag(
       'started',
@@ -177,7 +170,7 @@ describe('a version 1 database', () => {
   });
 
   test('reports the progress of its migration', async () => {
-    const sqlite = await createVersion1Sqlite();
+    const sqlite = await createFixtureSqlite(1);
     const onProgress = jest.fn();
 
     await openStorage({sqlite, crypto: createCrypto()}, {onProgress});
@@ -186,7 +179,7 @@ describe('a version 1 database', () => {
   });
 
   test('opens whole after a migration that failed midway', async () => {
-    const sqlite = await createVersion1Sqlite();
+    const sqlite = await createFixtureSqlite(1);
     sqlite.failStatements(/UPDATE saved_tags/);
     await expect(openTestStorage(sqlite)).rejects.toThrow('disk I/O error');
     sqlite.clearFailures();

@@ -1,11 +1,23 @@
 import {Buffer} from 'buffer';
+import {readFileSync} from 'fs';
 import {createCrypto} from '../../dev/crypto.fake';
-import {openStorage} from '../../src/storage';
+import {DATABASE_NAME, openStorage} from '../../src/storage';
 import {createSqlite} from './sqlite';
 
 /** Resolves to the repositories and the `sqlite` stand-in under them. */
 export async function openTestStorage(sqlite = createSqlite()) {
   return {...(await openStorage({sqlite, crypto: createCrypto()})), sqlite};
+}
+
+/** Resolves to a stand-in that holds the frozen database of `version`, changed by `extraSql`. */
+export async function createFixtureSqlite(version, extraSql = '') {
+  const sqlite = createSqlite();
+  const connection = await sqlite.openDatabaseAsync(DATABASE_NAME);
+  const dumpPath = require.resolve(
+    `../storage/fixtures/databaseVersion${version}.sql`,
+  );
+  await connection.execAsync(readFileSync(dumpPath, 'utf8') + extraSql);
+  return sqlite;
 }
 
 export function createTextRecord(text) {

@@ -4,7 +4,87 @@ const {
   launchWithDeployedTags,
   openGroupBatch,
 } = require('../support/deployedTags');
+const {openTableSetup} = require('../support/tableWrite');
 const {test} = require('./fixtures');
+
+/** From Home, opens the preview of the 40 tables of dev/sampleTables.js. */
+async function previewTables(phone) {
+  await phone.runPanelCommand('复制 40 张餐桌的表格');
+  await openTableSetup(phone);
+  await phone.tap(/^粘贴表格/);
+  await phone.tap('预览 40 个标签');
+}
+
+async function startProtectedWrite(phone, platform) {
+  await phone.launch({platform, isMember: true, tagId: 'sticker1'});
+  await previewTables(phone);
+  await phone.tap('设置密码', 'switch');
+  await phone.enterText('密码', TAG_PASSWORD);
+  await phone.enterText('确认密码', TAG_PASSWORD);
+  await phone.tap('开始写入 40 个');
+  await phone.expectText('大厅 01 已写好');
+}
+
+test('a write with an interrupted sticker', async ({phone, capture}) => {
+  await startProtectedWrite(phone, 'android');
+  await capture('write-running', '大厅 01 已写好');
+  await phone.setPanel({tagFault: 'removal', tagId: 'blank213'});
+  await phone.expectText('大厅 02 还没完成');
+  await phone.setPanel({tagFault: 'noTag'});
+  await capture('write-interrupted', '大厅 02 还没完成');
+  await phone.tap('选另一个');
+  await capture('write-choices', '接下来写哪一个？');
+  await phone.tap('写这个：大厅 04');
+  await phone.tap('放弃：大厅 02');
+  await capture('write-release', '放弃那张贴纸？');
+  await phone.tap('取消');
+  await phone.setPanel({tagId: 'ignoresPassword', tagFault: 'none'});
+  await phone.tap('覆盖这个标签');
+  await capture('write-refused', '密码没有起作用');
+  await phone.tap('暂停');
+  await phone.tap('结束这一批');
+  await capture('write-end', '只做了一半');
+});
+
+test('a write on iOS, resumed after a restart', async ({phone, capture}) => {
+  await startProtectedWrite(phone, 'ios');
+  await capture('write-ios', '大厅 01 已写好');
+  await phone.setPanel({tagFault: 'noTag'});
+  await phone.runPanelCommand('重启应用');
+  await phone.tap(/^继续写入/);
+  await capture('write-paused', '已暂停');
+  await phone.tap('继续写入');
+  await capture('write-password-again', '再输入这一批的密码');
+  await phone.enterText('这一批的密码', '00000000');
+  await phone.tap('继续');
+  await capture('write-password-check', '先核对密码');
+  await phone.setPanel({tagFault: 'none'});
+  await phone.tap('换一个新的', 'radio');
+  await capture('write-password-refused', '和已完成标签的密码不一样');
+  await phone.enterText('密码', '0F1E2D3C');
+  await phone.enterText('确认密码', '0F1E2D3C');
+  await phone.setPanel({tagId: 'stickerRoll'});
+  await phone.tap('继续');
+  await phone.expectText('全部写好了', BATCH_TIMEOUT);
+  await capture('write-done', '不止一个密码');
+});
+
+test('the questions of a write', async ({phone, capture}) => {
+  await launchWithDeployedTags(phone, {
+    platform: 'android',
+    isMember: true,
+    tagId: 'contact',
+  });
+  await previewTables(phone);
+  await phone.tap('开始写入 40 个');
+  await capture('write-question', '标签已有其他内容');
+  await phone.runPanelCommand('逐个靠近：Wi-Fi 贴');
+  await phone.tap('跳过这个标签');
+  await capture('write-question-saved', '它已经保存为“201 房”');
+  await phone.tap('之后的都这样处理', 'switch');
+  await phone.tap('覆盖，两条记录都保留');
+  await capture('write-password', '这个标签需要密码');
+});
 
 test('an update', async ({phone, capture}) => {
   await launchWithDeployedTags(phone, {platform: 'android', isMember: true});
