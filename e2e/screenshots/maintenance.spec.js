@@ -60,7 +60,7 @@ test('a write on iOS, resumed after a restart', async ({phone, capture}) => {
   await capture('write-password-check', '先核对密码');
   await phone.setPanel({tagFault: 'none'});
   await phone.tap('换一个新的', 'radio');
-  await capture('write-password-refused', '和已完成标签的密码不一样');
+  await capture('write-password-refused', '已完成的标签没有接受这个密码');
   await phone.enterText('密码', '0F1E2D3C');
   await phone.enterText('确认密码', '0F1E2D3C');
   await phone.setPanel({tagId: 'stickerRoll'});

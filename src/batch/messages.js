@@ -50,14 +50,14 @@ function describeSuccessNotice(mode, {item, isPasswordCheck}) {
     : {tone: 'success', text: `${name} ${MODE_LABELS[mode].doneLabel}`};
 }
 
-function getFailureText({outcome, item}) {
-  const {error} = outcome;
+function getFailureText(notice) {
+  const {error, isTagChanged, item} = notice;
   const name = item && getItemName(item);
   if (error.code in FAILURE_NOTICES) {
     return FAILURE_NOTICES[error.code]({name, error});
   }
   const {title, detail, advice} = describeFailure({
-    ...outcome,
+    ...notice,
     job: {operation: 'write'},
   });
   if (item?.status === ITEM_STATUS.STARTED) {
@@ -72,7 +72,7 @@ function getFailureText({outcome, item}) {
   if (error.code === 'capacity' && isPostponed) {
     return `${name} 装不进这个标签，已排到最后`;
   }
-  if (outcome.isTagChanged) {
+  if (isTagChanged) {
     return `${title}。${advice}`;
   }
   return `${detail ? `${title}：${detail}` : title}，请换下一个`;
@@ -82,10 +82,10 @@ function getFailureText({outcome, item}) {
 export function describeNotice({batch, notice}) {
   const isOutdated =
     notice?.item && notice.item !== batch.items[notice.item.index];
-  if (!notice || isOutdated || isPause(notice.outcome.error)) {
+  if (!notice || isOutdated || isPause(notice.error)) {
     return null;
   }
-  return notice.outcome.error
+  return notice.error
     ? {tone: 'warning', text: getFailureText(notice)}
     : describeSuccessNotice(batch.mode, notice);
 }

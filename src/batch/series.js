@@ -47,7 +47,7 @@ export function isFreeMode(modeName) {
   return Boolean(MODES[modeName].isFree);
 }
 
-/** Resolves to the Outcome of one contact, and publishes it as the notice. */
+/** Resolves to the Outcome of one contact: with a tag, the BatchNotice that it publishes. */
 async function serveNextTag(services, runContact, skippedUid) {
   const {store, passwords, createContext} = services;
   const isPasswordCheck = Boolean(passwords.uncheckedPassword);
@@ -82,15 +82,17 @@ async function serveNextTag(services, runContact, skippedUid) {
   };
   const outcome = await runContact(job, {skippedUid});
   const {uid, error} = outcome;
-  if (uid !== undefined) {
-    const batch = store.getBatch();
-    const item = (uid && findItemByUid(batch, uid)) || batch.items[itemIndex];
-    store.setNotice({outcome, item, isPasswordCheck});
-    if (error?.code === 'authFailed' && !isPasswordCheck) {
-      passwords.recordRefusal(uid, item);
-    }
+  if (uid === undefined) {
+    return outcome;
   }
-  return outcome;
+  const batch = store.getBatch();
+  const item = (uid && findItemByUid(batch, uid)) || batch.items[itemIndex];
+  if (error?.code === 'authFailed' && !isPasswordCheck) {
+    passwords.recordRefusal(uid, item);
+  }
+  const notice = {...outcome, item, isPasswordCheck};
+  store.setNotice(notice);
+  return notice;
 }
 
 /** A complete batch is continued to look for unknown tags, or to retry skipped ones. */

@@ -1,10 +1,7 @@
 /**
- * What the last contact came to.
+ * The Outcome of the last contact, with its item as it was then.
  *
- * @typedef {object} BatchNotice
- * @property {import('./model').BatchItem} [item] As it was then.
- * @property {boolean} isPasswordCheck
- * @property {import('../nfc/contact').Outcome} outcome
+ * @typedef {import('../nfc/contact').Outcome & {item?: import('./model').BatchItem, isPasswordCheck: boolean}} BatchNotice
  */
 
 /**

@@ -6,7 +6,10 @@ import useAttempt from './useAttempt';
 import useServices from './useServices';
 
 /**
- * Returns an Attempt that runs the active batch. `resume(request)` starts its
+ * Returns an Attempt that runs the active batch. After a pause for a tag, its
+ * state has the fields of the BatchNotice.
+ *
+ * `resume(request)` starts its
  * loop; if the batch's new password has to be typed again first, it sets
  * `isAskingNewPassword` instead. `skipTag()` goes on without the tag that the
  * batch paused for, and `skipItem(item)` without an item; both may reject.

@@ -116,6 +116,15 @@ describe('a write batch', () => {
     expect(readSticker(phone, 1).url).toBe(getOldLink(number));
   });
 
+  test('returns from the choices to the progress when a tag is written', async () => {
+    const phone = await openWriteBatch(3);
+    await tap('选另一个');
+
+    await tapAndPresent(phone, '继续写入', ['sticker1']);
+
+    expectNoButton('写这个：大厅 3');
+  });
+
   test('touches no tag while it is paused', async () => {
     const phone = await startWriteBatch(2, []);
     await pauseBatch(phone);
@@ -291,7 +300,7 @@ describe('a protected batch after a restart', () => {
 
     await tapAndPresent(phone, '继续', ['sticker1']);
 
-    expectText('和已完成标签的密码不一样');
+    expectText('已完成的标签没有接受这个密码');
   });
 
   test('claims no second password before a tag has it', async () => {
@@ -367,6 +376,29 @@ describe('an update', () => {
 
     expectText('已跳过：内容被改过');
     expect(readSticker(phone, 2).url).toBe(getNewLink(2));
+  });
+
+  test('asks about the right tag when that already lies on the phone', async () => {
+    const phone = await openUpdate(null);
+    [1, 2].forEach(number => setSticker(phone, number));
+    await tapAndPresent(phone, '继续更新', ['sticker1']);
+    phone.simulator.presentTags(['sticker2']);
+    phone.simulator.placeTag();
+
+    await tap('跳过这个标签');
+    await advanceTime(2000);
+
+    expectText('大厅 2 的内容被改过');
+  });
+
+  test('names the tag that refused a password', async () => {
+    const phone = await openUpdate('writesOnly');
+    await tapAndPresent(phone, '继续更新', ['sticker2']);
+
+    await answerPasswordPrompt(NEW_PASSWORD);
+    await presentTags(phone, ['sticker2']);
+
+    expectText('大厅 2 的密码没有通过');
   });
 
   test('ends when its last tag is skipped', async () => {

@@ -4,16 +4,14 @@ import ListRow from '../base/ListRow';
 import {describeItem} from './describeItem';
 import PickItemButton from './PickItemButton';
 
-/** With `onPicked`, the row has a button that makes its item the next one. */
-function BatchItemRow({mode, options, item, isFirst, isLast, onPicked}) {
+/** With `canPick`, the row has a button that makes its item the next one. */
+function BatchItemRow({mode, options, item, isFirst, isLast, canPick}) {
   return (
     <ListCardItem isFirst={isFirst} isLast={isLast}>
       <ListRow
         {...describeItem({mode, options}, item)}
         numberOfLines={2}
-        trailing={
-          onPicked && <PickItemButton item={item} onPicked={onPicked} />
-        }
+        trailing={canPick && <PickItemButton item={item} />}
       />
     </ListCardItem>
   );

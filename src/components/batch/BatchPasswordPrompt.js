@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {getItemName} from '../../batch/model';
 import {describeFailure} from '../../constants/nfcFailures';
 import {CURRENT_PASSWORD_FIELDS} from '../../forms/passwordForms';
@@ -10,7 +9,8 @@ import StatusMessage from '../base/StatusMessage';
 import PasswordForm from '../nfc/PasswordForm';
 import NewPasswordView from './NewPasswordView';
 
-function describePrompt(state, item) {
+function describePrompt(state) {
+  const {item} = state;
   const name = item?.uid === state.uid ? `${getItemName(item)} ` : '这个标签';
   if (state.error.code === 'passwordRequired') {
     return {
@@ -21,22 +21,20 @@ function describePrompt(state, item) {
   }
   const {icon, title, advice} = describeFailure(state);
   const description = item?.isNewPasswordExpected
-    ? `${name}上次没改完，可能仍是旧密码。${advice}`
+    ? `它上次没改完，可能仍是旧密码。${advice}`
     : advice;
-  return {icon, tone: 'error', title, description};
+  return {icon, tone: 'error', title: `${name}的${title}`, description};
 }
 
 /** Asks for a tag's current password, after the batch had none or it was refused. */
 export default function BatchPasswordPrompt({attempt: runner}) {
   const {batches} = useServices();
   const runWrite = useStorageWrite();
-  // The sheet keeps this view while it slides out, when the batch has moved on.
-  const [{notice}] = useState(batches.getSnapshot);
-  const message = describePrompt(runner.state, notice.item);
+  const message = describePrompt(runner.state);
   const previousPassword = batches.getPreviousPassword(runner.state.uid);
   useAnnouncement(message.title);
 
-  if (notice.isPasswordCheck) {
+  if (runner.state.isPasswordCheck) {
     return (
       <NewPasswordView
         wasRefused

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {ITEM_STATUS, countItems, listItems} from '../../batch/model';
 import {GAP} from '../../constants/theme';
@@ -43,19 +43,28 @@ const LISTS = {
 export default function BatchProgress({batch, notice, runner}) {
   const runWrite = useStorageWrite();
   const hasTabs = ['update', 'inspect'].includes(batch.mode);
-  const [selectedList, setSelectedList] = useState(
-    hasTabs ? 'remaining' : 'history',
-  );
+  const [selectedTab, setSelectedTab] = useState('remaining');
+  // The choices close with the next change to the batch: a pick, or a tag.
+  const [batchAtChoice, setBatchAtChoice] = useState(null);
+  const isChoosing = batchAtChoice === batch;
   const remainingCount = LISTS.remaining(batch).length;
-  const listName = hasTabs && remainingCount === 0 ? 'finished' : selectedList;
+  const tabName = remainingCount > 0 ? selectedTab : 'finished';
+  const untabbedName = isChoosing ? 'choices' : 'history';
+  const listName = hasTabs ? tabName : untabbedName;
   const items = useMemo(() => LISTS[listName](batch), [listName, batch]);
   // The item of a contact is fixed once the tag has arrived.
   const canChangeOrder =
     batch.mode === 'write' && (!runner.isRunning || runner.isWaiting);
 
-  const showHistory = useCallback(() => setSelectedList('history'), []);
+  // It replaces the status card, which fills a small screen.
+  const choicesHeader = (
+    <SectionLabel
+      action={{label: '取消', onPress: () => setBatchAtChoice(null)}}>
+      接下来写哪一个？
+    </SectionLabel>
+  );
 
-  const header = (
+  const statusHeader = (
     <View style={styles.header}>
       <BatchStatusCard
         batch={batch}
@@ -63,7 +72,7 @@ export default function BatchProgress({batch, notice, runner}) {
         runner={runner}
         canChangeOrder={canChangeOrder}
         onSkip={item => runWrite(() => runner.skipItem(item))}
-        onChoose={() => setSelectedList('choices')}
+        onChoose={() => setBatchAtChoice(batch)}
       />
       {hasTabs && remainingCount > 0 && (
         <SegmentedControl
@@ -76,13 +85,8 @@ export default function BatchProgress({batch, notice, runner}) {
             },
           ]}
           value={listName}
-          onChange={setSelectedList}
+          onChange={setSelectedTab}
         />
-      )}
-      {listName === 'choices' && (
-        <SectionLabel action={{label: '收起', onPress: showHistory}}>
-          接下来写哪一个？
-        </SectionLabel>
       )}
     </View>
   );
@@ -92,11 +96,12 @@ export default function BatchProgress({batch, notice, runner}) {
       isScrollable={false}
       footer={<BatchFooter batch={batch} runner={runner} />}>
       <FlatList
+        key={String(isChoosing)}
         data={items}
         keyExtractor={({index}) => String(index)}
         showsVerticalScrollIndicator={false}
         windowSize={3}
-        ListHeaderComponent={header}
+        ListHeaderComponent={isChoosing ? choicesHeader : statusHeader}
         renderItem={({item, index}) => (
           <BatchItemRow
             mode={batch.mode}
@@ -104,7 +109,7 @@ export default function BatchProgress({batch, notice, runner}) {
             item={item}
             isFirst={index === 0}
             isLast={index === items.length - 1}
-            onPicked={canChangeOrder && item.status !== DONE && showHistory}
+            canPick={canChangeOrder && item.status !== DONE}
           />
         )}
       />

@@ -4,6 +4,21 @@ import AppText from '../base/AppText';
 import Row from '../base/Row';
 import SegmentedBar from '../base/SegmentedBar';
 
+function renderCount({label, color, size}) {
+  return (
+    <View
+      key={label}
+      accessible
+      aria-label={`${label} ${size} 个`}
+      style={styles.count}>
+      <AppText variant="display" color={color}>
+        {size}
+      </AppText>
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+}
+
 /** The four totals of a `report` of createInspectionReport. */
 export default function InspectionCounts({title, caption, report}) {
   const counts = [
@@ -26,18 +41,13 @@ export default function InspectionCounts({title, caption, report}) {
         <AppText variant="caption">{caption}</AppText>
       </Row>
       <Row gap={4} isWrapping>
-        {counts.map(({label, color, size}) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label} ${size} 个`}
-            style={styles.count}>
-            <AppText variant="display" color={color}>
-              {size}
-            </AppText>
-            <AppText variant="caption">{label}</AppText>
-          </View>
-        ))}
+        {/* With large text they wrap in pairs. */}
+        <Row gap={4} style={styles.pair}>
+          {counts.slice(0, 2).map(renderCount)}
+        </Row>
+        <Row gap={4} style={styles.pair}>
+          {counts.slice(2).map(renderCount)}
+        </Row>
       </Row>
       <SegmentedBar
         label="巡检结果"
@@ -50,5 +60,6 @@ export default function InspectionCounts({title, caption, report}) {
 
 const styles = StyleSheet.create({
   title: {flexShrink: 1},
+  pair: {flexGrow: 1},
   count: {flexGrow: 1, alignItems: 'center'},
 });

@@ -55,7 +55,9 @@ export default function NewPasswordView({
       <StatusMessage
         icon={wasRefused ? 'key-alert-outline' : 'key-outline'}
         tone={wasRefused ? 'error' : 'primary'}
-        title={wasRefused ? '和已完成标签的密码不一样' : '再输入这一批的密码'}
+        title={
+          wasRefused ? '已完成的标签没有接受这个密码' : '再输入这一批的密码'
+        }
         description={getDescription(hasFinishedTags, isSamePassword)}
       />
       {hasFinishedTags && (

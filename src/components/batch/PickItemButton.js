@@ -13,7 +13,7 @@ const RELEASE_CONFIRMATION = {
 };
 
 /** Makes `item` the next one. A started item first asks to give up its tag. */
-export default function PickItemButton({item, onPicked}) {
+export default function PickItemButton({item}) {
   const {batches} = useServices();
   const confirmAction = useConfirmation();
   const runWrite = useStorageWrite();
@@ -22,7 +22,7 @@ export default function PickItemButton({item, onPicked}) {
 
   async function pickItem() {
     if (!isStarted || (await confirmAction(RELEASE_CONFIRMATION))) {
-      runWrite(() => batches.pickItem(item.index).then(onPicked));
+      runWrite(() => batches.pickItem(item.index));
     }
   }
 

@@ -76,10 +76,10 @@ export default function QuestionView({runner}) {
   const {batches} = useServices();
   const runWrite = useStorageWrite();
   const [isForRest, setIsForRest] = useState(false);
-  // The sheet keeps this view while it slides out, when the batch has moved on.
-  const [{batch, notice}] = useState(batches.getSnapshot);
-  const {uid, error} = runner.state;
-  const message = describeQuestion(batch.mode, notice.item, error.question);
+  // The sheet keeps this view while it slides out, when the batch may have ended.
+  const [{mode}] = useState(batches.getSnapshot().batch);
+  const {uid, item, error} = runner.state;
+  const message = describeQuestion(mode, item, error.question);
   useAnnouncement(message.title);
 
   const answerQuestion = answers =>
@@ -102,8 +102,8 @@ export default function QuestionView({runner}) {
   return (
     <>
       <StatusMessage illustration={<></>} {...message} />
-      <RecordComparison {...getComparison(batch.mode, notice.item, error)} />
-      {batch.mode === 'write' && (
+      <RecordComparison {...getComparison(mode, item, error)} />
+      {mode === 'write' && (
         <SwitchRow
           isInline
           title="之后的都这样处理"
