@@ -82,7 +82,7 @@ test('the questions of a write', async ({phone, capture}) => {
   await phone.tap('跳过这个标签');
   await capture('write-question-saved', '它已经保存为“201 房”');
   await phone.tap('之后的都这样处理', 'switch');
-  await phone.tap('覆盖，两条记录都保留');
+  await phone.tap('覆盖，两个都保留');
   await capture('write-password', '这个标签需要密码');
 });
 
