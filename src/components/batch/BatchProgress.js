@@ -65,7 +65,7 @@ export default function BatchProgress({batch, notice, runner}) {
   );
 
   const statusHeader = (
-    <View style={styles.header}>
+    <View style={styles.statusHeader}>
       <BatchStatusCard
         batch={batch}
         notice={notice}
@@ -102,6 +102,7 @@ export default function BatchProgress({batch, notice, runner}) {
         showsVerticalScrollIndicator={false}
         windowSize={3}
         ListHeaderComponent={isChoosing ? choicesHeader : statusHeader}
+        ListHeaderComponentStyle={styles.listHeader}
         renderItem={({item, index}) => (
           <BatchItemRow
             mode={batch.mode}
@@ -118,5 +119,6 @@ export default function BatchProgress({batch, notice, runner}) {
 }
 
 const styles = StyleSheet.create({
-  header: {gap: GAP, marginBottom: GAP},
+  statusHeader: {gap: GAP},
+  listHeader: {marginBottom: GAP},
 });
