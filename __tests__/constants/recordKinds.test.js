@@ -1,4 +1,5 @@
 import {
+  getRecordCopyText,
   getRecordExportText,
   getRecordSearchText,
   getRecordSummary,
@@ -102,4 +103,10 @@ test('the export text of a contact labels each number and other property', () =>
     '生日：2000-01-01',
     'QQ：10001',
   ]);
+});
+
+test('Copy takes a WIFI: string with its password', () => {
+  const text = 'WIFI:S:cafe;P:secret;;';
+
+  expect(getRecordCopyText(createRecord('text', {text}))).toBe(text);
 });

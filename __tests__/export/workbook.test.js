@@ -113,3 +113,19 @@ test("content is cut to Excel's cell limit", async () => {
 
   expect(row.内容.length).toBeLessThanOrEqual(32767);
 });
+
+describe('the password in a WIFI: string', () => {
+  const WIFI_TEXT = 'WIFI:S:cafe;T:WPA;P:orange-secret;;';
+
+  test.each([
+    ['a text record', {records: [createTextRecord(WIFI_TEXT)]}],
+    ['a link record', {records: [createRecord('url', {url: WIFI_TEXT})]}],
+    ['a name', {name: WIFI_TEXT}],
+    ['a note', {note: WIFI_TEXT}],
+  ])('is not exported from %s', async (_, overrides) => {
+    const xml = await exportXml(overrides);
+
+    expect(xml).toContain('WIFI:S:cafe');
+    expect(xml).not.toContain('orange-secret');
+  });
+});

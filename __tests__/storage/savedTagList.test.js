@@ -176,6 +176,21 @@ describe('search', () => {
     });
   });
 
+  test.each([
+    ['text', {text: 'WIFI:P:secret;S:cafe;;'}],
+    ['url', {url: 'WIFI:P:secret;S:cafe;;'}],
+  ])(
+    'ignores the password of a WIFI: string in a %s record',
+    async (kind, data) => {
+      await savedTags.add(createTag({records: [createRecord(kind, data)]}));
+
+      expect(await listNames({query: 'secret'})).toEqual([]);
+      expect(await listNames({query: 'cafe'})).toEqual([
+        'WIFI:P:••••;S:cafe;;',
+      ]);
+    },
+  );
+
   test('finds a renamed tag by its new name', async () => {
     const id = await savedTags.add(createTag(), {name: '旧'});
 

@@ -1,3 +1,4 @@
+import {maskWifiPasswords} from '../ndef';
 import {hasReplacementCharacter} from '../ndef/charset';
 import {truncateLink, truncateText} from '../utils/text';
 import {RECORD_KINDS} from './recordPresentations';
@@ -17,12 +18,12 @@ function getMainValue({kind, data, rawType}) {
 
 /**
  * Returns the main value of `record` on one line of at most `maxLength` code
- * points; never empty. A link is truncated in the middle, so that links which differ
- * at the end stay distinct.
+ * points; never empty, and without a Wi-Fi password. A link is truncated in the
+ * middle, so that links which differ at the end stay distinct.
  */
 export function getRecordTitle(record, maxLength = Infinity) {
   const line =
-    getMainValue(record)
+    maskWifiPasswords(getMainValue(record))
       .replace(/[\s\p{Cc}]+/gu, ' ')
       .trim() || RECORD_KINDS[record.kind].label;
   return record.kind === 'url'
@@ -70,23 +71,27 @@ export function getPublicFields(record) {
   );
 }
 
-/** Returns every value that the card of `record` shows, without Wi-Fi passwords. */
-export function getRecordSearchText(record) {
+function joinPublicValues(record) {
   const values = getPublicFields(record).map(({value}) => value);
   return joinLines([getMainValue(record), ...values]);
+}
+
+/** Returns every value that the card of `record` shows, without Wi-Fi passwords. */
+export function getRecordSearchText(record) {
+  return maskWifiPasswords(joinPublicValues(record));
 }
 
 /** Returns what the Copy button of `record` takes. */
 export function getRecordCopyText(record) {
   return (
     RECORD_KINDS[record.kind].getCopyText?.(record.data) ??
-    getRecordSearchText(record)
+    joinPublicValues(record)
   );
 }
 
 /**
- * Returns all of `record` as labelled lines, without Wi-Fi passwords. A link or
- * text has no label, so that its spreadsheet cell can be used as it is.
+ * Returns the public values of `record` as labelled lines. A link or text
+ * has no label, so that its spreadsheet cell can be used as it is.
  */
 export function getRecordExportText(record) {
   const isLabelled = record.kind !== 'url' && record.kind !== 'text';

@@ -6,6 +6,7 @@ import {
   getChipLabel,
   getProtectionChips,
 } from '../constants/tagLabels';
+import {maskWifiPasswords} from '../ndef';
 import {formatHex, parseHex} from '../utils/bytes';
 import {processInChunks} from '../utils/chunks';
 import {truncateText} from '../utils/text';
@@ -73,6 +74,12 @@ function createTextCell(text) {
   };
 }
 
+function createRow(savedTag) {
+  return COLUMNS.map(({getText}) => getText(savedTag))
+    .map(text => text && maskWifiPasswords(text))
+    .map(createTextCell);
+}
+
 /**
  * Resolves to an .xlsx file with a row for each tag and no Wi-Fi password.
  *
@@ -88,9 +95,7 @@ export async function createWorkbook(savedTags, onProgress) {
     {itemCount: savedTags.length, onProgress},
     (startIndex, endIndex) => {
       for (const savedTag of savedTags.slice(startIndex, endIndex)) {
-        rows.push(
-          COLUMNS.map(({getText}) => createTextCell(getText(savedTag))),
-        );
+        rows.push(createRow(savedTag));
       }
     },
   );

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {showErrorToast} from '../actions/toast';
 import {MAX_CARD_COUNT, createCards, createCardsHtml} from '../export/cards';
 import {createWorkbook} from '../export/workbook';
+import {containsWifiPassword, getQrText} from '../ndef';
 import {waitMs} from '../utils/timers';
 import useConfirmation from './useConfirmation';
 import useDialog from './useDialog';
@@ -11,7 +12,9 @@ import useServices from './useServices';
 const UNPRINTABLE_CAUSE = '是空白的，或者内容放不进二维码';
 
 function describePrintCaveats(cards, tagCount) {
-  const passwordCount = cards.filter(({record}) => record.data.password).length;
+  const passwordCount = cards.filter(({record}) =>
+    containsWifiPassword(getQrText(record)),
+  ).length;
   const skippedCount = tagCount - cards.length;
   return [
     passwordCount > 0 && `${passwordCount} 张的二维码包含 Wi-Fi 密码。`,

@@ -7,6 +7,7 @@ export {getLinkPolicy, resolveLink} from './linkPolicy';
 export {MAX_QR_BYTES, getQrText, getShareText} from './shareText';
 export {getTapBehavior} from './tapBehavior';
 export {splitUrl} from './uriSyntax';
+export {containsWifiPassword, maskWifiPasswords} from './wifiText';
 
 /**
  * One NDEF record as plain JSON. docs/records.md lists the `data` of each kind.

@@ -14,7 +14,7 @@ import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';
 import usePermissionGuidance from '../hooks/usePermissionGuidance';
 import useServices from '../hooks/useServices';
-import {MAX_QR_BYTES, getQrText} from '../ndef';
+import {MAX_QR_BYTES, containsWifiPassword, getQrText} from '../ndef';
 
 const MAX_TITLE_LENGTH = 48;
 
@@ -25,7 +25,6 @@ export default function QrCodeScreen({route}) {
   const showPermissionGuidance = usePermissionGuidance();
   const imageRef = useRef(null);
   const {icon, color, qrCaption} = RECORD_KINDS[record.kind];
-  const {auth, password} = record.data;
   const text = getQrText(record);
   const byteCount = Buffer.byteLength(text);
 
@@ -90,9 +89,7 @@ export default function QrCodeScreen({route}) {
           {qrCaption ?? '用相机扫一扫即可查看'}
         </AppText>
       </AppCard>
-      {Boolean(password) && auth !== 'open' && (
-        <Notice text="二维码包含 Wi-Fi 密码" />
-      )}
+      {containsWifiPassword(text) && <Notice text="二维码包含 Wi-Fi 密码" />}
     </ScreenLayout>
   );
 }

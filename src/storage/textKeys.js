@@ -1,6 +1,7 @@
 // The stored forms of text that searching and sorting compare. A change to
 // either needs a migration that computes the columns again.
 import {getRecordSearchText} from '../constants/recordKinds';
+import {maskWifiPasswords} from '../ndef';
 import {normalizeText} from './names';
 
 const CHINESE_DIGITS = '零一二三四五六七八九';
@@ -24,7 +25,7 @@ export function getSearchText({
   records,
   contentText = getContentText(records),
 }) {
-  return foldText(`${name}\n${note}\n${contentText}`);
+  return foldText(maskWifiPasswords(`${name}\n${note}\n${contentText}`));
 }
 
 function parseChineseNumber(text) {
