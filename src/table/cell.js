@@ -1,8 +1,8 @@
 /**
  * @typedef {object} TableCell
  * @property {string} text What the spreadsheet showed, with its surrounding spaces.
- * @property {'errorValue' | 'lostDigits' | 'uncalculated'} [problem] Why `text`
- *   must not be written to a tag. `describeCellProblem` words it.
+ * @property {'errorValue' | 'lostDigits' | 'uncalculated' | 'controlCharacter'} [problem]
+ *   Why `text` must not be written to a tag. `describeCellProblem` words it.
  * @property {string} [linkTarget] The hyperlink behind a caption such as 点餐.
  */
 
@@ -14,6 +14,8 @@ const REDUNDANT_JOINERS =
 const NON_BREAKING_SPACES = /[\u00a0\u2007\u202f]/g;
 const LINE_BREAKS = /\r\n?|[\u2028\u2029]/g;
 
+// Every control character but the tab and the line feed.
+const CONTROL_CHARACTER = /[^\t\n -~\xa0-\uffff]/;
 const ERROR_VALUE =
   /^#(?:N\/A|NAME\?|(?:DIV\/0|VALUE|REF|NUM|NULL|SPILL|CALC)!|#{4,})$/;
 // Without a point or a plus sign, as in 7e30, it is more likely a code.
@@ -26,10 +28,13 @@ export function normalizeLineBreaks(text) {
 }
 
 function findProblem(text) {
-  if (ERROR_VALUE.test(text)) {
+  if (CONTROL_CHARACTER.test(text)) {
+    return 'controlCharacter';
+  }
+  if (ERROR_VALUE.test(text.trim())) {
     return 'errorValue';
   }
-  return SCIENTIFIC_NOTATION.test(text) ? 'lostDigits' : undefined;
+  return SCIENTIFIC_NOTATION.test(text.trim()) ? 'lostDigits' : undefined;
 }
 
 /** @returns {TableCell} */
@@ -39,7 +44,7 @@ export function createCell(rawText) {
     .replace(REDUNDANT_JOINERS, '$1')
     .replace(NON_BREAKING_SPACES, ' ')
     .replace(LONG_INTEGER_WITH_DECIMALS, '$1');
-  const problem = findProblem(text.trim());
+  const problem = findProblem(text);
   return problem ? {text, problem} : {text};
 }
 

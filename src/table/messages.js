@@ -20,6 +20,7 @@ const ERROR_MESSAGES = {
 const CELL_PROBLEM_MESSAGES = {
   errorValue: '表格里这一格是错误值，请改正后重新导入',
   lostDigits: '数字已被表格软件省略了位数，请把这一列设为“文本”后重新输入',
+  controlCharacter: '这一格里有看不见的控制字符，请清空后重新输入',
   uncalculated: '公式还没有算出结果，请用 Excel 或 WPS 打开并保存一次',
 };
 
