@@ -31,6 +31,14 @@ test('a counter numbers each tag in one contact', async () => {
   expect(readLink(phone, 'sticker2')).toBe('https://example.cn/t/10');
 });
 
+test('a second link gets a warning that names no tick box', async () => {
+  await launchComposer([LINK, createLink('https://example.cn/2')]);
+
+  await tap('批量');
+
+  expectText('要写入 2 个链接或号码，但手机只会打开排在最前的那个。');
+});
+
 test('a pasted list gives each tag one line below its header', async () => {
   const phone = await launchBatchSetup(5);
   await enterList('桌号\r\nA1\r\n\r\nB2\r\n');

@@ -169,7 +169,7 @@ describe('a new link after an old selected draft', () => {
 
     await addRecord('网址', {网址: 'example.cn/new'});
 
-    expectText('勾选了 2 个链接或号码，手机只会打开排在最前的那个。');
+    expectText('要写入 2 个链接或号码，但手机只会打开排在最前的那个。');
   });
 
   test.each([

@@ -15,7 +15,7 @@ function describeProblem({reason, links}, entries, {onMoveFirst, onDeselect}) {
 
   if (reason === 'several') {
     return {
-      text: `勾选了 ${links.length} 个链接或号码，手机只会打开排在最前的那个。`,
+      text: `要写入 ${links.length} 个链接或号码，但手机只会打开排在最前的那个。`,
       remedies: [links.at(-1), link].map(entry => ({
         label: `只留 ${getRecordTitle(entry.draft, MAX_BUTTON_TITLE_LENGTH)}`,
         onPress: () => keepOnly(entry, links),
