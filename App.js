@@ -10,12 +10,14 @@ import ToastHost from './src/components/overlay/ToastHost';
 import ServicesProvider from './src/components/ServicesProvider';
 import {DARK_THEME, LIGHT_THEME} from './src/constants/theme';
 import {LastPressContext} from './src/hooks/useGuardedPress';
+import {LastPasswordModeContext} from './src/hooks/usePasswordFields';
 import AppNavigator from './src/screens/AppNavigator';
 
 /** `libraries` holds the modules that only a phone has; see index.js. */
 export default function App({libraries}) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
   const lastPressRef = useRef(null);
+  const lastPasswordModeRef = useRef(null);
   return (
     <GestureHandlerRootView
       style={[styles.root, {backgroundColor: theme.colors.background}]}>
@@ -23,15 +25,17 @@ export default function App({libraries}) {
       <SafeAreaProvider>
         <PaperProvider theme={theme}>
           <LastPressContext value={lastPressRef}>
-            <ServicesProvider libraries={libraries}>
-              <ErrorBoundary>
-                <DialogHost>
-                  <SheetHost>
-                    <AppNavigator />
-                  </SheetHost>
-                </DialogHost>
-              </ErrorBoundary>
-            </ServicesProvider>
+            <LastPasswordModeContext value={lastPasswordModeRef}>
+              <ServicesProvider libraries={libraries}>
+                <ErrorBoundary>
+                  <DialogHost>
+                    <SheetHost>
+                      <AppNavigator />
+                    </SheetHost>
+                  </DialogHost>
+                </ErrorBoundary>
+              </ServicesProvider>
+            </LastPasswordModeContext>
           </LastPressContext>
           <ToastHost />
         </PaperProvider>

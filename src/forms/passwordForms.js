@@ -115,7 +115,10 @@ export function createCurrentPasswordFields({
 } = {}) {
   const group = {name, label, isVisible};
   return [
-    createModeField(group, '在 NFC Tools 里设置的密码，请选“文本”。'),
+    {
+      ...createModeField(group, '在 NFC Tools 里设置的密码，请选“文本”。'),
+      isCurrentPasswordMode: true,
+    },
     ...createPasswordInputs(group),
   ];
 }
@@ -166,6 +169,11 @@ export function bindPasswordFields(crypto, fields) {
     ...field,
     ...field.createCryptoRules?.(crypto),
   }));
+}
+
+/** Returns the name of the value that holds the current password's mode, if `fields` have one. */
+export function findCurrentModeName(fields) {
+  return fields.find(field => field.isCurrentPasswordMode)?.name;
 }
 
 /** Returns the 4 bytes of the group `name` in validated `values`, in its chosen mode only. */

@@ -401,6 +401,18 @@ describe('an update', () => {
     expectText('大厅 2 的密码没有通过');
   });
 
+  test('asks again in the mode of a refused text password', async () => {
+    const phone = await openUpdate('writesOnly');
+    await tapAndPresent(phone, '继续更新', ['sticker2']);
+    await tap('文本', 'radio');
+
+    await answerPasswordPrompt('wrong');
+    await presentTags(phone, ['sticker2']);
+
+    expectText('大厅 2 的密码没有通过');
+    expect(screen.getByRole('radio', {name: '文本'})).toBeChecked();
+  });
+
   test('ends when its last tag is skipped', async () => {
     const phone = await openUpdate(null);
     setSticker(phone, 1, {url: 'https://pay.example.net/x'});

@@ -46,6 +46,38 @@ test('text that looks like hexadecimal is sent only as its digest', async () => 
   expect(passwords).toEqual(['EF73781E']);
 });
 
+describe('after a refused text password', () => {
+  const getTextMode = () => screen.getByRole('radio', {name: '文本'});
+
+  test('the prompt reopens in the text mode', async () => {
+    await openTextPrompt();
+
+    await answerPasswordPrompt('wrong');
+
+    expect(getTextMode()).toBeChecked();
+  });
+
+  test('the prompt takes the mode of the form that the password came from', async () => {
+    await openTextEntry('移除密码', TAG_ID);
+    await enterText('当前密码', 'wrong');
+
+    await tap('移除密码');
+
+    expectText('密码没有通过');
+    expect(getTextMode()).toBeChecked();
+  });
+
+  test('the first prompt of another write opens in the default mode', async () => {
+    await openTextPrompt();
+    await answerPasswordPrompt('wrong');
+    await tap('取消');
+
+    await tap('写入');
+
+    expect(getTextMode()).not.toBeChecked();
+  });
+});
+
 test('a text password is removed', async () => {
   await openTextEntry('移除密码', TAG_ID);
   await enterText('当前密码', '1234');

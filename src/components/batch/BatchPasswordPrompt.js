@@ -55,6 +55,7 @@ export default function BatchPasswordPrompt({attempt: runner}) {
       )}
       <PasswordForm
         fields={CURRENT_PASSWORD_FIELDS}
+        wasRefused={runner.state.error.code === 'authFailed'}
         onSubmit={runner.submitPassword}
         onCancel={runner.closeSheet}
       />

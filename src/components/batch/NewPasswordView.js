@@ -71,6 +71,7 @@ export default function NewPasswordView({
       <PasswordForm
         key={String(isSamePassword)}
         fields={isSamePassword ? SAME_PASSWORD_FIELDS : NEW_PASSWORD_FIELDS}
+        wasRefused={wasRefused}
         onSubmit={submitPassword}
         onCancel={onCancel}
       />

@@ -5,24 +5,23 @@ import FormFields from '../form/FormFields';
 
 /**
  * The `fields` of one password with the default name, in a sheet. `onSubmit`
- * receives its 4 bytes.
+ * receives its 4 bytes. `wasRefused` is as in usePasswordFields.
  */
 export default function PasswordForm({
   fields: passwordFields,
-  submitLabel = '继续',
-  cancelLabel = '取消',
+  wasRefused,
   onSubmit,
   onCancel,
 }) {
-  const {fields, getPassword} = usePasswordFields(passwordFields);
+  const {fields, getPassword} = usePasswordFields(passwordFields, {wasRefused});
   const {control, handleSubmit} = useFieldsForm(fields);
   return (
     <>
       <FormFields control={control} fields={fields} />
       <ButtonPair
-        secondary={{label: cancelLabel, onPress: onCancel}}
+        secondary={{label: '取消', onPress: onCancel}}
         primary={{
-          label: submitLabel,
+          label: '继续',
           onPress: handleSubmit(values => onSubmit(getPassword(values))),
         }}
       />

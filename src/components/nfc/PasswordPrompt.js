@@ -28,6 +28,7 @@ export default function PasswordPrompt({attempt}) {
       <StatusMessage {...message} />
       <PasswordForm
         fields={CURRENT_PASSWORD_FIELDS}
+        wasRefused={attempt.state.error.code === 'authFailed'}
         onSubmit={attempt.submitPassword}
         onCancel={attempt.closeSheet}
       />
