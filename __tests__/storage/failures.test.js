@@ -26,7 +26,7 @@ let storage;
 let tagId;
 let groupId;
 let draftId;
-let backupTags;
+let backupContents;
 
 async function dumpTables() {
   const connection = await storage.sqlite.openDatabaseAsync(DATABASE_NAME);
@@ -49,7 +49,7 @@ async function isRejectedAt(sqlite, skipCount, task) {
 beforeAll(async () => {
   const {savedTags, backup} = await openTestStorage();
   await addNamedTags(savedTags, createNames(510));
-  ({tags: backupTags} = await backup.parseText(await backup.exportText()));
+  backupContents = await backup.parseText(await backup.exportText());
 });
 
 beforeEach(async () => {
@@ -91,7 +91,8 @@ describe.each(
         savedTagChange: {snapshot: NEW_TAG, details: {name: '新'}},
       }),
     'batch.clear': () => storage.batch.clear(),
-    'backup.importTags': () => storage.backup.importTags(backupTags),
+    'backup.importContents': () =>
+      storage.backup.importContents(backupContents),
   }),
 )('%s', (_, write) => {
   test('changes nothing when any of its statements fails', async () => {

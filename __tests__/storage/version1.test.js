@@ -228,6 +228,6 @@ describe('a version 1 backup', () => {
     const fingerprint = computeFingerprint(createCrypto(), tag);
     const text = JSON.stringify({...BACKUP, tags: [{...tag, fingerprint}]});
     const {backup} = await openTestStorage();
-    return (await backup.parseText(text)).tags[0];
+    return (await backup.parseText(text)).entries[0];
   }
 });

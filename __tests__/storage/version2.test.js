@@ -134,6 +134,12 @@ describe('a version 2 backup', () => {
     ]);
   });
 
+  test('brings its group without tags', async () => {
+    expect(await storage.groups.list()).toContainEqual(
+      expect.objectContaining({name: '空分组', tagCount: 0}),
+    );
+  });
+
   test('is searchable by content', async () => {
     expect(await storage.savedTags.listIds({query: '橙子咖啡'})).toEqual([
       BACKUP.tags[0].id,

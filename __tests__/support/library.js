@@ -32,7 +32,7 @@ export async function openLibrary(entries, settings) {
 /** Adds `tagCount` tags in one transaction, which is faster than a save for each. */
 export async function importNamedTags({storage}, tagCount) {
   const now = new Date().toISOString();
-  const tags = createNames(tagCount).map(name =>
+  const entries = createNames(tagCount).map(name =>
     createTag({
       id: name,
       name,
@@ -44,7 +44,10 @@ export async function importNamedTags({storage}, tagCount) {
       updatedAt: now,
     }),
   );
-  await Promise.all([storage.backup.importTags(tags), advanceTime()]);
+  await Promise.all([
+    storage.backup.importContents({entries, emptyGroupNames: []}),
+    advanceTime(),
+  ]);
 }
 
 export function searchLibrary(query) {

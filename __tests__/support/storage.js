@@ -61,5 +61,5 @@ export function createNames(count) {
 
 /** Parses and imports the backup `text` and resolves to the number added. */
 export async function importText({backup}, text) {
-  return backup.importTags((await backup.parseText(text)).tags);
+  return backup.importContents(await backup.parseText(text));
 }

@@ -13,6 +13,11 @@ const READ_FAILURES = {
   fileTooLarge: () => '文件超过 50 MB，无法导入。',
 };
 
+function describeImport(addedCount, {newGroupCount}) {
+  const groupText = newGroupCount > 0 ? `和 ${newGroupCount} 个空分组` : '';
+  return `已导入 ${addedCount} 个标签${groupText}`;
+}
+
 /**
  * Exports and imports saved tags. The result holds at most one of `progress`
  * (`{label, fraction}`), `preview` of a picked file, and a closing `notice`.
@@ -70,13 +75,16 @@ export default function useBackup(onImported) {
 
   async function importTags() {
     try {
-      const addedCount = await storage.backup.importTags(
-        state.preview.tags,
+      const addedCount = await storage.backup.importContents(
+        state.preview,
         trackProgress('正在导入'),
       );
       await onImported();
       setState({
-        notice: {tone: 'success', text: `已导入 ${addedCount} 个标签`},
+        notice: {
+          tone: 'success',
+          text: describeImport(addedCount, state.preview),
+        },
       });
     } catch {
       showFailure(

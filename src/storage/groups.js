@@ -21,16 +21,19 @@ function getNameColumns(name) {
   };
 }
 
-function selectGroupByName(connection, name) {
+/** Resolves to the TagGroup called `name`, whatever its case and width, or null. */
+export function selectGroupByName(connection, name) {
   return connection.getFirstAsync(`${SELECT_GROUPS} WHERE folded_name = ?`, [
     foldText(name),
   ]);
 }
 
-/**
- * Resolves to the TagGroup called `name`, whatever its case and width, and
- * creates it if there is none. It takes the connection of a running write.
- */
+/** Resolves to every TagGroup, in the natural order of names. */
+export function selectGroups(connection) {
+  return connection.getAllAsync(`${SELECT_GROUPS} ORDER BY sort_key, name`);
+}
+
+/** As `selectGroupByName`, but creates a missing group. It takes the connection of a running write. */
 export async function findOrCreateGroup(connection, name) {
   const group = await selectGroupByName(connection, name);
   if (group) {
@@ -56,11 +59,7 @@ async function renameGroup(connection, id, name) {
 
 export function createGroupRepository(database) {
   return {
-    /** Resolves to every TagGroup, in the natural order of names. */
-    list: () =>
-      database.read(connection =>
-        connection.getAllAsync(`${SELECT_GROUPS} ORDER BY sort_key, name`),
-      ),
+    list: () => database.read(selectGroups),
 
     findOrCreate: name =>
       database.write(connection => findOrCreateGroup(connection, name)),

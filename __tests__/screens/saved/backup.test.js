@@ -192,3 +192,15 @@ describe('import', () => {
     },
   );
 });
+
+test('a backup whose only news is an empty group can be imported', async () => {
+  jest.useRealTimers();
+  const {groups, backup} = await openTestStorage();
+  await groups.findOrCreate('露台');
+  await pickFile({text: await backup.exportText()});
+  expectText('1 个空分组会一起加入');
+
+  await tap('导入');
+
+  expectText('已导入 0 个标签和 1 个空分组');
+});

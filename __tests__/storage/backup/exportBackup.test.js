@@ -87,6 +87,16 @@ test('import restores groups, notes and inspections', async () => {
   });
 });
 
+test('import restores a group without tags', async () => {
+  await source.groups.findOrCreate('二楼 "备用"');
+
+  await importText(target, await source.backup.exportText());
+
+  expect(await target.groups.list()).toMatchObject([
+    {name: '二楼 "备用"', tagCount: 0},
+  ]);
+});
+
 test('import adds to the local group of the same name', async () => {
   const {id: groupId} = await source.groups.findOrCreate('Lobby');
   await source.savedTags.add(createTag(), {groupId});
@@ -117,8 +127,8 @@ test('export, parse and import each report progress up to 1', async () => {
   const onProgress = jest.fn();
 
   const text = await source.backup.exportText({onProgress});
-  const {tags} = await target.backup.parseText(text, {onProgress});
-  await target.backup.importTags(tags, {onProgress});
+  const preview = await target.backup.parseText(text, {onProgress});
+  await target.backup.importContents(preview, {onProgress});
 
   expect(onProgress.mock.calls.flat()).toEqual([0.5, 1, 0.5, 1, 0.5, 1]);
 });

@@ -37,11 +37,11 @@ test('adds nothing on a second import', async () => {
 });
 
 test('adds nothing when one preview is imported twice at once', async () => {
-  const {tags} = await target.backup.parseText(text);
+  const preview = await target.backup.parseText(text);
 
   const addedCounts = await Promise.all([
-    target.backup.importTags(tags),
-    target.backup.importTags(tags),
+    target.backup.importContents(preview),
+    target.backup.importContents(preview),
   ]);
 
   expect(addedCounts).toEqual([2, 0]);
@@ -55,6 +55,18 @@ test('the preview counts new tags and duplicates', async () => {
     newCount: 1,
     duplicateCount: 1,
   });
+});
+
+test('the preview counts the empty groups that are new', async () => {
+  await source.groups.findOrCreate('VIP');
+  await source.groups.findOrCreate('露台');
+  await target.groups.findOrCreate('vip');
+
+  const preview = await target.backup.parseText(
+    await source.backup.exportText(),
+  );
+
+  expect(preview.newGroupCount).toBe(1);
 });
 
 test('the preview stores nothing', async () => {

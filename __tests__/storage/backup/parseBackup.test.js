@@ -42,7 +42,7 @@ test.each([
   ['a BOM', `\ufeff${TEXT}`],
   ['CRLF', TEXT.replaceAll('\n', '\r\n')],
 ])('reads a file re-saved with %s the same', async (_, text) => {
-  expect((await backup.parseText(text)).tags).toMatchObject(FILE.tags);
+  expect((await backup.parseText(text)).entries).toMatchObject(FILE.tags);
 });
 
 test.each([
@@ -52,6 +52,7 @@ test.each([
   ['JSON of another app', '{"version":9,"tags":[]}', 'foreignFile'],
   ['a truncated backup', TEXT.slice(0, -40), 'damagedFile'],
   ['a backup without a tag list', replaceValue('tags', {}), 'damagedFile'],
+  ['a blank group name', replaceValue('emptyGroupNames', [' ']), 'damagedFile'],
   ['version 0', replaceValue('version', 0), 'damagedFile'],
   ['version 3', '{"format":"chengqian-backup","version":3}', 'newerVersion'],
 ])('rejects %s', async (_, text, code) => {
@@ -132,7 +133,7 @@ test('any changed file is rejected by code or imports consistent records', async
       expect(ERROR_CODES).toContain(result.code);
       return;
     }
-    await backup.importTags(result.tags);
+    await backup.importContents(result);
     const importedTags = await savedTags.list({});
     await savedTags.remove(importedTags.map(({id}) => id));
     for (const {records} of importedTags) {

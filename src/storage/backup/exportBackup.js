@@ -1,6 +1,7 @@
 import {Buffer} from 'buffer';
 import {createError} from '../../utils/errors';
 import {processInChunks} from '../../utils/chunks';
+import {selectGroups} from '../groups';
 import {loadSavedTags, selectTagCount, selectTagRows} from '../savedTagQueries';
 import {
   BACKUP_FORMAT,
@@ -25,8 +26,11 @@ export async function exportBackup(connection, onProgress) {
   }
 
   const exportedAt = new Date().toISOString();
+  const emptyGroupNames = (await selectGroups(connection))
+    .filter(({tagCount}) => tagCount === 0)
+    .map(({name}) => name);
   appendText(
-    `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${exportedAt}","tags":[`,
+    `{"format":"${BACKUP_FORMAT}","version":${BACKUP_VERSION},"exportedAt":"${exportedAt}","emptyGroupNames":${JSON.stringify(emptyGroupNames)},"tags":[`,
   );
   let lastSequence = 0;
   const tagCount = await selectTagCount(connection);

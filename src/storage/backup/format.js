@@ -76,21 +76,32 @@ const VERSION_2_FIELDS = {
   lastIntactAt: v.nullable(dateSchema),
 };
 
-/** The schema of one tag, by the file's version. */
-export const TAG_SCHEMAS = {
+/** The schema of one entry, by the file's version. */
+export const ENTRY_SCHEMAS = {
   1: v.strictObject(VERSION_1_FIELDS),
   2: v.pipe(
     v.strictObject(VERSION_2_FIELDS),
-    v.check(tag => Boolean(tag.inspectedAt) === Boolean(tag.inspectionResult)),
+    v.check(
+      entry => Boolean(entry.inspectedAt) === Boolean(entry.inspectionResult),
+    ),
   ),
 };
 
-export const fileSchema = v.strictObject({
+const FILE_FIELDS = {
   format: v.literal(BACKUP_FORMAT),
-  version: v.picklist([1, BACKUP_VERSION]),
   exportedAt: dateSchema,
   tags: v.array(v.unknown()),
-});
+};
+
+export const fileSchema = v.variant('version', [
+  v.strictObject({...FILE_FIELDS, version: v.literal(1)}),
+  v.strictObject({
+    ...FILE_FIELDS,
+    version: v.literal(2),
+    // Every other group is the `groupName` of an entry.
+    emptyGroupNames: v.array(nameSchema),
+  }),
+]);
 
 function pickFields(object, fieldSchemas) {
   return Object.fromEntries(

@@ -1,8 +1,24 @@
 import {exportBackup} from './exportBackup';
-import {mergeBackup, selectNewTags} from './mergeBackup';
+import {countNewGroups, mergeBackup, selectNewEntries} from './mergeBackup';
 import {parseBackup} from './parseBackup';
 
 export {MAX_BACKUP_BYTES} from './format';
+
+/**
+ * @typedef {import('./parseBackup').BackupContents & {newCount: number, duplicateCount: number, newGroupCount: number}} BackupPreview
+ *   The first two count entries, and `newGroupCount` counts empty groups.
+ */
+
+async function createPreview(connection, contents) {
+  const {entries, emptyGroupNames} = contents;
+  const {length: newCount} = await selectNewEntries(connection, entries);
+  return {
+    ...contents,
+    newCount,
+    duplicateCount: entries.length - newCount,
+    newGroupCount: await countNewGroups(connection, emptyGroupNames),
+  };
+}
 
 /** Each `onProgress` receives the finished fraction, from 0 to 1. */
 export function createBackupRepository(database, crypto) {
@@ -11,22 +27,19 @@ export function createBackupRepository(database, crypto) {
     exportText: ({onProgress} = {}) =>
       database.read(connection => exportBackup(connection, onProgress)),
 
-    /** Validates `text` and counts what an import would add. Stores nothing. */
+    /**
+     * Validates `text` and counts what an import would add. Stores nothing.
+     *
+     * @returns {Promise<BackupPreview>}
+     */
     async parseText(text, {onProgress} = {}) {
-      const {exportedAt, tags} = await parseBackup(crypto, text, onProgress);
-      const {length: newCount} = await database.read(connection =>
-        selectNewTags(connection, tags),
-      );
-      return {
-        exportedAt,
-        tags,
-        newCount,
-        duplicateCount: tags.length - newCount,
-      };
+      const contents = await parseBackup(crypto, text, onProgress);
+      return database.read(connection => createPreview(connection, contents));
     },
-
-    /** Merges the `tags` of `parseText` and resolves to the number added. */
-    importTags: (tags, {onProgress} = {}) =>
-      database.write(connection => mergeBackup(connection, tags, onProgress)),
+    /** Merges the result of `parseText` and resolves to the number of added entries. */
+    importContents: (contents, {onProgress} = {}) =>
+      database.write(connection =>
+        mergeBackup(connection, contents, onProgress),
+      ),
   };
 }

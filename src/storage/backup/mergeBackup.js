@@ -1,76 +1,96 @@
 import uuid from 'react-native-uuid';
 import {processInChunks} from '../../utils/chunks';
-import {findOrCreateGroup} from '../groups';
+import {findOrCreateGroup, selectGroupByName} from '../groups';
 import {insertSavedTags} from '../savedTagWrites';
 
 // From the closest match to the loosest, so that of two copies with equal
 // content the one that is missing locally gets imported.
 const MATCH_KEY_GETTERS = [
-  tag => tag.fingerprint + tag.id,
-  tag => tag.fingerprint + tag.name,
-  tag => tag.fingerprint,
+  entry => entry.fingerprint + entry.id,
+  entry => entry.fingerprint + entry.name,
+  entry => entry.fingerprint,
 ];
 
-/** Pairs tags one to one by `getKey` and returns the rest of both sides. */
-function removeMatches({fileTags, localTags}, getKey) {
-  if (localTags.length === 0) {
-    return {fileTags, localTags};
+/** Pairs entries one to one by `getKey` and returns the rest of both sides. */
+function removeMatches({fileEntries, localEntries}, getKey) {
+  if (localEntries.length === 0) {
+    return {fileEntries, localEntries};
   }
-  const localTagsByKey = new Map(localTags.map(tag => [getKey(tag), []]));
-  localTags.forEach(tag => localTagsByKey.get(getKey(tag)).push(tag));
-  const unmatchedFileTags = [];
-  for (const tag of fileTags) {
-    const match = localTagsByKey.get(getKey(tag))?.pop();
+  const localEntriesByKey = new Map(
+    localEntries.map(entry => [getKey(entry), []]),
+  );
+  localEntries.forEach(entry =>
+    localEntriesByKey.get(getKey(entry)).push(entry),
+  );
+  const unmatchedFileEntries = [];
+  for (const entry of fileEntries) {
+    const match = localEntriesByKey.get(getKey(entry))?.pop();
     if (!match) {
-      unmatchedFileTags.push(tag);
+      unmatchedFileEntries.push(entry);
     }
   }
   return {
-    fileTags: unmatchedFileTags,
-    localTags: [...localTagsByKey.values()].flat(),
+    fileEntries: unmatchedFileEntries,
+    localEntries: [...localEntriesByKey.values()].flat(),
   };
 }
 
-/** Resolves to the `fileTags` that are not saved yet, each with an unused id. */
-export async function selectNewTags(connection, fileTags) {
-  const localTags = await connection.getAllAsync(
+/** Resolves to the `fileEntries` that are not saved yet, each with an unused id. */
+export async function selectNewEntries(connection, fileEntries) {
+  const localEntries = await connection.getAllAsync(
     'SELECT id, name, fingerprint FROM saved_tags',
   );
-  const localIds = new Set(localTags.map(tag => tag.id));
+  const localIds = new Set(localEntries.map(entry => entry.id));
   const unmatched = MATCH_KEY_GETTERS.reduce(removeMatches, {
-    fileTags,
-    localTags,
+    fileEntries,
+    localEntries,
   });
-  return unmatched.fileTags.map(tag =>
-    localIds.has(tag.id) ? {...tag, id: uuid.v4()} : tag,
+  return unmatched.fileEntries.map(entry =>
+    localIds.has(entry.id) ? {...entry, id: uuid.v4()} : entry,
   );
 }
 
-/** Resolves to `tags` with the `groupId` of their `groupName`. */
-async function assignGroups(connection, tags) {
+/** Resolves to `entries` with the `groupId` of their `groupName`. */
+async function assignGroups(connection, entries) {
   const groupIdsByName = new Map([[null, null]]);
-  for (const {groupName} of tags) {
+  for (const {groupName} of entries) {
     if (!groupIdsByName.has(groupName)) {
       const {id} = await findOrCreateGroup(connection, groupName);
       groupIdsByName.set(groupName, id);
     }
   }
-  return tags.map(tag => ({
-    ...tag,
-    groupId: groupIdsByName.get(tag.groupName),
+  return entries.map(entry => ({
+    ...entry,
+    groupId: groupIdsByName.get(entry.groupName),
   }));
 }
 
-/** Inserts the `fileTags` that are not saved yet and resolves to their count. */
-export async function mergeBackup(connection, fileTags, onProgress) {
-  const newTags = await assignGroups(
+/** Resolves to the number of `groupNames` that no local group has. */
+export async function countNewGroups(connection, groupNames) {
+  const groups = await Promise.all(
+    groupNames.map(name => selectGroupByName(connection, name)),
+  );
+  return groups.filter(group => !group).length;
+}
+
+/**
+ * Adds the entries and groups that are not saved yet.
+ *
+ * @param {import('./parseBackup').BackupContents} contents
+ * @returns {Promise<number>} The number of added entries.
+ */
+export async function mergeBackup(connection, contents, onProgress) {
+  for (const name of contents.emptyGroupNames) {
+    await findOrCreateGroup(connection, name);
+  }
+  const newEntries = await assignGroups(
     connection,
-    await selectNewTags(connection, fileTags),
+    await selectNewEntries(connection, contents.entries),
   );
   await processInChunks(
-    {itemCount: newTags.length, onProgress},
+    {itemCount: newEntries.length, onProgress},
     (startIndex, endIndex) =>
-      insertSavedTags(connection, newTags.slice(startIndex, endIndex)),
+      insertSavedTags(connection, newEntries.slice(startIndex, endIndex)),
   );
-  return newTags.length;
+  return newEntries.length;
 }

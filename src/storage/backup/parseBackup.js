@@ -4,7 +4,21 @@ import {createError} from '../../utils/errors';
 import {processInChunks} from '../../utils/chunks';
 import {computeFingerprint} from '../fingerprint';
 import {upgradeVersion1Name} from '../version1Names';
-import {BACKUP_FORMAT, BACKUP_VERSION, TAG_SCHEMAS, fileSchema} from './format';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  ENTRY_SCHEMAS,
+  fileSchema,
+} from './format';
+
+/**
+ * A validated backup file, in the form of BACKUP_VERSION.
+ *
+ * @typedef {object} BackupContents
+ * @property {string} exportedAt
+ * @property {object[]} entries Each has the fields of a SavedTag but `groupId`.
+ * @property {string[]} emptyGroupNames
+ */
 
 // Twice the 64 KB that the largest tags hold.
 const MAX_MESSAGE_BYTES = 128 * 1024;
@@ -63,11 +77,11 @@ function assertMessageSize(records) {
   }
 }
 
-function upgradeVersion1Tag(tag) {
-  const records = tag.records.map(restoreRecord);
+function upgradeVersion1Entry(entry) {
+  const records = entry.records.map(restoreRecord);
   return {
-    ...tag,
-    ...upgradeVersion1Name(tag.name, tag.records, records),
+    ...entry,
+    ...upgradeVersion1Name(entry.name, entry.records, records),
     groupName: null,
     note: '',
     chipName: null,
@@ -78,30 +92,33 @@ function upgradeVersion1Tag(tag) {
   };
 }
 
-function parseTag(crypto, version, entry) {
-  const tag = parseWithSchema(TAG_SCHEMAS[version], entry);
-  assertMessageSize(tag.records);
-  if (computeFingerprint(crypto, tag) !== tag.fingerprint) {
+function parseEntry(crypto, version, input) {
+  const entry = parseWithSchema(ENTRY_SCHEMAS[version], input);
+  assertMessageSize(entry.records);
+  if (computeFingerprint(crypto, entry) !== entry.fingerprint) {
     throw new Error('fingerprint does not match uid and records');
   }
-  return version === 1 ? upgradeVersion1Tag(tag) : tag;
+  return version === 1 ? upgradeVersion1Entry(entry) : entry;
 }
 
 /**
- * Resolves to `{exportedAt, tags}`. Rejects with `foreignFile`, `newerVersion`
- * or `damagedFile`, which has a `tagIndex` when one entry is the cause.
+ * Rejects with `foreignFile`, `newerVersion` or `damagedFile`, which has a
+ * `tagIndex` when one entry is the cause.
+ *
+ * @returns {Promise<BackupContents>}
  */
 export async function parseBackup(crypto, text, onProgress) {
-  const {version, exportedAt, tags: entries} = parseFile(text);
-  const tagsById = new Map();
+  const file = parseFile(text);
+  const {version, exportedAt, emptyGroupNames = []} = file;
+  const entriesById = new Map();
 
   function addEntry(tagIndex) {
     try {
-      const tag = parseTag(crypto, version, entries[tagIndex]);
-      if (tagsById.has(tag.id)) {
-        throw new Error(`id=${tag.id} is repeated`);
+      const entry = parseEntry(crypto, version, file.tags[tagIndex]);
+      if (entriesById.has(entry.id)) {
+        throw new Error(`id=${entry.id} is repeated`);
       }
-      tagsById.set(tag.id, tag);
+      entriesById.set(entry.id, entry);
     } catch (error) {
       const message = `tagIndex=${tagIndex}: ${error.message}`;
       throw createError('damagedFile', message, {tagIndex});
@@ -109,12 +126,12 @@ export async function parseBackup(crypto, text, onProgress) {
   }
 
   await processInChunks(
-    {itemCount: entries.length, onProgress},
+    {itemCount: file.tags.length, onProgress},
     (startIndex, endIndex) => {
       for (let tagIndex = startIndex; tagIndex < endIndex; tagIndex++) {
         addEntry(tagIndex);
       }
     },
   );
-  return {exportedAt, tags: [...tagsById.values()]};
+  return {exportedAt, emptyGroupNames, entries: [...entriesById.values()]};
 }

@@ -7,18 +7,20 @@ import StatusMessage from '../base/StatusMessage';
 
 const NAME_PREVIEW_COUNT = 3;
 
+/** @param {{preview: import('../../storage/backup').BackupPreview}} props */
 export default function ImportPreview({preview, onImport, onCancel}) {
-  const {exportedAt, tags, newCount, duplicateCount} = preview;
-  const names = tags.slice(0, NAME_PREVIEW_COUNT).map(({name}) => name);
+  const {exportedAt, entries, newCount, duplicateCount, newGroupCount} =
+    preview;
+  const names = entries.slice(0, NAME_PREVIEW_COUNT).map(({name}) => name);
   return (
     <>
       <StatusMessage
         icon="file-import-outline"
-        title={`备份里有 ${tags.length} 个标签`}
+        title={`备份里有 ${entries.length} 个标签`}
         description={`导出于 ${formatDateTime(exportedAt)}`}
       />
       <AppText variant="caption" align="center" numberOfLines={2}>
-        {names.join('、') + (tags.length > names.length ? ' 等' : '')}
+        {names.join('、') + (entries.length > names.length ? ' 等' : '')}
       </AppText>
       <IconLine
         icon="plus-circle-outline"
@@ -30,7 +32,14 @@ export default function ImportPreview({preview, onImport, onCancel}) {
         color="onSurfaceVariant"
         text={`${duplicateCount} 个本机已有，会跳过`}
       />
-      {newCount > 0 ? (
+      {newGroupCount > 0 && (
+        <IconLine
+          icon="folder-plus-outline"
+          color="success"
+          text={`${newGroupCount} 个空分组会一起加入`}
+        />
+      )}
+      {newCount + newGroupCount > 0 ? (
         <ButtonPair
           secondary={{label: '取消', onPress: onCancel}}
           primary={{label: '导入', onPress: onImport}}
