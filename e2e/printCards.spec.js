@@ -1,6 +1,6 @@
 const {expect, test} = require('@playwright/test');
 const {createCards, createCardsHtml} = require('../src/export/cards');
-const {MAX_QR_BYTES, createRecord, getQrText} = require('../src/ndef');
+const {MAX_QR_BYTE_COUNT, createRecord, getQrText} = require('../src/ndef');
 const {decodeQrCode} = require('./support/qrCode');
 
 // A4 in CSS pixels, drawn at about the 300 dpi of an office printer.
@@ -36,7 +36,7 @@ const SAVED_TAGS = [
     records: [createRecord('contact', {name: '林小橙', phone: '13800138000'})],
   },
   ...Array(4).fill({name: '橙'.repeat(40), records: [createText(1125)]}),
-  {name: '最长', records: [createText(MAX_QR_BYTES)]},
+  {name: '最长', records: [createText(MAX_QR_BYTE_COUNT)]},
 ];
 
 test.use({viewport: A4_VIEWPORT, deviceScaleFactor: 3});

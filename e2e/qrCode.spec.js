@@ -1,7 +1,7 @@
 const {expect, test} = require('./support/fixtures');
 const {readQrCode} = require('./support/qrCode');
 
-const MAX_QR_BYTES = 1465;
+const MAX_QR_BYTE_COUNT = 1465;
 
 test('the densest QR code decodes on the smallest screen', async ({phone}) => {
   await phone.launch({screenSize: '320×568'});
@@ -11,5 +11,5 @@ test('the densest QR code decodes on the smallest screen', async ({phone}) => {
 
   await expect
     .poll(async () => Buffer.byteLength((await readQrCode(phone)) ?? ''))
-    .toBe(MAX_QR_BYTES);
+    .toBe(MAX_QR_BYTE_COUNT);
 });

@@ -9,7 +9,7 @@ beforeEach(() => jest.useFakeTimers({now: new Date('2027-01-10T12:00:00Z')}));
 afterEach(() => jest.useRealTimers());
 
 async function getStatusAfterRestart({restartApp}) {
-  return (await restartApp()).getSnapshot().status;
+  return (await restartApp()).getState().status;
 }
 
 async function purchaseWithOffset(platform, productId, offsetDays) {
@@ -31,7 +31,7 @@ describe.each(PLATFORMS)('on %s', platform => {
         offsetDays,
       );
 
-      expect(membership.getSnapshot().status).toBe('active');
+      expect(membership.getState().status).toBe('active');
     });
 
     test.each([

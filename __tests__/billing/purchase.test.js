@@ -26,7 +26,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       const {membership} = await createTestMembership({platform});
 
       expect(await membership.purchase('weekly')).toBe('active');
-      expect(membership.getSnapshot()).toMatchObject({
+      expect(membership.getState()).toMatchObject({
         status: 'active',
         productId: 'weekly',
       });
@@ -125,7 +125,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       await jest.advanceTimersByTimeAsync(SLOW_DELAY_MS);
 
       expect(await request).toBe('active');
-      expect(membership.getSnapshot().productId).toBe('yearly');
+      expect(membership.getState().productId).toBe('yearly');
     });
   });
 
@@ -153,7 +153,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       device.updateSettings({storePurchase: 'none'});
       skipTime(DAY_MS + 1);
 
-      expect((await restartApp()).getSnapshot().status).toBe('never');
+      expect((await restartApp()).getState().status).toBe('never');
     });
   });
 });
@@ -163,7 +163,7 @@ test('on iOS, an ended subscription does not clear a pending purchase', async ()
 
   device.updateSettings({storePurchase: 'expired'});
 
-  expect((await restartApp()).getSnapshot().status).toBe('pending');
+  expect((await restartApp()).getState().status).toBe('pending');
 });
 
 test('on Android, a purchase is pending for as long as Play reports it', async () => {
@@ -171,7 +171,7 @@ test('on Android, a purchase is pending for as long as Play reports it', async (
 
   skipTime(3 * DAY_MS);
 
-  expect((await restartApp()).getSnapshot().status).toBe('pending');
+  expect((await restartApp()).getState().status).toBe('pending');
 });
 
 test('on iOS, a purchase that returns an expired transaction is incomplete', async () => {

@@ -23,7 +23,7 @@ test.each([
     const {membership} = await createTestMembership({platform, storePurchase});
 
     expect(await membership.restore()).toBe(outcome);
-    expect(membership.getSnapshot().status).toBe(status);
+    expect(membership.getState().status).toBe(status);
   },
 );
 
@@ -36,7 +36,7 @@ describe.each(PLATFORMS)('on %s, a restore', platform => {
 
     await membership.restore();
 
-    expect(membership.getSnapshot().productId).toBe('yearly');
+    expect(membership.getState().productId).toBe('yearly');
   });
 
   test('that finds nothing ends the cached membership', async () => {

@@ -38,7 +38,7 @@ describe.each([
 
     skipTime(WEEK_MS + overdueMs);
 
-    expect((await restartApp()).getSnapshot()).toMatchObject({
+    expect((await restartApp()).getState()).toMatchObject({
       status,
       isMember,
     });
@@ -49,7 +49,7 @@ describe.each(PLATFORMS)('on %s', platform => {
   test('a fresh install has never been a member', async () => {
     const {membership} = await createTestMembership({platform});
 
-    expect(membership.getSnapshot()).toMatchObject({
+    expect(membership.getState()).toMatchObject({
       status: 'never',
       productId: null,
       expiresAt: null,
@@ -62,7 +62,7 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     await membership.refresh();
 
-    expect(membership.getSnapshot().status).toBe('active');
+    expect(membership.getState().status).toBe('active');
   });
 
   test.each(['expired', 'refunded'])(
@@ -70,7 +70,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     async storePurchase => {
       const {membership} = await createMember(platform, {storePurchase});
 
-      expect(membership.getSnapshot()).toMatchObject({
+      expect(membership.getState()).toMatchObject({
         status: 'expired',
         productId: 'weekly',
         expiresAt: new Date().toISOString(),
@@ -102,7 +102,7 @@ describe("on iOS, offline, StoreKit's copy", () => {
 
     skipTime(WEEK_MS + DAY_MS);
 
-    expect((await context.restartApp()).getSnapshot().status).toBe('grace');
+    expect((await context.restartApp()).getState().status).toBe('grace');
   });
 });
 
@@ -117,7 +117,7 @@ test('isMember follows the clock without a refresh', async () => {
 test('a refresh without a response still notifies listeners of the grace period', async () => {
   const {membership} = await createMember('ios', {billingMode: 'unreachable'});
   const statuses = [];
-  membership.subscribe(() => statuses.push(membership.getSnapshot().status));
+  membership.subscribe(() => statuses.push(membership.getState().status));
   skipTime(WEEK_MS + DAY_MS);
 
   await membership.refresh();
@@ -132,13 +132,13 @@ test('an unreadable cache falls back to the store', async () => {
   expect((await restartApp()).isMember()).toBe(true);
 });
 
-test('the snapshot keeps its identity when a refresh changes nothing', async () => {
+test('the state keeps its identity when a refresh changes nothing', async () => {
   const {membership} = await createMember('ios');
-  const snapshot = membership.getSnapshot();
+  const state = membership.getState();
 
   await membership.refresh();
 
-  expect(membership.getSnapshot()).toBe(snapshot);
+  expect(membership.getState()).toBe(state);
 });
 
 test('an unsubscribed listener is not called', async () => {

@@ -25,13 +25,14 @@ function getRequiredBytes(formKind, values) {
 
 test.each(WRITE_LIMITS)(
   'a tag of %i bytes is offered exactly the uses whose short record fits',
-  availableBytes => {
+  availableByteCount => {
     const expectedKinds = Object.keys(SHORT_VALUES).filter(
       formKind =>
-        getRequiredBytes(formKind, SHORT_VALUES[formKind]) <= availableBytes,
+        getRequiredBytes(formKind, SHORT_VALUES[formKind]) <=
+        availableByteCount,
     );
 
-    const uses = listFittingUses(availableBytes);
+    const uses = listFittingUses(availableByteCount);
 
     expect(uses.map(use => use.formKind)).toEqual(expectedKinds);
   },
@@ -39,10 +40,12 @@ test.each(WRITE_LIMITS)(
 
 test.each(WRITE_LIMITS)(
   'a tag of %i bytes is said to hold a contact only if a full one fits',
-  availableBytes => {
+  availableByteCount => {
     const isFitting =
-      getRequiredBytes('contact', FULL_CONTACT) <= availableBytes;
+      getRequiredBytes('contact', FULL_CONTACT) <= availableByteCount;
 
-    expect(describeCapacity(availableBytes).includes('名片')).toBe(isFitting);
+    expect(describeCapacity(availableByteCount).includes('名片')).toBe(
+      isFitting,
+    );
   },
 );

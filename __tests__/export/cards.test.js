@@ -1,5 +1,5 @@
 import {createCards, createCardsHtml} from '../../src/export/cards';
-import {MAX_QR_BYTES, createRecord} from '../../src/ndef';
+import {MAX_QR_BYTE_COUNT, createRecord} from '../../src/ndef';
 import {createTextRecord} from '../support/storage';
 
 const LINK_RECORD = createRecord('url', {url: 'https://example.cn'});
@@ -29,7 +29,7 @@ test.each([
   ['no record', []],
   // eslint-disable-next-line no-script-url
   ['a blocked link', [createRecord('url', {url: 'javascript:alert(1)'})]],
-  ['too many bytes', [createTextRecord('a'.repeat(MAX_QR_BYTES + 1))]],
+  ['too many bytes', [createTextRecord('a'.repeat(MAX_QR_BYTE_COUNT + 1))]],
 ])('a tag with %s gets no card', (_, records) => {
   expect(createCards([{name: '桌', records}])).toEqual([]);
 });

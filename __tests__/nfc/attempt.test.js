@@ -24,7 +24,7 @@ import {
 const OTHER_UID = '04FFFFFFFFFFFF';
 const OLD_MESSAGE = createMessage(40);
 const createState = messageBytes =>
-  createTagState({uid: UID, messageBytes, availableBytes: 144});
+  createTagState({uid: UID, messageBytes, availableByteCount: 144});
 
 const start = (job, request) => ({type: 'start', job, request});
 const settle = outcome => ({

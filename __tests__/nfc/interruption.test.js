@@ -81,7 +81,7 @@ function getActivePassword(simulatedTag) {
   return storedHex === formatHex(NEW_PASSWORD) ? NEW_PASSWORD : OLD_PASSWORD;
 }
 
-function getSnapshot(simulatedTag) {
+function getState(simulatedTag) {
   const hex = formatHex(simulatedTag.memory ?? simulatedTag.getMessageBytes());
   return `${hex} isReadOnly=${simulatedTag.isReadOnly()}`;
 }
@@ -108,11 +108,11 @@ describe.each(PLATFORMS)('on %s', platform => {
             rejection => rejection,
           );
           const messageBytes = phone.simulatedTag.getMessageBytes();
-          const snapshot = getSnapshot(phone.simulatedTag);
+          const snapshot = getState(phone.simulatedTag);
           if (error) {
             await runOperation(phone);
           }
-          const finalSnapshot = getSnapshot(phone.simulatedTag);
+          const finalSnapshot = getState(phone.simulatedTag);
           outcomes.push({error, messageBytes, snapshot, finalSnapshot});
         }
       }
@@ -144,7 +144,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
 
     test('removal that changed the tag reports isTagChanged', () => {
-      const initialSnapshot = getSnapshot(createTag());
+      const initialSnapshot = getState(createTag());
       const unreportedChanges = removals.filter(
         ({error, snapshot}) =>
           snapshot !== initialSnapshot && !error.isTagChanged,
@@ -154,13 +154,13 @@ describe.each(PLATFORMS)('on %s', platform => {
 
     test('a retry after removal at any command completes it', () => {
       for (const {finalSnapshot} of removals) {
-        expect(finalSnapshot).toBe(getSnapshot(expectedTag));
+        expect(finalSnapshot).toBe(getState(expectedTag));
       }
     });
 
     test('a signal drop at any command never gives a false success', async () => {
       for (const {finalSnapshot} of await sweepFaults('dropSignalAtCommand')) {
-        expect(finalSnapshot).toBe(getSnapshot(expectedTag));
+        expect(finalSnapshot).toBe(getState(expectedTag));
       }
     });
   });

@@ -24,7 +24,7 @@ describe.each(PLATFORMS)('reading on %s', platform => {
       uid: '04A23B1A6C5E80',
       tagType: 'ntag215',
       capacityBytes: 504,
-      availableBytes: 496,
+      availableByteCount: 496,
       usedBytes: 111,
       writable: true,
       locked: false,

@@ -14,9 +14,9 @@ const MESSAGE = createMessage(30);
 
 test('NTAG_CAPACITIES lists user memory and the factory write limit', () => {
   expect(NTAG_CAPACITIES).toEqual([
-    {tagType: 'ntag213', capacityBytes: 144, availableBytes: 144},
-    {tagType: 'ntag215', capacityBytes: 504, availableBytes: 496},
-    {tagType: 'ntag216', capacityBytes: 888, availableBytes: 872},
+    {tagType: 'ntag213', capacityBytes: 144, availableByteCount: 144},
+    {tagType: 'ntag215', capacityBytes: 504, availableByteCount: 496},
+    {tagType: 'ntag216', capacityBytes: 888, availableByteCount: 872},
   ]);
 });
 
@@ -68,18 +68,18 @@ describe.each(PLATFORMS)('writing on %s', platform => {
     ['ultralight', 45, 48],
     ['clone', 136, 139],
     ['iso15693', 307, 312],
-  ])('at the limit of %s', (tagId, byteCount, availableBytes) => {
+  ])('at the limit of %s', (tagId, byteCount, availableByteCount) => {
     test('accepts a message that fills it exactly', async () => {
       const {result} = startWrite(tagId, createMessage(byteCount));
-      expect((await result).usedBytes).toBe(availableBytes);
+      expect((await result).usedBytes).toBe(availableByteCount);
     });
 
     test('refuses one byte more before any change', async () => {
       const {result} = startWrite(tagId, createMessage(byteCount + 1));
       await expect(result).rejects.toMatchObject({
         code: 'capacity',
-        requiredBytes: availableBytes + 1,
-        availableBytes,
+        requiredByteCount: availableByteCount + 1,
+        availableByteCount,
         isTagChanged: false,
       });
     });

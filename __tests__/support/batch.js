@@ -117,8 +117,8 @@ export async function createBatchPhone(platform = 'android', sqlite) {
       phone.batches = createBatchService({storage, membership});
       await phone.batches.load();
     },
-    getBatch: () => phone.batches.getSnapshot().batch,
-    getNoticeText: () => describeNotice(phone.batches.getSnapshot())?.text,
+    getBatch: () => phone.batches.getState().batch,
+    getNoticeText: () => describeNotice(phone.batches.getState())?.text,
     /**
      * Runs the batch while `tagIds` are presented in turn. Resolves to the error
      * code of each contact, 'ok' for none, and to the `outcome` of the series.

@@ -1,5 +1,5 @@
 import {PASTED_RESTAURANT_TABLE, RESTAURANT_ROWS} from '../../dev/sampleTables';
-import {MAX_FILE_BYTES, parsePastedTable} from '../../src/table';
+import {MAX_FILE_BYTE_COUNT, parsePastedTable} from '../../src/table';
 import {createNumberedRows, getTexts, joinRows} from './support';
 
 function parseTexts(text) {
@@ -147,7 +147,9 @@ describe('limits', () => {
   });
 
   it('refuses text longer than the largest file', () => {
-    expectRefusal('a'.repeat(MAX_FILE_BYTES + 1), {code: 'contentTooLarge'});
+    expectRefusal('a'.repeat(MAX_FILE_BYTE_COUNT + 1), {
+      code: 'contentTooLarge',
+    });
   });
 
   it.each(['', ' \t\n\u200b'])('refuses %j as empty', text => {

@@ -1,6 +1,6 @@
 import {zipSync} from 'fflate';
 import {
-  MAX_FILE_BYTES,
+  MAX_FILE_BYTE_COUNT,
   describeCellProblem,
   describeTableError,
   readTableFile,
@@ -86,7 +86,7 @@ describe('the format', () => {
 describe.each([
   [
     'large.csv',
-    new Uint8Array(MAX_FILE_BYTES + 1),
+    new Uint8Array(MAX_FILE_BYTE_COUNT + 1),
     'fileTooLarge',
     /超过 5 MB/,
   ],

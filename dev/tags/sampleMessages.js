@@ -1,5 +1,5 @@
 import {Buffer} from 'buffer';
-import {MAX_QR_BYTES, createRecord, encodeMessage} from '../../src/ndef';
+import {MAX_QR_BYTE_COUNT, createRecord, encodeMessage} from '../../src/ndef';
 import {FOREIGN_CONTACT, FOREIGN_RECORDS} from './foreignRecords';
 
 const createUrl = url => createRecord('url', {url});
@@ -27,7 +27,7 @@ const UNKNOWN_RECORD = {
 const LONG_TEXT = '春天的橙花开满山坡，风里都是清甜的味道。'.repeat(100);
 // Three bytes a character, then ASCII up to the limit.
 const DENSEST_QR_TEXT =
-  LONG_TEXT.slice(0, MAX_QR_BYTES / 3) + 'z'.repeat(MAX_QR_BYTES % 3);
+  LONG_TEXT.slice(0, MAX_QR_BYTE_COUNT / 3) + 'z'.repeat(MAX_QR_BYTE_COUNT % 3);
 
 const RECORDS = {
   cafe: [MENU_URL, CAFE_WIFI],

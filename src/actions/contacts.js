@@ -3,7 +3,7 @@ import {getContactEmails, getContactPhones} from '../ndef/numberedFields';
 import {joinExtension} from '../ndef/phoneNumber';
 import {waitForPresentation} from './promises';
 
-const GRANTED_PERMISSIONS = ['authorized', 'limited'];
+const GRANTED_PERMISSION_STATUSES = ['authorized', 'limited'];
 const MAINLAND_MOBILE_NUMBER = /^(?:\+?86)?1[3-9]\d{9}$/;
 
 /**
@@ -67,7 +67,7 @@ export async function addContact({platform, contacts}, data) {
   // Android's form needs no permission, and its request never settles.
   if (platform === 'ios') {
     const permission = await contacts.requestPermission();
-    if (!GRANTED_PERMISSIONS.includes(permission)) {
+    if (!GRANTED_PERMISSION_STATUSES.includes(permission)) {
       return 'denied';
     }
   }

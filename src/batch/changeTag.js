@@ -64,7 +64,7 @@ function createSavedTagChange({savedTagId, records}, tagState) {
 
 async function setNewPassword(context, tagHandle, {item, password, tagState}) {
   const {batch, passwords, save} = context;
-  passwords.forget(tagHandle.uid);
+  passwords.discard(tagHandle.uid);
   try {
     return await tagHandle.setPassword(passwords.newPassword, {
       password,

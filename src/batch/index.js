@@ -3,6 +3,6 @@ export {
   createInspectionPlan,
   getCommonGroupName,
   getSavedTagFields,
-  selectOneEntryPerUid,
+  selectOneSavedTagPerUid,
 } from './plans';
 export {createBatchService} from './service';

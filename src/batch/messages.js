@@ -119,14 +119,11 @@ export function describeProgress(batch) {
 }
 
 /** Returns the two lines of the iOS system sheet while it waits for a tag. */
-export function describePrompt(snapshot, options) {
-  const {label, title} = describeNextTag(snapshot.batch, options);
+export function describePrompt(state, options) {
+  const {label, title} = describeNextTag(state.batch, options);
   return {
     title: label ? `${label}：${title}` : title,
-    description: [
-      describeNotice(snapshot)?.text,
-      describeProgress(snapshot.batch),
-    ]
+    description: [describeNotice(state)?.text, describeProgress(state.batch)]
       .filter(Boolean)
       .join('\n'),
   };
@@ -162,7 +159,7 @@ export function describeBatch({mode, title}) {
 }
 
 /** Says what ending an unfinished batch leaves behind. */
-export function describeAbandonment(batch) {
+export function describeEarlyEnd(batch) {
   const startedNames = listItems(batch, ITEM_STATUS.STARTED).map(getItemName);
   if (startedNames.length === 0) {
     return '结束后不能再接着做，已完成的标签不受影响。';

@@ -56,7 +56,7 @@ export function createBatchPasswords({currentPassword, newPassword} = {}) {
     },
 
     /** For a tag whose password is about to change. */
-    forget(uid) {
+    discard(uid) {
       passwordsByUid.delete(uid);
     },
   };

@@ -4,21 +4,21 @@
  *
  * @param {import('../storage/savedTagRows').SavedTag[]} savedTags
  */
-export function selectOneEntryPerUid(savedTags) {
-  const entriesByUid = new Map();
+export function selectOneSavedTagPerUid(savedTags) {
+  const savedTagsByUid = new Map();
   for (const savedTag of savedTags.filter(({uid}) => uid)) {
-    const other = entriesByUid.get(savedTag.uid);
+    const other = savedTagsByUid.get(savedTag.uid);
     const isPreferred =
       !other ||
       (savedTag.isNameTyped === other.isNameTyped
         ? savedTag.updatedAt > other.updatedAt
         : savedTag.isNameTyped);
     if (isPreferred) {
-      entriesByUid.set(savedTag.uid, savedTag);
+      savedTagsByUid.set(savedTag.uid, savedTag);
     }
   }
   return savedTags.filter(
-    savedTag => entriesByUid.get(savedTag.uid) === savedTag,
+    savedTag => savedTagsByUid.get(savedTag.uid) === savedTag,
   );
 }
 
@@ -40,6 +40,6 @@ export function createInspectionPlan(savedTags) {
     mode: 'inspect',
     title: groupName ?? '',
     groupName,
-    items: selectOneEntryPerUid(savedTags).map(getSavedTagFields),
+    items: selectOneSavedTagPerUid(savedTags).map(getSavedTagFields),
   };
 }

@@ -33,11 +33,11 @@ export function createInspectionReport({items}, savedTags) {
     savedTags.map(savedTag => [savedTag.id, savedTag]),
   );
   // An unknown tag may have become the new sticker of an item.
-  const entryUids = new Set(savedTags.map(({uid}) => uid));
+  const savedUids = new Set(savedTags.map(({uid}) => uid));
   const reportedItems = items
     .filter(item =>
       item.result === 'unknown'
-        ? !entryUids.has(item.uid)
+        ? !savedUids.has(item.uid)
         : savedTagsById.has(item.savedTagId),
     )
     .map(item =>

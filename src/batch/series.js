@@ -14,7 +14,7 @@ import passwordCheck from './modes/passwordCheck';
 import register from './modes/register';
 import update from './modes/update';
 import write from './modes/write';
-import {followMovedEntries} from './movedEntries';
+import {syncMovedItems} from './movedItems';
 
 /**
  * How a tag finds its item, and what happens to it.
@@ -48,7 +48,7 @@ export function isFreeMode(modeName) {
 }
 
 /** Resolves to the Outcome of one contact: with a tag, the BatchNotice that it publishes. */
-async function serveNextTag(services, runContact, skippedUid) {
+async function processNextTag(services, runContact, skippedUid) {
   const {store, passwords, createContext} = services;
   const isPasswordCheck = Boolean(passwords.uncheckedPassword);
   const mode = isPasswordCheck ? passwordCheck : MODES[store.getBatch().mode];
@@ -61,7 +61,7 @@ async function serveNextTag(services, runContact, skippedUid) {
       throw createError('incompatible', 'tag has no uid', {reason: 'noUid'});
     }
     if (hasSavedItems) {
-      await followMovedEntries(createContext(tagHandle), uid);
+      await syncMovedItems(createContext(tagHandle), uid);
     }
     const context = createContext(tagHandle);
     const item = findItem(context.batch, uid);
@@ -76,7 +76,7 @@ async function serveNextTag(services, runContact, skippedUid) {
     isFree,
     // The user may skip or pick an item before the iOS sheet opens.
     get waitingMessage() {
-      return describePrompt(store.getSnapshot(), {isPasswordCheck});
+      return describePrompt(store.getState(), {isPasswordCheck});
     },
     run,
   };
@@ -96,25 +96,25 @@ async function serveNextTag(services, runContact, skippedUid) {
 }
 
 /** A complete batch is continued to look for unknown tags, or to retry skipped ones. */
-function isSeriesOver(batch, isContinuation) {
+function isSeriesFinished(batch, isContinuation) {
   const hasFurtherTags =
     batch.mode === 'inspect' ||
     listItems(batch, ITEM_STATUS.SKIPPED).length > 0;
   return isComplete(batch) && !(isContinuation && hasFurtherTags);
 }
 
-async function serveTags(services, runContact, request) {
+async function processTags(services, runContact, request) {
   const {store} = services;
   // A password prompt may be about the tag that has completed an inspection.
   const isContinuation = isComplete(store.getBatch()) && !request.password;
   let {skippedUid} = request;
   for (;;) {
-    const outcome = await serveNextTag(services, runContact, skippedUid);
+    const outcome = await processNextTag(services, runContact, skippedUid);
     // Without a tag, the failure is the session's.
     if (outcome.uid === undefined || isPause(outcome.error)) {
       return outcome;
     }
-    if (isSeriesOver(store.getBatch(), isContinuation)) {
+    if (isSeriesFinished(store.getBatch(), isContinuation)) {
       const message = describeCompletion(store.getBatch());
       return {isTagChanged: false, result: {message}};
     }
@@ -136,7 +136,7 @@ export function createSeriesJob(services, {isFree}) {
     if (request.password) {
       passwords.offer(request.expectedUid, request.password);
     }
-    const outcome = await serveTags(services, runContact, request);
+    const outcome = await processTags(services, runContact, request);
     // It was refused, or no finished tag was at hand. The user chooses again.
     passwords.uncheckedPassword = undefined;
     return outcome;

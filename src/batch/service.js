@@ -64,7 +64,7 @@ export function createBatchService({storage, membership}) {
   });
 
   return {
-    getSnapshot: store.getSnapshot,
+    getState: store.getState,
     subscribe: store.subscribe,
     load: store.load,
 
@@ -148,7 +148,7 @@ export function createBatchService({storage, membership}) {
     skipItem,
 
     /** Records that an inspection's unknown tag is now the entry `savedTag`. */
-    adoptItem(index, savedTag, scan) {
+    linkItemToSavedTag(index, savedTag, scan) {
       const item = createItem(getSavedTagFields(savedTag), index);
       return store.save(createFindingChanges(item, savedTag, scan));
     },

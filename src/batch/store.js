@@ -11,26 +11,26 @@
 export function createBatchStore(repository) {
   const listeners = new Set();
   // `batch` is undefined until it is loaded, and null when there is none.
-  let snapshot = {batch: undefined, notice: null};
+  let state = {batch: undefined, notice: null};
 
   function publish(changes) {
-    snapshot = {...snapshot, ...changes};
+    state = {...state, ...changes};
     listeners.forEach(listener => listener());
   }
 
   return {
-    getSnapshot: () => snapshot,
-    getBatch: () => snapshot.batch,
+    getState: () => state,
+    getBatch: () => state.batch,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
 
     async load() {
-      if (snapshot.batch === undefined) {
+      if (state.batch === undefined) {
         publish({batch: await repository.get()});
       }
-      return snapshot.batch;
+      return state.batch;
     },
 
     async start(plan) {
@@ -40,11 +40,11 @@ export function createBatchStore(repository) {
     /** Stores an `item`, changed `options` and a `savedTagChange` in one transaction. */
     async save({item, options: changedOptions, savedTagChange}) {
       const options = changedOptions && {
-        ...snapshot.batch.options,
+        ...state.batch.options,
         ...changedOptions,
       };
       await repository.save({item, options, savedTagChange});
-      const {batch} = snapshot;
+      const {batch} = state;
       const items = [...batch.items];
       if (item) {
         items[item.index] = item;

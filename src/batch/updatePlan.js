@@ -14,7 +14,7 @@ import {getExpectedScope} from '../nfc/inspection';
 import {
   getCommonGroupName,
   getSavedTagFields,
-  selectOneEntryPerUid,
+  selectOneSavedTagPerUid,
 } from './plans';
 
 /**
@@ -123,13 +123,13 @@ function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
   const chip = NTAG_CAPACITIES.find(
     ({tagType}) => tagType === savedTag.tagType,
   );
-  const availableBytes = chip?.availableBytes ?? savedTag.capacityBytes;
-  const requiredBytes = getStoredSize(encodeMessage(records).length);
+  const availableByteCount = chip?.availableByteCount ?? savedTag.capacityBytes;
+  const requiredByteCount = getStoredSize(encodeMessage(records).length);
   if (!savedTag.writable && (isContentChanged || !savedTag.passwordScope)) {
     return '已锁定，无法修改';
   }
-  if (isContentChanged && requiredBytes > availableBytes) {
-    return `装不下：需要 ${requiredBytes}，可用 ${availableBytes}（字节）`;
+  if (isContentChanged && requiredByteCount > availableByteCount) {
+    return `装不下：需要 ${requiredByteCount}，可用 ${availableByteCount}（字节）`;
   }
   if (passwordAction !== 'keep' && !chip) {
     return '这种芯片不支持设置或移除密码';
@@ -143,7 +143,7 @@ function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
  */
 export function previewUpdate(savedTags, change) {
   const {passwordAction} = change;
-  const reachableTags = new Set(selectOneEntryPerUid(savedTags));
+  const addressableSavedTags = new Set(selectOneSavedTagPerUid(savedTags));
 
   return savedTags.map(savedTag => {
     const edits = savedTag.records.map(record => changeRecord(record, change));
@@ -165,7 +165,7 @@ export function previewUpdate(savedTags, change) {
     if (!isChanged) {
       return row;
     }
-    if (!reachableTags.has(savedTag)) {
+    if (!addressableSavedTags.has(savedTag)) {
       const problem = savedTag.uid
         ? '这个标签保存了不止一份，会按另一份更新'
         : '没有序列号，批量更新认不出它';

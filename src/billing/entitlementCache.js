@@ -1,6 +1,10 @@
 import {ignoreError} from '../utils/errors';
 import {createEntitlement, getStatus} from './entitlement';
-import {isEnding, isReviving, mergeStoreResponse} from './storeResponses';
+import {
+  isTermination,
+  isReactivation,
+  mergeStoreResponse,
+} from './storeResponses';
 
 /**
  * Returns the entitlement that the app trusts, held in memory and copied to
@@ -37,13 +41,13 @@ export function createEntitlementCache({
   }
 
   /** Both stores respond from the phone's copy, which is outdated offline. */
-  async function isTrustworthy(response) {
-    if (isReviving(entitlement, response)) {
+  async function isResponseCurrent(response) {
+    if (isReactivation(entitlement, response)) {
       // iOS counts any Wi-Fi as online, but lists no products without internet.
       const products = await billing.getProducts().catch(() => []);
       return products.length > 0 && isOnline();
     }
-    return !isEnding(response) || isOnline();
+    return !isTermination(response) || isOnline();
   }
 
   return {
@@ -59,7 +63,7 @@ export function createEntitlementCache({
      */
     async applyStoreResponse(response, sequenceNumber) {
       await load();
-      if (!(await isTrustworthy(response))) {
+      if (!(await isResponseCurrent(response))) {
         return false;
       }
       if (sequenceNumber > appliedSequenceNumber) {

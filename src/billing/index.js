@@ -4,7 +4,7 @@ import {createEntitlementCache} from './entitlementCache';
 const MEMBER_STATUSES = ['active', 'grace'];
 
 /**
- * @typedef {object} MembershipSnapshot
+ * @typedef {object} MembershipState
  * @property {import('./entitlement').MembershipStatus} status
  * @property {boolean} isMember
  * @property {?string} productId
@@ -36,12 +36,12 @@ export function createMembership({
     repository: entitlementRepository,
     onChange: notifyListeners,
   });
-  // The purchase or restore in progress, as its fields of the snapshot.
+  // The purchase or restore in progress, as its fields of the state.
   let activeRequest = null;
-  let snapshot = {};
+  let state = {};
 
-  /** @returns {MembershipSnapshot} The same object until a field changes. */
-  function getSnapshot() {
+  /** @returns {MembershipState} The same object until a field changes. */
+  function getState() {
     const {productId, expiresAt} = cache.get();
     const status = getStatus(cache.get());
     const fields = {
@@ -53,10 +53,10 @@ export function createMembership({
       isRestoring: false,
       ...activeRequest,
     };
-    if (Object.keys(fields).some(key => fields[key] !== snapshot[key])) {
-      snapshot = fields;
+    if (Object.keys(fields).some(key => fields[key] !== state[key])) {
+      state = fields;
     }
-    return snapshot;
+    return state;
   }
 
   async function refresh() {
@@ -99,7 +99,7 @@ export function createMembership({
     if (!(await cache.applyStoreResponse(response, sequenceNumber))) {
       return 'unavailable';
     }
-    const {status, isMember} = getSnapshot();
+    const {status, isMember} = getState();
     if (isMember) {
       return 'restored';
     }
@@ -110,11 +110,11 @@ export function createMembership({
   }
 
   /** Runs one purchase or restore at a time; another one gets 'busy'. */
-  async function runRequest(snapshotFields, sendRequest) {
+  async function runRequest(requestFields, sendRequest) {
     if (activeRequest) {
       return 'busy';
     }
-    activeRequest = snapshotFields;
+    activeRequest = requestFields;
     notifyListeners();
     const outcome = await sendRequest().catch(getFailureOutcome);
     activeRequest = null;
@@ -123,23 +123,23 @@ export function createMembership({
   }
 
   billing.addListener(refresh);
-  appState.addEventListener('change', state =>
-    state === 'active' ? refresh() : cache.recordExpiry(),
+  appState.addEventListener('change', appStatus =>
+    appStatus === 'active' ? refresh() : cache.recordExpiry(),
   );
 
   return {
     load: cache.load,
     refresh,
-    getSnapshot,
+    getState,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    isMember: () => getSnapshot().isMember,
+    isMember: () => getState().isMember,
     getProducts: () => billing.getProducts(),
     async purchase(productId) {
       // The App Store does not know the pending plan, so the cache has to.
-      const {status, productId: pendingProductId} = getSnapshot();
+      const {status, productId: pendingProductId} = getState();
       if (status === 'pending' && productId !== pendingProductId) {
         return 'pending';
       }

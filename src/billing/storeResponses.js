@@ -8,7 +8,7 @@ import {
 } from './entitlement';
 
 /** Whether `response` lists nothing active, which an outdated copy also does. */
-export function isEnding(response) {
+export function isTermination(response) {
   return !response.active && response.inactiveReason === null;
 }
 
@@ -16,7 +16,7 @@ export function isEnding(response) {
  * Whether `response` is current for the very period that has run out. Either
  * the clock was fast and is now right, or it was set back while offline.
  */
-export function isReviving(cachedEntitlement, response) {
+export function isReactivation(cachedEntitlement, response) {
   return (
     response.active &&
     response.expiresAt === cachedEntitlement.expiresAt &&

@@ -33,10 +33,10 @@ export const SHORTCUTS_ROW = {
   topicId: 'shortcuts',
 };
 
-const createChipRow = ({tagType, availableBytes}) => ({
+const createChipRow = ({tagType, availableByteCount}) => ({
   icon: 'nfc-variant',
-  title: `${TAG_TYPE_LABELS[tagType]} · ${availableBytes} 字节`,
-  caption: describeCapacity(availableBytes),
+  title: `${TAG_TYPE_LABELS[tagType]} · ${availableByteCount} 字节`,
+  caption: describeCapacity(availableByteCount),
 });
 
 /** @type {Object<string, HelpTopic>} */

@@ -81,7 +81,7 @@ const FAILURES = {
     return {
       icon: 'database-alert-outline',
       title: '标签容量不足',
-      detail: `需要 ${error.requiredBytes}，可用 ${error.availableBytes}（字节）`,
+      detail: `需要 ${error.requiredByteCount}，可用 ${error.availableByteCount}（字节）`,
       advice: describeChange(state) + getCapacityAdvice(error, job),
     };
   },

@@ -73,7 +73,7 @@ const STORED_FINDINGS = {
   },
 };
 
-const INTACT = {
+const INTACT_FINDING = {
   icon: 'check-bold',
   tone: 'success',
   title: '现在一切正常',
@@ -135,7 +135,7 @@ function describeUnreadable({snapshot, problem}) {
 }
 
 const SCANNED_FINDINGS = {
-  intact: () => INTACT,
+  intact: () => INTACT_FINDING,
   changed: describeChange,
   unprotected: describeLostProtection,
   unreadable: describeUnreadable,

@@ -16,7 +16,7 @@ const STICKERS_ROW = createTopicRow('stickers');
 
 const createNextSteps = (...rows) => ({heading: '接下来', rows});
 
-function createWritableAdvice({snapshot}, message, availableBytes) {
+function createWritableAdvice({snapshot}, message, availableByteCount) {
   const isClassic = snapshot.tagType === 'mifareClassic';
   const isShortcutTrigger = snapshot.uid && !isClassic;
   return {
@@ -25,7 +25,7 @@ function createWritableAdvice({snapshot}, message, availableBytes) {
     nextSteps: {
       heading: '拿它做点什么',
       rows: [
-        ...listFittingUses(availableBytes),
+        ...listFittingUses(availableByteCount),
         ...(isShortcutTrigger ? [SHORTCUTS_ROW] : []),
       ],
     },
@@ -36,14 +36,14 @@ function createWritableAdvice({snapshot}, message, availableBytes) {
 }
 
 function getBlankAdvice(scan) {
-  const {snapshot, availableBytes} = scan;
+  const {snapshot, availableByteCount} = scan;
   if (snapshot.writable) {
     const message = {
       icon: 'tag-outline',
       title: '这是一个空白标签',
-      description: describeCapacity(availableBytes),
+      description: describeCapacity(availableByteCount),
     };
-    return createWritableAdvice(scan, message, availableBytes);
+    return createWritableAdvice(scan, message, availableByteCount);
   }
   return {
     message: {

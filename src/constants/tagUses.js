@@ -9,14 +9,14 @@ import {RECORD_FORM_TILES} from './recordForms';
  * @property {string} caption
  * @property {string} icon
  * @property {string} color
- * @property {number} [minBytes] The least capacity that takes a short record of this kind.
- * @property {number} [fullBytes] Below this capacity, `shortageCaption` replaces `caption`.
+ * @property {number} [minByteCount] The least capacity that takes a short record of this kind.
+ * @property {number} [fullByteCount] Below this capacity, `shortageCaption` replaces `caption`.
  * @property {string} [shortageCaption]
  */
 
-const WIFI_MIN_BYTES = 100;
-const CONTACT_FULL_BYTES = 300;
-const SEVERAL_RECORDS_BYTES = 800;
+const WIFI_MIN_BYTE_COUNT = 100;
+const CONTACT_FULL_BYTE_COUNT = 300;
+const SEVERAL_RECORDS_BYTE_COUNT = 800;
 
 function createUse(formKind, fields) {
   const {icon, color} = RECORD_FORM_TILES[formKind];
@@ -37,13 +37,13 @@ export const COMMON_USES = [
   createUse('wifi', {
     title: '访客 Wi-Fi',
     caption: '安卓碰一下连网，iPhone 扫二维码',
-    minBytes: WIFI_MIN_BYTES,
+    minByteCount: WIFI_MIN_BYTE_COUNT,
   }),
   createUse('contact', {
     title: '电子名片',
     caption: '安卓碰一下保存，iPhone 扫二维码',
-    minBytes: 120,
-    fullBytes: CONTACT_FULL_BYTES,
+    minByteCount: 120,
+    fullByteCount: CONTACT_FULL_BYTE_COUNT,
     shortageCaption: '内容较多时需要 NTAG215',
   }),
 ];
@@ -69,27 +69,28 @@ export const OTHER_USES = [
 ];
 
 /**
- * @param {number} availableBytes The tag's write limit; Infinity if it is unknown.
+ * @param {number} availableByteCount The tag's write limit; Infinity if it is unknown.
  * @returns {TagUse[]} The common uses that fit, with the caption for that capacity.
  */
-export function listFittingUses(availableBytes) {
-  return COMMON_USES.filter(({minBytes = 0}) => availableBytes >= minBytes).map(
-    use =>
-      availableBytes < use.fullBytes
-        ? {...use, caption: use.shortageCaption}
-        : use,
+export function listFittingUses(availableByteCount) {
+  return COMMON_USES.filter(
+    ({minByteCount = 0}) => availableByteCount >= minByteCount,
+  ).map(use =>
+    availableByteCount < use.fullByteCount
+      ? {...use, caption: use.shortageCaption}
+      : use,
   );
 }
 
-/** Says what a tag whose write limit is `availableBytes` can hold. */
-export function describeCapacity(availableBytes) {
-  if (availableBytes < WIFI_MIN_BYTES) {
+/** Says what a tag whose write limit is `availableByteCount` can hold. */
+export function describeCapacity(availableByteCount) {
+  if (availableByteCount < WIFI_MIN_BYTE_COUNT) {
     return '只够放一个短网址或电话';
   }
-  if (availableBytes < CONTACT_FULL_BYTES) {
+  if (availableByteCount < CONTACT_FULL_BYTE_COUNT) {
     return '够放一个网址、电话或 Wi-Fi';
   }
-  return availableBytes < SEVERAL_RECORDS_BYTES
+  return availableByteCount < SEVERAL_RECORDS_BYTE_COUNT
     ? '够放一张完整的名片，或几条记录'
     : '够放一张名片，再加上好几条记录';
 }

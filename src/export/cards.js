@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import QRCode from 'qrcode';
 import {RECORD_KINDS} from '../constants/recordKinds';
-import {MAX_QR_BYTES, getQrText} from '../ndef';
+import {MAX_QR_BYTE_COUNT, getQrText} from '../ndef';
 import {processInChunks} from '../utils/chunks';
 import {countCharacters} from '../utils/text';
 
@@ -16,7 +16,7 @@ const HTML_ENTITIES = {'&': '&amp;', '<': '&lt;', '>': '&gt;'};
 const LAYOUTS = [
   {columnCount: 3, maxByteCount: 412},
   {columnCount: 2, maxByteCount: 1125},
-  {columnCount: 1, maxByteCount: MAX_QR_BYTES},
+  {columnCount: 1, maxByteCount: MAX_QR_BYTE_COUNT},
 ];
 
 // Widths are percentages and heights leave room, because iOS and Android map
@@ -46,7 +46,7 @@ function canPrintRecord(record) {
   return (
     record.kind !== 'androidApp' &&
     text !== null &&
-    Buffer.byteLength(text) <= MAX_QR_BYTES
+    Buffer.byteLength(text) <= MAX_QR_BYTE_COUNT
   );
 }
 

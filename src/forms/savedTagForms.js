@@ -21,8 +21,8 @@ export const NOTE_FIELD = createTextField({
   repair: trimText,
 });
 
-/** Returns the field for a group's name, which must differ from `takenNames`. */
-export function createGroupNameField(takenNames = []) {
+/** Returns the field for a group's name, which must differ from `existingNames`. */
+export function createGroupNameField(existingNames = []) {
   return createTextField({
     name: 'name',
     label: '分组名称',
@@ -31,7 +31,7 @@ export function createGroupNameField(takenNames = []) {
     isAutoFocused: true,
     repair: trimText,
     validateFormat: name =>
-      takenNames.map(foldText).includes(foldText(name))
+      existingNames.map(foldText).includes(foldText(name))
         ? '已经有同名的分组，请换一个名称'
         : undefined,
   });

@@ -70,7 +70,7 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
     }
   }
 
-  async function followWrite(savedTag) {
+  async function runSavedTagUpdate(savedTag) {
     const sync = await updateSavedTag(savedTags, state, savedTag);
     if (sync.status === 'failed' && state.sync.status === 'failed') {
       showErrorToast('仍然没能保存');
@@ -96,7 +96,7 @@ export default function useAttempt({onSettle, onSuccessClose} = {}) {
     retryJob: request => dispatchRun({type: 'retry', request}),
     submitPassword: password => dispatchRun({type: 'submitPassword', password}),
     undoJob: () => dispatchRun({type: 'undo'}),
-    updateSavedTag: savedTag => runTask(() => followWrite(savedTag)),
+    updateSavedTag: savedTag => runTask(() => runSavedTagUpdate(savedTag)),
     closeSheet,
   };
 }

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {MAX_BACKUP_BYTES} from '../storage';
+import {MAX_BACKUP_BYTE_COUNT} from '../storage';
 import useExclusiveTask from './useExclusiveTask';
 import useServices from './useServices';
 
@@ -61,7 +61,7 @@ export default function useBackup(onImported) {
     setState({});
     // No MIME filter: chat apps often store a forwarded JSON file as another type.
     const {outcome, text} = await actions.pickFile({
-      maxByteCount: MAX_BACKUP_BYTES,
+      maxByteCount: MAX_BACKUP_BYTE_COUNT,
       isText: true,
     });
     if (outcome === 'picked') {

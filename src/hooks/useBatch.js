@@ -9,6 +9,6 @@ import useServices from './useServices';
 export default function useBatch() {
   const {batches} = useServices();
   const {error, reload} = useLoadedData(batches.load);
-  const snapshot = useSyncExternalStore(batches.subscribe, batches.getSnapshot);
-  return {...snapshot, error, reload};
+  const state = useSyncExternalStore(batches.subscribe, batches.getState);
+  return {...state, error, reload};
 }

@@ -27,12 +27,12 @@ export default function useBatchRunner() {
       return;
     }
     // The tag that was finished last may still lie on the phone.
-    const {item} = batches.getSnapshot().notice ?? {};
+    const {item} = batches.getState().notice ?? {};
     const skippedUid = item?.status === ITEM_STATUS.DONE ? item.uid : undefined;
     attempt.startJob(batches.createJob(jobOptions), {skippedUid, ...request});
   }
 
-  const isBatchComplete = () => isComplete(batches.getSnapshot().batch);
+  const isBatchComplete = () => isComplete(batches.getState().batch);
 
   async function skipTag() {
     const {uid, error} = attempt.state;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {
-  describeAbandonment,
+  describeEarlyEnd,
   describeBatch,
   describeProgress,
 } from '../batch/messages';
@@ -15,7 +15,7 @@ import useStorageWrite from './useStorageWrite';
 function createUnfinishedDialog(batch) {
   return {
     title: '上一批还没做完',
-    description: `${describeBatch(batch)}，${describeProgress(batch)}。${describeAbandonment(batch)}`,
+    description: `${describeBatch(batch)}，${describeProgress(batch)}。${describeEarlyEnd(batch)}`,
     buttons: [
       {label: '先做完上一批', value: 'resume'},
       {label: '结束它，开始新的', value: 'replace', variant: 'danger'},

@@ -1,8 +1,8 @@
 import {useSyncExternalStore} from 'react';
 import useServices from './useServices';
 
-/** @returns {import('../billing').MembershipSnapshot} */
+/** @returns {import('../billing').MembershipState} */
 export default function useMembership() {
-  const {subscribe, getSnapshot} = useServices().membership;
-  return useSyncExternalStore(subscribe, getSnapshot);
+  const {subscribe, getState} = useServices().membership;
+  return useSyncExternalStore(subscribe, getState);
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {
-  MAX_FILE_BYTES,
+  MAX_FILE_BYTE_COUNT,
   describeTableError,
   parsePastedTable,
   readTableFile,
@@ -50,7 +50,7 @@ export default function useTableReader(onRead) {
   async function pickFile() {
     // No MIME filter: chat apps often store a forwarded table as another type.
     const {outcome, name, bytes} = await actions.pickFile({
-      maxByteCount: MAX_FILE_BYTES,
+      maxByteCount: MAX_FILE_BYTE_COUNT,
     });
     if (outcome === 'picked') {
       await readFile({name, bytes});

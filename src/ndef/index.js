@@ -4,7 +4,7 @@ import {getRawFields, getRawRecord} from './rawRecord';
 import {decodeUriRecord} from './uriRecord';
 
 export {getLinkPolicy, resolveLink} from './linkPolicy';
-export {MAX_QR_BYTES, getQrText, getShareText} from './shareText';
+export {MAX_QR_BYTE_COUNT, getQrText, getShareText} from './shareText';
 export {getTapBehavior} from './tapBehavior';
 export {splitUrl} from './uriSyntax';
 export {containsWifiPassword, maskWifiPasswords} from './wifiText';

@@ -117,11 +117,11 @@ export function getUndoMessage({job, change, result}) {
   if (!change?.uid || !change.previousState || job.isUndo || job.newPassword) {
     return null;
   }
-  const {messageBytes, usedBytes, availableBytes} = change.previousState;
+  const {messageBytes, usedBytes, availableByteCount} = change.previousState;
   const isRestorable =
     usedBytes > 0 &&
     // Other apps write past the limit that this app keeps to.
-    usedBytes <= availableBytes &&
+    usedBytes <= availableByteCount &&
     !(result && areBytesEqual(messageBytes, result.tagState.messageBytes));
   return isRestorable ? messageBytes : null;
 }

@@ -24,14 +24,14 @@ export function createIosReader(nfcLibrary) {
   let closedTime = -Infinity;
   let alertMessage = '';
 
-  function forgetSheet() {
+  function markSheetClosed() {
     sheet = null;
     closedTime = performance.now();
   }
 
   manager.setEventListener(NfcEvents.SessionClosed, error => {
     const onSystemClose = sheet?.onSystemClose;
-    forgetSheet();
+    markSheetClosed();
     onSystemClose?.(
       mapLibraryError(nfcLibrary, error ?? new NfcError.UserCancel()),
     );
@@ -87,11 +87,11 @@ export function createIosReader(nfcLibrary) {
 
   async function release(sheetResult) {
     if (sheet) {
-      forgetSheet();
+      markSheetClosed();
       // It rejects when the system has just closed the sheet.
       const invalidation = invalidateSheet(sheetResult).catch(ignoreError);
       await raceTimeout(invalidation, RELEASE_TIMEOUT_MS);
-      forgetSheet();
+      markSheetClosed();
     }
   }
 

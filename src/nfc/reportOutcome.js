@@ -1,7 +1,7 @@
 import {SUPPRESSED_ERROR_CODES, isInterruption} from './attempt';
 import {createLogEntry} from './logEntry';
 
-const SILENT_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
+const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 
 /** Keeps saved entries from showing a protection that their tag may not have. */
 function updateSavedProtection(savedTags, job, outcome) {
@@ -29,7 +29,7 @@ function updateSavedProtection(savedTags, job, outcome) {
 export function reportOutcome({actions, storage}, job, outcome) {
   if (outcome.result && !outcome.result.hasWarning) {
     actions.signalSuccess();
-  } else if (!SILENT_ERROR_CODES.includes(outcome.error?.code)) {
+  } else if (!NO_HAPTIC_ERROR_CODES.includes(outcome.error?.code)) {
     actions.signalError();
   }
   const logEntry = createLogEntry(job.operation, outcome);

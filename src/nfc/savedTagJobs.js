@@ -50,7 +50,7 @@ export function createRestoreJob(savedTag, {snapshot, problem}, protection) {
   };
 }
 
-async function findEntry(savedTags, uid) {
+async function findSavedTagByUid(savedTags, uid) {
   try {
     const [savedTag] = await savedTags.listByUid(uid);
     return savedTag;
@@ -78,14 +78,15 @@ export function createReplaceJob(savedTags, savedTag, protection) {
     if (uid !== null && uid === savedTag.uid) {
       throw createError('sameUid', `uid=${uid} is the sticker to replace`);
     }
-    const otherTag = !isOverwriteConfirmed && (await findEntry(savedTags, uid));
-    if (otherTag) {
+    const otherSavedTag =
+      !isOverwriteConfirmed && (await findSavedTagByUid(savedTags, uid));
+    if (otherSavedTag) {
       const tagState = await tagHandle.inspect({password, isBeforeWrite: true});
       await assertCanWrite(tagHandle, tagState, encodeMessage(records));
-      const message = `uid=${uid} belongs to saved tag id=${otherTag.id}`;
+      const message = `uid=${uid} belongs to saved tag id=${otherSavedTag.id}`;
       throw createError('contentChanged', message, {
         tagState,
-        savedTag: otherTag,
+        savedTag: otherSavedTag,
       });
     }
     return writeJob.run(tagHandle, request);

@@ -16,7 +16,7 @@ const CONTENT_OPERATIONS = ['write', 'erase'];
  * @typedef {import('../storage/savedTagRows').SavedTag} SavedTag
  */
 
-async function followTag(savedTags, {job, result}, savedTag) {
+async function replaceSavedContent(savedTags, {job, result}, savedTag) {
   const snapshot = createSnapshot(result.tagState, job.records);
   const options = {isEdited: Boolean(job.isDraft || job.isEdited)};
   const isUnprotected = isPasswordMissing(snapshot, savedTag);
@@ -41,7 +41,7 @@ async function followTag(savedTags, {job, result}, savedTag) {
 export async function updateSavedTag(savedTags, state, savedTag) {
   try {
     if (!state.job.isUndo) {
-      return await followTag(savedTags, state, savedTag);
+      return await replaceSavedContent(savedTags, state, savedTag);
     }
     await savedTags.revert(savedTag);
     return {status: 'reverted', savedTag};
@@ -50,7 +50,7 @@ export async function updateSavedTag(savedTags, state, savedTag) {
   }
 }
 
-async function findOffer(savedTags, tagState) {
+async function findSyncCandidates(savedTags, tagState) {
   try {
     const matches = await savedTags.listMatches(createSnapshot(tagState));
     // An entry with equal content comes first.
@@ -77,5 +77,7 @@ export async function syncSavedTags(savedTags, state) {
   if (job.savedTag) {
     return updateSavedTag(savedTags, state, job.savedTag);
   }
-  return job.isUndo ? undefined : findOffer(savedTags, result.tagState);
+  return job.isUndo
+    ? undefined
+    : findSyncCandidates(savedTags, result.tagState);
 }

@@ -17,7 +17,7 @@ import {getRecords} from './content';
  * @typedef {object} Scan A snapshot with what only a fresh read knows.
  * @property {Snapshot} snapshot
  * @property {import('./tagState').TagState['problem']} [problem]
- * @property {number} [availableBytes]
+ * @property {number} [availableByteCount]
  * @property {boolean} [isPasswordSupported]
  * @property {'raw' | 'system'} [lockMethod]
  * @property {boolean} [isConfigLocked]
@@ -48,12 +48,12 @@ export function createSnapshot(tagState, records = getRecords(tagState)) {
 
 /** @returns {Scan} */
 export function createScan(tagState) {
-  const {problem, availableBytes, isPasswordSupported} = tagState;
+  const {problem, availableByteCount, isPasswordSupported} = tagState;
   const {lockMethod, isConfigLocked, pages, pageCount} = tagState;
   return {
     snapshot: createSnapshot(tagState),
     problem,
-    availableBytes,
+    availableByteCount,
     isPasswordSupported,
     lockMethod,
     isConfigLocked,

@@ -70,7 +70,7 @@ export function createSystemNdefOperations(contact, link) {
       uid,
       tagType,
       capacityBytes: status.capacity,
-      availableBytes: status.capacity,
+      availableByteCount: status.capacity,
       writable: status.isWritable,
       messageBytes: records && joinRecords(records.map(convertRecord)),
     });

@@ -23,7 +23,7 @@ export function normalizeMessage(messageBytes) {
  * @property {?('damaged'|'unformatted'|'notNdef'|'protected')} problem Why the content is unusable. `protected` is a scheme that the app does not support.
  * @property {?Uint8Array} messageBytes The NDEF message; null if it cannot be read or delimited.
  * @property {number} capacityBytes User memory.
- * @property {number} availableBytes The most that a write may use.
+ * @property {number} availableByteCount The most that a write may use.
  * @property {number} usedBytes The message with its TLV header and terminator; 0 if empty.
  * @property {boolean} writable The container and the lock bits allow writing, whatever the password.
  * @property {boolean} locked The lock is complete. With neither this nor `writable`, readable content is partly locked.
@@ -65,7 +65,7 @@ export function createTagState({
     chipName: null,
     lockMethod: 'system',
     capacityBytes: 0,
-    availableBytes: 0,
+    availableByteCount: 0,
     passwordScope: null,
     isPasswordSupported: false,
     isConfigLocked: false,
@@ -119,16 +119,16 @@ export function assertLockable(tagState) {
 
 /** Throws `readOnly` or `capacity` unless the tag can take `messageBytes`. */
 export function assertWritable(tagState, messageBytes) {
-  const {uid, writable, availableBytes, capacityBytes, tagType} = tagState;
+  const {uid, writable, availableByteCount, capacityBytes, tagType} = tagState;
   if (!writable) {
     throw createError('readOnly', `tag uid=${uid} is read-only`);
   }
-  const requiredBytes = getStoredSize(messageBytes.length);
-  if (requiredBytes > availableBytes) {
+  const requiredByteCount = getStoredSize(messageBytes.length);
+  if (requiredByteCount > availableByteCount) {
     throw createError(
       'capacity',
-      `requiredBytes=${requiredBytes} exceeds availableBytes=${availableBytes}`,
-      {requiredBytes, availableBytes, capacityBytes, tagType},
+      `requiredByteCount=${requiredByteCount} exceeds availableByteCount=${availableByteCount}`,
+      {requiredByteCount, availableByteCount, capacityBytes, tagType},
     );
   }
 }

@@ -6,7 +6,7 @@ import CounterSetup from '../components/writeSetup/CounterSetup';
 import useLoadedData from '../hooks/useLoadedData';
 import useServices from '../hooks/useServices';
 
-function toRecord({kind, data, rawTnf, rawType, rawId, rawPayload}) {
+function omitDraftFields({kind, data, rawTnf, rawType, rawId, rawPayload}) {
   return {kind, data, rawTnf, rawType, rawId, rawPayload};
 }
 
@@ -14,7 +14,7 @@ async function loadDraftTemplates(storage) {
   return groupDrafts(await storage.drafts.list())
     .filter(({draft}) => draft.isSelected)
     .map(({formKind, drafts}) =>
-      createTemplateFromRecords(formKind, drafts.map(toRecord)),
+      createTemplateFromRecords(formKind, drafts.map(omitDraftFields)),
     );
 }
 

@@ -14,7 +14,7 @@ import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';
 import usePermissionGuidance from '../hooks/usePermissionGuidance';
 import useServices from '../hooks/useServices';
-import {MAX_QR_BYTES, containsWifiPassword, getQrText} from '../ndef';
+import {MAX_QR_BYTE_COUNT, containsWifiPassword, getQrText} from '../ndef';
 
 const MAX_TITLE_LENGTH = 48;
 
@@ -45,14 +45,14 @@ export default function QrCodeScreen({route}) {
     }
   }
 
-  if (byteCount > MAX_QR_BYTES) {
+  if (byteCount > MAX_QR_BYTE_COUNT) {
     return (
       <ScreenLayout>
         <EmptyState
           icon="qrcode-remove"
           tone="warning"
           title="内容太长，放不进二维码"
-          description={`超过 ${MAX_QR_BYTES} 字节的二维码太密，相机扫不出来。这条记录有 ${byteCount} 字节。`}
+          description={`超过 ${MAX_QR_BYTE_COUNT} 字节的二维码太密，相机扫不出来。这条记录有 ${byteCount} 字节。`}
           action={{label: '复制内容', onPress: () => copyText(text)}}
         />
       </ScreenLayout>

@@ -22,7 +22,7 @@ import useTagScanner from '../hooks/useTagScanner';
 export default function SavedListScreen({navigation, route}) {
   const library = useLibrary();
   const selection = useRowSelection();
-  const justSaved = useSavedTag(route.params?.savedId);
+  const lastSaved = useSavedTag(route.params?.savedId);
   const {removeTag} = useTagRemover(reloadAll);
   const {attempt, scanTag} = useTagScanner();
   const hasReader = useNfcAvailability() !== 'unsupported';
@@ -38,7 +38,7 @@ export default function SavedListScreen({navigation, route}) {
 
   function reloadAll() {
     library.reload();
-    justSaved.reload();
+    lastSaved.reload();
   }
 
   function closeConfirmation() {
@@ -46,10 +46,10 @@ export default function SavedListScreen({navigation, route}) {
   }
 
   function renderFooter() {
-    if (justSaved.data && !selection.isActive) {
+    if (lastSaved.data && !selection.isActive) {
       return (
         <SaveConfirmation
-          savedTag={justSaved.data}
+          savedTag={lastSaved.data}
           onChanged={reloadAll}
           onClose={closeConfirmation}
         />

@@ -71,7 +71,7 @@ function getTagFields({snapshot, problem, isPasswordSupported}) {
   ].filter(Boolean);
 }
 
-function getRecordFields({rawTnf, rawType, rawId, rawPayload}) {
+function getRawRecordFields({rawTnf, rawType, rawId, rawPayload}) {
   const formatBase64 = text => formatHex(Buffer.from(text, 'base64'), ' ');
   return [
     {label: 'TNF', value: `${rawTnf}（${TNF_NAMES[rawTnf]}）`},
@@ -120,7 +120,7 @@ export default function TagDetailsScreen({navigation, route}) {
           <SectionLabel>
             {`记录 ${index + 1} · ${RECORD_KINDS[record.kind].label}`}
           </SectionLabel>
-          {renderFields(getRecordFields(record))}
+          {renderFields(getRawRecordFields(record))}
         </Fragment>
       ))}
       {pages && (

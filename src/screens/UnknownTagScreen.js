@@ -20,7 +20,7 @@ import {truncateText} from '../utils/text';
 const MAX_BUTTON_NAME_LENGTH = 8;
 
 /** Resolves to the tag's entry and the batch's group, where they exist. */
-async function loadPlacement({storage, batches}, snapshot) {
+async function loadSavedTagAndGroup({storage, batches}, snapshot) {
   const {groupId} = await batches.load();
   const [match] = await storage.savedTags.listMatches(snapshot);
   const groups = await storage.groups.list();
@@ -64,7 +64,10 @@ export default function UnknownTagScreen({navigation, route}) {
   const services = useServices();
   const runWrite = useStorageWrite();
   const loaded = useLoadedData(
-    useCallback(() => loadPlacement(services, snapshot), [services, snapshot]),
+    useCallback(
+      () => loadSavedTagAndGroup(services, snapshot),
+      [services, snapshot],
+    ),
   );
   const attempt = useScanAttempt(newScan =>
     navigation.setParams({scan: newScan}),
@@ -77,12 +80,16 @@ export default function UnknownTagScreen({navigation, route}) {
   async function addTag() {
     const {savedTags} = services.storage;
     // Read again, so that a retry does not save the tag twice.
-    const {savedTag, group} = await loadPlacement(services, snapshot);
+    const {savedTag, group} = await loadSavedTagAndGroup(services, snapshot);
     const id = savedTag?.id ?? (await savedTags.add(snapshot));
     if (group) {
       await savedTags.move([id], group.id);
     }
-    await services.batches.adoptItem(itemIndex, await savedTags.get(id), scan);
+    await services.batches.linkItemToSavedTag(
+      itemIndex,
+      await savedTags.get(id),
+      scan,
+    );
     showSuccessToast(group ? `已加入“${group.name}”` : '已加入这次巡检');
     navigation.goBack();
   }

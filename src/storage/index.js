@@ -7,7 +7,7 @@ import {createGroupRepository} from './groups';
 import {createOperationLogRepository} from './operationLog';
 import {createSavedTagRepository} from './savedTags';
 
-export {MAX_BACKUP_BYTES} from './backup';
+export {MAX_BACKUP_BYTE_COUNT} from './backup';
 export {DATABASE_NAME} from './database';
 export {
   MAX_NAME_LENGTH,

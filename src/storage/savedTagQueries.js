@@ -83,7 +83,7 @@ export function selectSavedTagsByUid(connection, uid) {
  * Resolves to the SavedTags with `uid` or `fingerprint`: equal content first,
  * then typed names, then newest first. In SQL a null UID equals nothing.
  */
-export function selectMatchingTags(connection, {uid, fingerprint}) {
+export function selectMatchingSavedTags(connection, {uid, fingerprint}) {
   return selectWhere(
     connection,
     'uid = ? OR fingerprint = ?',

@@ -39,7 +39,7 @@ function insertTagRecords(connection, savedTags) {
   return insertRecords(connection, entries);
 }
 
-async function selectExistingTag(connection, id) {
+async function selectExistingSavedTag(connection, id) {
   const savedTag = await selectSavedTag(connection, id);
   if (!savedTag) {
     throw createError('notFound', `no saved tag has id=${id}`);
@@ -105,18 +105,18 @@ export async function replaceSavedTag(
   snapshot,
   {isEdited = false} = {},
 ) {
-  const previousTag = await selectExistingTag(connection, id);
+  const previousSavedTag = await selectExistingSavedTag(connection, id);
   const records = isEdited
     ? snapshot.records
-    : keepAppOnlyData(snapshot.records, previousTag.records);
+    : keepAppOnlyData(snapshot.records, previousSavedTag.records);
   const isNameKept =
-    previousTag.isNameTyped ||
-    areRecordListsEqual(records, previousTag.records);
+    previousSavedTag.isNameTyped ||
+    areRecordListsEqual(records, previousSavedTag.records);
   const savedTag = {
-    ...previousTag,
+    ...previousSavedTag,
     ...getSnapshotFields(crypto, {...snapshot, records}),
-    ...(previousTag.inspectionResult !== 'intact' && NO_INSPECTION),
-    name: isNameKept ? previousTag.name : getDefaultTagName(records),
+    ...(previousSavedTag.inspectionResult !== 'intact' && NO_INSPECTION),
+    name: isNameKept ? previousSavedTag.name : getDefaultTagName(records),
   };
   // The sequence orders the tags that were saved within one millisecond.
   const {sequence} = await connection.getFirstAsync(
@@ -127,7 +127,7 @@ export async function replaceSavedTag(
 
 /** Undoes a replacement. `savedTag` is the entry as it was read before it. */
 export async function revertSavedTag(connection, savedTag) {
-  await selectExistingTag(connection, savedTag.id);
+  await selectExistingSavedTag(connection, savedTag.id);
   await storeSavedTag(connection, savedTag);
 }
 
@@ -140,13 +140,13 @@ export async function updateSavedTagDetails(
   id,
   {name, note, groupId},
 ) {
-  const previousTag = await selectExistingTag(connection, id);
-  const isRenamed = previousTag.isNameTyped
+  const previousSavedTag = await selectExistingSavedTag(connection, id);
+  const isRenamed = previousSavedTag.isNameTyped
     ? name !== undefined
     : Boolean(name?.trim());
   const savedTag = {
-    ...previousTag,
-    ...(isRenamed && resolveName(name, previousTag.records)),
+    ...previousSavedTag,
+    ...(isRenamed && resolveName(name, previousSavedTag.records)),
     ...(note !== undefined && {note: parseNote(note)}),
     ...(groupId !== undefined && {groupId}),
   };

@@ -3,7 +3,7 @@ import {selectFilteredIds, selectPage} from './savedTagPages';
 import {
   NEEDS_ATTENTION,
   NEWEST_FIRST,
-  selectMatchingTags,
+  selectMatchingSavedTags,
   selectSavedTag,
   selectSavedTags,
   selectSavedTagsByUid,
@@ -38,7 +38,7 @@ function selectSummary(connection) {
 
 async function selectMatches(connection, crypto, snapshot) {
   const fingerprint = computeFingerprint(crypto, snapshot);
-  const savedTags = await selectMatchingTags(connection, {
+  const savedTags = await selectMatchingSavedTags(connection, {
     uid: snapshot.uid,
     fingerprint,
   });

@@ -5,7 +5,7 @@ export {
   isMajority,
   isPhoneNumber,
 } from './header';
-export {MAX_FILE_BYTES, MAX_ROW_COUNT} from './limits';
+export {MAX_FILE_BYTE_COUNT, MAX_ROW_COUNT} from './limits';
 export {describeCellProblem, describeTableError} from './messages';
 export {parsePastedTable} from './pastedText';
 export {readTableFile} from './tableFile';

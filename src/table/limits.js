@@ -1,5 +1,5 @@
-export const MAX_FILE_MEGABYTES = 5;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+export const MAX_FILE_SIZE_MB = 5;
+export const MAX_FILE_BYTE_COUNT = MAX_FILE_SIZE_MB * 1024 * 1024;
 /** Data rows: the header and titles do not count. */
 export const MAX_ROW_COUNT = 1000;
 export const MAX_COLUMN_COUNT = 100;

@@ -1,10 +1,10 @@
-import {MAX_COLUMN_COUNT, MAX_FILE_MEGABYTES, MAX_ROW_COUNT} from './limits';
+import {MAX_COLUMN_COUNT, MAX_FILE_SIZE_MB, MAX_ROW_COUNT} from './limits';
 
 const COPY_ADVICE = '请把需要的单元格复制到新表格，或直接粘贴进来。';
 const SAVE_ADVICE = '请在表格软件里另存为 .xlsx，或复制单元格后粘贴进来。';
 
 const ERROR_MESSAGES = {
-  fileTooLarge: `文件超过 ${MAX_FILE_MEGABYTES} MB。${COPY_ADVICE}`,
+  fileTooLarge: `文件超过 ${MAX_FILE_SIZE_MB} MB。${COPY_ADVICE}`,
   contentTooLarge: `表格太大，一次最多读取 ${MAX_ROW_COUNT} 行。${COPY_ADVICE}`,
   tooManyRows: `表格超过 ${MAX_ROW_COUNT} 行。请分成几份，每份不超过 ${MAX_ROW_COUNT} 行。`,
   tooManyColumns: `表格超过 ${MAX_COLUMN_COUNT} 列。请只保留需要的列，每行对应一个标签。`,

@@ -1,6 +1,6 @@
 import {createError} from '../utils/errors';
 import {createCell, normalizeLineBreaks} from './cell';
-import {MAX_FILE_BYTES} from './limits';
+import {MAX_FILE_BYTE_COUNT} from './limits';
 import {appendRow, createTable} from './table';
 
 // The clipboard's format is not CSV. A spreadsheet quotes a cell that has a tab
@@ -16,8 +16,8 @@ const UNCLOSED_QUOTE = /^"[^"]*$/;
  * @returns {import('./table').Table}
  */
 export function parsePastedTable(pastedText) {
-  if (pastedText.length > MAX_FILE_BYTES) {
-    const message = `length=${pastedText.length} exceeds ${MAX_FILE_BYTES}`;
+  if (pastedText.length > MAX_FILE_BYTE_COUNT) {
+    const message = `length=${pastedText.length} exceeds ${MAX_FILE_BYTE_COUNT}`;
     throw createError('contentTooLarge', message);
   }
   const isList = !pastedText.includes('\t');

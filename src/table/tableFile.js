@@ -3,7 +3,7 @@ import {formatHex} from '../utils/bytes';
 import {createError} from '../utils/errors';
 import {decodeUtf8} from './chunks';
 import {parseCsv} from './csv';
-import {MAX_FILE_BYTES} from './limits';
+import {MAX_FILE_BYTE_COUNT} from './limits';
 import {parsePastedTable} from './pastedText';
 import {readWorkbook} from './xlsx';
 
@@ -70,8 +70,8 @@ async function readByFormat({name, bytes}, options) {
  * @returns {Promise<import('./table').Table>}
  */
 export async function readTableFile(file, {onProgress, sheetName} = {}) {
-  if (file.bytes.length > MAX_FILE_BYTES) {
-    const message = `byteCount=${file.bytes.length} exceeds ${MAX_FILE_BYTES}`;
+  if (file.bytes.length > MAX_FILE_BYTE_COUNT) {
+    const message = `byteCount=${file.bytes.length} exceeds ${MAX_FILE_BYTE_COUNT}`;
     throw createError('fileTooLarge', message);
   }
   const table = await readByFormat(file, {onProgress, sheetName});

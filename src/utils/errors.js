@@ -7,8 +7,8 @@
  * @property {string} [reason] Narrows `code`, such as why a tag is `incompatible`.
  * @property {import('../nfc/tagState').TagState} [tagState] What is known of the tag.
  * @property {boolean} [isRestored] After a failed change: whether the tag read back as it was before.
- * @property {number} [requiredBytes] For `capacity`: the size of the message.
- * @property {number} [availableBytes] For `capacity`: the most that a write may use.
+ * @property {number} [requiredByteCount] For `capacity`: the size of the message.
+ * @property {number} [availableByteCount] For `capacity`: the most that a write may use.
  * @property {{isAboutContent?: boolean, savedTag?: object}} [question] What a batch has to ask about a tag.
  * @property {object} [savedTag] For `contentChanged`: the entry that a new sticker already has.
  * @property {number} [tagIndex] For `damagedFile`: the backup entry at fault.

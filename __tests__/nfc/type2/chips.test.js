@@ -51,7 +51,7 @@ test('an NTAG I2C is not identified by the size byte that it shares', async () =
   const chipTraits = {versionHex: '0004040502021303', containerSize: 0xea};
   expect(await inspectTag(createTag('ntag216', {chipTraits}))).toMatchObject({
     chipName: null,
-    availableBytes: 888,
+    availableByteCount: 888,
   });
 });
 

@@ -35,7 +35,9 @@ describe('the Lock Control TLV of an NTAG213', () => {
 
   test('is kept when it is not the factory one', async () => {
     const simulatedTag = createTag('ntag213', {pages: {4: '0103A01044'}});
-    expect((await readTag(connectTag(simulatedTag))).availableBytes).toBe(139);
+    expect((await readTag(connectTag(simulatedTag))).availableByteCount).toBe(
+      139,
+    );
   });
 });
 
@@ -60,8 +62,8 @@ describe('a range that a Memory Control TLV reserves', () => {
   });
 
   test('is not available', async () => {
-    const {availableBytes} = await readTag(connectTag(createReservedTag()));
-    expect(availableBytes).toBe(496 - 5 - 6);
+    const {availableByteCount} = await readTag(connectTag(createReservedTag()));
+    expect(availableByteCount).toBe(496 - 5 - 6);
   });
 
   test('survives an erase on an unidentified chip', async () => {
@@ -79,8 +81,8 @@ test.each([
   ['a proprietary TLV fills memory', 'clone', '0103A00C34FD88', 139],
 ])('erase recovers a tag where %s on %s', async (_, chipId, hex, byteCount) => {
   const simulatedTag = createTag(chipId, {messageBytes: [], pages: {4: hex}});
-  const {availableBytes} = await eraseMessage(connectTag(simulatedTag));
-  expect(availableBytes).toBe(byteCount);
+  const {availableByteCount} = await eraseMessage(connectTag(simulatedTag));
+  expect(availableByteCount).toBe(byteCount);
 });
 
 test('a write keeps a proprietary TLV', async () => {
@@ -186,7 +188,7 @@ describe.each([
     test('refuses a message that would reach the configuration', async () => {
       await expect(
         writeTag(connectTag(createOversizedTag()), createMessage(137)),
-      ).rejects.toMatchObject({code: 'capacity', availableBytes: 139});
+      ).rejects.toMatchObject({code: 'capacity', availableByteCount: 139});
     });
   },
 );
@@ -197,7 +199,7 @@ test('a chip with less memory than it declares reports its real capacity', async
   );
   await expect(writeMessage(connection)).rejects.toMatchObject({
     code: 'capacity',
-    availableBytes: 48,
+    availableByteCount: 48,
   });
   expect(countCommands(connection, WRITE)).toBe(0);
 });

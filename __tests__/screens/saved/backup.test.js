@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {MAX_BACKUP_BYTES} from '../../../src/storage';
+import {MAX_BACKUP_BYTE_COUNT} from '../../../src/storage';
 import {doubleTap, getButton, tap} from '../../support/app';
 import {
   expectNoButton,
@@ -180,7 +180,7 @@ describe('import', () => {
     ],
     [
       'oversized',
-      text => ({text, size: MAX_BACKUP_BYTES + 1}),
+      text => ({text, size: MAX_BACKUP_BYTE_COUNT + 1}),
       /^文件超过 50 MB/,
     ],
   ])(

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {doubleTap, tap} from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
 import {openScanResult} from '../../support/reading';
-import {MAX_QR_BYTES, createRecord} from '../../../src/ndef';
+import {MAX_QR_BYTE_COUNT, createRecord} from '../../../src/ndef';
 import {createTextRecord} from '../../support/storage';
 
 async function openQrCode(content, settings) {
@@ -64,13 +64,13 @@ test('warns that the code contains a Wi-Fi password', async () => {
 });
 
 test('draws the longest content that a camera can decode', async () => {
-  await openQrCode([createTextRecord('a'.repeat(MAX_QR_BYTES))]);
+  await openQrCode([createTextRecord('a'.repeat(MAX_QR_BYTE_COUNT))]);
 
   expect(screen.getByRole('img', {name: '二维码图片'})).toBeOnTheScreen();
 });
 
 test('offers Copy for content that is one byte too long', async () => {
-  const text = 'a'.repeat(MAX_QR_BYTES + 1);
+  const text = 'a'.repeat(MAX_QR_BYTE_COUNT + 1);
   const phone = await openQrCode([createTextRecord(text)]);
   expectText('内容太长，放不进二维码');
   expectNoButton('分享');

@@ -1,5 +1,5 @@
 import {createRecord} from '../../../src/ndef';
-import {MAX_BACKUP_BYTES} from '../../../src/storage';
+import {MAX_BACKUP_BYTE_COUNT} from '../../../src/storage';
 import {
   addNamedTags,
   createNames,
@@ -142,7 +142,7 @@ test('import runs far fewer statements than it has tags', async () => {
 });
 
 test('rejects an export that would be too large to import', async () => {
-  const records = [createTextRecord('a'.repeat(MAX_BACKUP_BYTES / 20))];
+  const records = [createTextRecord('a'.repeat(MAX_BACKUP_BYTE_COUNT / 20))];
   for (const name of createNames(9)) {
     await source.savedTags.add(createTag({records}), {name});
   }

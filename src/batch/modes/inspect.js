@@ -69,8 +69,8 @@ export default {
       return recordUnknownTag(context, tagHandle, item, savedTags[0]);
     }
     // Any other password is one that somebody else has set.
-    const isPasswordOurs = savedTag.passwordScope === 'wholeTag';
-    const password = isPasswordOurs ? passwords.select(uid) : undefined;
+    const isPasswordExpected = savedTag.passwordScope === 'wholeTag';
+    const password = isPasswordExpected ? passwords.select(uid) : undefined;
     const {tagState, passwordError} = await readTag(
       context,
       tagHandle,
@@ -79,7 +79,7 @@ export default {
     await save(createFindingChanges(item, savedTag, createScan(tagState)));
     // A refusal pauses even after a decline, so that it is not repeated.
     const canAsk = password || !getAnswers(uid).isPasswordDeclined;
-    if (passwordError && isPasswordOurs && canAsk) {
+    if (passwordError && isPasswordExpected && canAsk) {
       throw passwordError;
     }
     return tagState;

@@ -13,10 +13,14 @@ function hasOtherContent(tagState, item) {
 }
 
 /** Moves `item` behind the others when one of them would fit this tag. */
-async function postponeOversizedItem({batch, save}, item, {availableBytes}) {
+async function postponeOversizedItem(
+  {batch, save},
+  item,
+  {availableByteCount},
+) {
   const hasFittingItem = listItems(batch, ITEM_STATUS.PENDING).some(
     ({records}) =>
-      getStoredSize(encodeMessage(records).length) <= availableBytes,
+      getStoredSize(encodeMessage(records).length) <= availableByteCount,
   );
   if (hasFittingItem) {
     await save({item: {...item, problem: 'capacity'}});
@@ -31,8 +35,8 @@ async function resolveConflicts(context, item, tagState) {
     ...batch.options,
     ...getAnswers(uid),
   };
-  const isOccupied = hasOtherContent(tagState, item);
-  if (isOccupied && contentPolicy === 'skip') {
+  const isContentConflicting = hasOtherContent(tagState, item);
+  if (isContentConflicting && contentPolicy === 'skip') {
     throw createError('hasContent', `uid=${uid} holds other content`);
   }
   const isStarted = item.status === ITEM_STATUS.STARTED;
@@ -43,7 +47,7 @@ async function resolveConflicts(context, item, tagState) {
     });
   }
   const question = {
-    isAboutContent: isOccupied && contentPolicy === 'ask',
+    isAboutContent: isContentConflicting && contentPolicy === 'ask',
     savedTag: duplicatePolicy === 'ask' ? savedTag : undefined,
   };
   if (question.isAboutContent || question.savedTag) {
@@ -73,10 +77,10 @@ export default {
       }
       throw error;
     }
-    const replacedTag = await resolveConflicts(context, item, tagState);
+    const replacedSavedTag = await resolveConflicts(context, item, tagState);
     const {name, note} = item;
     return changeTag(context, tagHandle, {
-      item: {...item, savedTagId: replacedTag?.id ?? item.savedTagId},
+      item: {...item, savedTagId: replacedSavedTag?.id ?? item.savedTagId},
       tagState,
       details: context.batch.options.shouldSave ? {name, note} : undefined,
     });

@@ -98,7 +98,7 @@ export function readCounterValues(templates, isNumbered, values) {
   return {source: createCounterSource(start, count)};
 }
 
-function isTakenAsWholeLink(text, templates) {
+function isWholeLinkValue(text, templates) {
   return templates.some(template =>
     getTemplateFields(template).some(
       ({name, fillTemplate}) =>
@@ -113,7 +113,7 @@ export function suggestPlaceholderColumnIndex(source, templates) {
     ({index}) => listFilledCells(source, index, 1)[0]?.text.trim() ?? '',
   );
   const linkIndex = texts.findIndex(
-    text => isLink(text) && isTakenAsWholeLink(text, templates),
+    text => isLink(text) && isWholeLinkValue(text, templates),
   );
   const otherIndex = texts.findIndex(text => !isLink(text));
   return linkIndex >= 0 ? linkIndex : Math.max(otherIndex, 0);

@@ -80,8 +80,10 @@ function describeFit(items, subject) {
     return `${subject}里，最大的需要 ${largestByteCount} 字节，要用比 NTAG216 更大的标签。`;
   }
   const fitText = `${subject}${items.length > 1 ? '都' : ''}能写进 ${TAG_TYPE_LABELS[chip.tagType]}`;
-  const [{tagType, availableBytes}] = NTAG_CAPACITIES;
-  const largeCount = byteCounts.filter(count => count > availableBytes).length;
+  const [{tagType, availableByteCount}] = NTAG_CAPACITIES;
+  const largeCount = byteCounts.filter(
+    count => count > availableByteCount,
+  ).length;
   if (largeCount === 0) {
     return `${fitText}。`;
   }
@@ -103,7 +105,7 @@ export function summarizeItems(items) {
   const isPartial = writableItems.length < items.length;
   const subject = `${isPartial ? '其余 ' : ''}${writableItems.length} 个`;
   const fitsEveryChip = writableItems.every(
-    ({byteCount}) => byteCount <= NTAG_CAPACITIES[0].availableBytes,
+    ({byteCount}) => byteCount <= NTAG_CAPACITIES[0].availableByteCount,
   );
   return {
     tone: problemCount === 0 && fitsEveryChip ? 'success' : 'warning',

@@ -149,10 +149,12 @@ function hasDistinctValues({cells}) {
 
 function suggestDetails(columns, templates) {
   const usedIndexes = listUsedColumnIndexes(templates, null);
-  const freeColumns = columns.filter(({index}) => !usedIndexes.includes(index));
+  const unusedColumns = columns.filter(
+    ({index}) => !usedIndexes.includes(index),
+  );
   const cardNameIndex = templates[0].columnIndexes.name;
   const nameColumns = listColumns(
-    freeColumns,
+    unusedColumns,
     ...NAME_ROLES,
     'title',
     'org',
@@ -163,7 +165,7 @@ function suggestDetails(columns, templates) {
     columns.find(({index}) => index === cardNameIndex) ??
     nameColumns.find(hasDistinctValues) ??
     nameColumns[0];
-  const note = listColumns(freeColumns, 'note', ...NAME_ROLES).find(
+  const note = listColumns(unusedColumns, 'note', ...NAME_ROLES).find(
     column => column !== name && fitsField(column, MAX_NOTE_LENGTH),
   );
   const columnIndexes = getColumnIndexes(getTemplateFields({}), {name, note});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {MODE_LABELS, describeAbandonment} from '../../batch/messages';
+import {MODE_LABELS, describeEarlyEnd} from '../../batch/messages';
 import {
   ITEM_STATUS,
   isComplete,
@@ -24,7 +24,7 @@ export default function BatchFooter({batch, runner}) {
       openCount === 0 ||
       (await confirmAction({
         title: '结束这一批？',
-        description: `还有 ${openCount} 个没完成。${describeAbandonment(batch)}`,
+        description: `还有 ${openCount} 个没完成。${describeEarlyEnd(batch)}`,
         confirmLabel: '结束',
         isDestructive: true,
       }));

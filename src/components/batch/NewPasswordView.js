@@ -36,7 +36,7 @@ export default function NewPasswordView({
   const {batches} = useServices();
   const runWrite = useStorageWrite();
   const [hasFinishedTags] = useState(
-    () => listProtectedItems(batches.getSnapshot().batch).length > 0,
+    () => listProtectedItems(batches.getState().batch).length > 0,
   );
   const [isSamePassword, setIsSamePassword] = useState(hasFinishedTags);
 

@@ -77,7 +77,7 @@ export default function QuestionView({runner}) {
   const runWrite = useStorageWrite();
   const [isForRest, setIsForRest] = useState(false);
   // The sheet keeps this view while it slides out, when the batch may have ended.
-  const [{mode}] = useState(batches.getSnapshot().batch);
+  const [{mode}] = useState(batches.getState().batch);
   const {uid, item, error} = runner.state;
   const message = describeQuestion(mode, item, error.question);
   useAnnouncement(message.title);

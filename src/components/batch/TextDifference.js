@@ -7,7 +7,7 @@ const MAX_PREFIX_LENGTH = 16;
 const MAX_CHANGE_LENGTH = 40;
 const MAX_SUFFIX_LENGTH = 24;
 
-function shortenPrefix(prefix) {
+function truncatePrefix(prefix) {
   const characters = Array.from(prefix.replace(/^https:\/\//, ''));
   return characters.length > MAX_PREFIX_LENGTH
     ? `…${characters.slice(-MAX_PREFIX_LENGTH).join('')}`
@@ -25,7 +25,7 @@ export default function TextDifference({label, oldText, newText, isSecret}) {
     <AppText
       variant="caption"
       aria-label={`${label}：${oldText}，改为 ${newText}`}>
-      {shortenPrefix(prefix)}
+      {truncatePrefix(prefix)}
       <AppText
         variant="caption"
         color="error"

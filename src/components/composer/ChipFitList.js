@@ -3,13 +3,13 @@ import {NTAG_CAPACITIES} from '../../nfc';
 import Row from '../base/Row';
 import StatusChip from '../base/StatusChip';
 
-/** Says for each NTAG21x chip whether `requiredBytes` fits. */
-export default function ChipFitList({requiredBytes}) {
+/** Says for each NTAG21x chip whether `requiredByteCount` fits. */
+export default function ChipFitList({requiredByteCount}) {
   return (
     <Row gap={6} isWrapping>
-      {NTAG_CAPACITIES.map(({tagType, availableBytes}) => {
+      {NTAG_CAPACITIES.map(({tagType, availableByteCount}) => {
         const label = TAG_TYPE_LABELS[tagType];
-        return requiredBytes > availableBytes ? (
+        return requiredByteCount > availableByteCount ? (
           <StatusChip
             key={tagType}
             label={`${label} 装不下`}

@@ -10,7 +10,7 @@ const MAX_BUTTON_TITLE_LENGTH = 18;
 function describeProblem({reason, links}, entries, {onMoveFirst, onDeselect}) {
   const [link] = links;
   const {label} = RECORD_FORM_TILES[link.formKind];
-  const keepOnly = (keptEntry, candidates) =>
+  const deselectOthers = (keptEntry, candidates) =>
     onDeselect(candidates.filter(entry => entry !== keptEntry));
 
   if (reason === 'several') {
@@ -18,7 +18,7 @@ function describeProblem({reason, links}, entries, {onMoveFirst, onDeselect}) {
       text: `要写入 ${links.length} 个链接或号码，但手机只会打开排在最前的那个。`,
       remedies: [links.at(-1), link].map(entry => ({
         label: `只留 ${getRecordTitle(entry.draft, MAX_BUTTON_TITLE_LENGTH)}`,
-        onPress: () => keepOnly(entry, links),
+        onPress: () => deselectOthers(entry, links),
       })),
     };
   }
@@ -33,7 +33,7 @@ function describeProblem({reason, links}, entries, {onMoveFirst, onDeselect}) {
   return {
     text: `安卓手机会先处理 Wi-Fi，不会打开${label}。`,
     remedies: [
-      {label: `只写入${label}`, onPress: () => keepOnly(link, entries)},
+      {label: `只写入${label}`, onPress: () => deselectOthers(link, entries)},
     ],
   };
 }

@@ -7,16 +7,16 @@ import ChipFitList from './ChipFitList';
 
 export default function SizeSummary({records}) {
   const hasRecords = records.length > 0;
-  const usedBytes = hasRecords
+  const byteCount = hasRecords
     ? getStoredSize(encodeMessage(records).length)
     : 0;
   // The bar is scaled to the smallest chip that fits.
-  const chip = findSmallestChip(usedBytes);
+  const chip = findSmallestChip(byteCount);
   return (
     <>
       <Row justify="space-between" isWrapping>
         <AppText variant="title" aria-live="polite">
-          {`已用 ${usedBytes} 字节`}
+          {`已用 ${byteCount} 字节`}
         </AppText>
         <AppText variant="caption">
           {hasRecords ? `已选 ${records.length} 条` : '请至少勾选一条记录'}
@@ -24,9 +24,9 @@ export default function SizeSummary({records}) {
       </Row>
       <CapacityBar
         records={records}
-        capacityBytes={chip?.availableBytes ?? usedBytes}
+        capacityBytes={chip?.availableByteCount ?? byteCount}
       />
-      {hasRecords && <ChipFitList requiredBytes={usedBytes} />}
+      {hasRecords && <ChipFitList requiredByteCount={byteCount} />}
     </>
   );
 }

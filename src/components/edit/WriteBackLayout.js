@@ -18,9 +18,9 @@ function describeSize(records, {capacityBytes}, isMember) {
   if (records.length === 0) {
     return {text: '请至少添加一条记录', isWritable: false};
   }
-  const usedBytes = getStoredSize(encodeMessage(records).length);
-  const sizeText = `${usedBytes} / ${capacityBytes} 字节`;
-  if (usedBytes > capacityBytes) {
+  const byteCount = getStoredSize(encodeMessage(records).length);
+  const sizeText = `${byteCount} / ${capacityBytes} 字节`;
+  if (byteCount > capacityBytes) {
     const text = `${sizeText}，这个标签装不下，请精简内容`;
     return {text, color: 'error', isWritable: false};
   }

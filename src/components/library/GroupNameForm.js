@@ -7,12 +7,12 @@ import FormFields from '../form/FormFields';
 export default function GroupNameForm({
   title,
   name = '',
-  takenNames,
+  existingNames,
   submitLabel,
   onSubmit,
   onCancel,
 }) {
-  const fields = [createGroupNameField(takenNames)];
+  const fields = [createGroupNameField(existingNames)];
   const {control, handleSubmit} = useFieldsForm(fields, {name});
   return (
     <>

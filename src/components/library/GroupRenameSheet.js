@@ -7,7 +7,7 @@ import GroupNameForm from './GroupNameForm';
 export default function GroupRenameSheet({group, groups, onRenamed, onClose}) {
   const {storage} = useServices();
   const runWrite = useStorageWrite();
-  const takenNames = groups
+  const existingNames = groups
     .filter(({id}) => id !== group?.id)
     .map(({name}) => name);
 
@@ -26,7 +26,7 @@ export default function GroupRenameSheet({group, groups, onRenamed, onClose}) {
       <GroupNameForm
         title="重命名分组"
         name={group?.name}
-        takenNames={takenNames}
+        existingNames={existingNames}
         submitLabel="保存"
         onSubmit={renameGroup}
         onCancel={onClose}

@@ -23,7 +23,7 @@ export default function SavedTagRow({savedTag, isSelected, ...touchableProps}) {
   // A default name is the summary already, and gets its line.
   const hasSummary = name !== getDefaultTagName(records);
   // Typed names and links often differ only at the end.
-  const isNameCut = !hasSummary && kind !== 'url';
+  const isNameTruncated = !hasSummary && kind !== 'url';
   const chipText = `${getChipLabel(savedTag)} · ${records.length} 条记录`;
   const date = formatRelativeDay(updatedAt);
   const protections = getProtectionChips(savedTag);
@@ -59,7 +59,7 @@ export default function SavedTagRow({savedTag, isSelected, ...touchableProps}) {
         <Row gap={8} style={styles.titleLine}>
           <AppText
             variant="title"
-            numberOfLines={isNameCut ? 2 : undefined}
+            numberOfLines={isNameTruncated ? 2 : undefined}
             style={styles.texts}>
             {name}
           </AppText>

@@ -40,11 +40,10 @@ export default function MembershipCard() {
   const navigation = useNavigation();
   const {colors} = useTheme();
   const {platform} = useServices();
-  const snapshot = useMembership();
+  const state = useMembership();
   const restorePurchases = useRestore();
   const openSubscriptionPage = useSubscriptionPage();
-  const {status, productId, isMember, purchasingProductId, isRestoring} =
-    snapshot;
+  const {status, productId, isMember, purchasingProductId, isRestoring} = state;
   const manageSubscription = () => openSubscriptionPage(productId);
   const startMembership =
     status === 'suspended'
@@ -55,7 +54,7 @@ export default function MembershipCard() {
     <ListCard>
       <ListRow
         icon="crown-outline"
-        {...describeMembership(snapshot, platform)}
+        {...describeMembership(state, platform)}
         onPress={isMember ? undefined : startMembership}
       />
       <ListRow

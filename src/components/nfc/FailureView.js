@@ -64,7 +64,7 @@ function getComparison({job, error: {tagState}}) {
 export default function FailureView({attempt, buttons}) {
   const {nfc} = useServices();
   const {icon, title, detail, advice} = describeFailure(attempt.state);
-  const {code, requiredBytes, availableBytes} = attempt.state.error;
+  const {code, requiredByteCount, availableByteCount} = attempt.state.error;
   const isQuestion = code === 'contentChanged';
   useAnnouncement(title);
 
@@ -82,10 +82,10 @@ export default function FailureView({attempt, buttons}) {
         <>
           <SegmentedBar
             label="超出的容量"
-            total={requiredBytes}
+            total={requiredByteCount}
             segments={[
-              {size: availableBytes, color: 'brand'},
-              {size: requiredBytes - availableBytes, color: 'error'},
+              {size: availableByteCount, color: 'brand'},
+              {size: requiredByteCount - availableByteCount, color: 'error'},
             ]}
           />
           <AppText variant="caption" align="center">

@@ -8,11 +8,11 @@ import QRCode from 'react-native-qrcode-svg';
 const MAX_SIZE = 272;
 const QUIET_MODULE_COUNT = 4;
 // Above this, larger modules help a camera more than error correction does.
-const MAX_LEVEL_M_BYTES = 412;
+const MAX_LEVEL_M_BYTE_COUNT = 412;
 
 /** Every module gets the same whole number of pixels, so its edges are sharp. */
 function measureCode(text) {
-  const level = Buffer.byteLength(text) > MAX_LEVEL_M_BYTES ? 'L' : 'M';
+  const level = Buffer.byteLength(text) > MAX_LEVEL_M_BYTE_COUNT ? 'L' : 'M';
   const moduleCount = createQrCode(text, {errorCorrectionLevel: level}).modules
     .size;
   const totalModuleCount = moduleCount + 2 * QUIET_MODULE_COUNT;
@@ -24,7 +24,7 @@ function measureCode(text) {
   return {level, size, quietZone: (size * QUIET_MODULE_COUNT) / moduleCount};
 }
 
-/** Draws `text`, of at most MAX_QR_BYTES, black on white in both themes. */
+/** Draws `text`, of at most MAX_QR_BYTE_COUNT, black on white in both themes. */
 export default function QrImage({text, ref}) {
   const {level, size, quietZone} = useMemo(() => measureCode(text), [text]);
   return (

@@ -50,7 +50,7 @@ export default function WritePreview({
     mapping,
   );
   const options = useWriteOptions();
-  const [isProblemsChosen, setIsProblemsChosen] = useState(false);
+  const [isProblemFilterSelected, setIsProblemsChosen] = useState(false);
   const [editedItem, setEditedItem] = useState(null);
   const onLeave = useDiscardGuard(
     isSetupDirty || options.isDirty || preview.hasEdits,
@@ -61,7 +61,7 @@ export default function WritePreview({
   const items = isLoading ? [] : preview.items;
   const problemItems = listProblemItems(items);
   const writableCount = listWritableItems(items).length;
-  const isFiltered = isProblemsChosen && problemItems.length > 0;
+  const isFiltered = isProblemFilterSelected && problemItems.length > 0;
   const shownItems = isFiltered ? problemItems : items;
   const closeEditor = () => setEditedItem(null);
 

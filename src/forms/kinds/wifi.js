@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import {WIFI_AUTH_LABELS} from '../../constants/recordFields';
-import {MAX_SSID_BYTES} from '../../ndef/kinds/wifi';
+import {MAX_SSID_BYTE_COUNT} from '../../ndef/kinds/wifi';
 import {countCharacters} from '../../utils/text';
 import {createChoiceField, createTextField, VERBATIM} from '../fields';
 
@@ -15,8 +15,8 @@ const AUTH_HINTS = {
 
 function validateSsid(ssid) {
   const byteCount = Buffer.byteLength(ssid);
-  if (byteCount > MAX_SSID_BYTES) {
-    return `网络名称最多 ${MAX_SSID_BYTES} 字节（约 10 个汉字），目前 ${byteCount} 字节`;
+  if (byteCount > MAX_SSID_BYTE_COUNT) {
+    return `网络名称最多 ${MAX_SSID_BYTE_COUNT} 字节（约 10 个汉字），目前 ${byteCount} 字节`;
   }
 }
 

@@ -13,7 +13,7 @@ import {
   readText,
 } from '../wsc';
 
-export const MAX_SSID_BYTES = 32;
+export const MAX_SSID_BYTE_COUNT = 32;
 
 const WSC_TYPE = {tnf: TNF.media, name: 'application/vnd.wfa.wsc'};
 const ANY_MAC_ADDRESS = Buffer.alloc(6, 0xff);

@@ -91,12 +91,14 @@ const CAPACITIES_BY_SIZE_BYTE = {
 export const NTAG_CAPACITIES = [NTAG213, NTAG215, NTAG216].map(chip => ({
   tagType: chip.tagType,
   capacityBytes: chip.capacityBytes,
-  availableBytes: chip.containerByteCount,
+  availableByteCount: chip.containerByteCount,
 }));
 
-/** Returns the smallest of NTAG_CAPACITIES that takes `requiredBytes`, if any. */
-export function findSmallestChip(requiredBytes) {
-  return NTAG_CAPACITIES.find(chip => chip.availableBytes >= requiredBytes);
+/** Returns the smallest of NTAG_CAPACITIES that takes `requiredByteCount`, if any. */
+export function findSmallestChip(requiredByteCount) {
+  return NTAG_CAPACITIES.find(
+    chip => chip.availableByteCount >= requiredByteCount,
+  );
 }
 
 /**

@@ -32,7 +32,7 @@ export async function isConfigReadProtected({chip, channel, memory}) {
 }
 
 /**
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @returns {Promise<?Config>} Null if the chip is unidentified or refuses it.
  */
 export async function readConfig(contact) {
@@ -103,7 +103,7 @@ export function lockConfig(contact) {
 /**
  * Sets where the chip overlays its UID or counter on user memory.
  *
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {Config['mirror']} mirror
  */
 export async function writeMirror(contact, mirror) {

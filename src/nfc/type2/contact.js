@@ -8,7 +8,7 @@ import {createMemory} from './memory';
 /**
  * What the operations on one tag in the field share.
  *
- * @typedef {object} Contact
+ * @typedef {object} Type2Contact
  * @property {string} uid
  * @property {?Uint8Array} version The response to GET_VERSION.
  * @property {?import('./chips').Chip} chip Null if unidentified.
@@ -22,7 +22,7 @@ import {createMemory} from './memory';
  *
  * @param {import('./type2Tag').Connection} connection
  * @param {{onWrite: () => void, onVerify: () => void}} listeners
- * @returns {Promise<Contact>}
+ * @returns {Promise<Type2Contact>}
  */
 export async function openContact(connection, {onWrite, onVerify}) {
   const channel = createChannel(connection, onWrite);
@@ -37,7 +37,7 @@ export async function openContact(connection, {onWrite, onVerify}) {
 /**
  * Proves `password` to a protected tag, unless one is already proven.
  *
- * @param {Contact} contact
+ * @param {Type2Contact} contact
  * @param {Uint8Array} [password]
  * @throws `passwordRequired` without a password, or `authFailed`.
  */

@@ -35,7 +35,7 @@ async function isReadProtectedCandidate({channel, memory}) {
  * Identifies a Fudan FM11NT021 by reads alone: it has no GET_VERSION, Fudan's
  * manufacturer byte, and 45 or 46 pages where an NTAG203 clone has 42.
  *
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @returns {Promise<?import('./chips').Chip>} Provisional while the tag refuses its configuration.
  */
 export async function identifyFudanChip(contact) {

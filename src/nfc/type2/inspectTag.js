@@ -24,7 +24,7 @@ const NTAG213_LOCK_CONTROL_TLV = [0x01, 0x03, 0xa0, 0x0c, 0x34];
  * absent unless the TLVs could be read.
  *
  * @typedef {object} Inspection
- * @property {import('../tagState').TagState} state
+ * @property {import('../tagState').TagState} tagState
  * @property {?import('./config').Config} config
  * @property {number} userEndAddress The end of user memory, as far as it is known.
  * @property {import('./tlv').Layout} [layout]
@@ -78,7 +78,7 @@ async function readContent(contact, containerByteCount, capacityBytes) {
   const {messageBytes, reservedAddresses} = layout;
   const fields = {
     messageBytes,
-    availableBytes: listAddresses(
+    availableByteCount: listAddresses(
       minStartAddress,
       dataEndAddress,
       reservedAddresses,
@@ -103,7 +103,7 @@ function getPasswordScope(chip, config) {
  * Reads the tag with the authentication that the contact has. On an identified
  * chip, the problem `protected` means that the content needs the password.
  *
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {{isFullRead?: boolean}} [options] Reads every user page that the tag allows.
  * @returns {Promise<Inspection>}
  */
@@ -113,8 +113,12 @@ export async function inspectTag(contact, {isFullRead = false} = {}) {
   const config = await readConfig(contact);
   if (!chip && !version && memory.getCachedPages().size === 0) {
     // It has answered no Type 2 command.
-    const state = createTagState({uid, tagType: 'unknown', problem: 'notNdef'});
-    return {state, config, userEndAddress: FIRST_USER_ADDRESS};
+    const tagState = createTagState({
+      uid,
+      tagType: 'unknown',
+      problem: 'notNdef',
+    });
+    return {tagState, config, userEndAddress: FIRST_USER_ADDRESS};
   }
   const capacityBytes = getCapacity(contact, containerByteCount);
   const userEndAddress = FIRST_USER_ADDRESS + capacityBytes;
@@ -129,7 +133,7 @@ export async function inspectTag(contact, {isFullRead = false} = {}) {
   for (const page of listRange(0, fullReadPageCount)) {
     await memory.findPage(page);
   }
-  const state = createTagState({
+  const tagState = createTagState({
     uid,
     tagType: chip?.tagType ?? 'ultralight',
     chipName: chip?.chipName ?? null,
@@ -141,5 +145,5 @@ export async function inspectTag(contact, {isFullRead = false} = {}) {
     ...fields,
     ...createPageMap(contact, content.layout, userEndAddress),
   });
-  return {state, config, userEndAddress, ...content};
+  return {tagState, config, userEndAddress, ...content};
 }

@@ -76,7 +76,7 @@ async function areLockAreasSet({version, memory}, layout, capacityBytes) {
 }
 
 /**
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {import('./tlv').Layout} layout
  * @param {number} capacityBytes
  * @returns {Promise<{writable: boolean, locked: boolean}>} `writable` if nothing
@@ -121,7 +121,7 @@ export async function hasFrozenClearLockBit({chip, memory}) {
  * The static lock bytes come last: they freeze the container, and until they
  * are set an interrupted lock reads as partial.
  *
- * @param {import('./contact').Contact} contact With an identified chip.
+ * @param {import('./contact').Type2Contact} contact With an identified chip.
  * @param {import('./config').Config} config
  * @returns {Promise<Array<[number, number[]]>>} The `[page, bytes]` writes that the lock still needs.
  */

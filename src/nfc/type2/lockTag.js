@@ -7,20 +7,20 @@ import {hasFrozenClearLockBit, listPendingLockWrites} from './lockBits';
 /**
  * Makes an identified chip permanently read-only, or completes its lock.
  *
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {Uint8Array} [password]
  */
 export async function lockTag(contact, password) {
-  const {state, config} = await inspectTag(contact);
-  assertNdef(state);
-  if (!state.locked) {
-    assertLockable(state);
+  const {tagState, config} = await inspectTag(contact);
+  assertNdef(tagState);
+  if (!tagState.locked) {
+    assertLockable(tagState);
   }
   if (!contact.chip) {
-    throw createIncompatibleError('lockUnsupported', state);
+    throw createIncompatibleError('lockUnsupported', tagState);
   }
   if (await hasFrozenClearLockBit(contact)) {
-    throw createIncompatibleError('lockBitsFrozen', state);
+    throw createIncompatibleError('lockBitsFrozen', tagState);
   }
   const writes = await listPendingLockWrites(contact, config);
   if (writes.length === 0) {

@@ -50,7 +50,7 @@ function getRole(page, {chip, layout, userEndPage}) {
 }
 
 /**
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {import('./tlv').Layout} [layout]
  * @param {number} userEndAddress
  * @returns {object} The `pages` and `pageCount` of a TagState.

@@ -10,12 +10,12 @@ import {
 } from './config';
 import {HEADER_PROBE_PAGE} from './memory';
 
-/** @typedef {{password: ArrayLike<number>, auth0: number, isReadProtected: boolean}} Protection */
+/** @typedef {{password: ArrayLike<number>, auth0: number, isReadProtected: boolean}} ProtectionConfig */
 
 const FACTORY_PACK = [0x00, 0x00];
 const AUTH0_DISABLED = 0xff;
 
-/** @type {Protection} */
+/** @type {ProtectionConfig} */
 export const FACTORY_PROTECTION = {
   password: [0xff, 0xff, 0xff, 0xff],
   auth0: AUTH0_DISABLED,
@@ -25,7 +25,7 @@ export const FACTORY_PROTECTION = {
 /**
  * PWD cannot be read, so authenticating is its read-back.
  *
- * @param {import('./contact').Contact} contact With an unprotected tag.
+ * @param {import('./contact').Type2Contact} contact With an unprotected tag.
  * @param {ArrayLike<number>} password
  * @returns {Promise<boolean>} Whether the tag holds `password` and the factory PACK.
  */
@@ -38,8 +38,8 @@ export async function isPasswordStored({channel}, password) {
  * Replaces the tag's protection. PWD changes only while AUTH0 is disabled, and
  * is proven before AUTH0 is set, so no interruption leaves an unknown password.
  *
- * @param {import('./contact').Contact} contact Authenticated, if the tag is protected.
- * @param {Protection} protection
+ * @param {import('./contact').Type2Contact} contact Authenticated, if the tag is protected.
+ * @param {ProtectionConfig} protection
  */
 export async function writeProtection(contact, protection) {
   const {uid, chip, channel} = contact;
@@ -77,8 +77,8 @@ async function isUserPageWritable({chip, channel}, storedBytes) {
  * Tries the tag without its password, since a clone may store AUTH0 or PROT and
  * ignore it. The WRITE that it tries repeats the stored bytes.
  *
- * @param {import('./contact').Contact} contact
- * @param {Protection} protection What `writeProtection` has just stored.
+ * @param {import('./contact').Type2Contact} contact
+ * @param {ProtectionConfig} protection What `writeProtection` has just stored.
  * @returns {Promise<?('protectionIneffective'|'readProtectionIneffective')>}
  */
 export async function findProtectionFault(contact, {isReadProtected}) {

@@ -66,12 +66,13 @@ export function openType2Tag(connection, {onProgress} = {}) {
     if (await isConfigReadProtected(contact)) {
       // Another app may have set AUTH0 beyond the end of the message.
       const isPasswordRequired =
-        isFullRead || (await inspectTag(contact)).state.problem === 'protected';
+        isFullRead ||
+        (await inspectTag(contact)).tagState.problem === 'protected';
       if (isPasswordRequired) {
         await authenticate(contact, password);
       }
     }
-    return (await inspectTag(contact, {isFullRead})).state;
+    return (await inspectTag(contact, {isFullRead})).tagState;
   }
 
   /** Every change depends on the configuration, so it has to be readable. */
@@ -82,7 +83,7 @@ export function openType2Tag(connection, {onProgress} = {}) {
     }
     isChanged = false;
     await changeTag();
-    return {...(await inspectTag(contact)).state, isChanged};
+    return {...(await inspectTag(contact)).tagState, isChanged};
   }
 
   return {

@@ -57,10 +57,10 @@ async function findOldTerminatorAddress(memory, layout, dataAddresses) {
 }
 
 /**
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {import('./inspectTag').Inspection} inspection
  * @param {Uint8Array} messageBytes
- * @returns {Promise<{addresses: number[], availableBytes: number}>} The addresses
+ * @returns {Promise<{addresses: number[], availableByteCount: number}>} The addresses
  *   that take the NDEF TLV and then zeros, and the largest TLV that would fit.
  */
 export async function findWriteArea({chip, memory}, inspection, messageBytes) {
@@ -76,7 +76,7 @@ export async function findWriteArea({chip, memory}, inspection, messageBytes) {
   if (chip) {
     return {
       addresses: listAddressesUpTo(userEndAddress),
-      availableBytes: dataAddresses.length,
+      availableByteCount: dataAddresses.length,
     };
   }
   // What follows the old terminator may be an unidentified chip's configuration.
@@ -92,6 +92,6 @@ export async function findWriteArea({chip, memory}, inspection, messageBytes) {
   const isTruncated = addresses.length < requiredAddresses.length;
   return {
     addresses,
-    availableBytes: (isTruncated ? addresses : dataAddresses).length,
+    availableByteCount: (isTruncated ? addresses : dataAddresses).length,
   };
 }

@@ -66,17 +66,20 @@ async function restorePages(memory, undoWrites) {
  * that fails with the tag still present, the old content is restored, and the
  * error's `isRestored` says whether it read back.
  *
- * @param {import('./contact').Contact} contact
+ * @param {import('./contact').Type2Contact} contact
  * @param {Uint8Array} messageBytes Empty to erase.
  * @param {Uint8Array} [password]
  */
 export async function writeTag(contact, messageBytes, password) {
   const {uid, chip, memory} = contact;
   const inspection = await inspectTag(contact);
-  const {state, config} = inspection;
-  assertNdef(state);
+  const {tagState, config} = inspection;
+  assertNdef(tagState);
   const area = await findWriteArea(contact, inspection, messageBytes);
-  assertWritable({...state, availableBytes: area.availableBytes}, messageBytes);
+  assertWritable(
+    {...tagState, availableByteCount: area.availableByteCount},
+    messageBytes,
+  );
   await authorizeWrite(contact, inspection, password);
 
   if (config?.mirror) {
@@ -106,7 +109,7 @@ export async function writeTag(contact, messageBytes, password) {
     await writeMirror(contact, config.mirror);
   }
   if (isRefused && !chip) {
-    throw createIncompatibleError('protected', state, {isRestored});
+    throw createIncompatibleError('protected', tagState, {isRestored});
   }
   const message = `tag uid=${uid} did not store the message: isRefused=${isRefused}`;
   throw createError('verifyFailed', message, {isRestored});

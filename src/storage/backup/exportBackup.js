@@ -6,7 +6,7 @@ import {loadSavedTags, selectTagCount, selectTagRows} from '../savedTagQueries';
 import {
   BACKUP_FORMAT,
   BACKUP_VERSION,
-  MAX_BACKUP_BYTES,
+  MAX_BACKUP_BYTE_COUNT,
   createBackupEntry,
 } from './format';
 
@@ -16,10 +16,10 @@ export async function exportBackup(connection, onProgress) {
   let byteCount = 0;
   function appendText(text) {
     byteCount += Buffer.byteLength(text);
-    if (byteCount > MAX_BACKUP_BYTES) {
+    if (byteCount > MAX_BACKUP_BYTE_COUNT) {
       throw createError(
         'fileTooLarge',
-        `backup exceeds MAX_BACKUP_BYTES=${MAX_BACKUP_BYTES}`,
+        `backup exceeds MAX_BACKUP_BYTE_COUNT=${MAX_BACKUP_BYTE_COUNT}`,
       );
     }
     parts.push(text);

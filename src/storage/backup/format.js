@@ -9,7 +9,7 @@ import {getContentText} from '../textKeys';
 
 export const BACKUP_FORMAT = 'chengqian-backup';
 export const BACKUP_VERSION = 2;
-export const MAX_BACKUP_BYTES = 50 * 1024 * 1024;
+export const MAX_BACKUP_BYTE_COUNT = 50 * 1024 * 1024;
 
 const TAG_TYPES = [
   'ntag213',

@@ -2,7 +2,7 @@ import {exportBackup} from './exportBackup';
 import {countNewGroups, mergeBackup, selectNewEntries} from './mergeBackup';
 import {parseBackup} from './parseBackup';
 
-export {MAX_BACKUP_BYTES} from './format';
+export {MAX_BACKUP_BYTE_COUNT} from './format';
 
 /**
  * @typedef {import('./parseBackup').BackupContents & {newCount: number, duplicateCount: number, newGroupCount: number}} BackupPreview

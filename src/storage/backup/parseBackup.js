@@ -21,9 +21,9 @@ import {
  */
 
 // Twice the 64 KB that the largest tags hold.
-const MAX_MESSAGE_BYTES = 128 * 1024;
+const MAX_MESSAGE_BYTE_COUNT = 128 * 1024;
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
-const MIN_HEADER_BYTES = 3;
+const MIN_HEADER_BYTE_COUNT = 3;
 
 /** Valibot's own messages quote the input, which may be a Wi-Fi password. */
 function parseWithSchema(schema, input) {
@@ -67,12 +67,12 @@ function assertMessageSize(records) {
   const byteCount = records.reduce(
     (sum, {rawType, rawId, rawPayload}) =>
       sum +
-      MIN_HEADER_BYTES +
+      MIN_HEADER_BYTE_COUNT +
       rawType.length +
       (rawId.length + rawPayload.length) * BYTES_PER_BASE64_CHARACTER,
     0,
   );
-  if (byteCount > MAX_MESSAGE_BYTES) {
+  if (byteCount > MAX_MESSAGE_BYTE_COUNT) {
     throw new Error(`message of byteCount=${byteCount} fits no tag`);
   }
 }

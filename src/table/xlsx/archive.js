@@ -3,11 +3,11 @@ import {createError} from '../../utils/errors';
 import {decodeUtf8} from '../chunks';
 import {normalizeXml} from './xml';
 
-const MAX_INFLATED_BYTES = 12 * 1024 * 1024;
+const MAX_INFLATED_BYTE_COUNT = 12 * 1024 * 1024;
 
 /**
  * Opens a ZIP archive. An entry is inflated only when it is read, never beyond
- * its declared size, and all reads together may not exceed MAX_INFLATED_BYTES.
+ * its declared size, and all reads together may not exceed MAX_INFLATED_BYTE_COUNT.
  */
 export function openArchive(bytes) {
   const sizesByPath = new Map();
@@ -17,7 +17,7 @@ export function openArchive(bytes) {
       return false;
     },
   });
-  let inflatedBytes = 0;
+  let inflatedByteCount = 0;
 
   function getSize(path) {
     return sizesByPath.get(path) ?? 0;
@@ -27,9 +27,9 @@ export function openArchive(bytes) {
   async function readXml(path) {
     const entries = unzipSync(bytes, {
       filter({name, originalSize}) {
-        inflatedBytes += name === path ? originalSize : 0;
-        if (inflatedBytes > MAX_INFLATED_BYTES) {
-          const message = `path=${path} inflates beyond ${MAX_INFLATED_BYTES} bytes`;
+        inflatedByteCount += name === path ? originalSize : 0;
+        if (inflatedByteCount > MAX_INFLATED_BYTE_COUNT) {
+          const message = `path=${path} inflates beyond ${MAX_INFLATED_BYTE_COUNT} bytes`;
           throw createError('contentTooLarge', message);
         }
         return name === path;

@@ -3,7 +3,7 @@ import {scanXml} from './xml';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
 // A larger sheet is taken to have data, to save inflating it.
-const MAX_PROBED_SHEET_BYTES = 256 * 1024;
+const MAX_PROBED_SHEET_BYTE_COUNT = 256 * 1024;
 const CELL_VALUE = /<(?:\w+:)?[vt](?: [^>/]*)?>[^<]/;
 
 function getRelationshipsPath(path) {
@@ -25,7 +25,7 @@ function resolvePath({Target: target}) {
 
 async function hasData(archive, path) {
   return (
-    archive.getSize(path) > MAX_PROBED_SHEET_BYTES ||
+    archive.getSize(path) > MAX_PROBED_SHEET_BYTE_COUNT ||
     CELL_VALUE.test(await archive.readXml(path))
   );
 }

@@ -6,7 +6,7 @@ import {ITEM_STATUS, findItemByUid, resetItem} from './model';
  *
  * @param {import('./series').ModeContext} context
  */
-export async function followMovedEntries(context, uid) {
+export async function syncMovedItems(context, uid) {
   const {batch, getSavedTag, listSavedTags, save} = context;
   const savedTags = await listSavedTags(uid);
   const plannedId = findItemByUid(batch, uid)?.savedTagId;
