@@ -7,7 +7,7 @@ const PROBLEM_LABELS = {
   capacity: '标签装不下',
   readOnly: '标签是只读的',
   incompatible: '标签不兼容',
-  configLocked: '密码设置已被冻结',
+  configLocked: '标签的设置已被冻结',
   answerRequired: '内容被改过',
   passwordRequired: '需要密码',
   authFailed: '密码没有通过',
@@ -35,7 +35,7 @@ function describeUnreadable({tagProblem}) {
 }
 
 /** The icon, colour and caption of each inspection result other than `intact`. */
-export const FINDINGS = {
+const FINDINGS = {
   changed: {
     icon: 'file-alert-outline',
     color: 'error',
