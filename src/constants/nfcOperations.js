@@ -83,6 +83,13 @@ export function describeStep(job, step) {
   };
 }
 
+/** Says what a password removal changed on a tag that had no password. */
+function describeCleanup(previousState, {isConfigLocked}) {
+  return isConfigLocked && !previousState.isConfigLocked
+    ? '它已锁定。橙签冻结了它的设置，别人不能再给它加密码。内容没有改动。'
+    : '橙签清除了残留的密码设置，内容没有改动。';
+}
+
 /** Returns `{title, description}` for an AttemptState that is done. */
 export function describeSuccess({job, result, change}) {
   const {successTitle, unchangedTitle} = OPERATIONS[job.operation];
@@ -94,6 +101,10 @@ export function describeSuccess({job, result, change}) {
   }
   if (!change && unchangedTitle) {
     return {title: unchangedTitle, description: '标签没有改动。'};
+  }
+  if (job.operation === 'removePwd' && !change.previousState.passwordScope) {
+    const description = describeCleanup(change.previousState, result.tagState);
+    return {title: unchangedTitle, description};
   }
   const {usedBytes, writable, passwordScope} = result.tagState;
   const passwordText = `现在${PASSWORD_SCOPE_LABELS[passwordScope]}。橙签不保存密码，请自己记好。`;

@@ -3,7 +3,7 @@
 
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
-import {createUndoJob} from './jobs';
+import {createUndoJob, isContentJob} from './jobs';
 
 export const ATTEMPT_PHASE = {
   IDLE: 'idle',
@@ -114,7 +114,13 @@ function settleWithError(state, outcome) {
 
 /** Returns the message that an undo would put back, or null if there is none. */
 export function getUndoMessage({job, change, result}) {
-  if (!change?.uid || !change.previousState || job.isUndo || job.newPassword) {
+  const isUndoable =
+    change?.uid &&
+    change.previousState &&
+    isContentJob(job) &&
+    !job.isUndo &&
+    !job.newPassword;
+  if (!isUndoable) {
     return null;
   }
   const {messageBytes, usedBytes, availableByteCount} = change.previousState;

@@ -12,7 +12,7 @@ const EARLY_EXIT_CODES = ['cancelled', 'timeout', 'disabled', 'readerFailed'];
  * @typedef {object} Outcome
  * @property {string | null} [uid] Null for a tag without one; absent if no tag was found.
  * @property {boolean} isTagChanged Whether a write was sent to the tag.
- * @property {import('./tagState').TagState} [previousState] The tag before its content was written.
+ * @property {import('./tagState').TagState} [previousState] The tag before a write, an erase or a password removal.
  * @property {object} [result] What the task resolved to.
  * @property {AppError} [error]
  */

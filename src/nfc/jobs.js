@@ -31,6 +31,11 @@ import {assertNdef} from './tagState';
  * @property {import('../storage/savedTagRows').SavedTag} [savedTag] The entry that follows the write.
  */
 
+/** Whether `job` writes or erases the tag's message. */
+export function isContentJob({operation}) {
+  return operation === 'write' || operation === 'erase';
+}
+
 /** Unusable content rejects with its `tagState`. */
 export function createReadJob({isFullRead = false, expectedUid} = {}) {
   async function run(tagHandle, {password}) {

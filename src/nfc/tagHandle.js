@@ -80,7 +80,12 @@ export function createTagHandle(contact, link) {
     });
   }
 
-  const {inspect, authenticate, setPassword, removePassword} = operations;
+  async function removePassword({password} = {}) {
+    contact.previousState ??= await operations.inspect({password});
+    return operations.removePassword({password});
+  }
+
+  const {inspect, authenticate, setPassword} = operations;
   return {
     uid,
     assertActive: contact.assertActive,

@@ -1,5 +1,5 @@
 import {advanceTime, scanTag, tap} from '../../support/app';
-import {expectText} from '../../support/assertions';
+import {expectNoText, expectText} from '../../support/assertions';
 import {tapMenuItem} from '../../support/reading';
 import {isCommandAccepted, lockTag} from '../../support/tools';
 import {
@@ -48,6 +48,16 @@ test('another phone can add neither a password nor a mirror afterwards', async (
   expectText('已锁定');
   expect(isCommandAccepted(phone, 'url', SET_AUTH0_COMMAND)).toBe(false);
   expect(isCommandAccepted(phone, 'url', SET_MIRROR_COMMAND)).toBe(false);
+});
+
+test('removing a password from a locked tag without one says what it did instead', async () => {
+  await launchMemberApp({tagId: 'lockedWithOpenConfig'});
+
+  await removePassword(SAMPLE_PASSWORD);
+
+  expectText('这个标签没有密码');
+  expectText(/橙签冻结了它的设置/);
+  expectNoText('密码已移除');
 });
 
 test('removing the password of a locked tag leaves no way to add another', async () => {
