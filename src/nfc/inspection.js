@@ -32,3 +32,8 @@ export function getInspectionResult({snapshot, problem}, savedTag) {
     ? 'unprotected'
     : 'intact';
 }
+
+/** Whether the last inspection of `savedTag` found a problem. */
+export function hasInspectionProblem({inspectionResult}) {
+  return Boolean(inspectionResult) && inspectionResult !== 'intact';
+}

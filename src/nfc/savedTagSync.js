@@ -1,10 +1,13 @@
 // What a verified write means for the Saved list. An entry takes new content
 // only when the user chose it: before the write, or on the Done sheet.
 
-import {isPasswordMissing} from './inspection';
-import {createSnapshot} from './scan';
-
-const CONTENT_OPERATIONS = ['write', 'erase'];
+import {
+  getInspectionResult,
+  hasInspectionProblem,
+  isPasswordMissing,
+} from './inspection';
+import {isContentJob} from './jobs';
+import {createScan, createSnapshot} from './scan';
 
 /**
  * @typedef {object} SavedTagSync
@@ -50,20 +53,35 @@ export async function updateSavedTag(savedTags, state, savedTag) {
   }
 }
 
-async function findSyncCandidates(savedTags, tagState) {
-  try {
-    const matches = await savedTags.listMatches(createSnapshot(tagState));
-    // An entry with equal content comes first.
-    return matches.length > 0 && !matches[0].isContentEqual
-      ? {status: 'offered', candidates: matches.map(match => match.savedTag)}
-      : undefined;
-  } catch {
-    return {status: 'lookupFailed'};
+/** The read-back is an inspection of `savedTag`, whose content the tag now holds. */
+async function recordReadBack(savedTags, tagState, savedTag) {
+  const scan = createScan(tagState);
+  await savedTags.recordInspection(
+    [savedTag.id],
+    getInspectionResult(scan, savedTag),
+  );
+  const isUnprotected = isPasswordMissing(scan.snapshot, savedTag);
+  return {status: 'updated', savedTag, isUnprotected};
+}
+
+/** For a write whose job has no `savedTag`. No entry takes new content. */
+async function syncMatches(savedTags, tagState) {
+  const matches = await savedTags.listMatches(createSnapshot(tagState));
+  const repairedMatch = matches.find(
+    ({savedTag, isContentEqual}) =>
+      isContentEqual && hasInspectionProblem(savedTag),
+  );
+  if (repairedMatch) {
+    return recordReadBack(savedTags, tagState, repairedMatch.savedTag);
   }
+  // An entry with equal content comes first.
+  return matches.length > 0 && !matches[0].isContentEqual
+    ? {status: 'offered', candidates: matches.map(match => match.savedTag)}
+    : undefined;
 }
 
 /**
- * Updates the `savedTag` of a job that is done, or finds the entries to offer.
+ * Updates the `savedTag` of a job that is done, or else syncs the entries of its UID.
  *
  * @param {object} savedTags The repository.
  * @param {import('./attempt').AttemptState} state A settled attempt.
@@ -71,7 +89,7 @@ async function findSyncCandidates(savedTags, tagState) {
  */
 export async function syncSavedTags(savedTags, state) {
   const {job, result} = state;
-  if (!result?.tagState || !CONTENT_OPERATIONS.includes(job.operation)) {
+  if (!result?.tagState || !isContentJob(job)) {
     return undefined;
   }
   if (job.savedTag) {
@@ -79,5 +97,7 @@ export async function syncSavedTags(savedTags, state) {
   }
   return job.isUndo
     ? undefined
-    : findSyncCandidates(savedTags, result.tagState);
+    : syncMatches(savedTags, result.tagState).catch(() => ({
+        status: 'lookupFailed',
+      }));
 }

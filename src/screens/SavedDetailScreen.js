@@ -20,6 +20,7 @@ import useSavedTag from '../hooks/useSavedTag';
 import useTagEditor from '../hooks/useTagEditor';
 import useTagExport from '../hooks/useTagExport';
 import useTagRemover from '../hooks/useTagRemover';
+import {hasInspectionProblem} from '../nfc/inspection';
 import {createWriteJob} from '../nfc/jobs';
 import {formatDateTime, formatRelativeDay} from '../utils/dates';
 
@@ -43,7 +44,7 @@ function describeHistory({updatedAt, inspectionResult, lastIntactAt}) {
 export default function SavedDetailScreen({navigation, route}) {
   const {id} = route.params;
   const loaded = useSavedTag(id);
-  const attempt = useAttempt();
+  const attempt = useAttempt({onSuccessClose: loaded.reload});
   const hasReader = useNfcAvailability() !== 'unsupported';
   const {removeTag} = useTagRemover(navigation.goBack);
   const {progress, printCards} = useTagExport();
@@ -55,8 +56,6 @@ export default function SavedDetailScreen({navigation, route}) {
   }
 
   const hasRecords = savedTag.records.length > 0;
-  const {inspectionResult} = savedTag;
-  const hasProblem = inspectionResult && inspectionResult !== 'intact';
   const editButton = {
     label: '编辑',
     icon: 'pencil-outline',
@@ -110,8 +109,8 @@ export default function SavedDetailScreen({navigation, route}) {
           onPress: () => navigation.navigate(ROUTES.savedTagEditor, {id}),
         }}
       />
-      {hasReader && hasProblem && (
-        <RemedyLink savedTag={savedTag} result={inspectionResult} />
+      {hasReader && hasInspectionProblem(savedTag) && (
+        <RemedyLink savedTag={savedTag} result={savedTag.inspectionResult} />
       )}
       <RecordList records={savedTag.records} />
       <SectionLabel>标签</SectionLabel>

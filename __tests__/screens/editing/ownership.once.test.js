@@ -79,6 +79,46 @@ test('a write of what the entry holds offers nothing', async () => {
   expectNoButton(UPDATE);
 });
 
+describe('写入这些记录 on a tag that was found changed', () => {
+  async function repairSticker(options) {
+    const phone = await launchWithSticker(options);
+    setSticker(phone, 1, {url: 'https://pay.example.net/x'});
+    await phone.storage.savedTags.recordInspection(
+      [phone.savedTag.id],
+      'changed',
+    );
+    await openStickerDetail();
+    await tap('写入这些记录');
+    return phone;
+  }
+
+  test('clears the finding from the detail', async () => {
+    await repairSticker();
+
+    await tap('完成');
+
+    expectText('今天巡检正常');
+    expectNoButton(/^内容和保存时不同/);
+  });
+
+  test('leaves a finding when the password is gone too', async () => {
+    const phone = await repairSticker({passwordScope: 'writesOnly'});
+
+    expect(await phone.getSavedTag()).toMatchObject({
+      inspectionResult: 'unprotected',
+      passwordScope: 'writesOnly',
+    });
+  });
+
+  test('brings the finding back with an undo', async () => {
+    const phone = await repairSticker();
+
+    await tap(UNDO);
+
+    expect((await phone.getSavedTag()).inspectionResult).toBe('changed');
+  });
+});
+
 test('of several entries, only the chosen one is updated', async () => {
   const phone = await launchWithSticker();
   const copyId = await addCopy(phone, 'https://example.cn/copy');
