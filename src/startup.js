@@ -1,4 +1,5 @@
 import {createServices} from './services';
+import {createListeners} from './utils/listeners';
 
 /**
  * @typedef {object} StartupState Empty while the services load.
@@ -10,13 +11,13 @@ import {createServices} from './services';
 const startupsByLibraries = new WeakMap();
 
 function createStartup(libraries) {
-  const listeners = new Set();
+  const listeners = createListeners();
   let state = {};
   let request = null;
 
   function setState(nextState) {
     state = nextState;
-    listeners.forEach(listener => listener());
+    listeners.notify();
   }
 
   async function loadServices() {
@@ -37,10 +38,7 @@ function createStartup(libraries) {
     },
     /** @returns {StartupState} */
     getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
   };
 }
 

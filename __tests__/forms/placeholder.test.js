@@ -3,11 +3,11 @@ import {
   createRecordsFromForm,
   fillFieldValues,
   getEditValues,
-  hasPlaceholder,
   isTextField,
   validateFormValues,
 } from '../../src/forms';
 import {restoreRecord} from '../../src/ndef';
+import {hasPlaceholder} from '../../src/ndef/placeholder';
 
 const VALID_VALUES = {
   url: {url: 'https://a.cn'},

@@ -1,5 +1,6 @@
 import {createType2Tag} from '../../dev/tags/type2Tag';
-import {createBatchService, getSavedTagFields} from '../../src/batch';
+import {createBatchService} from '../../src/batch';
+import {getSavedTagFields} from '../../src/batch/plans';
 import {createRecord, decodeMessage, encodeMessage} from '../../src/ndef';
 import {describeNotice} from '../../src/batch/messages';
 import {createScan} from '../../src/nfc/scan';

@@ -1,8 +1,3 @@
 export {MAX_BATCH_SIZE} from './model';
-export {
-  createInspectionPlan,
-  getCommonGroupName,
-  getSavedTagFields,
-  selectOneSavedTagPerUid,
-} from './plans';
+export {createInspectionPlan, getCommonGroupName} from './plans';
 export {createBatchService} from './service';

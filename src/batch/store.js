@@ -1,3 +1,5 @@
+import {createListeners} from '../utils/listeners';
+
 /**
  * The Outcome of the last contact, with its item as it was then.
  *
@@ -9,22 +11,19 @@
  * so the cost of a tag does not depend on the number of items.
  */
 export function createBatchStore(repository) {
-  const listeners = new Set();
+  const listeners = createListeners();
   // `batch` is undefined until it is loaded, and null when there is none.
   let state = {batch: undefined, notice: null};
 
   function publish(changes) {
     state = {...state, ...changes};
-    listeners.forEach(listener => listener());
+    listeners.notify();
   }
 
   return {
     getState: () => state,
     getBatch: () => state.batch,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
 
     async load() {
       if (state.batch === undefined) {

@@ -4,11 +4,12 @@ import {
   canEditRecord,
   editRecord,
   getEditValues,
+  getFieldLabel,
   isFieldVisible,
   isTextField,
   validateEditValues,
 } from '../forms';
-import {encodeMessage, getStoredSize} from '../ndef';
+import {getRequiredByteCount} from '../ndef';
 import {NTAG_CAPACITIES} from '../nfc';
 import {getExpectedScope} from '../nfc/inspection';
 import {
@@ -35,8 +36,6 @@ import {
  * @property {boolean} isChanged Whether the change applies to this tag.
  * @property {string} [problem] Why the tag is left out, in the user's words.
  */
-
-const getFieldLabel = ({label}) => label.replace('（选填）', '');
 
 function listTextFields(record) {
   if (!canEditRecord(record)) {
@@ -124,7 +123,7 @@ function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
     ({tagType}) => tagType === savedTag.tagType,
   );
   const availableByteCount = chip?.availableByteCount ?? savedTag.capacityBytes;
-  const requiredByteCount = getStoredSize(encodeMessage(records).length);
+  const requiredByteCount = getRequiredByteCount(records);
   if (!savedTag.writable && (isContentChanged || !savedTag.passwordScope)) {
     return '已锁定，无法修改';
   }

@@ -1,4 +1,6 @@
 const OFFLINE_GRACE_MS = 7 * 24 * 60 * 60 * 1000;
+/** Each is both an `inactiveReason` and a MembershipStatus. */
+export const UNSETTLED_STATUSES = ['pending', 'suspended'];
 
 /**
  * @typedef {object} Entitlement Times are ISO 8601.
@@ -40,7 +42,7 @@ export function getExpiryTimeMs({expiresAt}) {
 
 /** Whether the store holds an order that is not paid, so that none may be added. */
 export function isUnsettled({inactiveReason}) {
-  return ['pending', 'suspended'].includes(inactiveReason);
+  return UNSETTLED_STATUSES.includes(inactiveReason);
 }
 
 /** Prefers an active entitlement, then an unsettled one, then the latest end. */

@@ -1,4 +1,10 @@
-import {getStatus, isUnsettled, selectEntitlement} from './entitlement';
+import {createListeners} from '../utils/listeners';
+import {
+  UNSETTLED_STATUSES,
+  getStatus,
+  isUnsettled,
+  selectEntitlement,
+} from './entitlement';
 import {createEntitlementCache} from './entitlementCache';
 
 const MEMBER_STATUSES = ['active', 'grace'];
@@ -28,13 +34,12 @@ export function createMembership({
   network,
   entitlementRepository,
 }) {
-  const listeners = new Set();
-  const notifyListeners = () => listeners.forEach(listener => listener());
+  const listeners = createListeners();
   const cache = createEntitlementCache({
     billing,
     network,
     repository: entitlementRepository,
-    onChange: notifyListeners,
+    onChange: listeners.notify,
   });
   // The purchase or restore in progress, as its fields of the state.
   let activeRequest = null;
@@ -63,7 +68,7 @@ export function createMembership({
     const sequenceNumber = cache.takeSequenceNumber();
     await cache.recordExpiry();
     // The status may have changed with the clock since the last notification.
-    notifyListeners();
+    listeners.notify();
     try {
       const response = await billing.getEntitlement();
       await cache.applyStoreResponse(response, sequenceNumber);
@@ -103,7 +108,7 @@ export function createMembership({
     if (isMember) {
       return 'restored';
     }
-    if (['pending', 'suspended'].includes(status)) {
+    if (UNSETTLED_STATUSES.includes(status)) {
       return status;
     }
     return response.productId ? 'expired' : 'none';
@@ -115,10 +120,10 @@ export function createMembership({
       return 'busy';
     }
     activeRequest = requestFields;
-    notifyListeners();
+    listeners.notify();
     const outcome = await sendRequest().catch(getFailureOutcome);
     activeRequest = null;
-    notifyListeners();
+    listeners.notify();
     return outcome;
   }
 
@@ -131,10 +136,7 @@ export function createMembership({
     load: cache.load,
     refresh,
     getState,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: listeners.subscribe,
     isMember: () => getState().isMember,
     getProducts: () => billing.getProducts(),
     async purchase(productId) {

@@ -1,6 +1,6 @@
 import {maskWifiPasswords} from '../ndef';
 import {hasReplacementCharacter} from '../ndef/charset';
-import {truncateLink, truncateText} from '../utils/text';
+import {collapseWhitespace, summarizeLink, truncateText} from '../utils/text';
 import {RECORD_KINDS} from './recordPresentations';
 
 export {RECORD_KINDS};
@@ -23,17 +23,26 @@ function getMainValue({kind, data, rawType}) {
  */
 export function getRecordTitle(record, maxLength = Infinity) {
   const line =
-    maskWifiPasswords(getMainValue(record))
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim() || RECORD_KINDS[record.kind].label;
+    collapseWhitespace(maskWifiPasswords(getMainValue(record))) ||
+    RECORD_KINDS[record.kind].label;
   return record.kind === 'url'
-    ? truncateLink(line.replace(/^https?:\/\/(?=.)/i, ''), maxLength)
+    ? summarizeLink(line, maxLength)
     : truncateText(line, maxLength);
 }
 
 /** Returns the title of `record` at the length that a list row shows. */
 export function getRecordSummary(record) {
   return getRecordTitle(record, SUMMARY_LENGTH);
+}
+
+/** Returns the record that represents a tag, or undefined for a blank one. */
+export function getMainRecord(records) {
+  return records.find(({kind}) => kind !== 'unknown') ?? records[0];
+}
+
+/** Returns the line under the QR code of `record`. */
+export function getQrCaption({kind}) {
+  return RECORD_KINDS[kind].qrCaption ?? '用相机扫一扫即可查看';
 }
 
 /** Returns the kind's label, followed by qualifiers such as WPA2. */

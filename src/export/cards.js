@@ -1,6 +1,6 @@
 import {Buffer} from 'buffer';
 import QRCode from 'qrcode';
-import {RECORD_KINDS} from '../constants/recordKinds';
+import {getQrCaption} from '../constants/recordKinds';
 import {MAX_QR_BYTE_COUNT, getQrText} from '../ndef';
 import {processInChunks} from '../utils/chunks';
 import {countCharacters} from '../utils/text';
@@ -70,9 +70,8 @@ async function renderCard({name, record}) {
     errorCorrectionLevel: 'M',
   });
   const nameClass = countCharacters(name) > MAX_SHORT_NAME_LENGTH ? 'long' : '';
-  const caption = RECORD_KINDS[record.kind].qrCaption ?? '用相机扫一扫即可查看';
   const html = `<figure style="width: ${Math.floor(100 / columnCount)}%">
-    <h2 class="${nameClass}">${escapeHtml(name)}</h2>${svg}<p>${caption}</p>
+    <h2 class="${nameClass}">${escapeHtml(name)}</h2>${svg}<p>${getQrCaption(record)}</p>
   </figure>`;
   return {columnCount, html};
 }

@@ -13,6 +13,8 @@ import {repairIdentifier, trimText} from './repair';
  * @property {string | boolean} defaultValue
  */
 
+const OPTIONAL_SUFFIX = '（选填）';
+
 /** Properties of a field whose text the keyboard must not correct or capitalise. */
 export const VERBATIM = {autoCapitalize: 'none', isVerbatim: true};
 
@@ -64,7 +66,7 @@ export function createTextField({
 
   return {
     type: 'text',
-    label: isOptional ? `${label}（选填）` : label,
+    label: isOptional ? label + OPTIONAL_SUFFIX : label,
     defaultValue: '',
     isOptional,
     repair,
@@ -109,6 +111,11 @@ export function createChoiceField({optionValues, labels, ...properties}) {
     validate,
     ...properties,
   };
+}
+
+/** Returns the label of a field without the mark of an optional one. */
+export function getFieldLabel({label}) {
+  return label.replace(OPTIONAL_SUFFIX, '');
 }
 
 export function isTextField({type}) {

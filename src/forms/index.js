@@ -1,4 +1,3 @@
-export {PLACEHOLDER, hasPlaceholder} from '../ndef/placeholder';
 export {
   canEditRecord,
   editRecord,
@@ -9,6 +8,7 @@ export {
 } from './editing';
 export {
   fillFieldValues,
+  getFieldLabel,
   getFormValues,
   isFieldVisible,
   isTextField,
@@ -18,5 +18,6 @@ export {
   RECORD_FORMS,
   createRecordsFromForm,
   getRecordData,
+  insertFormItems,
   validateFormValues,
 } from './recordForms';

@@ -26,7 +26,8 @@ import wifi from './kinds/wifi';
 /**
  * A form is `{fields}`. It may also have `completeData(data)`, which adds what
  * its fields leave out, and, for a preset that is not a record kind,
- * `createRecords(data)`.
+ * `createRecords(data)`. The records of a form with `mustBeFirst` work only at
+ * the start of a message.
  */
 export const RECORD_FORMS = {
   url,
@@ -41,6 +42,13 @@ export const RECORD_FORMS = {
   androidApp,
   miniProgram,
 };
+
+/** Returns `items` with `newItems`, which the form `formKind` made, where they work. */
+export function insertFormItems(items, formKind, newItems) {
+  return RECORD_FORMS[formKind].mustBeFirst
+    ? [...newItems, ...items]
+    : [...items, ...newItems];
+}
 
 /** Returns repaired record data, without invisible or empty optional fields. */
 export function getRecordData(formKind, values) {

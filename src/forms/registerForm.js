@@ -1,5 +1,6 @@
 import {createTextField} from './fields';
 import {repairIdentifier, trimText} from './repair';
+import {createStartNumberField} from './startNumberField';
 
 // With a space between them, both fit the name of a saved tag.
 const MAX_PREFIX_LENGTH = 28;
@@ -14,15 +15,10 @@ export const REGISTER_FIELDS = [
     maxLength: MAX_PREFIX_LENGTH,
     repair: trimText,
   }),
-  createTextField({
+  createStartNumberField({
     name: 'firstNumber',
-    label: '起始编号',
     defaultValue: '01',
-    keyboardType: 'number-pad',
     maxLength: MAX_NUMBER_LENGTH,
-    repair: repairIdentifier,
-    validateFormat: number =>
-      /^\d+$/.test(number) ? undefined : '起始编号只能包含数字，如 1 或 001',
   }),
 ];
 

@@ -32,14 +32,12 @@ function createResult(formKind, record, values) {
  * @param {object} options
  * @param {import('../ndef').TagRecord} [options.record] The record to edit.
  * @param {string} [options.formKind] Required without `record`.
- * @param {object} [options.initialValues] For a new record.
  * @param {boolean} [options.isLiteral] The records go on a tag as they are, so
  *   `{n}` is not offered and is not a placeholder.
  */
 export default function useRecordForm({
   record,
   formKind = record.kind,
-  initialValues,
   isLiteral = false,
 }) {
   const fields = useMemo(
@@ -49,7 +47,7 @@ export default function useRecordForm({
   );
   const {control, formState, handleSubmit, setValue} = useFieldsForm(
     fields,
-    record ? getEditValues(record) : initialValues,
+    record && getEditValues(record),
   );
   const values = useWatch({control});
 

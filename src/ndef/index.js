@@ -161,6 +161,11 @@ export function getStoredSize(messageByteCount) {
   return tlvHeaderSize + messageByteCount + TERMINATOR_SIZE;
 }
 
+/** Returns the bytes that `records` take on a tag. */
+export function getRequiredByteCount(records) {
+  return getStoredSize(encodeMessage(records).length);
+}
+
 /** Returns the escaped URI of a url, phone, sms, email or facetime record. */
 export function formatUri({kind, data}) {
   return CODECS[kind].formatUri(data);

@@ -1,10 +1,11 @@
 import {ignoreError} from '../utils/errors';
+import {createListeners} from '../utils/listeners';
 import {registerReaderMode} from './androidReader';
 
 /** Starts the library, and reports whether the phone can read tags now. */
 export function createAvailability({nfcLibrary, platform, appState}) {
   const manager = nfcLibrary.default;
-  const listeners = new Set();
+  const listeners = createListeners();
   let startPromise = null;
 
   async function startLibrary() {
@@ -32,17 +33,7 @@ export function createAvailability({nfcLibrary, platform, appState}) {
       startPromise = null;
     }
     // Android rejects without an activity; the next foreground event repeats it.
-    getAvailability().then(
-      availability => listeners.forEach(listener => listener(availability)),
-      ignoreError,
-    );
-  }
-
-  function watchAvailability(listener) {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
+    getAvailability().then(listeners.notify, ignoreError);
   }
 
   manager.setEventListener(
@@ -57,5 +48,5 @@ export function createAvailability({nfcLibrary, platform, appState}) {
   // Registers now, or Android would hand a tag to another app until first use.
   getAvailability().catch(ignoreError);
 
-  return {getAvailability, watchAvailability};
+  return {getAvailability, watchAvailability: listeners.subscribe};
 }

@@ -1,7 +1,10 @@
-import {decodeMessage, encodeMessage} from '../ndef';
-import {areBytesEqual} from '../utils/bytes';
-import {createError} from '../utils/errors';
-import {assertNdef, assertWritable, createIncompatibleError} from './tagState';
+import {areRecordListsEqual, decodeMessage} from '../ndef';
+import {
+  assertNdef,
+  assertWritable,
+  createConfigLockedError,
+  createIncompatibleError,
+} from './tagState';
 
 /**
  * @typedef {object} Protection A password to set.
@@ -14,11 +17,15 @@ export function getRecords({problem, messageBytes}) {
   return problem ? [] : decodeMessage(messageBytes);
 }
 
+/** As `getRecords`, but null for damaged content. */
+export function getReadableRecords(tagState) {
+  return tagState.problem === 'damaged' ? null : getRecords(tagState);
+}
+
 /** Whether the tag holds exactly `records`, however its writer framed them. */
 export function holdsRecords(tagState, records) {
   return (
-    !tagState.problem &&
-    areBytesEqual(encodeMessage(getRecords(tagState)), encodeMessage(records))
+    !tagState.problem && areRecordListsEqual(getRecords(tagState), records)
   );
 }
 
@@ -28,7 +35,7 @@ export function assertPasswordChangeable(tagState) {
     throw createIncompatibleError('passwordUnsupported', tagState);
   }
   if (tagState.isConfigLocked) {
-    throw createError('configLocked', `tag uid=${tagState.uid} has CFGLCK set`);
+    throw createConfigLockedError(tagState.uid);
   }
 }
 

@@ -5,7 +5,7 @@ import {
   assertPasswordChangeable,
   holdsRecords,
 } from './content';
-import {assertNdef} from './tagState';
+import {assertReadable} from './tagState';
 
 /**
  * What one contact does to a tag.
@@ -40,11 +40,7 @@ export function isContentJob({operation}) {
 export function createReadJob({isFullRead = false, expectedUid} = {}) {
   async function run(tagHandle, {password}) {
     const tagState = await tagHandle.inspect({password, isFullRead});
-    if (tagState.problem === 'damaged') {
-      const message = `tag uid=${tagState.uid} holds a damaged message`;
-      throw createError('malformed', message, {tagState});
-    }
-    assertNdef(tagState);
+    assertReadable(tagState);
     return {tagState};
   }
   return {operation: 'read', isFree: true, expectedUid, run};

@@ -88,6 +88,10 @@ export function createIncompatibleError(reason, tagState, details) {
   );
 }
 
+export function createConfigLockedError(uid) {
+  return createError('configLocked', `tag uid=${uid} has CFGLCK set`);
+}
+
 function createMalformedError(tagState) {
   const message = `tag uid=${tagState.uid} holds no well-formed NDEF message`;
   return createError('malformed', message, {tagState});
@@ -107,11 +111,17 @@ export function assertIntact(tagState) {
   }
 }
 
-/** Throws `malformed` or `incompatible` for content that must not become permanent. */
-export function assertLockable(tagState) {
+/** Throws `malformed` or `incompatible`, with `tagState`, unless its content is usable. */
+export function assertReadable(tagState) {
   if (tagState.problem === 'damaged') {
     throw createMalformedError(tagState);
   }
+  assertNdef(tagState);
+}
+
+/** Throws `malformed` or `incompatible` for content that must not become permanent. */
+export function assertLockable(tagState) {
+  assertReadable(tagState);
   if (decodeMessage(tagState.messageBytes).length === 0) {
     throw createIncompatibleError('blank', tagState);
   }

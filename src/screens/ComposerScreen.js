@@ -8,11 +8,12 @@ import SizeSummary from '../components/composer/SizeSummary';
 import NfcSheet from '../components/nfc/NfcSheet';
 import HeaderAction from '../components/header/HeaderAction';
 import {ROUTES} from '../constants/routes';
-import {hasPlaceholder, isValidWithoutBatch} from '../forms';
+import {isValidWithoutBatch} from '../forms';
 import useDialog from '../hooks/useDialog';
 import useLoadedData from '../hooks/useLoadedData';
 import useAttempt from '../hooks/useAttempt';
 import useServices from '../hooks/useServices';
+import {hasPlaceholder} from '../ndef/placeholder';
 import {createWriteJob} from '../nfc/jobs';
 
 function createPlaceholderDialog(records) {

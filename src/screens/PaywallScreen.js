@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {showSuccessToast} from '../actions/toast';
+import {UNSETTLED_STATUSES} from '../billing/entitlement';
 import AppButton from '../components/base/AppButton';
 import LoadState from '../components/base/LoadState';
 import Notice from '../components/base/Notice';
@@ -52,7 +53,7 @@ export default function PaywallScreen({navigation, route}) {
 
   // An old Play Store app reveals a suspension only in a purchase's outcome.
   const orderStatus = outcome === 'suspended' ? outcome : status;
-  const isUnsettled = ['pending', 'suspended'].includes(orderStatus);
+  const isUnsettled = UNSETTLED_STATUSES.includes(orderStatus);
   const products = sortProducts(data);
   const selectedProductId = isUnsettled ? productId : chosenProductId;
   const selectedProduct =

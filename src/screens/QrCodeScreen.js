@@ -10,7 +10,11 @@ import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
 import {showErrorToast, showSuccessToast} from '../actions/toast';
 import QrImage from '../components/tag/QrImage';
-import {RECORD_KINDS, getRecordTitle} from '../constants/recordKinds';
+import {
+  RECORD_KINDS,
+  getQrCaption,
+  getRecordTitle,
+} from '../constants/recordKinds';
 import useCopyAction from '../hooks/useCopyAction';
 import usePermissionGuidance from '../hooks/usePermissionGuidance';
 import useServices from '../hooks/useServices';
@@ -24,7 +28,7 @@ export default function QrCodeScreen({route}) {
   const copyText = useCopyAction();
   const showPermissionGuidance = usePermissionGuidance();
   const imageRef = useRef(null);
-  const {icon, color, qrCaption} = RECORD_KINDS[record.kind];
+  const {icon, color} = RECORD_KINDS[record.kind];
   const text = getQrText(record);
   const byteCount = Buffer.byteLength(text);
 
@@ -86,7 +90,7 @@ export default function QrCodeScreen({route}) {
         </AppText>
         <QrImage ref={imageRef} text={text} />
         <AppText variant="caption" align="center">
-          {qrCaption ?? '用相机扫一扫即可查看'}
+          {getQrCaption(record)}
         </AppText>
       </AppCard>
       {containsWifiPassword(text) && <Notice text="二维码包含 Wi-Fi 密码" />}

@@ -3,6 +3,7 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import RecordForm from '../components/record/RecordForm';
 import RecordSize from '../components/record/RecordSize';
 import {ROUTES} from '../constants/routes';
+import {RECORD_FORMS} from '../forms';
 import useDiscardGuard from '../hooks/useDiscardGuard';
 import useRecordForm from '../hooks/useRecordForm';
 import useServices from '../hooks/useServices';
@@ -10,14 +11,14 @@ import useStorageWrite from '../hooks/useStorageWrite';
 
 /**
  * Edits `draft` or adds a draft, then shows the composer. The params are
- * `{formKind, draft?, initialValues?, title?, shouldKeepSelection?}`. Without
+ * `{formKind, draft?, title?, shouldKeepSelection?}`. Without
  * `shouldKeepSelection`, a new draft is the only one selected.
  */
 export default function RecordEditorScreen({navigation, route}) {
-  const {formKind, draft, initialValues, shouldKeepSelection} = route.params;
+  const {formKind, draft, shouldKeepSelection} = route.params;
   const {drafts} = useServices().storage;
   const runWrite = useStorageWrite();
-  const form = useRecordForm({formKind, record: draft, initialValues});
+  const form = useRecordForm({formKind, record: draft});
   const allowExit = useDiscardGuard(form.isDirty);
 
   const saveRecords = ({records}) =>
@@ -26,8 +27,7 @@ export default function RecordEditorScreen({navigation, route}) {
         ? drafts.update(draft.id, records[0])
         : drafts.add(records, {
             isOnlySelection: !shouldKeepSelection,
-            // A mini program opens only when its link is the first record.
-            isFirst: formKind === 'miniProgram',
+            isFirst: RECORD_FORMS[formKind].mustBeFirst,
           }));
       allowExit();
       navigation.popTo(ROUTES.composer);

@@ -3,6 +3,7 @@ import ScreenLayout from '../components/base/ScreenLayout';
 import {replaceRecord} from '../components/edit/editedRecords';
 import RecordForm from '../components/record/RecordForm';
 import {ROUTES} from '../constants/routes';
+import {insertFormItems} from '../forms';
 import useDiscardGuard from '../hooks/useDiscardGuard';
 import useRecordForm from '../hooks/useRecordForm';
 
@@ -17,13 +18,9 @@ export default function TagRecordEditorScreen({navigation, route}) {
   const allowExit = useDiscardGuard(form.isDirty);
 
   function mergeRecords(formResult) {
-    if (record) {
-      return replaceRecord(records, index, formResult);
-    }
-    // A mini program opens only when its link is the first record.
-    return formKind === 'miniProgram'
-      ? [...formResult.records, ...records]
-      : [...records, ...formResult.records];
+    return record
+      ? replaceRecord(records, index, formResult)
+      : insertFormItems(records, formKind, formResult.records);
   }
 
   function returnRecords(formResult) {

@@ -1,9 +1,8 @@
 import {createError} from '../utils/errors';
 import {getRecordColumns, insertRecords, parseRecordRow} from './recordRows';
-import {updateRow} from './statements';
+import {IN_JSON_ARRAY, updateRow} from './statements';
 
 const IS_DRAFT = 'saved_tag_id IS NULL';
-const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
 
 function selectDraftRows(connection) {
   return connection.getAllAsync(
@@ -77,7 +76,7 @@ export function createDraftRepository(database) {
     remove: ids =>
       database.write(async connection => {
         await connection.runAsync(
-          `DELETE FROM tag_records WHERE ${HAS_LISTED_ID}`,
+          `DELETE FROM tag_records WHERE id ${IN_JSON_ARRAY}`,
           [JSON.stringify(ids)],
         );
       }),
@@ -85,7 +84,7 @@ export function createDraftRepository(database) {
     setSelected: (ids, isSelected) =>
       database.write(async connection => {
         await connection.runAsync(
-          `UPDATE tag_records SET is_selected = ? WHERE ${HAS_LISTED_ID}`,
+          `UPDATE tag_records SET is_selected = ? WHERE id ${IN_JSON_ARRAY}`,
           [isSelected, JSON.stringify(ids)],
         );
       }),

@@ -1,4 +1,4 @@
-import {getRecordTitle} from '../constants/recordKinds';
+import {getMainRecord, getRecordTitle} from '../constants/recordKinds';
 import {createError} from '../utils/errors';
 import {countCharacters} from '../utils/text';
 
@@ -40,11 +40,6 @@ export function parseNote(note) {
     );
   }
   return normalizeText(note);
-}
-
-/** Returns the record that represents a tag, or undefined for a blank one. */
-export function getMainRecord(records) {
-  return records.find(({kind}) => kind !== 'unknown') ?? records[0];
 }
 
 /** Returns the name of a saved tag with `records` until the user types one. */

@@ -52,7 +52,7 @@ async function selectWhere(connection, condition, params, order) {
 }
 
 /** Returns the SQL `condition` of a TagSelection, and its `params`. */
-export function getSelectionCondition({groupId, ids}) {
+function getSelectionCondition({groupId, ids}) {
   if (ids) {
     return {condition: `id ${IN_JSON_ARRAY}`, params: [JSON.stringify(ids)]};
   }

@@ -1,27 +1,21 @@
 /* global TextDecoder */
-import {waitMs} from '../utils/timers';
+import {processInChunks} from '../utils/chunks';
 
 const CHUNK_LENGTH = 64 * 1024;
 
-/**
- * Calls `onChunk` with consecutive slices of `data`, a string or bytes. Between
- * them it reports the fraction done and lets the screen render.
- */
-export async function processChunks(data, onChunk, onProgress) {
-  for (let offset = 0; offset < data.length; offset += CHUNK_LENGTH) {
-    if (offset > 0) {
-      onProgress?.(offset / data.length);
-      await waitMs(0);
-    }
-    onChunk(data.slice(offset, offset + CHUNK_LENGTH));
-  }
+/** As `processInChunks`, calling `onSlice` with consecutive slices of a string or bytes. */
+export function processSlices(data, onSlice, onProgress) {
+  return processInChunks(
+    {itemCount: data.length, chunkSize: CHUNK_LENGTH, onProgress},
+    (startIndex, endIndex) => onSlice(data.slice(startIndex, endIndex)),
+  );
 }
 
 /** Resolves to the text of `bytes`, without a BOM. Rejects unless it is UTF-8. */
-export async function decodeUtf8(bytes, onProgress) {
+export async function decodeUtf8InChunks(bytes, onProgress) {
   const decoder = new TextDecoder('utf-8', {fatal: true});
   const parts = [];
-  await processChunks(
+  await processSlices(
     bytes,
     chunk => parts.push(decoder.decode(chunk, {stream: true})),
     onProgress,

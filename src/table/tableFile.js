@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import {formatHex} from '../utils/bytes';
 import {createError} from '../utils/errors';
-import {decodeUtf8} from './chunks';
+import {decodeUtf8InChunks} from './chunks';
 import {parseCsv} from './csv';
 import {MAX_FILE_BYTE_COUNT} from './limits';
 import {parsePastedTable} from './pastedText';
@@ -32,7 +32,7 @@ async function decodeTextFile(bytes, onProgress) {
     throw createError('notUtf8', 'bytes contains a zero byte');
   }
   try {
-    return await decodeUtf8(bytes, onProgress);
+    return await decodeUtf8InChunks(bytes, onProgress);
   } catch (cause) {
     throw createError('notUtf8', `decoding failed: ${cause.message}`, {cause});
   }

@@ -3,7 +3,12 @@ export function countCharacters(text) {
   return Array.from(text).length;
 }
 
-/** Returns `text` cut to `maxLength` code points, ending in an ellipsis if cut. */
+/** Returns `text` trimmed, with one space for each run of spaces and control characters. */
+export function collapseWhitespace(text) {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** Returns `text` truncated to `maxLength` code points, ending in an ellipsis if it was longer. */
 export function truncateText(text, maxLength) {
   const characters = Array.from(text);
   return characters.length > maxLength
@@ -34,6 +39,11 @@ export function truncateLink(link, maxLength) {
   return [...head, '…', ...tail.slice(Math.max(delimiterIndex, 0))].join('');
 }
 
+/** As `truncateLink`, without the scheme of a web link. */
+export function summarizeLink(link, maxLength) {
+  return truncateLink(link.replace(/^https?:\/\/(?=.)/i, ''), maxLength);
+}
+
 function countCommonItems(leftItems, rightItems) {
   const index = leftItems.findIndex(
     (item, itemIndex) => item !== rightItems[itemIndex],
@@ -59,4 +69,13 @@ export function findDifference(oldText, newText) {
     added: getMiddle(newWords),
     suffix: oldWords.slice(oldWords.length - suffixCount).join(''),
   };
+}
+
+/**
+ * Returns the number `offset` after `startDigits`, padded with zeros to that
+ * width. A serial number can exceed Number.MAX_SAFE_INTEGER.
+ */
+export function formatSerialNumber(startDigits, offset) {
+  const number = BigInt(startDigits) + BigInt(offset);
+  return String(number).padStart(startDigits.length, '0');
 }

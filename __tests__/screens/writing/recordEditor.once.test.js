@@ -259,12 +259,8 @@ describe('the contact editor', () => {
   });
 });
 
-describe('opened from another screen with initial values', () => {
-  const params = {
-    formKind: 'wifi',
-    title: '访客 Wi-Fi',
-    initialValues: {ssid: '访客', auth: 'open'},
-  };
+describe('opened from another screen', () => {
+  const params = {formKind: 'wifi', title: '访客 Wi-Fi'};
 
   test('the editor ends in the composer with only the new record selected', async () => {
     const phone = await launchMemberApp();
@@ -272,6 +268,8 @@ describe('opened from another screen with initial values', () => {
     const {navigation} = screen.UNSAFE_getByType(HomeScreen).props;
     act(() => navigation.navigate(ROUTES.recordEditor, params));
     await advanceTime();
+    await enterText('网络名称', '访客');
+    await tap('无密码', 'radio');
 
     await tap('保存');
 

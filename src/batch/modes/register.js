@@ -1,12 +1,12 @@
 import {createSnapshot} from '../../nfc/scan';
-import {assertNdef} from '../../nfc/tagState';
+import {assertReadable} from '../../nfc/tagState';
 import {createError} from '../../utils/errors';
+import {formatSerialNumber} from '../../utils/text';
 import {createItem, finishItem} from '../model';
 
 /** Returns the name that the item at `index` of a registration gets. */
 export function getRegisteredName({namePrefix, firstNumber}, index) {
-  const number = String(Number(firstNumber) + index);
-  return `${namePrefix} ${number.padStart(firstNumber.length, '0')}`.trim();
+  return `${namePrefix} ${formatSerialNumber(firstNumber, index)}`.trim();
 }
 
 /** @type {import('../series').BatchMode} */
@@ -29,10 +29,7 @@ export default {
     if (password && tagState.passwordScope === 'wholeTag') {
       passwords.recordAcceptance(uid, password);
     }
-    assertNdef(tagState);
-    if (tagState.problem) {
-      throw createError('malformed', `uid=${uid} holds a damaged message`);
-    }
+    assertReadable(tagState);
     const name = getRegisteredName(batch.options, batch.items.length);
     await save({
       item: finishItem(createItem({uid, name}, batch.items.length)),

@@ -1,5 +1,5 @@
 import {holdsRecords} from '../../nfc/content';
-import {getStoredSize, encodeMessage} from '../../ndef';
+import {getRequiredByteCount} from '../../ndef';
 import {createError} from '../../utils/errors';
 import {changeTag, inspectForChange} from '../changeTag';
 import {ITEM_STATUS, findItemByUid, getNextItem, listItems} from '../model';
@@ -19,8 +19,7 @@ async function postponeOversizedItem(
   {availableByteCount},
 ) {
   const hasFittingItem = listItems(batch, ITEM_STATUS.PENDING).some(
-    ({records}) =>
-      getStoredSize(encodeMessage(records).length) <= availableByteCount,
+    ({records}) => getRequiredByteCount(records) <= availableByteCount,
   );
   if (hasFittingItem) {
     await save({item: {...item, problem: 'capacity'}});

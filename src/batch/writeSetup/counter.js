@@ -1,6 +1,7 @@
-import {PLACEHOLDER} from '../../forms';
 import {VERBATIM, createTextField, findFieldError} from '../../forms/fields';
 import {repairIdentifier} from '../../forms/repair';
+import {createStartNumberField} from '../../forms/startNumberField';
+import {PLACEHOLDER} from '../../ndef/placeholder';
 import {MAX_NAME_LENGTH} from '../../storage';
 import {describeTableError, isLink, parsePastedTable} from '../../table';
 import {countCharacters} from '../../utils/text';
@@ -10,12 +11,8 @@ import {createCounterSource, listFilledCells} from './source';
 import {createDetailsTemplate, getTemplateFields} from './templates';
 
 const MAX_START_LENGTH = 20;
-const DIGITS = {keyboardType: 'number-pad', repair: repairIdentifier};
 
-function validateStart(start, templates) {
-  if (!/^\d+$/.test(start)) {
-    return '起始编号只能包含数字，如 1 或 001';
-  }
+function validateFirstItem(start, templates) {
   const [row] = createCounterSource(start, 1).rows;
   const problem = createPreviewItem(row, {
     templates,
@@ -55,20 +52,19 @@ export function createCounterFields(templates, isNumbered) {
       ],
       isVisible: () => isNumbered,
     },
-    createTextField({
-      ...DIGITS,
+    createStartNumberField({
       name: 'start',
-      label: '起始编号',
       defaultValue: '1',
       placeholder: '如 1 或 001',
       maxLength: MAX_START_LENGTH,
       isVisible: values => isNumbered && !isList(values),
-      validateFormat: start => validateStart(start, templates),
+      validateDigits: start => validateFirstItem(start, templates),
     }),
     createTextField({
-      ...DIGITS,
       name: 'count',
       label: '标签数量',
+      keyboardType: 'number-pad',
+      repair: repairIdentifier,
       placeholder: `最多 ${MAX_BATCH_SIZE} 个`,
       isVisible: values => !isList(values),
       validateFormat: validateCount,

@@ -37,7 +37,6 @@ export {
   createDetailsTemplate,
   createTemplate,
   createTemplateFromRecords,
-  getFieldLabel,
   hasColumn,
   isSourceMissing,
   listUsedColumns,

@@ -1,6 +1,11 @@
-import {isFieldVisible, isTextField, validateField} from '../../forms';
+import {
+  getFieldLabel,
+  isFieldVisible,
+  isTextField,
+  validateField,
+} from '../../forms';
 import {getRepairedValue} from '../../forms/fields';
-import {encodeMessage, getStoredSize} from '../../ndef';
+import {getRequiredByteCount} from '../../ndef';
 import {containsPlaceholder} from '../../ndef/placeholder';
 import {findSmallestChip} from '../../nfc';
 import {describeCellProblem} from '../../table';
@@ -8,7 +13,6 @@ import {processInChunks} from '../../utils/chunks';
 import {getRowValues} from './rowValues';
 import {
   createTemplateRecords,
-  getFieldLabel,
   getTemplateFields,
   hasColumn,
   listUsedColumnIndexes,
@@ -141,7 +145,7 @@ export function createPreviewItem(row, mapping) {
   const records = forms.flatMap(({template, values}) =>
     createTemplateRecords(template, values),
   );
-  const byteCount = getStoredSize(encodeMessage(records).length);
+  const byteCount = getRequiredByteCount(records);
   if (!findSmallestChip(byteCount)) {
     const message = `需要 ${byteCount} 字节，NTAG216 也装不下`;
     problems.push({code: 'oversized', message});

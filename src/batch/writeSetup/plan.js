@@ -1,7 +1,7 @@
 import {SCOPE_FIELD, createNewPasswordFields} from '../../forms/passwordForms';
 import {MAX_NAME_LENGTH} from '../../storage';
 import {formatDate} from '../../utils/dates';
-import {truncateText} from '../../utils/text';
+import {collapseWhitespace, truncateText} from '../../utils/text';
 import {listWritableItems} from './review';
 
 const TABLE_EXTENSION = /\.(?:xlsx|csv|tsv|txt)$/i;
@@ -33,7 +33,7 @@ export function suggestGroupName({fileName = '', titles = []} = {}) {
     isNamedFile ? fileName.replace(TABLE_EXTENSION, '') : '',
     ...titles,
   ]
-    .map(text => text.replace(/\s+/g, ' ').trim())
+    .map(collapseWhitespace)
     .find(Boolean);
   return truncateText(name ?? formatDate(new Date()), MAX_NAME_LENGTH);
 }

@@ -1,6 +1,10 @@
 import {VERBATIM, createTextField} from '../../forms/fields';
 import {describeTableError, isMajority} from '../../table';
-import {truncateText} from '../../utils/text';
+import {
+  formatSerialNumber,
+  collapseWhitespace,
+  truncateText,
+} from '../../utils/text';
 import {MAX_BATCH_SIZE} from '../model';
 
 const MAX_TITLE_LENGTH = 20;
@@ -32,7 +36,7 @@ export const TABLE_TEXT_FIELD = createTextField({
  */
 
 function createColumn(header, index) {
-  const line = header.replace(/\s+/g, ' ').trim();
+  const line = collapseWhitespace(header);
   const title = truncateText(line, MAX_TITLE_LENGTH) || `第 ${index + 1} 列`;
   return {index, title, header: line};
 }
@@ -69,15 +73,12 @@ export function createTableSource({rows}, hasHeader) {
  * @returns {Source}
  */
 export function createCounterSource(start, count) {
-  // A serial number can exceed Number.MAX_SAFE_INTEGER.
-  const formatNumber = offset =>
-    String(BigInt(start) + BigInt(offset)).padStart(start.length, '0');
   return {
     columns: [createColumn('编号', 0)],
     rows: Array.from({length: count}, (_, index) => ({
       rowNumber: index + 1,
       ordinal: index + 1,
-      cells: [{text: formatNumber(index)}],
+      cells: [{text: formatSerialNumber(start, index)}],
     })),
   };
 }

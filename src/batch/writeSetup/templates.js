@@ -6,6 +6,7 @@ import {
   getEditFields,
   getEditValues,
   getFormValues,
+  insertFormItems,
   isFieldVisible,
   validateField,
 } from '../../forms';
@@ -62,11 +63,8 @@ export function createTemplateFromRecords(formKind, records) {
   return {formKind, values, columnIndexes: {}, records};
 }
 
-/** A mini program opens only when its link is the first record. */
 export function addTemplate(templates, template) {
-  return template.formKind === 'miniProgram'
-    ? [template, ...templates]
-    : [...templates, template];
+  return insertFormItems(templates, template.formKind, [template]);
 }
 
 export function replaceTemplate(templates, oldTemplate, newTemplate) {
@@ -176,8 +174,4 @@ export function omitUnsavedNote(mapping, {shouldSave}) {
   return shouldSave
     ? mapping
     : {...mapping, details: setFieldSource(mapping.details, NOTE_FIELD, {})};
-}
-
-export function getFieldLabel({label}) {
-  return label.replace('（选填）', '');
 }

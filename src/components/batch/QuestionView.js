@@ -3,7 +3,7 @@ import {getItemName} from '../../batch/model';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
-import {getRecords} from '../../nfc/content';
+import {getReadableRecords} from '../../nfc/content';
 import AppButton from '../base/AppButton';
 import StatusMessage from '../base/StatusMessage';
 import SwitchRow from '../base/SwitchRow';
@@ -50,8 +50,7 @@ function listAnswers({isAboutContent, savedTag}) {
 }
 
 function getComparison(mode, item, {tagState, question}) {
-  const tagRecords =
-    tagState.problem === 'damaged' ? null : getRecords(tagState);
+  const tagRecords = getReadableRecords(tagState);
   if (mode === 'update') {
     // The entry itself may have been edited during a pause.
     const savedLabel = '这一批开始时保存的内容';

@@ -1,6 +1,10 @@
 import {MODE_LABELS} from '../../batch/messages';
 import {ITEM_STATUS, getItemName} from '../../batch/model';
-import {RECORD_KINDS, getRecordSummary} from '../../constants/recordKinds';
+import {
+  RECORD_KINDS,
+  getMainRecord,
+  getRecordSummary,
+} from '../../constants/recordKinds';
 import {formatUid} from '../../constants/tagLabels';
 
 const PROBLEM_LABELS = {
@@ -24,7 +28,7 @@ export function summarizeRecords(records) {
 }
 
 function describeChange({snapshot}) {
-  const [record] = snapshot.records;
+  const record = getMainRecord(snapshot.records);
   return record
     ? `内容被改成了另一个${RECORD_KINDS[record.kind].label}`
     : '内容被清空了';

@@ -1,4 +1,4 @@
-import {encodeMessage, getStoredSize} from '../../ndef';
+import {getRequiredByteCount} from '../../ndef';
 import {findSmallestChip} from '../../nfc';
 import AppText from '../base/AppText';
 import Row from '../base/Row';
@@ -7,9 +7,7 @@ import ChipFitList from './ChipFitList';
 
 export default function SizeSummary({records}) {
   const hasRecords = records.length > 0;
-  const byteCount = hasRecords
-    ? getStoredSize(encodeMessage(records).length)
-    : 0;
+  const byteCount = hasRecords ? getRequiredByteCount(records) : 0;
   // The bar is scaled to the smallest chip that fits.
   const chip = findSmallestChip(byteCount);
   return (

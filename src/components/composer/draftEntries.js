@@ -1,6 +1,6 @@
-import {hasPlaceholder} from '../../forms';
 import {isMiniProgramPair} from '../../forms/kinds/miniProgram';
 import {getQrText, getTapBehavior} from '../../ndef';
+import {hasPlaceholder} from '../../ndef/placeholder';
 
 /**
  * One row of the composer: a draft, or a mini program's link and app record,

@@ -4,7 +4,7 @@ import useAttempt from '../../hooks/useAttempt';
 import useConfirmation from '../../hooks/useConfirmation';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useMembership from '../../hooks/useMembership';
-import {encodeMessage, getStoredSize} from '../../ndef';
+import {getRequiredByteCount} from '../../ndef';
 import {createEditJob} from '../../nfc/savedTagJobs';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
@@ -18,7 +18,7 @@ function describeSize(records, {capacityBytes}, isMember) {
   if (records.length === 0) {
     return {text: '请至少添加一条记录', isWritable: false};
   }
-  const byteCount = getStoredSize(encodeMessage(records).length);
+  const byteCount = getRequiredByteCount(records);
   const sizeText = `${byteCount} / ${capacityBytes} 字节`;
   if (byteCount > capacityBytes) {
     const text = `${sizeText}，这个标签装不下，请精简内容`;

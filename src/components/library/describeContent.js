@@ -1,5 +1,8 @@
-import {RECORD_KINDS, getRecordSummary} from '../../constants/recordKinds';
-import {getMainRecord} from '../../storage';
+import {
+  RECORD_KINDS,
+  getMainRecord,
+  getRecordSummary,
+} from '../../constants/recordKinds';
 
 const BLANK_TAG_TILE = {icon: 'tag-outline', color: 'slate'};
 

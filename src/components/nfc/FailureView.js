@@ -2,7 +2,7 @@ import {describeFailure} from '../../constants/nfcFailures';
 import useAnnouncement from '../../hooks/useAnnouncement';
 import useServices from '../../hooks/useServices';
 import {getUndoMessage} from '../../nfc/attempt';
-import {getRecords} from '../../nfc/content';
+import {getReadableRecords} from '../../nfc/content';
 import {getRetries} from '../../nfc/retries';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
@@ -49,8 +49,7 @@ function getButtons({state, retryJob, undoJob, closeSheet}, nfc) {
 
 /** Returns the props of RecordComparison for `contentChanged`. */
 function getComparison({job, error: {tagState}}) {
-  const currentRecords =
-    tagState.problem === 'damaged' ? null : getRecords(tagState);
+  const currentRecords = getReadableRecords(tagState);
   return job.expectedRecords.length > 0
     ? {
         currentRecords,

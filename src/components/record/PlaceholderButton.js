@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {PLACEHOLDER} from '../../forms';
+import {PLACEHOLDER} from '../../ndef/placeholder';
 import AppButton from '../base/AppButton';
 
 export default function PlaceholderButton({onPress}) {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {PLACEHOLDER, isFieldVisible, isTextField} from '../../forms';
+import {isFieldVisible, isTextField} from '../../forms';
+import {PLACEHOLDER} from '../../ndef/placeholder';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import Notice from '../base/Notice';

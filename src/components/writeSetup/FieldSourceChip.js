@@ -1,10 +1,7 @@
 import {useState} from 'react';
-import {
-  getFieldLabel,
-  isSourceMissing,
-  setFieldSource,
-} from '../../batch/writeSetup';
-import {PLACEHOLDER, isTextField} from '../../forms';
+import {isSourceMissing, setFieldSource} from '../../batch/writeSetup';
+import {getFieldLabel, isTextField} from '../../forms';
+import {PLACEHOLDER} from '../../ndef/placeholder';
 import PickerChip from '../base/PickerChip';
 import Sheet from '../overlay/Sheet';
 import ChoiceChip from './ChoiceChip';

@@ -1,4 +1,4 @@
-import {PLACEHOLDER} from '../../forms';
+import {PLACEHOLDER} from '../../ndef/placeholder';
 import ChoiceChip from './ChoiceChip';
 import SettingRow from './SettingRow';
 import {COLUMN_ICON, createColumnChoices} from './columnChoices';

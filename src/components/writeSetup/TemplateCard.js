@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  getFieldLabel,
   hasColumn,
   listVisibleFields,
   setFieldSource,
 } from '../../batch/writeSetup';
 import {RECORD_FORM_TILES} from '../../constants/recordForms';
 import {GAP, SCREEN_PADDING} from '../../constants/theme';
+import {getFieldLabel} from '../../forms';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';

@@ -1,5 +1,9 @@
 import {listFilledCells} from '../../batch/writeSetup';
-import {truncateLink, truncateText} from '../../utils/text';
+import {
+  collapseWhitespace,
+  summarizeLink,
+  truncateText,
+} from '../../utils/text';
 import {isLink} from '../../table';
 
 const SAMPLE_COUNT = 3;
@@ -9,9 +13,9 @@ export const COLUMN_ICON = 'table-column';
 
 /** Returns the text of a cell on one short line. */
 export function summarizeCell({text}, maxLength = MAX_CELL_LENGTH) {
-  const line = text.replace(/\s+/g, ' ').trim();
+  const line = collapseWhitespace(text);
   return isLink(line)
-    ? truncateLink(line.replace(/^https?:\/\//i, ''), maxLength)
+    ? summarizeLink(line, maxLength)
     : truncateText(line, maxLength);
 }
 

@@ -1,4 +1,5 @@
 import {
+  getMainRecord,
   getPublicFields,
   getRecordCaption,
   getRecordSummary,
@@ -27,7 +28,7 @@ function getTitle({name, records, row}) {
     return name;
   }
   if (records) {
-    return getRecordSummary(records[0]);
+    return getRecordSummary(getMainRecord(records));
   }
   return row.cells.map(cell => summarizeCell(cell)).find(Boolean) ?? '';
 }

@@ -52,6 +52,7 @@ export default {
     }),
   ],
   // Android passes only the first record to the app that the second one names.
+  mustBeFirst: true,
   createRecords: ({url}) => [
     createRecord('url', {url}),
     createRecord('androidApp', {packageName: WECHAT_PACKAGE_NAME}),

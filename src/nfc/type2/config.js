@@ -1,5 +1,6 @@
 import {areBytesEqual} from '../../utils/bytes';
 import {createError} from '../../utils/errors';
+import {createConfigLockedError} from '../tagState';
 import {FIRST_USER_PAGE} from './addresses';
 
 // Offsets from the chip's configPage, which is CFG0.
@@ -58,7 +59,7 @@ export async function readConfig(contact) {
 
 export function assertConfigUnlocked({uid}, config) {
   if (config.isLocked) {
-    throw createError('configLocked', `tag uid=${uid} has CFGLCK set`);
+    throw createConfigLockedError(uid);
   }
 }
 

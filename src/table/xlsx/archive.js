@@ -1,6 +1,6 @@
 import {strToU8, unzipSync, zipSync} from 'fflate';
 import {createError} from '../../utils/errors';
-import {decodeUtf8} from '../chunks';
+import {decodeUtf8InChunks} from '../chunks';
 import {normalizeXml} from './xml';
 
 const MAX_INFLATED_BYTE_COUNT = 12 * 1024 * 1024;
@@ -35,7 +35,9 @@ export function openArchive(bytes) {
         return name === path;
       },
     });
-    return entries[path] ? normalizeXml(await decodeUtf8(entries[path])) : '';
+    return entries[path]
+      ? normalizeXml(await decodeUtf8InChunks(entries[path]))
+      : '';
   }
 
   return {getSize, readXml};

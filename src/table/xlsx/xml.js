@@ -1,5 +1,5 @@
 import {Parser} from 'saxen';
-import {processChunks} from '../chunks';
+import {processSlices} from '../chunks';
 
 const CDATA_OR_COMMENT = /<!\[CDATA\[([^]*?)\]\]>|<!--[^]*?-->/g;
 const LONG_REFERENCE = /&#(\d{5,7}|x[\da-f]{5,6});/gi;
@@ -47,5 +47,5 @@ export async function scanXml(xml, handlers, {onText, onProgress} = {}) {
     openName = null;
   });
   parser.on('text', text => onText?.(text, openName));
-  await processChunks(xml, chunk => parser.write(chunk), onProgress);
+  await processSlices(xml, chunk => parser.write(chunk), onProgress);
 }
