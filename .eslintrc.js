@@ -1,12 +1,18 @@
-const UI_LAYERS = ['screens', 'components', 'hooks'];
-const SERVICE_LAYERS = [
-  'nfc',
-  'storage',
-  'billing',
-  'actions',
-  'batch',
-  'export',
+// The directories of src, lowest first. Each imports only from earlier rows.
+const LAYERS = [
+  ['utils'],
+  ['ndef', 'table', 'billing'],
+  ['nfc'],
+  ['constants'],
+  ['forms', 'actions', 'export'],
+  ['storage'],
+  ['batch'],
+  ['hooks'],
+  ['components'],
+  ['screens'],
 ];
+const REACT_DIRECTORIES = ['hooks', 'components', 'screens'];
+const REACT_NATIVE_DIRECTORIES = [...REACT_DIRECTORIES, 'constants', 'actions'];
 const FONT_SIZE_LITERAL = {
   selector: 'Property[key.name="fontSize"] > Literal',
   message: 'Use a font of src/constants/theme.js.',
@@ -21,15 +27,25 @@ const PLATFORM_BRANCH = {
   message: 'A *.once.test.js suite never runs as Android.',
 };
 
-/** Returns an override that forbids `files` to import `directories` or dev/. */
-function restrictImports(files, directories, packageNames = []) {
-  const group = ['dev', ...directories].flatMap(directory => [
-    `./${directory}`,
-    `**/../${directory}`,
-  ]);
+/** Returns an override that forbids `files` to import what `patterns` match, or dev/. */
+function restrictImports(files, patterns = [], packageNames = []) {
+  const group = ['./dev', '**/../dev', ...patterns];
   const message = 'See the import direction in docs/architecture.md.';
   const options = {paths: packageNames, patterns: [{group, message}]};
   return {files, rules: {'no-restricted-imports': ['error', options]}};
+}
+
+/** Returns the override of `directory`, which is in the row `layerIndex` of LAYERS. */
+function restrictDirectory(directory, layerIndex) {
+  const patterns = LAYERS.slice(layerIndex)
+    .flat()
+    .filter(name => name !== directory)
+    .map(name => `**/../${name}`);
+  const packageNames = [
+    !REACT_DIRECTORIES.includes(directory) && 'react',
+    !REACT_NATIVE_DIRECTORIES.includes(directory) && 'react-native',
+  ].filter(Boolean);
+  return restrictImports([`src/${directory}/**`], patterns, packageNames);
 }
 
 module.exports = {
@@ -46,23 +62,9 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
   },
   overrides: [
-    restrictImports(['./index.js', 'App.js', 'src/**', 'modules/**'], []),
-    restrictImports(['src/components/**'], ['screens']),
-    restrictImports(['src/hooks/**'], ['screens', 'components']),
-    restrictImports(
-      [...SERVICE_LAYERS, 'constants'].map(name => `src/${name}/**`),
-      UI_LAYERS,
-      ['react'],
-    ),
-    restrictImports(
-      ['src/forms/**'],
-      [...UI_LAYERS, 'batch', 'export'],
-      ['react'],
-    ),
-    restrictImports(
-      ['src/ndef/**', 'src/table/**', 'src/utils/**', 'src/nfc/type2/**'],
-      [...UI_LAYERS, ...SERVICE_LAYERS],
-      ['react', 'react-native'],
+    restrictImports(['./index.js', 'App.js', 'src/**', 'modules/**']),
+    ...LAYERS.flatMap((directories, layerIndex) =>
+      directories.map(directory => restrictDirectory(directory, layerIndex)),
     ),
     {
       files: ['App.js', 'src/**'],

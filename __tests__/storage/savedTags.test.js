@@ -1,5 +1,8 @@
+import {
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '../../src/constants/savedTagLimits';
 import {createRecord, decodeMessage, encodeMessage} from '../../src/ndef';
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../src/storage';
 import {createTag, createTextRecord, openTestStorage} from '../support/storage';
 
 const CHANGED_RECORDS = [createTextRecord('已修改')];

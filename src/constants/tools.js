@@ -1,9 +1,4 @@
 import {
-  CURRENT_PASSWORD_FIELDS,
-  NEW_PASSWORD_FIELDS,
-  SCOPE_FIELD,
-} from '../forms/passwordForms';
-import {
   createEraseJob,
   createLockJob,
   createRemovePasswordJob,
@@ -58,7 +53,7 @@ const LOCK_DIALOGS = [
  * `createJob({expectedUid, password, scope})`, and may have:
  * - `acknowledgement`: a checkbox that its Warning requires
  * - `dialogs`: confirmations that follow the Warning
- * - `passwordFields`: the form that follows the Warning and supplies `password` and `scope`
+ * - `passwordForm`: 'new' or 'current', the form that follows the Warning and supplies `password`
  * - `alternative`: a safer tool that its Warning offers, unless it is for one tag
  */
 export const TOOLS = {
@@ -128,7 +123,7 @@ export const TOOLS = {
     supportedTags: PASSWORD_CHIPS,
     supportNote:
       '设置后会核对保护是否生效，没有生效就恢复原样。已锁定的标签不能再加密码。',
-    passwordFields: [...NEW_PASSWORD_FIELDS, SCOPE_FIELD],
+    passwordForm: 'new',
     passwordNotice: '请把密码记在安全的地方。橙签不保存密码，忘记后无法找回。',
     createJob: ({expectedUid, password, scope}) =>
       createSetPasswordJob(password, scope, {expectedUid}),
@@ -150,7 +145,7 @@ export const TOOLS = {
     ],
     supportedTags: PASSWORD_CHIPS,
     supportNote: '在 NFC Tools 里设置的密码也可以移除。',
-    passwordFields: CURRENT_PASSWORD_FIELDS,
+    passwordForm: 'current',
     passwordNotice: '橙签只会尝试你输入的这一个密码，也不会保存它。',
     createJob: createRemovePasswordJob,
   },

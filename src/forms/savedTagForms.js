@@ -1,4 +1,5 @@
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH, foldText} from '../storage';
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../constants/savedTagLimits';
+import {foldText} from '../utils/text';
 import {createTextField} from './fields';
 import {trimText} from './repair';
 

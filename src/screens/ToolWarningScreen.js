@@ -34,7 +34,7 @@ export default function ToolWarningScreen({navigation, route}) {
         return;
       }
     }
-    if (tool.passwordFields) {
+    if (tool.passwordForm) {
       navigation.replace(ROUTES.passwordEntry, route.params);
     } else {
       startTool();

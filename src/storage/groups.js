@@ -1,8 +1,9 @@
 import uuid from 'react-native-uuid';
 import {createError} from '../utils/errors';
+import {foldText} from '../utils/text';
 import {parseName} from './names';
 import {insertRows, updateRow} from './statements';
-import {foldText, getSortKey} from './textKeys';
+import {getSortKey} from './textKeys';
 
 /**
  * @typedef {object} TagGroup

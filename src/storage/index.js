@@ -1,5 +1,5 @@
+import {createBatchRepository} from './activeBatch';
 import {createBackupRepository} from './backup';
-import {createBatchRepository} from './batch';
 import {openDatabase} from './database';
 import {createDraftRepository} from './drafts';
 import {createEntitlementRepository} from './entitlement';
@@ -9,13 +9,7 @@ import {createSavedTagRepository} from './savedTags';
 
 export {MAX_BACKUP_BYTE_COUNT} from './backup';
 export {DATABASE_NAME} from './database';
-export {
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  getDefaultTagName,
-  getMainRecord,
-} from './names';
-export {foldText} from './textKeys';
+export {getDefaultTagName} from './names';
 
 /**
  * Opens and migrates the database and resolves to its repositories. A failed

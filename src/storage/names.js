@@ -1,14 +1,7 @@
 import {getMainRecord, getRecordTitle} from '../constants/recordKinds';
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../constants/savedTagLimits';
 import {createError} from '../utils/errors';
-import {countCharacters} from '../utils/text';
-
-export const MAX_NAME_LENGTH = 40;
-export const MAX_NOTE_LENGTH = 500;
-
-/** Returns `text` trimmed and without NUL, at which SQLite's bindings cut text. */
-export function normalizeText(text) {
-  return text.replaceAll('\0', ' ').trim();
-}
+import {countCharacters, normalizeText} from '../utils/text';
 
 /** The rule for the name of a saved tag and of a group. */
 export function isValidName(name) {

@@ -1,3 +1,4 @@
+import {foldText} from '../utils/text';
 import {
   NATURAL_ORDER,
   NEEDS_ATTENTION,
@@ -5,7 +6,6 @@ import {
   loadSavedTags,
   selectTagRows,
 } from './savedTagQueries';
-import {foldText} from './textKeys';
 
 /**
  * What the Saved list shows. `{}` is every tag, newest first; a group and the

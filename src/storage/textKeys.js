@@ -2,16 +2,11 @@
 // either needs a migration that computes the columns again.
 import {getRecordSearchText} from '../constants/recordKinds';
 import {maskWifiPasswords} from '../ndef';
-import {normalizeText} from './names';
+import {foldText} from '../utils/text';
 
 const CHINESE_DIGITS = '零一二三四五六七八九';
 const CHINESE_UNITS = {十: 10, 百: 100};
 const NUMBER_PATTERN = /\d+|[零一二三四五六七八九十百]+/g;
-
-/** Returns `text` without differences of case, width and surrounding spaces. */
-export function foldText(text) {
-  return normalizeText(text).normalize('NFKC').toLowerCase();
-}
 
 /** Returns the searchable values of `records`, which exclude Wi-Fi passwords. */
 export function getContentText(records) {

@@ -3,6 +3,16 @@ export function countCharacters(text) {
   return Array.from(text).length;
 }
 
+/** Returns `text` trimmed and without NUL, at which SQLite's bindings truncate text. */
+export function normalizeText(text) {
+  return text.replaceAll('\0', ' ').trim();
+}
+
+/** Returns `text` without differences of case, width and surrounding spaces. Storage keeps this form. */
+export function foldText(text) {
+  return normalizeText(text).normalize('NFKC').toLowerCase();
+}
+
 /** Returns `text` trimmed, with one space for each run of spaces and control characters. */
 export function collapseWhitespace(text) {
   return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();

@@ -1,8 +1,8 @@
+import {MAX_NAME_LENGTH} from '../../constants/savedTagLimits';
 import {VERBATIM, createTextField, findFieldError} from '../../forms/fields';
 import {repairIdentifier} from '../../forms/repair';
 import {createStartNumberField} from '../../forms/startNumberField';
 import {PLACEHOLDER} from '../../ndef/placeholder';
-import {MAX_NAME_LENGTH} from '../../storage';
 import {describeTableError, isLink, parsePastedTable} from '../../table';
 import {countCharacters} from '../../utils/text';
 import {MAX_BATCH_SIZE} from '../model';

@@ -1,5 +1,5 @@
+import {MAX_NAME_LENGTH} from '../../constants/savedTagLimits';
 import {SCOPE_FIELD, createNewPasswordFields} from '../../forms/passwordForms';
-import {MAX_NAME_LENGTH} from '../../storage';
 import {formatDate} from '../../utils/dates';
 import {collapseWhitespace, truncateText} from '../../utils/text';
 import {listWritableItems} from './review';

@@ -1,5 +1,5 @@
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../constants/savedTagLimits';
 import {getNumberedName} from '../../ndef/numberedFields';
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '../../storage';
 import {isMajority} from '../../table';
 import {countCharacters} from '../../utils/text';
 import {classifyColumns} from './columnRoles';

@@ -3,7 +3,8 @@
 import * as v from 'valibot';
 import {getAppOnlyData} from '../../ndef';
 import {TNF} from '../../ndef/framing';
-import {isValidName, isValidNote, normalizeText} from '../names';
+import {normalizeText} from '../../utils/text';
+import {isValidName, isValidNote} from '../names';
 import {INSPECTION_RESULTS} from '../savedTagRows';
 import {getContentText} from '../textKeys';
 

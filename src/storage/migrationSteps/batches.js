@@ -1,11 +1,12 @@
 // Version 2: a batch holds finished content for each item, in one of four modes.
 // Version 1 held templates, so this file repeats its rules for filling them.
+import {MAX_NAME_LENGTH} from '../../constants/savedTagLimits';
 import {getRecordData} from '../../forms';
 import {createRecord} from '../../ndef';
 import {escapeComponent} from '../../ndef/uriSyntax';
-import {truncateText} from '../../utils/text';
-import {insertBatch} from '../batch';
-import {MAX_NAME_LENGTH, getDefaultTagName, normalizeText} from '../names';
+import {normalizeText, truncateText} from '../../utils/text';
+import {insertBatch} from '../activeBatch';
+import {getDefaultTagName} from '../names';
 
 const PLACEHOLDER_PATTERN = /[{｛]n[}｝]/;
 const WHOLE_LINK_PATTERN = /^https:\/\/[{｛]n[}｝]$/;
