@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {showErrorToast} from '../actions/toast';
 import {MAX_BATCH_SIZE, createInspectionPlan} from '../batch';
 import {ROUTES} from '../constants/routes';
+import useAlert from './useAlert';
 import useBatchStart from './useBatchStart';
-import useDialog from './useDialog';
 import useServices from './useServices';
 
 /** Returns why a batch cannot take `savedTags`, as a dialog's texts, if there is a reason. */
@@ -26,7 +26,7 @@ function describeRefusal(savedTags) {
 export default function useSelectionBatches() {
   const navigation = useNavigation();
   const {storage} = useServices();
-  const showDialog = useDialog();
+  const showAlert = useAlert();
   const startBatch = useBatchStart();
 
   const createAction = runAction => async selection => {
@@ -37,14 +37,14 @@ export default function useSelectionBatches() {
     }
     const refusal = describeRefusal(savedTags);
     if (refusal) {
-      showDialog({...refusal, buttons: [{label: '知道了'}]});
+      await showAlert(refusal);
     } else {
-      runAction(savedTags, selection);
+      await runAction(savedTags, selection);
     }
   };
 
   function openUpdate(savedTags, selection) {
-    // The group list gives way to the form, also when it was opened from the form.
+    // The group list is replaced by the form, also when it was opened from the form.
     const isOnGroupList =
       navigation.getState().routes.at(-1).name === ROUTES.batchSelection;
     const openRoute = isOnGroupList ? navigation.popTo : navigation.navigate;

@@ -4,8 +4,8 @@ import {MAX_CARD_COUNT, createCards, createCardsHtml} from '../export/cards';
 import {createWorkbook} from '../export/workbook';
 import {containsWifiPassword, getQrText} from '../ndef';
 import {waitMs} from '../utils/timers';
+import useAlert from './useAlert';
 import useConfirmation from './useConfirmation';
-import useDialog from './useDialog';
 import useExclusiveTask from './useExclusiveTask';
 import useServices from './useServices';
 
@@ -33,12 +33,9 @@ function describePrintCaveats(cards, tagCount) {
 export default function useTagExport() {
   const {actions, storage} = useServices();
   const confirmAction = useConfirmation();
-  const showDialog = useDialog();
+  const showAlert = useAlert();
   const {runTask} = useExclusiveTask();
   const [progress, setProgress] = useState(null);
-
-  const showRefusal = (title, description) =>
-    showDialog({title, description, buttons: [{label: '知道了'}]});
 
   async function startProgress(label) {
     const onProgress = fraction => setProgress({label, fraction});
@@ -57,17 +54,17 @@ export default function useTagExport() {
   async function shareCards(selection) {
     const savedTags = await storage.savedTags.list(selection);
     if (savedTags.length > MAX_CARD_COUNT) {
-      return showRefusal(
-        `一次最多打印 ${MAX_CARD_COUNT} 个标签`,
-        `现在有 ${savedTags.length} 个。请按分组打印，或者少选一些。`,
-      );
+      return showAlert({
+        title: `一次最多打印 ${MAX_CARD_COUNT} 个标签`,
+        description: `现在有 ${savedTags.length} 个。请按分组打印，或者少选一些。`,
+      });
     }
     const cards = createCards(savedTags);
     if (cards.length === 0) {
-      return showRefusal(
-        '没有可以打印的内容',
-        `所选的标签${UNPRINTABLE_CAUSE}。`,
-      );
+      return showAlert({
+        title: '没有可以打印的内容',
+        description: `所选的标签${UNPRINTABLE_CAUSE}。`,
+      });
     }
     const caveats = describePrintCaveats(cards, savedTags.length);
     const isConfirmed =

@@ -7,10 +7,9 @@ import AppText from '../components/base/AppText';
 import ListCard from '../components/base/ListCard';
 import ListRow from '../components/base/ListRow';
 import Notice from '../components/base/Notice';
-import PickerChip from '../components/base/PickerChip';
 import ScreenLayout from '../components/base/ScreenLayout';
 import FormFields from '../components/form/FormFields';
-import GroupPickerSheet from '../components/library/GroupPickerSheet';
+import GroupChip from '../components/library/GroupChip';
 import {findFieldError} from '../forms/fields';
 import {REGISTER_FIELDS, getRegisterOptions} from '../forms/registerForm';
 import useBatchStart from '../hooks/useBatchStart';
@@ -21,19 +20,19 @@ export default function BatchRegisterScreen() {
   const {control, handleSubmit} = useFieldsForm(REGISTER_FIELDS);
   const startBatch = useBatchStart();
   // Undefined until the user picks a TagGroup, or null for none.
-  const [group, setGroup] = useState(undefined);
-  const [isPickingGroup, setIsPickingGroup] = useState(false);
+  const [pickedGroup, setPickedGroup] = useState(undefined);
   const values = useWatch({control});
   const options = getRegisterOptions(values);
   const defaultGroupName =
     options.namePrefix || `${formatDate(new Date())}登记`;
-  const groupName = group === undefined ? defaultGroupName : group?.name;
+  const group =
+    pickedGroup === undefined ? {name: defaultGroupName} : pickedGroup;
 
   const startRegistration = () =>
     startBatch({
       mode: 'register',
-      title: groupName,
-      groupName,
+      title: group?.name,
+      groupName: group?.name,
       options,
       items: [],
     });
@@ -58,24 +57,12 @@ export default function BatchRegisterScreen() {
       <ListCard>
         <ListRow
           title="分组"
-          trailing={
-            <PickerChip
-              label={groupName ?? '不分组'}
-              accessibilityLabel={`分组：${groupName ?? '不分组'}`}
-              onPress={() => setIsPickingGroup(true)}
-            />
-          }
+          trailing={<GroupChip group={group} onChange={setPickedGroup} />}
         />
       </ListCard>
       <Notice
         tone="primary"
         text="登记只读取标签，不会改动它们。已经保存过的标签不会重复登记。"
-      />
-      <GroupPickerSheet
-        isVisible={isPickingGroup}
-        groupId={group && group.id}
-        onSelect={setGroup}
-        onClose={() => setIsPickingGroup(false)}
       />
     </ScreenLayout>
   );

@@ -10,7 +10,7 @@ import HelpSection from '../components/help/HelpSection';
 import NfcSheet from '../components/nfc/NfcSheet';
 import ScanGuide from '../components/nfc/ScanGuide';
 import {HELP_TOPICS} from '../constants/helpTopics';
-import useNfcAvailability from '../hooks/useNfcAvailability';
+import useHasReader from '../hooks/useHasReader';
 import useServices from '../hooks/useServices';
 import useTagScanner from '../hooks/useTagScanner';
 
@@ -19,7 +19,7 @@ export default function HelpTopicScreen({route}) {
   const {icon, color, summary, sections, action} =
     HELP_TOPICS[route.params.topicId];
   const {actions, platform} = useServices();
-  const hasReader = useNfcAvailability() !== 'unsupported';
+  const hasReader = useHasReader();
   const {attempt, scanTag} = useTagScanner();
   const [isGuideVisible, setIsGuideVisible] = useState(false);
 

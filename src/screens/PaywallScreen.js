@@ -11,9 +11,9 @@ import PlanOption from '../components/membership/PlanOption';
 import UnsettledOrder from '../components/membership/UnsettledOrder';
 import {NO_STORE_MESSAGES, PLANS} from '../constants/plans';
 import {ROUTES} from '../constants/routes';
+import useHasReader from '../hooks/useHasReader';
 import useLoadedData from '../hooks/useLoadedData';
 import useMembership from '../hooks/useMembership';
-import useNfcAvailability from '../hooks/useNfcAvailability';
 import useRestore from '../hooks/useRestore';
 import useServices from '../hooks/useServices';
 
@@ -44,7 +44,7 @@ export default function PaywallScreen({navigation, route}) {
   const {membership, platform} = useServices();
   const {status, productId, isMember, purchasingProductId, isRestoring} =
     useMembership();
-  const hasReader = useNfcAvailability() !== 'unsupported';
+  const hasReader = useHasReader();
   const isFocused = useIsFocused();
   const {data, error, reload} = useLoadedData(membership.getProducts);
   const restorePurchases = useRestore();

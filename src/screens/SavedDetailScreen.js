@@ -15,7 +15,7 @@ import RecordList from '../components/tag/RecordList';
 import {ROUTES} from '../constants/routes';
 import {INSPECTION_LABELS, getProtectionChips} from '../constants/tagLabels';
 import useAttempt from '../hooks/useAttempt';
-import useNfcAvailability from '../hooks/useNfcAvailability';
+import useHasReader from '../hooks/useHasReader';
 import useSavedTag from '../hooks/useSavedTag';
 import useTagEditor from '../hooks/useTagEditor';
 import useTagExport from '../hooks/useTagExport';
@@ -45,7 +45,7 @@ export default function SavedDetailScreen({navigation, route}) {
   const {id} = route.params;
   const loaded = useSavedTag(id);
   const attempt = useAttempt({onSuccessClose: loaded.reload});
-  const hasReader = useNfcAvailability() !== 'unsupported';
+  const hasReader = useHasReader();
   const {removeTag} = useTagRemover(navigation.goBack);
   const {progress, printCards} = useTagExport();
   const {editSavedTag} = useTagEditor();

@@ -11,8 +11,8 @@ import SavedTagList from '../components/library/SavedTagList';
 import ScopeChips from '../components/library/ScopeChips';
 import NfcSheet from '../components/nfc/NfcSheet';
 import {ROUTES} from '../constants/routes';
+import useHasReader from '../hooks/useHasReader';
 import useLibrary from '../hooks/useLibrary';
-import useNfcAvailability from '../hooks/useNfcAvailability';
 import useRowSelection from '../hooks/useRowSelection';
 import useSavedTag from '../hooks/useSavedTag';
 import useTagRemover from '../hooks/useTagRemover';
@@ -25,7 +25,7 @@ export default function SavedListScreen({navigation, route}) {
   const lastSaved = useSavedTag(route.params?.savedId);
   const {removeTag} = useTagRemover(reloadAll);
   const {attempt, scanTag} = useTagScanner();
-  const hasReader = useNfcAvailability() !== 'unsupported';
+  const hasReader = useHasReader();
   const {summary, pages, filter, error} = library;
   const isLoaded = Boolean(summary && pages.rows);
   const isEmpty = isLoaded && summary.count === 0;

@@ -7,12 +7,12 @@ import Row from './Row';
 import Touchable from './Touchable';
 
 /**
- * Shows the current choice, `label`, and opens its picker. Paper's Chip has no
- * trailing icon other than a second button.
+ * Shows `label`, the current choice for `subject`, and opens its picker. Paper's
+ * Chip has no trailing icon other than a second button.
  */
 export default function PickerChip({
+  subject,
   label,
-  accessibilityLabel = label,
   icon,
   tone = 'neutral',
   onPress,
@@ -21,7 +21,7 @@ export default function PickerChip({
   const {color, background} = TONES[tone];
   return (
     <Touchable
-      label={accessibilityLabel}
+      label={`${subject}：${label}`}
       onPress={onPress}
       style={styles.target}>
       <Row gap={4} style={[styles.chip, {backgroundColor: colors[background]}]}>

@@ -4,7 +4,7 @@ import {GAP, TONES} from '../../constants/theme';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 
-/** A large icon, or `illustration`, above a title and a description. */
+/** A title and a description, below a large `icon` or an `illustration` if there is one. */
 export default function StatusMessage({
   icon,
   illustration,
@@ -16,7 +16,8 @@ export default function StatusMessage({
   const {color, background} = TONES[tone];
   return (
     <View style={styles.message}>
-      {illustration ?? (
+      {illustration}
+      {icon && (
         <View style={[styles.circle, {backgroundColor: colors[background]}]}>
           <AppIcon name={icon} size={42} color={color} />
         </View>

@@ -100,7 +100,7 @@ export default function QuestionView({runner}) {
 
   return (
     <>
-      <StatusMessage illustration={<></>} {...message} />
+      <StatusMessage {...message} />
       <RecordComparison {...getComparison(mode, item, error)} />
       {mode === 'write' && (
         <SwitchRow

@@ -4,9 +4,9 @@ import {ROUTES} from '../../constants/routes';
 import useConfirmation from '../../hooks/useConfirmation';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
-import AppButton from '../base/AppButton';
 import ListCard from '../base/ListCard';
 import SectionLabel from '../base/SectionLabel';
+import AddRecordButton from '../record/AddRecordButton';
 import DraftRow from './DraftRow';
 import LinkWarning from './LinkWarning';
 import TapPreview from './TapPreview';
@@ -86,10 +86,7 @@ export default function DraftList({drafts, onChange}) {
           />
         ))}
       </ListCard>
-      <AppButton
-        label="添加记录"
-        icon="plus"
-        variant="tonal"
+      <AddRecordButton
         onPress={() => navigation.navigate(ROUTES.recordTypePicker)}
       />
       {selectedEntries.length > 0 && (

@@ -3,13 +3,13 @@ import {getRecordSummary} from '../../constants/recordKinds';
 import {ROUTES} from '../../constants/routes';
 import {canEditRecord} from '../../forms';
 import useConfirmation from '../../hooks/useConfirmation';
-import AppButton from '../base/AppButton';
 import ListCard from '../base/ListCard';
 import Notice from '../base/Notice';
 import SectionLabel from '../base/SectionLabel';
 import {groupDrafts} from '../composer/draftEntries';
 import DraftRow from '../composer/DraftRow';
 import TapPreview from '../composer/TapPreview';
+import AddRecordButton from '../record/AddRecordButton';
 import WriteBackLayout from './WriteBackLayout';
 
 /** The rows of a tag's `records`. `onChange` and `onAddRecord` take the whole list. */
@@ -77,12 +77,7 @@ export default function RecordListEditor({
       {!records.every(canEditRecord) && (
         <Notice text="橙签不认识的记录不能修改，写回时会原样保留。" />
       )}
-      <AppButton
-        label="添加记录"
-        icon="plus"
-        variant="tonal"
-        onPress={() => onAddRecord(records)}
-      />
+      <AddRecordButton onPress={() => onAddRecord(records)} />
       {records.length > 0 && (
         <TapPreview
           records={records}

@@ -1,7 +1,7 @@
 import {RECORD_FORM_TILES} from '../../constants/recordForms';
 import useRecordForm from '../../hooks/useRecordForm';
-import AppButton from '../base/AppButton';
 import SectionLabel from '../base/SectionLabel';
+import AddRecordButton from '../record/AddRecordButton';
 import RecordForm from '../record/RecordForm';
 import {replaceRecord} from './editedRecords';
 import WriteBackLayout from './WriteBackLayout';
@@ -23,10 +23,7 @@ export default function SingleRecordEditor({source, formKind, onAddRecord}) {
       handleSubmit={form.handleSubmit}>
       <SectionLabel>{`1 条记录 · ${RECORD_FORM_TILES[formKind].label}`}</SectionLabel>
       <RecordForm form={form} />
-      <AppButton
-        label="添加记录"
-        icon="plus"
-        variant="tonal"
+      <AddRecordButton
         onPress={form.handleSubmit(() => onAddRecord(records))}
       />
     </WriteBackLayout>

@@ -1,8 +1,8 @@
 import {createGroupNameField} from '../../forms/savedTagForms';
 import useFieldsForm from '../../hooks/useFieldsForm';
-import AppText from '../base/AppText';
 import ButtonPair from '../base/ButtonPair';
 import FormFields from '../form/FormFields';
+import SheetTitle from '../overlay/SheetTitle';
 
 export default function GroupNameForm({
   title,
@@ -16,9 +16,7 @@ export default function GroupNameForm({
   const {control, handleSubmit} = useFieldsForm(fields, {name});
   return (
     <>
-      <AppText variant="heading" role="heading" align="center">
-        {title}
-      </AppText>
+      <SheetTitle>{title}</SheetTitle>
       <FormFields control={control} fields={fields} />
       <ButtonPair
         secondary={{label: '取消', onPress: onCancel}}

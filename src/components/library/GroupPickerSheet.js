@@ -1,14 +1,14 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import useLoadedData from '../../hooks/useLoadedData';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
 import AppButton from '../base/AppButton';
 import AppIcon from '../base/AppIcon';
-import AppText from '../base/AppText';
-import ListRow from '../base/ListRow';
 import LoadState from '../base/LoadState';
 import Sheet from '../overlay/Sheet';
+import SheetRow from '../overlay/SheetRow';
+import SheetTitle from '../overlay/SheetTitle';
 import GroupNameForm from './GroupNameForm';
 
 /**
@@ -48,17 +48,13 @@ export default function GroupPickerSheet({
     runWrite(() => storage.groups.findOrCreate(name).then(selectGroup));
 
   function renderChoice(group, rowProps) {
-    const isChecked = groupId === (group?.id ?? null);
     return (
-      <ListRow
+      <SheetRow
         key={group?.id}
         {...rowProps}
-        role="radio"
-        aria-checked={isChecked}
+        isChecked={groupId === (group?.id ?? null)}
         numberOfLines={2}
-        trailing={isChecked && <AppIcon name="check" color="primary" />}
         onPress={() => selectGroup(group)}
-        style={styles.row}
       />
     );
   }
@@ -66,16 +62,14 @@ export default function GroupPickerSheet({
   function renderChoices() {
     return (
       <>
-        <AppText variant="heading" role="heading" align="center">
-          选择分组
-        </AppText>
+        <SheetTitle>选择分组</SheetTitle>
         {groups ? (
           <View>
-            <ListRow
+            <SheetRow
               icon="folder-plus-outline"
               title="新建分组"
               onPress={() => setIsCreating(true)}
-              style={styles.row}
+              trailing={<AppIcon name="chevron-right" />}
             />
             {groups.map(group =>
               renderChoice(group, {
@@ -117,7 +111,3 @@ export default function GroupPickerSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {paddingHorizontal: 0, paddingVertical: 7},
-});

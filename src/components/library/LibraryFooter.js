@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {showErrorToast, showSuccessToast} from '../../actions/toast';
 import useConfirmation from '../../hooks/useConfirmation';
-import useNfcAvailability from '../../hooks/useNfcAvailability';
+import useHasReader from '../../hooks/useHasReader';
 import useSelectionBatches from '../../hooks/useSelectionBatches';
 import useServices from '../../hooks/useServices';
 import useStorageWrite from '../../hooks/useStorageWrite';
@@ -24,7 +24,7 @@ export default function LibraryFooter({library, selection, backupAction}) {
   const runWrite = useStorageWrite();
   const {progress, exportWorkbook, printCards} = useTagExport();
   const {inspectTags, updateTags} = useSelectionBatches();
-  const hasReader = useNfcAvailability() !== 'unsupported';
+  const hasReader = useHasReader();
   const {removeTags} = useTagRemover(finishSelection);
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);

@@ -70,8 +70,7 @@ export default function FailureView({attempt, buttons}) {
   return (
     <>
       <StatusMessage
-        icon={icon}
-        illustration={isQuestion ? <></> : undefined}
+        icon={isQuestion ? undefined : icon}
         tone="error"
         title={title}
         description={detail ?? advice}

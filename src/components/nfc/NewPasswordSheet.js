@@ -12,7 +12,6 @@ export default function NewPasswordSheet({scope, onSubmit, onClose}) {
       isBackdropClosing={false}
       onClose={onClose}>
       <StatusMessage
-        illustration={<></>}
         title="输入要设置的密码"
         description={`保护方式不变：${PASSWORD_SCOPE_LABELS[scope]}。密码可以用原来的，也可以换一个，橙签不会保存它。`}
       />

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import AppButton from '../base/AppButton';
-import AppText from '../base/AppText';
 import NumberedStep from '../base/NumberedStep';
 import Sheet from '../overlay/Sheet';
+import SheetTitle from '../overlay/SheetTitle';
 import SensingAreaDiagram from './SensingAreaDiagram';
 
 const STEPS = [
@@ -14,9 +14,7 @@ const STEPS = [
 export default function ScanGuide({isVisible, onClose}) {
   return (
     <Sheet isVisible={isVisible} onClose={onClose}>
-      <AppText variant="heading" role="heading" align="center">
-        这样扫描标签
-      </AppText>
+      <SheetTitle>这样扫描标签</SheetTitle>
       <SensingAreaDiagram />
       {STEPS.map((step, index) => (
         <NumberedStep key={step.title} number={index + 1} {...step} />

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import AppButton from '../base/AppButton';
 import SectionLabel from '../base/SectionLabel';
 import LinkWarning from '../composer/LinkWarning';
+import AddRecordButton from '../record/AddRecordButton';
 import RecordTypeSheet from './RecordTypeSheet';
 
 /**
@@ -38,12 +38,7 @@ export default function ContentSection({
         }
         onDeselect={otherEntries => onChange(listOtherTemplates(otherEntries))}
       />
-      <AppButton
-        label="添加记录"
-        icon="plus"
-        variant="tonal"
-        onPress={() => setIsPicking(true)}
-      />
+      <AddRecordButton onPress={() => setIsPicking(true)} />
       <RecordTypeSheet
         isVisible={isPicking}
         onSelect={onAdd}

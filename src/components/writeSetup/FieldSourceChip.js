@@ -3,8 +3,8 @@ import {isSourceMissing, setFieldSource} from '../../batch/writeSetup';
 import {getFieldLabel, isTextField} from '../../forms';
 import {PLACEHOLDER} from '../../ndef/placeholder';
 import PickerChip from '../base/PickerChip';
+import ChoiceChip from '../overlay/ChoiceChip';
 import Sheet from '../overlay/Sheet';
-import ChoiceChip from './ChoiceChip';
 import FixedValueForm from './FixedValueForm';
 import {COLUMN_ICON, createColumnChoices, summarizeCell} from './columnChoices';
 
@@ -96,11 +96,7 @@ export default function FieldSourceChip({
           ]}
         />
       ) : (
-        <PickerChip
-          {...chipProps}
-          accessibilityLabel={`${subject}：${chipProps.label}`}
-          onPress={openForm}
-        />
+        <PickerChip {...chipProps} subject={subject} onPress={openForm} />
       )}
       <Sheet isVisible={isTyping} isBackdropClosing={false} onClose={closeForm}>
         <FixedValueForm

@@ -1,5 +1,5 @@
 import {PLACEHOLDER} from '../../ndef/placeholder';
-import ChoiceChip from './ChoiceChip';
+import ChoiceChip from '../overlay/ChoiceChip';
 import SettingRow from './SettingRow';
 import {COLUMN_ICON, createColumnChoices} from './columnChoices';
 

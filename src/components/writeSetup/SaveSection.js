@@ -1,10 +1,8 @@
-import {useState} from 'react';
 import {NAME_FIELD, NOTE_FIELD} from '../../forms/savedTagForms';
 import ListCard from '../base/ListCard';
-import PickerChip from '../base/PickerChip';
 import SectionLabel from '../base/SectionLabel';
 import SwitchRow from '../base/SwitchRow';
-import GroupPickerSheet from '../library/GroupPickerSheet';
+import GroupChip from '../library/GroupChip';
 import FieldSourceChip from './FieldSourceChip';
 import SettingRow from './SettingRow';
 
@@ -16,9 +14,7 @@ export default function SaveSection({
   onChangeDetails,
   onChangeDestination,
 }) {
-  const [isPickingGroup, setIsPickingGroup] = useState(false);
   const chipProps = {template: details, source, onChange: onChangeDetails};
-  const groupLabel = group?.name ?? '不分组';
   return (
     <>
       <SectionLabel>保存为</SectionLabel>
@@ -37,10 +33,9 @@ export default function SaveSection({
         )}
         {shouldSave && (
           <SettingRow label="分组">
-            <PickerChip
-              label={groupLabel}
-              accessibilityLabel={`分组：${groupLabel}`}
-              onPress={() => setIsPickingGroup(true)}
+            <GroupChip
+              group={group}
+              onChange={newGroup => onChangeDestination({group: newGroup})}
             />
           </SettingRow>
         )}
@@ -51,12 +46,6 @@ export default function SaveSection({
           onChange={value => onChangeDestination({shouldSave: value})}
         />
       </ListCard>
-      <GroupPickerSheet
-        isVisible={isPickingGroup}
-        groupId={group && group.id}
-        onSelect={newGroup => onChangeDestination({group: newGroup})}
-        onClose={() => setIsPickingGroup(false)}
-      />
     </>
   );
 }

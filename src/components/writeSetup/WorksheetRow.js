@@ -1,6 +1,6 @@
 import AppText from '../base/AppText';
 import Row from '../base/Row';
-import ChoiceChip from './ChoiceChip';
+import ChoiceChip from '../overlay/ChoiceChip';
 
 /** Chooses among the sheets of a workbook, if it has several. */
 export default function WorksheetRow({sheetNames = [], sheetName, onSelect}) {

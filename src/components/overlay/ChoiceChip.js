@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import PickerChip from '../base/PickerChip';
-import MenuSheet from '../overlay/MenuSheet';
+import MenuSheet from './MenuSheet';
 
 /** A PickerChip for the setting `subject`, whose `choices` are the items of a MenuSheet. */
 export default function ChoiceChip({subject, choices, ...chipProps}) {
@@ -9,7 +9,7 @@ export default function ChoiceChip({subject, choices, ...chipProps}) {
     <>
       <PickerChip
         {...chipProps}
-        accessibilityLabel={`${subject}：${chipProps.label}`}
+        subject={subject}
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet
