@@ -66,10 +66,6 @@ export default function useBatchStart({onLeave} = {}) {
 
   return function startBatch(plan, passwords) {
     const start = () => runWrite(() => replaceBatch(plan, passwords));
-    if (isFreeMode(plan.mode)) {
-      start();
-    } else {
-      runAsMember(start);
-    }
+    return isFreeMode(plan.mode) ? start() : runAsMember(start);
   };
 }

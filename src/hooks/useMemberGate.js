@@ -4,8 +4,8 @@ import {ROUTES} from '../constants/routes';
 import useServices from './useServices';
 
 /**
- * Returns `runAsMember(action)`. A non-member gets the Paywall instead, and
- * `action` runs on return if they became a member there.
+ * Returns `runAsMember(action)`, which returns the result of `action`. A non-member
+ * gets the Paywall instead, and `action` runs on return if they became a member.
  */
 export default function useMemberGate() {
   const navigation = useNavigation();
@@ -24,10 +24,9 @@ export default function useMemberGate() {
 
   return function runAsMember(action) {
     if (membership.isMember()) {
-      action();
-    } else {
-      pendingActionRef.current = action;
-      navigation.navigate(ROUTES.paywall);
+      return action();
     }
+    pendingActionRef.current = action;
+    navigation.navigate(ROUTES.paywall);
   };
 }

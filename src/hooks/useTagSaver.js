@@ -74,7 +74,7 @@ export default function useTagSaver(snapshot) {
       onClose: closePicker,
       onSelect(savedTag) {
         closePicker();
-        runWrite(() => replaceTag(savedTag));
+        return runWrite(() => replaceTag(savedTag));
       },
     },
   };

@@ -37,8 +37,7 @@ export default function SavedListScreen({navigation, route}) {
   };
 
   function reloadAll() {
-    library.reload();
-    lastSaved.reload();
+    return Promise.all([library.reload(), lastSaved.reload()]);
   }
 
   function closeConfirmation() {

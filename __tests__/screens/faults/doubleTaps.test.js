@@ -1,5 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {TouchableWithoutFeedback} from 'react-native';
+import {getStartup} from '../../../src/startup';
+import {waitMs} from '../../../src/utils/timers';
 import {
   advanceTime,
   doubleTap,
@@ -22,6 +24,8 @@ import {
   typeNewPassword,
 } from '../../support/writing';
 import {recordPasswords} from '../../support/writingDevice';
+
+const SLOW_STORAGE_MS = 10000;
 
 const getContactCount = phone => phone.getEvents('tagContact').length;
 
@@ -242,4 +246,20 @@ describe('two checkbox taps before the first write ends', () => {
 
     expect(await getSelection(phone)).toEqual([false, false]);
   });
+});
+
+test('a second tap while a batch is being stored starts no other', async () => {
+  const phone = await launchMemberApp();
+  const {storage} = getStartup(phone.appProcess.libraries).getState().services;
+  const {start} = storage.batch;
+  storage.batch.start = plan => waitMs(SLOW_STORAGE_MS).then(() => start(plan));
+  await tap('批量');
+  await tap(/^连续登记/);
+
+  await tap('开始登记');
+  await tap('开始登记');
+  await advanceTime(SLOW_STORAGE_MS);
+
+  expect(getButton('暂停')).toBeOnTheScreen();
+  expectNoText('上一批还没做完');
 });

@@ -29,7 +29,7 @@ export default function BatchFooter({batch, runner}) {
         isDestructive: true,
       }));
     if (isConfirmed) {
-      runWrite(() => batches.end().then(goBack));
+      await runWrite(() => batches.end().then(goBack));
     }
   }
 

@@ -80,7 +80,7 @@ export default function InspectionReport({batch, onResume}) {
         ? await showDialog(createEndDialog(missingItems.length))
         : {};
     if (options) {
-      runWrite(() => batches.end(options).then(navigation.goBack));
+      await runWrite(() => batches.end(options).then(navigation.goBack));
     }
   }
 

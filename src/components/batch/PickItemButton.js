@@ -22,7 +22,7 @@ export default function PickItemButton({item}) {
 
   async function pickItem() {
     if (!isStarted || (await confirmAction(RELEASE_CONFIRMATION))) {
-      runWrite(() => batches.pickItem(item.index));
+      await runWrite(() => batches.pickItem(item.index));
     }
   }
 

@@ -81,13 +81,13 @@ export default function UpdateForm({selection, savedTags}) {
     change.passwordAction !== 'keep',
   );
 
-  function startUpdate() {
+  async function startUpdate() {
     const plan = createUpdatePlan(savedTags, change);
     if (plan.items.length === 0) {
       showErrorToast('没有会改变的标签');
       return;
     }
-    startBatch(plan, {
+    await startBatch(plan, {
       currentPassword:
         protectedCount > 0 ? getPassword(values, 'current') : undefined,
       newPassword:

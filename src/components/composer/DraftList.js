@@ -36,7 +36,7 @@ export default function DraftList({drafts, onChange}) {
 
   async function removeEntries(removedEntries, question) {
     if (await confirmAction({...question, isDestructive: true})) {
-      changeDrafts(() => repository.remove(getIds(removedEntries)));
+      await changeDrafts(() => repository.remove(getIds(removedEntries)));
     }
   }
 

@@ -26,7 +26,7 @@ export default function SwipeableTagRow({
       aria-hidden={!isSwiped}
       onPress={() => {
         swipeableRef.current.close();
-        onDelete();
+        return onDelete();
       }}
       style={[styles.deleteButton, {backgroundColor: colors.error}]}>
       <AppIcon name="trash-can-outline" color="onError" />

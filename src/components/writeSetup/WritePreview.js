@@ -65,10 +65,10 @@ export default function WritePreview({
   const shownItems = isFiltered ? problemItems : items;
   const closeEditor = () => setEditedItem(null);
 
-  function startWriting({newPassword, ...planOptions}) {
+  async function startWriting({newPassword, ...planOptions}) {
     // The items of the previous input stay on screen until the new ones are ready.
     if (preview.isCurrent) {
-      startBatch(createWritePlan(items, destination, planOptions), {
+      await startBatch(createWritePlan(items, destination, planOptions), {
         newPassword,
       });
     }
