@@ -144,7 +144,7 @@ export async function pickFile(
       ? {outcome: 'picked', name, text: await file.text()}
       : {outcome: 'picked', name, bytes: await file.bytes()};
   } finally {
-    // iOS hands over a copy. On Android the file is the user's original.
+    // iOS returns a copy. On Android the file is the user's original.
     if (platform === 'ios') {
       file.delete();
     }

@@ -26,7 +26,7 @@ function keepScreenAwake(keepAwake) {
 }
 
 /**
- * Returns everything that the app asks of the phone besides NFC and billing.
+ * Returns the app's device calls other than NFC and billing.
  * An asynchronous action resolves to an outcome and never rejects.
  */
 export function createActions(libraries) {
@@ -58,7 +58,7 @@ export function createActions(libraries) {
     sharePdf: bindAction(sharePdf),
     deleteExportedFiles: bindAction(deleteExportedFiles),
     deleteExpiredFiles: bindAction(deleteExpiredFiles),
-    /** `outcome` is 'picked' (with `name` and `bytes`), 'cancelled', 'fileTooLarge' or 'failed'. */
+    /** `outcome` is 'picked' (with `name`, and `bytes` or `text`), 'cancelled', 'fileTooLarge' or 'failed'. */
     pickFile: bindAction(pickFile, {outcome: 'failed'}),
     /** 'opened' or 'failed'. */
     openAppSettings: bindAction(openAppSettings),

@@ -29,8 +29,7 @@ const RESULT_LABELS = {
 
 const FAILURE_NOTICES = {
   alreadyDone: ({name}) => `${name} 已经完成了，请换下一个`,
-  alreadySaved: ({error}) =>
-    `它已经保存为“${error.question.savedTag.name}”，已跳过`,
+  alreadySaved: ({error}) => `它已经保存为“${error.savedTag.name}”，已跳过`,
   notInBatch: () => '这个标签不在这一批里，没有改动',
   noItemLeft: () => '没有新的内容可写了，请靠近没写完的那几张',
   hasContent: () => '这个标签已有内容，已跳过',
@@ -78,7 +77,7 @@ function getFailureText(notice) {
   return `${detail ? `${title}：${detail}` : title}，请换下一个`;
 }
 
-/** Returns `{tone, text}` for what the last contact came to. A pause has its sheet instead. */
+/** Returns `{tone, text}` for the outcome of the last contact. A pause has its sheet instead. */
 export function describeNotice({batch, notice}) {
   const isOutdated =
     notice?.item && notice.item !== batch.items[notice.item.index];
@@ -158,7 +157,7 @@ export function describeBatch({mode, title}) {
   return title ? `${labels.verb}“${title}”` : labels.title;
 }
 
-/** Says what ending an unfinished batch leaves behind. */
+/** Returns the consequences of ending an unfinished batch. */
 export function describeEarlyEnd(batch) {
   const startedNames = listItems(batch, ITEM_STATUS.STARTED).map(getItemName);
   if (startedNames.length === 0) {

@@ -4,7 +4,7 @@ export const MAX_BATCH_SIZE = 1000;
 
 export const ITEM_STATUS = {
   PENDING: 'pending',
-  // Bound to a UID, whose tag may be half changed.
+  // Bound to a UID, whose tag may be partly changed.
   STARTED: 'started',
   DONE: 'done',
   SKIPPED: 'skipped',
@@ -35,9 +35,9 @@ export const ITEM_STATUS = {
  * @property {string} note
  * @property {?string} uid write: null until a tag takes the item.
  * @property {?string} savedTagId The entry that follows the tag.
- * @property {object[]} [records] write and update: the content to write.
+ * @property {import('../ndef').TagRecord[]} [records] write and update: the content to write.
  * @property {?('wholeTag' | 'writesOnly')} [passwordScope] The scope that the tag should end with.
- * @property {object[]} [savedRecords] update: the content that the tag should hold now.
+ * @property {import('../ndef').TagRecord[]} [savedRecords] update: the content that the tag should hold now.
  * @property {number} index
  * @property {string} status One of ITEM_STATUS.
  * @property {string} [problem] The error code for which it was skipped or postponed.
@@ -56,7 +56,7 @@ export const ITEM_STATUS = {
  * @property {BatchItem[]} items In the order of their `index`.
  */
 
-// These need the user. Any other failure concerns one tag, and the batch goes on.
+// These need the user. Any other failure concerns one tag, and the batch continues.
 const PAUSE_CODES = [
   'passwordRequired',
   'authFailed',
@@ -114,7 +114,7 @@ export function finishItem(item, fields) {
   };
 }
 
-/** Returns `item` as pending again. In write mode it gives up its tag. */
+/** Returns `item` as pending again. In write mode it is unbound from its UID. */
 export function resetItem({mode}, item) {
   return {
     ...item,

@@ -35,7 +35,7 @@ export function createBatchPasswords({currentPassword, newPassword} = {}) {
       passwordsByUid.set(uid, password);
     },
 
-    /** The first accepted password serves the rest, until two tags in a row accept another. */
+    /** The first accepted password is used for the rest, until two consecutive tags accept another. */
     recordAcceptance(uid, password) {
       if (
         !lastAcceptance ||

@@ -1,6 +1,16 @@
 import {areRecordListsEqual} from '../ndef';
 
-const ANOMALIES = ['changed', 'unprotected', 'unreadable'];
+/**
+ * @typedef {object} InspectionReport
+ * @property {BatchItem[]} intactItems
+ * @property {BatchItem[]} anomalousItems Changed, unprotected or unreadable.
+ * @property {BatchItem[]} missingItems
+ * @property {BatchItem[]} unknownItems
+ *
+ * @typedef {import('./model').BatchItem} BatchItem
+ */
+
+const ANOMALOUS_RESULTS = ['changed', 'unprotected', 'unreadable'];
 
 /** Returns `item` with the result that is left after what the user did on other screens. */
 function updateFinding(item, savedTag) {
@@ -27,6 +37,7 @@ function updateFinding(item, savedTag) {
  *
  * @param {import('./model').Batch} batch
  * @param {import('../storage/savedTagRows').SavedTag[]} savedTags The items' entries as they are now.
+ * @returns {InspectionReport}
  */
 export function createInspectionReport({items}, savedTags) {
   const savedTagsById = new Map(
@@ -49,7 +60,7 @@ export function createInspectionReport({items}, savedTags) {
     reportedItems.filter(({result}) => results.includes(result));
   return {
     intactItems: filterItems(['intact']),
-    anomalousItems: filterItems(ANOMALIES),
+    anomalousItems: filterItems(ANOMALOUS_RESULTS),
     missingItems: filterItems(['missing']),
     unknownItems: filterItems(['unknown']),
   };

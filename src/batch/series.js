@@ -1,4 +1,4 @@
-// The one loop that serves every mode.
+// The one loop of every mode.
 
 import {createError} from '../utils/errors';
 import {describeCompletion, describePrompt} from './messages';
@@ -110,7 +110,7 @@ async function processTags(services, runContact, request) {
   let {skippedUid} = request;
   for (;;) {
     const outcome = await processNextTag(services, runContact, skippedUid);
-    // Without a tag, the failure is the session's.
+    // Without a `uid`, the NFC session has failed.
     if (outcome.uid === undefined || isPause(outcome.error)) {
       return outcome;
     }
@@ -123,7 +123,7 @@ async function processTags(services, runContact, request) {
 }
 
 /**
- * Returns the job that serves tag after tag, until the batch is complete or
+ * Returns the job that processes tag after tag, until the batch is complete or
  * needs the user.
  *
  * @param {{store: object, passwords: object, createContext: (tagHandle: object) => ModeContext}} services

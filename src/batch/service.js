@@ -43,7 +43,7 @@ export function createBatchService({storage, membership}) {
     isPasswordDeclined = false;
   }
 
-  /** A started item stays open, because its tag is half changed. */
+  /** A started item stays open, because its tag is partly changed. */
   async function skipItem(index, problem) {
     const item = store.getBatch().items[index];
     const status =
@@ -88,7 +88,7 @@ export function createBatchService({storage, membership}) {
       resetMemory();
     },
 
-    /** Without `isMembershipRequired`, a non-member may still finish half-changed tags. */
+    /** Without `isMembershipRequired`, a non-member may still finish partly changed tags. */
     createJob({isMembershipRequired = false} = {}) {
       const batch = store.getBatch();
       const canFinishTags = listItems(batch, ITEM_STATUS.STARTED).length > 0;
@@ -136,7 +136,7 @@ export function createBatchService({storage, membership}) {
       }
     },
 
-    /** Goes on without the tag `uid`, for which the batch paused with the code `problem`. */
+    /** Continues without the tag `uid`, for which the batch paused with the code `problem`. */
     async skipTag(uid, problem) {
       const batch = store.getBatch();
       isPasswordDeclined ||= batch.mode === 'inspect';
@@ -163,7 +163,7 @@ export function createBatchService({storage, membership}) {
       await (item ? store.save(changes) : storage.batch.save(changes));
     },
 
-    /** Makes an item the next one. A started item gives up its tag. */
+    /** Makes an item the next one. A started item is unbound from its UID. */
     async pickItem(index) {
       const batch = store.getBatch();
       const item = batch.items[index];

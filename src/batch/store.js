@@ -4,6 +4,10 @@ import {createListeners} from '../utils/listeners';
  * The Outcome of the last contact, with its item as it was then.
  *
  * @typedef {import('../nfc/contact').Outcome & {item?: import('./model').BatchItem, isPasswordCheck: boolean}} BatchNotice
+ *
+ * @typedef {object} BatchState
+ * @property {?import('./model').Batch} [batch] Undefined until it is loaded, and null when there is none.
+ * @property {?BatchNotice} notice
  */
 
 /**
@@ -12,7 +16,7 @@ import {createListeners} from '../utils/listeners';
  */
 export function createBatchStore(repository) {
   const listeners = createListeners();
-  // `batch` is undefined until it is loaded, and null when there is none.
+  /** @type {BatchState} */
   let state = {batch: undefined, notice: null};
 
   function publish(changes) {

@@ -30,11 +30,13 @@ import {
  *
  * @typedef {object} UpdateRow
  * @property {import('../storage/savedTagRows').SavedTag} savedTag
- * @property {object[]} records The new content.
+ * @property {import('../ndef').TagRecord[]} records The new content.
  * @property {{oldText: string, newText: string, label: string, isSecret: boolean}[]} differences
  * @property {string[]} droppedLabels What the edited records lose.
  * @property {boolean} isChanged Whether the change applies to this tag.
- * @property {string} [problem] Why the tag is left out, in the user's words.
+ * @property {string} [problem] Why the tag is excluded, in the user's words.
+ *
+ * @typedef {{kind: string, fieldName: string, label: string, isSecret: boolean}} AssignableField
  */
 
 function listTextFields(record) {
@@ -47,7 +49,7 @@ function listTextFields(record) {
     .map(field => ({field, text: values[field.name]}));
 }
 
-/** Returns `{kind, fieldName, label}` for each field that can be set. A Wi-Fi password comes first. */
+/** @returns {AssignableField[]} The fields that an update can set, a Wi-Fi password first. */
 export function listAssignableFields(savedTags) {
   const choices = new Map();
   for (const record of savedTags.flatMap(({records}) => records)) {

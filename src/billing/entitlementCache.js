@@ -7,7 +7,7 @@ import {
 } from './storeResponses';
 
 /**
- * Returns the entitlement that the app trusts, held in memory and copied to
+ * Returns the effective entitlement, held in memory and copied to
  * `repository`. `onChange` is called after each change.
  */
 export function createEntitlementCache({

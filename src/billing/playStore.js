@@ -37,7 +37,7 @@ export function createPlayStore(nativeModule) {
       findProductId(storeProductId),
     );
     // Play refunds an unacknowledged purchase after three days. A failure does
-    // not withhold the membership; every later query tries again.
+    // not delay the membership; every later query tries again.
     knownPurchases
       .filter(({isPurchased, isAcknowledged}) => isPurchased && !isAcknowledged)
       .forEach(({token}) => nativeModule.acknowledge(token).catch(ignoreError));

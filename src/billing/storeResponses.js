@@ -13,7 +13,7 @@ export function isTermination(response) {
 }
 
 /**
- * Whether `response` is current for the very period that has run out. Either
+ * Whether `response` is current for the same period that has expired. Either
  * the clock was fast and is now right, or it was set back while offline.
  */
 export function isReactivation(cachedEntitlement, response) {

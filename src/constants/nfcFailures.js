@@ -1,23 +1,6 @@
-import {hasUnfinishedChange, isInterruption} from '../nfc/attempt';
 import {getCapacityAdvice} from './capacityAdvice';
 import {describeIncompatibility} from './incompatibleReasons';
-import {OPERATIONS} from './nfcOperations';
-
-const INEFFECTIVE_PASSWORD_REASONS = [
-  'protectionIneffective',
-  'readProtectionIneffective',
-];
-
-const INTERRUPTED_ADVICE = {
-  write: '标签内容可能不完整，请重新写入。',
-  erase: '旧内容可能还没清除干净，请重新擦除。',
-  lock: '锁定可能只完成了一部分，请用同一个标签重试。',
-  setPwd:
-    '新密码可能已经生效；也可能仍是旧密码，或没有密码。请用同一个标签重试。',
-  removePwd: '密码可能还没有完全移除，请用同一个标签重试。',
-};
-
-const INTERRUPTED_UNDO_ADVICE = '原来的内容还没有恢复，标签内容可能不完整。';
+import {describeChange, getReminders} from './tagChanges';
 
 const CONFIG_LOCKED_ADVICE = {
   setPwd: '它的密码永远无法再设置或更换，请换一个标签。',
@@ -36,36 +19,6 @@ const AVAILABILITY_FAILURES = {
     advice: '请在系统设置中打开 NFC，再回来继续。',
   },
 };
-
-function describeRestoration({error, job}) {
-  if (job.operation === 'setPwd') {
-    return '标签已恢复原样。';
-  }
-  // A write that also sets a password restores only the previous protection.
-  return INEFFECTIVE_PASSWORD_REASONS.includes(error.reason)
-    ? '内容已写入，但新密码没有设上。'
-    : '已恢复原来的内容。';
-}
-
-/** Says what the last contact did to the tag. */
-function describeChange(state) {
-  const {error, isTagChanged, job} = state;
-  if (!isTagChanged) {
-    return state.change ? '这次没有改动标签。' : '标签内容没有改动。';
-  }
-  if (isInterruption(state)) {
-    return job.isUndo
-      ? INTERRUPTED_UNDO_ADVICE
-      : INTERRUPTED_ADVICE[job.operation];
-  }
-  if (error.isRestored) {
-    return describeRestoration(state);
-  }
-  // Android learns a tag's capacity only by formatting it.
-  return error.code === 'capacity'
-    ? '标签已格式化，但还没有写入内容。'
-    : '标签已被改动，但操作没有完成。';
-}
 
 const FAILURES = {
   readOnly: state => ({
@@ -198,24 +151,15 @@ export function describeAvailability(availability) {
   return AVAILABILITY_FAILURES[availability];
 }
 
-function getReminders(state) {
-  if (!hasUnfinishedChange(state)) {
-    return [];
-  }
-  const {operation, isUndo} = state.job;
-  const reminder = isUndo
-    ? INTERRUPTED_UNDO_ADVICE
-    : `之前那次${OPERATIONS[operation].label}没有完成：${INTERRUPTED_ADVICE[operation]}`;
-  return [
-    !isInterruption(state) && reminder,
-    state.change.uid === null &&
-      '这个标签没有序列号，橙签认不出它。请关闭后重新操作。',
-  ].filter(Boolean);
-}
+/**
+ * What happened, whether the tag changed, and what to do next.
+ *
+ * @typedef {{icon: string, title: string, detail?: string, advice: string}} Failure
+ */
 
 /**
- * Returns `{icon, title, detail, advice}` for an AttemptState with an `error`:
- * what happened, whether the tag changed, and what to do next.
+ * @param {import('../nfc/attempt').AttemptState} state With an `error`.
+ * @returns {Failure}
  */
 export function describeFailure(state) {
   const failure = (FAILURES[state.error.code] ?? FAILURES.unexpected)(state);

@@ -1,4 +1,5 @@
-import {SHORTCUTS_ROW, createTopicRow} from './helpTopics';
+import {SHORTCUTS_ROW} from './firstUseTopics';
+import {createTopicRow} from './helpTopics';
 import {ROUTES} from './routes';
 import {describeCapacity, listFittingUses} from './tagUses';
 

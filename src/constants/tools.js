@@ -49,13 +49,17 @@ const LOCK_DIALOGS = [
 ];
 
 /**
- * The tools, by OperationLog `op`. Besides its wording, each has
- * `createJob({expectedUid, password, scope})`, and may have:
- * - `acknowledgement`: a checkbox that its Warning requires
- * - `dialogs`: confirmations that follow the Warning
- * - `passwordForm`: 'new' or 'current', the form that follows the Warning and supplies `password`
- * - `alternative`: a safer tool that its Warning offers, unless it is for one tag
+ * Besides its wording, a tool has:
+ *
+ * @typedef {object} Tool
+ * @property {(options: {expectedUid?: ?string, password?: Uint8Array, scope?: string}) => import('../nfc/jobs').Job} createJob
+ * @property {string} [acknowledgement] The label of a checkbox that its Warning requires.
+ * @property {import('../hooks/useDialog').DialogContent[]} [dialogs] Confirmations that follow the Warning.
+ * @property {'new' | 'current'} [passwordForm] The form that follows the Warning and supplies `password`.
+ * @property {object} [alternative] A safer tool that its Warning offers, unless it is for one tag.
  */
+
+/** @type {Object<string, Tool>} By OperationLog `op`. */
 export const TOOLS = {
   erase: {
     title: '擦除标签',

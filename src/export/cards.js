@@ -5,6 +5,8 @@ import {MAX_QR_BYTE_COUNT, getQrText} from '../ndef';
 import {processInChunks} from '../utils/chunks';
 import {countCharacters} from '../utils/text';
 
+/** @typedef {{name: string, record: import('../ndef').TagRecord}} Card */
+
 export const MAX_CARD_COUNT = 1000;
 
 const CARDS_PER_CHUNK = 10;
@@ -19,8 +21,8 @@ const LAYOUTS = [
   {columnCount: 1, maxByteCount: MAX_QR_BYTE_COUNT},
 ];
 
-// Widths are percentages and heights leave room, because iOS and Android map
-// CSS lengths to paper differently. The padding stands in for page margins,
+// Widths are percentages and heights have a margin, because iOS and Android map
+// CSS lengths to paper differently. The padding replaces page margins,
 // which each platform takes from a different setting.
 const STYLES = `
   @page { margin: 0; }
@@ -51,7 +53,7 @@ function canPrintRecord(record) {
 }
 
 /**
- * Returns a card, `{name, record}`, for the first record of each saved tag that
+ * Returns a Card for the first record of each saved tag that
  * a QR code can hold. A tag without such a record gets no card.
  */
 export function createCards(savedTags) {
@@ -92,7 +94,7 @@ function renderPages(renderedCards, {columnCount}) {
  * Resolves to the HTML of A4 pages of `cards`. Denser codes come last, on
  * larger cards.
  *
- * @param {ReturnType<typeof createCards>} cards
+ * @param {Card[]} cards
  * @param {(fraction: number) => void} [onProgress]
  */
 export async function createCardsHtml(cards, onProgress) {

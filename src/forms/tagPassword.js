@@ -31,7 +31,7 @@ export function hashTextPassword(crypto, text) {
   return parseHex(digestHex.slice(0, HEX_LENGTH));
 }
 
-/** Returns an error message if the 4 bytes of `password` would protect nothing. */
+/** Returns an error message if `password` is the factory value. */
 export function validateNewPassword(password) {
   return isFactoryPassword(password)
     ? 'FFFFFFFF 是标签的出厂密码，谁都能打开，请换一个'

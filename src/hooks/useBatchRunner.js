@@ -6,14 +6,21 @@ import useAttempt from './useAttempt';
 import useServices from './useServices';
 
 /**
- * Returns an Attempt that runs the active batch. After a pause for a tag, its
- * state has the fields of the BatchNotice.
+ * An Attempt that runs the active batch. After a pause for a tag, its state has
+ * the fields of the BatchNotice. It also has:
  *
- * `resume(request)` starts its
- * loop; if the batch's new password has to be typed again first, it sets
- * `isAskingNewPassword` instead. `skipTag()` goes on without the tag that the
- * batch paused for, and `skipItem(item)` without an item; both may reject.
+ * @typedef {object} BatchRunner
+ * @property {boolean} isRunning
+ * @property {boolean} isWaiting No tag has arrived for the current contact.
+ * @property {(request?: object, jobOptions?: object) => void} resume Starts the loop, or
+ *   sets `isAskingNewPassword` if the batch's new password has to be typed again.
+ * @property {boolean} isAskingNewPassword
+ * @property {() => void} cancelNewPassword
+ * @property {() => Promise<void>} skipTag Continues without the tag that the batch paused for. May reject.
+ * @property {(item: object) => Promise<void>} skipItem May reject.
  */
+
+/** @returns {import('./useAttempt').Attempt & BatchRunner} */
 export default function useBatchRunner() {
   const {batches} = useServices();
   const attempt = useAttempt();
@@ -26,7 +33,7 @@ export default function useBatchRunner() {
       attempt.closeSheet();
       return;
     }
-    // The tag that was finished last may still lie on the phone.
+    // The tag that was finished last may still be in the field.
     const {item} = batches.getState().notice ?? {};
     const skippedUid = item?.status === ITEM_STATUS.DONE ? item.uid : undefined;
     attempt.startJob(batches.createJob(jobOptions), {skippedUid, ...request});

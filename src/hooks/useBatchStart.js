@@ -27,7 +27,7 @@ function createUnfinishedDialog(batch) {
 /**
  * Returns `startBatch(plan, passwords)`; see `start` in src/batch/service.js. It
  * checks the membership, asks about an unfinished batch, and opens the progress
- * screen in place of the setup screens. `onLeave` runs just before those close.
+ * screen instead of the setup screens. `onLeave` runs just before those close.
  */
 export default function useBatchStart({onLeave} = {}) {
   const navigation = useNavigation();

@@ -40,7 +40,7 @@ export default function useCounterSetup(initialTemplates) {
     [templates, isNumbered, numbering, start, count, list],
   );
 
-  // A choice about a list holds for as long as its first row is the same.
+  // A choice about a list applies while its first row is the same.
   const listKey = JSON.stringify(table?.rows[0].cells);
   const listChoices = listChanges.listKey === listKey ? listChanges : {};
   const hasHeader = listChoices.hasHeader ?? table?.hasHeader;

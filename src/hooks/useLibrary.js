@@ -4,10 +4,22 @@ import useSavedTagPages from './useSavedTagPages';
 import useServices from './useServices';
 
 /**
- * Holds what the Saved list shows: the `summary` and `groups` of the collection,
- * the current `filter` with its `group`, and its `pages`. `setScope` takes
- * `{groupId}`, `{needsAttention: true}` or `{}`.
+ * What the Saved list shows.
+ *
+ * @typedef {object} Library
+ * @property {import('../storage/savedTags').LibrarySummary} [summary]
+ * @property {import('../storage/groups').TagGroup[]} groups
+ * @property {import('../storage/groups').TagGroup} [group] That of `filter`.
+ * @property {import('../storage/savedTagPages').TagFilter} filter
+ * @property {ReturnType<typeof useSavedTagPages>} pages
+ * @property {Error} [error]
+ * @property {(query: string) => void} setQuery
+ * @property {(scope: {groupId?: string, needsAttention?: boolean}) => void} setScope
+ * @property {() => Promise<import('../storage/savedTagQueries').TagSelection>} getListedSelection
+ * @property {() => Promise<unknown>} reload
  */
+
+/** @returns {Library} */
 export default function useLibrary() {
   const {storage} = useServices();
   const [query, setQuery] = useState('');

@@ -14,8 +14,8 @@ import useStorageWrite from './useStorageWrite';
 
 /**
  * Returns `actions`, the handler of each Remedy's `action`, and the props of
- * their sheets. A rescan becomes the route's `scan`. Another screen takes the
- * place of this one, whose `scan` it would outdate.
+ * their sheets. A rescan becomes the route's `scan`. Another screen replaces
+ * this one, whose `scan` it would make stale.
  */
 export default function useRemedies(savedTag, scan) {
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import useMemberGate from './useMemberGate';
 
 /**
  * Writes an entry's content and protection to a tag, then leaves the screen.
- * An entry that was locked goes on to the Warning of Lock.
+ * An entry that was locked continues to the Warning of Lock.
  *
  * @param {(protection?: import('../nfc/content').Protection) => import('../nfc/jobs').Job} createJob
  * @returns {{attempt: object, passwordSheet: object, startWrite: (scope: ?string) => void}}

@@ -41,7 +41,7 @@ function createRefusalDialog({snapshot, savedTag}) {
     description: hasRecords
       ? `${reason}可以复制这些记录，改好后写到${target}。`
       : reason,
-    // Two buttons stand side by side, with the main one on the right.
+    // Two buttons are laid out in a row, with the main one on the right.
     buttons: buttons.length === 2 ? buttons.reverse() : buttons,
   };
 }

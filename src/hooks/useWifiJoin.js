@@ -29,7 +29,7 @@ export default function useWifiJoin() {
   const confirmAction = useConfirmation();
   const copyText = useCopyAction();
 
-  // The steps come first, because the settings app covers this one.
+  // The steps are shown first, because opening the settings backgrounds this app.
   async function joinManually(network) {
     const {ssid, password} = network;
     const isAndroid = platform === 'android';

@@ -6,7 +6,7 @@ import {NFC_STEP} from './steps';
 const MAX_CANCEL_COUNT = 5;
 const RELEASE_TIMEOUT_MS = 4000;
 
-/** Sends every tag to this app, without a sound, while it is in front. */
+/** Sends every tag to this app, without a sound, while it is in the foreground. */
 export function registerReaderMode({default: manager, NfcAdapter}) {
   return manager.registerTagEvent({
     isReaderModeEnabled: true,
@@ -32,13 +32,13 @@ export function createAndroidReader(nfcLibrary) {
   async function cancelRequest() {
     await manager.cancelTechnologyRequest();
     // The library makes another native call before it places a request, so a
-    // cancel can overtake the request and has to be repeated.
+    // cancel can arrive before the request and has to be repeated.
     for (let count = 1; pendingRequest && count < MAX_CANCEL_COUNT; count++) {
       await manager.cancelTechnologyRequest();
     }
   }
 
-  /** A request ignores a tag that already lies on the phone; `connect` finds it. */
+  /** A request ignores a tag that is already in the field; `connect` finds it. */
   async function findPresentTag(contact) {
     await contact.callLibrary(cancelRequest);
     try {

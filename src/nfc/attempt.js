@@ -19,14 +19,14 @@ export const ATTEMPT_PHASE = {
  * @typedef {object} Request
  * @property {Uint8Array} [password] The tag's current password.
  * @property {string | null} [expectedUid] The only tag that is accepted.
- * @property {string | null} [skippedUid] A refused tag that may still lie on the phone.
+ * @property {string | null} [skippedUid] A refused tag that may still be in the field.
  * @property {boolean} [isOverwriteConfirmed] Unexpected content may be replaced.
  *
  * @typedef {object} Change What an attempt has done to a tag so far.
  * @property {string | null} uid
  * @property {boolean} isComplete
  * @property {import('./tagState').TagState} [previousState] The tag before the first write.
- * @property {Uint8Array} [previousPassword] The password that opened it then.
+ * @property {Uint8Array} [previousPassword] Its password at that time.
  *
  * @typedef {object} AttemptState Outside `running`, it also has the fields of the last Outcome.
  * @property {string} phase One of ATTEMPT_PHASE.
@@ -34,7 +34,7 @@ export const ATTEMPT_PHASE = {
  * @property {Request} [request]
  * @property {Change} [change]
  * @property {import('./savedTagSync').SavedTagSync} [sync] Done: what it means for the Saved list.
- * @property {AttemptState} [fallback] Where a cancel returns to, so that it loses no offer.
+ * @property {AttemptState} [fallback] Where a cancel returns to, so that a retry or undo stays available.
  */
 
 export const IDLE_ATTEMPT = {phase: ATTEMPT_PHASE.IDLE};
@@ -44,7 +44,7 @@ export const PASSWORD_ERROR_CODES = ['passwordRequired', 'authFailed'];
 // After a write, these leave the tag between its old and its new state.
 const INTERRUPTION_CODES = ['lost', 'verifyFailed', 'unexpected'];
 
-/** Whether `outcome` left its tag half changed. */
+/** Whether `outcome` left its tag partly changed. */
 export function isInterruption({isTagChanged, error}) {
   if (!isTagChanged || !error) {
     return false;
@@ -73,7 +73,7 @@ function createInitialState(job, request) {
   return {...state, phase, uid: expectedUid, error};
 }
 
-/** A retry finds the tag half changed, so what the first run saw is kept. */
+/** A retry finds the tag partly changed, so what the first run saw is kept. */
 function recordChange(state, {uid, previousState}, isComplete) {
   const firstChange = hasUnfinishedChange(state)
     ? state.change
@@ -108,7 +108,7 @@ function settleWithError(state, outcome) {
   if (isInterruption(outcome)) {
     return {...failedState, change: recordChange(state, outcome, false)};
   }
-  // An undo that did not reach its tag stays on offer.
+  // An undo that did not reach its tag stays available.
   return job.isUndo ? {...failedState, fallback} : failedState;
 }
 

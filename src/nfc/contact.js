@@ -17,19 +17,24 @@ const EARLY_EXIT_CODES = ['cancelled', 'timeout', 'disabled', 'readerFailed'];
  * @property {AppError} [error]
  */
 
+/**
+ * One wait for a tag and the commands sent to it. `createContact` documents the methods.
+ *
+ * @typedef {ReturnType<typeof createContact>} Contact
+ */
+
 function classifyError(error, isTagChanged) {
   if (!(error instanceof AppError)) {
     return createError('unexpected', `contact threw ${error}`, {cause: error});
   }
-  // No exit is quiet after a write.
+  // After a write, an early exit is reported as `lost`.
   return isTagChanged && EARLY_EXIT_CODES.includes(error.code)
     ? createError('lost', `code=${error.code} after a write`, {cause: error})
     : error;
 }
 
 /**
- * Returns the state of one contact: the wait for a tag and the commands sent to
- * it. Once it has ended, it makes no further library call.
+ * Returns a Contact. Once it has ended, it makes no further library call.
  */
 export function createContact(nfcLibrary, onStep) {
   let step = null;
@@ -94,7 +99,7 @@ export function createContact(nfcLibrary, onStep) {
 
     /**
      * Runs `selectTag`, which resolves to the UID that it selected. Both systems
-     * wait without end and accept any tag, so a failure ends the contact.
+     * have no timeout and accept any tag, so a failure ends the contact.
      */
     async reselectTag(selectTag) {
       try {

@@ -23,8 +23,8 @@ import {assertReadable} from './tagState';
  * @property {Uint8Array} [newPassword] The password that it sets.
  * @property {boolean} [isUndo]
  * @property {{title: string, description: string}} [waitingMessage] Replaces the usual prompt.
- * @property {object[]} [records] What it writes.
- * @property {object[]} [expectedRecords] What the tag should hold before that.
+ * @property {import('../ndef').TagRecord[]} [records] What it writes.
+ * @property {import('../ndef').TagRecord[]} [expectedRecords] What the tag should hold before that.
  * @property {boolean} [isDraft] The user can deselect one of `records` to make them fit.
  * @property {boolean} [isEdited] `records` come from the tag editor.
  * @property {boolean} [isPasswordRequired] The tag is known to have a password, which is asked for first.
@@ -47,7 +47,7 @@ export function createReadJob({isFullRead = false, expectedUid} = {}) {
 }
 
 /**
- * @param {object[]} records
+ * @param {import('../ndef').TagRecord[]} records
  * @param {object} [options]
  * @param {boolean} [options.isDraft]
  * @param {string | null} [options.expectedUid]

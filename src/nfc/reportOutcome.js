@@ -7,7 +7,7 @@ const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 function updateSavedProtection(savedTags, job, outcome) {
   if (outcome.result && !job.isFree) {
     const {tagState} = outcome.result;
-    // These remove no password, so one that is gone stays a finding for its entry.
+    // These jobs remove no password, so the entry keeps its scope if the tag has none.
     const isContentJob = job.records || job.isUndo || job.operation === 'erase';
     return isContentJob && !tagState.passwordScope
       ? undefined

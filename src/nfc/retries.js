@@ -41,7 +41,7 @@ function getSameTagRetries(state) {
   const {job, request, change, error, uid} = state;
   const isResumed = hasUnfinishedChange(state);
   const expectedUid = getRequiredUid(state);
-  // Tags without a UID cannot be told apart, so the confirmations start over.
+  // Tags without a UID cannot be told apart, so the user has to start a new job.
   if (expectedUid === null) {
     return [];
   }
@@ -77,7 +77,7 @@ function getOtherTagRetries(state) {
 
 /**
  * @param {import('./attempt').AttemptState} state An attempt that has failed.
- * @returns {Retry[]} The ways to go on, the preferred one first.
+ * @returns {Retry[]} The preferred one first.
  */
 export function getRetries(state) {
   const {request, error, uid} = state;

@@ -8,7 +8,7 @@ import {createWriteJob} from './jobs';
 /**
  * Writes edited `records` back to the tag that they were loaded from.
  *
- * @param {object[]} records
+ * @param {import('../ndef').TagRecord[]} records
  * @param {object} source
  * @param {import('./scan').Snapshot} source.snapshot The tag as it was loaded.
  * @param {import('../storage/savedTagRows').SavedTag} [source.savedTag]

@@ -33,7 +33,7 @@ async function replaceSavedContent(savedTags, {job, result}, savedTag) {
 }
 
 /**
- * Makes `savedTag` follow the job of `state`, or puts it back after an undo.
+ * Makes `savedTag` follow the job of `state`, or reverts it after an undo.
  * It needs no tag, never rejects and can be repeated.
  *
  * @param {object} savedTags The repository.

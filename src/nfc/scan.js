@@ -12,7 +12,7 @@ import {getRecords} from './content';
  * @property {boolean} writable
  * @property {boolean} locked
  * @property {'wholeTag' | 'writesOnly' | null} passwordScope
- * @property {object[]} records
+ * @property {import('../ndef').TagRecord[]} records
  *
  * @typedef {object} Scan A snapshot with what only a fresh read knows.
  * @property {Snapshot} snapshot
@@ -27,7 +27,7 @@ import {getRecords} from './content';
 
 /**
  * @param {import('./tagState').TagState} tagState
- * @param {object[]} [records] Records that were just written, which also hold what the tag cannot.
+ * @param {import('../ndef').TagRecord[]} [records] Records that were just written, which also hold what the tag cannot.
  * @returns {Snapshot}
  */
 export function createSnapshot(tagState, records = getRecords(tagState)) {

@@ -54,8 +54,8 @@ function watchExits({appState, watchAvailability, signal}, onExit) {
 
 /**
  * Returns `openSession({signal, isSeries, isSingleRead})`, which gives a Session.
- * A series serves several tags in turn. A single read accepts its tag until the
- * last moment. A new session waits for the previous one's release.
+ * A series processes several tags in turn. A single read reserves no time for a
+ * write. A new session waits for the previous one's release.
  */
 export function createSessionOpener(services) {
   const {nfcLibrary, platform, getAvailability} = services;

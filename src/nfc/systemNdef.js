@@ -24,6 +24,7 @@ function convertRecord({tnf, type, id, payload}) {
 /**
  * Locks a tag through the system's NDEF call.
  *
+ * @param {import('./contact').Contact} contact
  * @param {import('./tagHandle').TagLink} link
  * @param {import('./tagState').TagState} tagState The tag before the lock.
  * @param {() => Promise<import('./tagState').TagState>} readBack
@@ -51,6 +52,7 @@ export async function lockWithSystem(contact, link, tagState, readBack) {
 /**
  * Returns the operations of `openType2Tag` over the system's NDEF calls.
  *
+ * @param {import('./contact').Contact} contact
  * @param {import('./tagHandle').TagLink} link
  */
 export function createSystemNdefOperations(contact, link) {

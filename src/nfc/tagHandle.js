@@ -45,6 +45,7 @@ import {openType2Tag} from './type2';
  * Uses raw commands for a Type 2 tag, and the system's NDEF calls for every
  * other family. It sends no command until an operation is called.
  *
+ * @param {import('./contact').Contact} contact
  * @param {TagLink} link
  * @returns {TagHandle}
  */

@@ -129,7 +129,7 @@ export function assertLockable(tagState) {
 
 /** Throws `readOnly` or `capacity` unless the tag can take `messageBytes`. */
 export function assertWritable(tagState, messageBytes) {
-  const {uid, writable, availableByteCount, capacityBytes, tagType} = tagState;
+  const {uid, writable, availableByteCount, capacityBytes} = tagState;
   if (!writable) {
     throw createError('readOnly', `tag uid=${uid} is read-only`);
   }
@@ -138,7 +138,7 @@ export function assertWritable(tagState, messageBytes) {
     throw createError(
       'capacity',
       `requiredByteCount=${requiredByteCount} exceeds availableByteCount=${availableByteCount}`,
-      {requiredByteCount, availableByteCount, capacityBytes, tagType},
+      {requiredByteCount, availableByteCount, capacityBytes},
     );
   }
 }

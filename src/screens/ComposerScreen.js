@@ -55,7 +55,7 @@ export default function ComposerScreen({navigation}) {
   const openBatch = () =>
     navigation.navigate(ROUTES.batchCounter, {shouldUseDrafts: true});
 
-  // The list on screen can be one save behind, so it is read again.
+  // The list on screen can be stale, so it is read again.
   async function writeRecords() {
     const selectedRecords = (await loaded.reload())?.records ?? [];
     if (selectedRecords.length === 0) {

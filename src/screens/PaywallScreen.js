@@ -64,7 +64,7 @@ export default function PaywallScreen({navigation, route}) {
   const hasNoStore = data?.length === 0;
   const failureMessage = FAILURE_MESSAGES[error ? 'unavailable' : outcome];
 
-  // A purchase, a restore and a late approval all end here.
+  // A purchase, a restore and a late approval all close the screen through this effect.
   useEffect(() => {
     if (!isMember || !isFocused) {
       return;

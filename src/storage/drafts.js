@@ -2,6 +2,8 @@ import {createError} from '../utils/errors';
 import {getRecordColumns, insertRecords, parseRecordRow} from './recordRows';
 import {IN_JSON_ARRAY, updateRow} from './statements';
 
+/** @typedef {import('../ndef').TagRecord & {id: string, isSelected: boolean}} Draft */
+
 const IS_DRAFT = 'saved_tag_id IS NULL';
 
 function selectDraftRows(connection) {
@@ -54,6 +56,7 @@ async function moveDrafts(connection, movedIds, targetIndex) {
 /** Drafts are the composer's records: tag_records rows without a saved tag. */
 export function createDraftRepository(database) {
   return {
+    /** @returns {Promise<Draft[]>} In the composer's order. */
     list: () =>
       database.read(async connection =>
         (await selectDraftRows(connection)).map(row => ({

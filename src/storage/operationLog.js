@@ -1,8 +1,18 @@
+/**
+ * @typedef {object} LogEntry
+ * @property {number} id
+ * @property {import('../nfc/jobs').Job['operation']} op
+ * @property {string} result One of the specification's values.
+ * @property {?string} errorCode The exact cause of `result`.
+ * @property {?string} uid The tag that was found.
+ * @property {?string} tagName Null unless `uid` is saved.
+ * @property {string} at ISO 8601.
+ */
+
 const MAX_ENTRY_COUNT = 50;
 
 export function createOperationLogRepository(database) {
   return {
-    /** `errorCode` is the exact cause behind `result`, and `uid` the tag that was found. */
     add: ({op, result, errorCode = null, uid = null}) =>
       database.write(async connection => {
         await connection.runAsync(
@@ -17,7 +27,7 @@ export function createOperationLogRepository(database) {
         );
       }),
 
-    /** Resolves to the entries, newest first. `tagName` is null unless the UID is saved. */
+    /** @returns {Promise<LogEntry[]>} Newest first. */
     list: () =>
       database.read(connection =>
         connection.getAllAsync(

@@ -8,7 +8,7 @@ export function getRecordColumns(record) {
     kind: record.kind,
     data: JSON.stringify(record.data),
     raw_tnf: record.rawTnf,
-    // A type may contain NUL, at which SQLite's bindings cut text.
+    // A type may contain NUL, at which SQLite's bindings truncate text.
     raw_type: btoa(record.rawType),
     raw_id: record.rawId,
     raw_payload: record.rawPayload,

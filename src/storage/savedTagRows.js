@@ -71,8 +71,8 @@ export function getTagColumns(savedTag) {
 
 /**
  * Records are decoded from their raw fields on every read, so that a screen never
- * shows one thing while a copy writes another, and shows all that today's
- * decoder knows.
+ * shows one thing while a copy writes another, and shows every field of the
+ * current decoder.
  *
  * @returns {SavedTag}
  */

@@ -24,6 +24,12 @@ import {IN_JSON_ARRAY} from './statements';
  * @typedef {object} TagMatch
  * @property {import('./savedTagRows').SavedTag} savedTag
  * @property {boolean} isContentEqual
+ *
+ * @typedef {object} LibrarySummary
+ * @property {number} count The number of saved tags.
+ * @property {number} groupCount
+ * @property {number} attentionCount Those whose last inspection found a problem.
+ * @property {?string} latestName
  */
 
 function selectSummary(connection) {
@@ -51,7 +57,7 @@ async function selectMatches(connection, crypto, snapshot) {
 /** The functions that it calls document the arguments and the results. */
 export function createSavedTagRepository(database, crypto) {
   return {
-    /** Resolves to `{count, groupCount, attentionCount, latestName}`. */
+    /** @returns {Promise<LibrarySummary>} */
     getSummary: () => database.read(selectSummary),
 
     get: id => database.read(connection => selectSavedTag(connection, id)),

@@ -6,9 +6,9 @@
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 /**
- * Inserts `rows`, which all have the same columns in the same order. They travel
+ * Inserts `rows`, which all have the same columns in the same order. They are bound
  * as one UTF-8 JSON parameter and each is parsed once, into JSONB: binding every
- * value on its own takes half as long again.
+ * value on its own takes 1.5 times as long.
  */
 export async function insertRows(connection, tableName, rows) {
   if (rows.length === 0) {

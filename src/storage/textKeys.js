@@ -13,7 +13,7 @@ export function getContentText(records) {
   return records.map(getRecordSearchText).join('\n');
 }
 
-/** Returns what a search looks through. A backup's tag brings its `contentText`. */
+/** Returns the text that a search matches. A backup entry supplies its `contentText`. */
 export function getSearchText({
   name,
   note,

@@ -55,8 +55,8 @@ export function upgradeVersion1Name(name, version1Records, records) {
   if (name === automaticName || links.some(isBatchName)) {
     return {name: getDefaultTagName(records), isNameTyped: false};
   }
-  // Any other batch name stays until its content changes. It stays for good
-  // when its value is all that tells the tag from the rest of its batch.
+  // Any other batch name stays until its content changes. It counts as typed
+  // when only its value distinguishes the tag from the rest of its batch.
   const [value] = name.split(BATCH_SEPARATOR);
   const isDefault =
     name.includes(BATCH_SEPARATOR) &&

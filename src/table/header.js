@@ -113,7 +113,7 @@ function isHeader(columns) {
   return hasEvidence && !columns.some(isLikeData);
 }
 
-/** The user cannot bring a title back, so it needs more evidence than a header. */
+/** The user cannot restore an omitted title, so it needs more evidence than a header. */
 function isTitle(columns, headerColumns) {
   const hasTitleWord =
     columns.length === 1 && TITLE_WORD.test(columns[0].cell.text);

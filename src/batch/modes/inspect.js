@@ -22,7 +22,7 @@ export function createFindingChanges(item, savedTag, scan) {
   };
 }
 
-/** Resolves to `{tagState, passwordError}`. A tag that cannot be opened is `protected`. */
+/** Resolves to `{tagState, passwordError}`. A tag that cannot be read is `protected`. */
 async function readTag({passwords}, tagHandle, password) {
   try {
     const tagState = await tagHandle.inspect({password});

@@ -9,7 +9,7 @@ export function listProtectedItems(batch) {
 }
 
 /**
- * Takes the place of a resumed batch's mode until a finished tag has accepted
+ * Replaces a resumed batch's mode until a finished tag has accepted
  * the password that was typed again.
  *
  * @type {import('../series').BatchMode}

@@ -21,7 +21,7 @@ export default {
     const [savedTag] = await listSavedTags(uid);
     if (savedTag) {
       throw createError('alreadySaved', `uid=${uid} is already saved`, {
-        question: {savedTag},
+        savedTag,
       });
     }
     const password = passwords.select(uid);

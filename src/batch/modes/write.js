@@ -12,7 +12,7 @@ function hasOtherContent(tagState, item) {
   return tagState.usedBytes > 0 && !holdsRecords(tagState, item.records);
 }
 
-/** Moves `item` behind the others when one of them would fit this tag. */
+/** Moves `item` after the others when one of them would fit this tag. */
 async function postponeOversizedItem(
   {batch, save},
   item,
@@ -42,7 +42,7 @@ async function resolveConflicts(context, item, tagState) {
   const [savedTag] = shouldSave && !isStarted ? await listSavedTags(uid) : [];
   if (savedTag && duplicatePolicy === 'skip') {
     throw createError('alreadySaved', `uid=${uid} is already saved`, {
-      question: {savedTag},
+      savedTag,
     });
   }
   const question = {

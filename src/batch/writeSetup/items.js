@@ -42,7 +42,7 @@ function getPlaceholderCell({ordinal, cells}, {placeholderColumnIndex}) {
   return cells[placeholderColumnIndex] ?? {text: String(ordinal)};
 }
 
-/** A row's messages stand apart from any input, so each names its field. */
+/** A row's messages are shown without an input, so each names its field. */
 function describeFieldError(field, values, isFromCell) {
   const message = validateField(field, values, {isLiteral: true});
   if (!message) {

@@ -33,7 +33,7 @@ function createRepeatProblem(firstRowNumber, {templates}) {
  *
  * @param {import('./items').PreviewItem[]} items Each may have `isSkipped`.
  * @param {import('./templates').Mapping} mapping
- * @param {string[]} [acceptedCodes] The problems that do not hold an item back.
+ * @param {string[]} [acceptedCodes] The problems that do not exclude an item.
  * @returns {ReviewedItem[]}
  */
 export function reviewItems(items, mapping, acceptedCodes = []) {

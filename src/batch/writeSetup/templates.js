@@ -169,7 +169,7 @@ export function isContentUniform({templates}) {
   );
 }
 
-/** Only a saved tag has a note, so otherwise a note cannot hold a row back. */
+/** Only a saved tag has a note, so otherwise a note cannot exclude a row. */
 export function omitUnsavedNote(mapping, {shouldSave}) {
   return shouldSave
     ? mapping

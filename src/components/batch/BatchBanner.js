@@ -8,7 +8,7 @@ import {RADIUS} from '../../constants/theme';
 import useBatch from '../../hooks/useBatch';
 import ListRow from '../base/ListRow';
 
-/** Leads back to the active batch, if there is one. */
+/** Opens the active batch, if there is one. */
 export default function BatchBanner() {
   const navigation = useNavigation();
   const {colors} = useTheme();

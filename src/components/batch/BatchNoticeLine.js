@@ -6,7 +6,7 @@ import Row from '../base/Row';
 
 const ICONS = {success: 'check-circle', warning: 'alert'};
 
-/** What the last contact came to. */
+/** The outcome of the last contact. */
 export default function BatchNoticeLine({tone, text}) {
   useAnnouncement(text);
   return (

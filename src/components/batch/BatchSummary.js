@@ -28,7 +28,7 @@ function describePasswordVersions({options}, doneItems) {
     .join('\n');
 }
 
-/** What the user has to know about the passwords of the finished tags. */
+/** Notices about the passwords of the finished tags. */
 export default function BatchSummary({batch}) {
   const doneItems = listItems(batch, ITEM_STATUS.DONE);
   const unprotectedItems =

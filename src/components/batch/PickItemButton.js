@@ -12,7 +12,7 @@ const RELEASE_CONFIRMATION = {
   isDestructive: true,
 };
 
-/** Makes `item` the next one. A started item first asks to give up its tag. */
+/** Makes `item` the next one. A started item needs a confirmation, as it is unbound from its tag. */
 export default function PickItemButton({item}) {
   const {batches} = useServices();
   const confirmAction = useConfirmation();

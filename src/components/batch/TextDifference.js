@@ -14,7 +14,7 @@ function truncatePrefix(prefix) {
     : characters.join('');
 }
 
-/** One changed field, with the old part struck out beside the new one. */
+/** One changed field, with the old part struck through beside the new one. */
 export default function TextDifference({label, oldText, newText, isSecret}) {
   const {colors} = useTheme();
   if (isSecret) {

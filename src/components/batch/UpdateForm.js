@@ -68,7 +68,7 @@ export default function UpdateForm({selection, savedTags}) {
   const target = choices.find(({label}) => label === targetLabel) ?? choices[0];
   const change = getUpdateChange(values, target);
 
-  // Editing up to 1,000 tags takes longer than a frame, so it waits for a pause.
+  // Editing up to 1,000 tags takes longer than a frame, so it is debounced.
   const previewedJson = useDebouncedValue(JSON.stringify(change));
   const rows = useMemo(
     () => sortUpdateRows(previewUpdate(savedTags, JSON.parse(previewedJson))),

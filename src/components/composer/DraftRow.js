@@ -56,7 +56,7 @@ export default function DraftRow({
         color={color}
         title={title}
         caption={`${label} · ${encodeMessage(drafts).length} 字节`}
-        // The end of a link is what tells it from the others.
+        // Links often differ only at the end.
         numberOfLines={draft.kind === 'url' ? undefined : 2}
         trailing={null}
         onPress={isEditable ? onEdit : undefined}

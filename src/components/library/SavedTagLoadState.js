@@ -1,7 +1,7 @@
 import EmptyState from '../base/EmptyState';
 import LoadState from '../base/LoadState';
 
-/** Shown in place of a saved tag. `loaded` is the result of useSavedTag. */
+/** Shown instead of a saved tag. `loaded` is the result of useSavedTag. */
 export default function SavedTagLoadState({loaded}) {
   return loaded.data === null ? (
     <EmptyState

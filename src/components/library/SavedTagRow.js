@@ -20,7 +20,7 @@ export default function SavedTagRow({savedTag, isSelected, ...touchableProps}) {
   const {name, records, updatedAt, inspectionResult} = savedTag;
   const {kind, icon, color, summary} = describeContent(savedTag);
   const isCheckbox = isSelected !== undefined;
-  // A default name is the summary already, and gets its line.
+  // A default name equals the summary, which is then omitted.
   const hasSummary = name !== getDefaultTagName(records);
   // Typed names and links often differ only at the end.
   const isNameTruncated = !hasSummary && kind !== 'url';

@@ -15,7 +15,7 @@ const NOTICES = {
   },
 };
 
-/** Takes the place of Subscribe while the order for `productId` has `status`. */
+/** Replaces Subscribe while the order for `productId` has `status`. */
 export default function UnsettledOrder({
   status,
   productId,

@@ -14,7 +14,7 @@ const STEP_INDEXES = {
   [NFC_STEP.VERIFYING]: 2,
 };
 
-/** The stages of a change, with a tick on each that is behind `step`. */
+/** The stages of a change, with a tick on each that precedes `step`. */
 export default function StepIndicator({step, isDone = false}) {
   const {colors} = useTheme();
   const currentIndex = isDone ? LABELS.length : STEP_INDEXES[step];

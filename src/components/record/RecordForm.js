@@ -45,7 +45,7 @@ export default function RecordForm({form}) {
     setFocusRequest({name, revision: (focusRequest?.revision ?? 0) + 1});
   }
 
-  // A request left in place would focus its field whenever that reappears.
+  // A stale request would focus its field whenever that reappears.
   function handleFocus(name) {
     setFocusedName(name);
     setFocusRequest(request => (request?.name === name ? request : undefined));

@@ -3,7 +3,7 @@ import AppCard from '../base/AppCard';
 import AppText from '../base/AppText';
 import IconTile from '../base/IconTile';
 
-/** The headline of a scan without records, low enough to leave its next steps in view. */
+/** The headline of a result. It is compact, so that the next steps stay visible. */
 export default function ScanMessage({icon, tone, title, description}) {
   return (
     <AppCard contentStyle={styles.card}>

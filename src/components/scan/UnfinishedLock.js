@@ -3,7 +3,7 @@ import {ROUTES} from '../../constants/routes';
 import ListCard from '../base/ListCard';
 import ListRow from '../base/ListRow';
 
-/** Returns what the lock of a scanned tag leaves open, or null. */
+/** Returns what the incomplete lock of a scanned tag still allows, or null. */
 function describeLockRisk({snapshot, lockMethod, isConfigLocked}) {
   const {writable, locked, passwordScope} = snapshot;
   if (!writable && !locked) {

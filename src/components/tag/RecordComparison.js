@@ -17,7 +17,7 @@ import RecordField from './RecordField';
 
 const MAX_TITLE_LENGTH = 200;
 
-/** A link leads with its host, which is what a tampered link changes. */
+/** A link's title is its host, which is what a tampered link changes. */
 function describeRecord(record) {
   const {host, suffix} = record.kind === 'url' ? splitUrl(record.data.url) : {};
   return host

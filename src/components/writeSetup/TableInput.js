@@ -17,7 +17,7 @@ const EXAMPLE_TEXT =
   '名称\t网址\n1 号桌\texample.com/t/1\n2 号桌\texample.com/t/2';
 const EXAMPLE_SOURCE = createTableSource(parsePastedTable(EXAMPLE_TEXT), true);
 
-/** The ways to supply a table. With `onCancel`, the user can keep the current one. */
+/** The inputs for a table. With `onCancel`, the user can keep the current one. */
 export default function TableInput({reader, textForm, onCancel}) {
   const {failure} = reader;
   const readTypedText = textForm.handleSubmit(({text}) =>

@@ -35,7 +35,7 @@ export async function openContact(connection, {onWrite, onVerify}) {
 }
 
 /**
- * Proves `password` to a protected tag, unless one is already proven.
+ * Sends PWD_AUTH with `password`, unless the contact is already authenticated.
  *
  * @param {Type2Contact} contact
  * @param {Uint8Array} [password]

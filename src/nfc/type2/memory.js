@@ -110,7 +110,7 @@ export function createMemory(channel, fastReadEndPage) {
     evictPage: page => pages.delete(page),
     clearCache: () => pages.clear(),
 
-    /** For after PWD_AUTH, which opens the pages that the tag has refused. */
+    /** Call it after PWD_AUTH: the tag may accept the pages that it refused. */
     resetReadLimit() {
       readLimitPage = ADDRESSABLE_PAGE_COUNT;
       isFastReadEnabled = fastReadEndPage > 0;

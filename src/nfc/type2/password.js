@@ -62,8 +62,8 @@ async function isChangeInterrupted({channel}, password, newPassword) {
 }
 
 /**
- * Sets or replaces the password. If the protection is not seen to work, the
- * previous one is restored.
+ * Sets or replaces the password. If `findProtectionFault` finds the
+ * protection ineffective, the previous one is restored.
  *
  * @param {import('./contact').Type2Contact} contact
  * @param {import('./protection').ProtectionConfig} protection

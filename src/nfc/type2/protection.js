@@ -36,7 +36,7 @@ export async function isPasswordStored({channel}, password) {
 
 /**
  * Replaces the tag's protection. PWD changes only while AUTH0 is disabled, and
- * is proven before AUTH0 is set, so no interruption leaves an unknown password.
+ * is verified before AUTH0 is set, so no interruption leaves an unknown password.
  *
  * @param {import('./contact').Type2Contact} contact Authenticated, if the tag is protected.
  * @param {ProtectionConfig} protection

@@ -24,7 +24,7 @@ import {writeTag} from './writeTag';
  *
  * @typedef {object} Type2Tag
  * @property {(options?: {password?: Uint8Array, isFullRead?: boolean}) => Promise<TagState>} inspect Never writes, and sends `password` only for a page that needs it. Unusable content sets `problem`.
- * @property {(password?: Uint8Array) => Promise<void>} authenticate Proves `password` if the tag is protected and none is proven yet.
+ * @property {(password?: Uint8Array) => Promise<void>} authenticate Sends PWD_AUTH if the tag is protected and not yet authenticated.
  * @property {(messageBytes: Uint8Array, options?: {password?: Uint8Array}) => Promise<ChangeResult>} write An empty message erases.
  * @property {(options?: {password?: Uint8Array}) => Promise<ChangeResult>} lock For `lockMethod` 'raw'. Also completes a partial lock.
  * @property {(newPassword: Uint8Array, options?: {password?: Uint8Array, scope?: 'wholeTag'|'writesOnly'}) => Promise<ChangeResult>} setPassword
@@ -55,7 +55,7 @@ export function openType2Tag(connection, {onProgress} = {}) {
       onWrite,
       onVerify: () => onProgress?.(NFC_STEP.VERIFYING),
     });
-    // A password suggests a protected tag, where FAST_READ would draw a NAK.
+    // A password suggests a protected tag, where FAST_READ would get a NAK.
     if (password && contact.chip) {
       await contact.memory.probeHeader();
     }

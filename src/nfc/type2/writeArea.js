@@ -41,7 +41,7 @@ async function listReadableAddresses(memory, addresses) {
 }
 
 /**
- * An interrupted write leaves the old bytes behind a length of zero, so without
+ * An interrupted write leaves the old bytes after a length of zero, so without
  * a message the last terminator marks their end.
  */
 async function findOldTerminatorAddress(memory, layout, dataAddresses) {

@@ -32,8 +32,8 @@ function listRowsInRange(cellsByRowNumber, {top, bottom}) {
     .filter(cells => cells.some(isFilled));
 }
 
-// Only a caption gets its target. Where the text is a link too, it is the one
-// to trust: editing a cell or dragging it down leaves the old target behind.
+// Only a caption gets its target. Where the text is a link too, the text takes
+// precedence: editing or autofilling a cell keeps its old target.
 function addLinkTarget(cellsByRowNumber, range, url) {
   for (const cells of listRowsInRange(cellsByRowNumber, range)) {
     for (const cell of cells.slice(range.left - 1, range.right)) {

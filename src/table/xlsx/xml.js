@@ -6,7 +6,7 @@ const LONG_REFERENCE = /&#(\d{5,7}|x[\da-f]{5,6});/gi;
 
 /**
  * Rewrites the valid XML that read-excel-file misreads without an error. It
- * keeps CRLF, drops CDATA sections and the text before a comment, cuts
+ * keeps CRLF, drops CDATA sections and the text before a comment, truncates
  * `&#128512;` to 16 bits, and ignores a `date1904` that is not "1".
  */
 export function normalizeXml(xml) {
