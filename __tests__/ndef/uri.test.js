@@ -20,6 +20,11 @@ describe('decoding', () => {
     ['tel:1234,802', 'phone', {number: '1234', extension: '802'}],
     ['tel:1234;802', 'phone', {number: '1234', extension: '802'}],
     ['tel:1234 转 802', 'phone', {number: '1234', extension: '802'}],
+    [
+      'tel:010-55551234-802',
+      'phone',
+      {number: '01055551234', extension: '802'},
+    ],
     ['tel:95588,,1,2#', 'phone', {number: '95588', extension: ',1,2#'}],
     ['tel:+86(0)101234', 'phone', {number: '+86101234'}],
     ['tel:0086-(0)10-1234', 'phone', {number: '0086101234'}],

@@ -1,6 +1,6 @@
-import {splitExtension} from '../ndef/phoneNumber';
+import {splitCompleteNumber, splitExtension} from '../ndef/phoneNumber';
 import {VERBATIM, createTextField} from './fields';
-import {repairGroupedDigits} from './repair';
+import {repairGroupedDigits, repairPhoneNumber} from './repair';
 
 const MIN_PHONE_LENGTH = 3;
 const MAX_PHONE_LENGTH = 20;
@@ -9,11 +9,14 @@ const MAX_EXTENSION_LENGTH = 10;
 const DIGITS = {
   ...VERBATIM,
   keyboardType: 'phone-pad',
-  repair: repairGroupedDigits,
   sampleValues: ['1', '100'],
 };
 
 export function validatePhoneNumber(number) {
+  const parts = splitCompleteNumber(number);
+  if (parts) {
+    return `这里只填一个号码，请删去 ${parts.subscriber} 后面的内容`;
+  }
   if (!/^\+?\d*$/.test(number)) {
     return '号码只能包含数字，开头可以加 +';
   }
@@ -25,7 +28,7 @@ export function validatePhoneNumber(number) {
 /** The validation of a number whose form has a field for the extension. */
 export function validateNumberWithoutExtension(number) {
   const {extension} = splitExtension(number);
-  return extension
+  return extension && extension.length <= MAX_EXTENSION_LENGTH
     ? `这里只填一个号码。如果 ${extension} 是分机号，请填在“分机”一栏`
     : validatePhoneNumber(number);
 }
@@ -34,6 +37,7 @@ export function createPhoneField(properties) {
   return createTextField({
     ...DIGITS,
     placeholder: '如 138 0013 8000',
+    repair: repairPhoneNumber,
     validateFormat: validatePhoneNumber,
     ...properties,
   });
@@ -47,6 +51,7 @@ export function createExtensionField(properties) {
   return createTextField({
     ...DIGITS,
     placeholder: '如 802',
+    repair: repairGroupedDigits,
     isOptional: true,
     maxLength: MAX_EXTENSION_LENGTH,
     section: {name: 'extension', label: '分机'},

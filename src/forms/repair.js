@@ -1,4 +1,4 @@
-import {removeTrunkPrefix} from '../ndef/phoneNumber';
+import {removeTrunkPrefix, splitCompleteNumber} from '../ndef/phoneNumber';
 
 const FULL_WIDTH_OFFSET = 0xfee0;
 
@@ -37,4 +37,10 @@ export function repairGroupedDigits(text) {
     /[\s().【】[\]\u2010-\u2015\u2212-]/g,
     '',
   );
+}
+
+/** Digits after a complete number are not joined to it, so that validation can refuse them. */
+export function repairPhoneNumber(text) {
+  const number = repairIdentifier(text);
+  return splitCompleteNumber(number) ? number : repairGroupedDigits(number);
 }

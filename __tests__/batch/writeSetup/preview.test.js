@@ -77,6 +77,11 @@ describe('cells', () => {
       ['王芳', '010-5555 转 802'],
       {phone: '0105555', phoneExtension: '802'},
     ],
+    [
+      CARD_HEADER,
+      ['王芳', '0755-86013388－8021'],
+      {phone: '075586013388', phoneExtension: '8021'},
+    ],
     [CARD_HEADER, ['王芳', '13,800,138,001.00'], {phone: '13800138001'}],
     [WIFI_HEADER, ['Cafe', 'latte123', 'WPA/WPA2-PSK'], {auth: 'wpa2'}],
     [WIFI_HEADER, ['Cafe', 'latte123', 'WPA3-SAE'], {auth: 'wpa3'}],

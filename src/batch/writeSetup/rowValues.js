@@ -1,4 +1,5 @@
 import {fillFieldValues, isTextField} from '../../forms';
+import {repairIdentifier} from '../../forms/repair';
 import {splitExtension} from '../../ndef/phoneNumber';
 import {hasColumn} from './templates';
 
@@ -8,8 +9,6 @@ const WPA2 = /^wpa(?!3)/i;
 const WPA3 = /^wpa3/i;
 // A phone number in a cell with a number format: 13,800,138,001.00.
 const THOUSANDS = /^\s*(\d{1,3}(?:,\d{3}){2,})(?:\.0+)?\s*$/;
-// A comma more often separates two numbers.
-const EXTENSION_WORD = /转|分机|x/i;
 
 function getCellValue(field, {text, linkTarget}, fixedValue) {
   if (!isTextField(field)) {
@@ -42,11 +41,15 @@ function getWifiAuth({auth, password}) {
 /** Moves the 802 of `010-5555 转 802` to the empty extension field of `name`. */
 function separateExtension(values, name) {
   const extensionName = name === 'number' ? 'extension' : `${name}Extension`;
-  if (values[extensionName] !== '' || !EXTENSION_WORD.test(values[name])) {
+  if (values[extensionName] !== '') {
     return {};
   }
-  const {subscriber, extension} = splitExtension(values[name]);
-  return {[name]: subscriber, [extensionName]: extension};
+  const text = repairIdentifier(values[name]);
+  const {subscriber, extension} = splitExtension(text);
+  // A comma more often separates two numbers.
+  return text.includes(',')
+    ? {}
+    : {[name]: subscriber, [extensionName]: extension};
 }
 
 /**

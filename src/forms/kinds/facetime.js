@@ -1,7 +1,7 @@
 import {replacePlaceholder} from '../../ndef/placeholder';
 import {createEmailField, validateEmailAddress} from '../emailField';
 import {validatePhoneNumber} from '../phoneFields';
-import {repairEmailAddress, repairGroupedDigits} from '../repair';
+import {repairEmailAddress, repairPhoneNumber} from '../repair';
 
 // A handle with a letter or `@` is an email address, complete or not.
 function isEmailHandle(handle) {
@@ -10,7 +10,7 @@ function isEmailHandle(handle) {
 
 function repairHandle(text) {
   const handle = repairEmailAddress(text);
-  return isEmailHandle(handle) ? handle : repairGroupedDigits(handle);
+  return isEmailHandle(handle) ? handle : repairPhoneNumber(handle);
 }
 
 function validateHandle(handle) {
