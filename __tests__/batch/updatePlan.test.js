@@ -48,6 +48,14 @@ describe('find and replace', () => {
     expect(row.records[0].data.text).toBe(`a${text}${text}b`);
   });
 
+  test('can replace a placeholder that a tag holds', () => {
+    const records = createLinks('https://a.cn/{n}');
+
+    const row = previewTag({records}, replaceText('{n}', '7'));
+
+    expect(row.problem).toBeUndefined();
+  });
+
   test('leaves a record without a match as it is', () => {
     const {records} = previewTag(
       {records: [...createLinks(LINK), WIFI]},
@@ -98,6 +106,15 @@ test.each([
   [/没有序列号/, {uid: null}, replaceText('order', 'dian')],
   [/装不下/, {}, replaceText('/t/', `/${'a'.repeat(150)}/`)],
   [/空格/, {}, replaceText('/t/', '/ /')],
+  [/换成编号/, {}, replaceText('/t/1', '/s/｛n｝')],
+  [
+    /换成编号/,
+    {},
+    {
+      assign: {kind: 'url', fieldName: 'url', value: 'b.cn/{n}'},
+      passwordAction: 'keep',
+    },
+  ],
   [/不支持/, {tagType: 'ultralight'}, {passwordAction: 'set'}],
 ])('a tag is left out with the problem %s', (problem, overrides, change) => {
   expect(previewTag(overrides, change).problem).toMatch(problem);

@@ -10,6 +10,7 @@ import {
   validateEditValues,
 } from '../forms';
 import {getRequiredByteCount} from '../ndef';
+import {containsPlaceholder} from '../ndef/placeholder';
 import {NTAG_CAPACITIES} from '../nfc';
 import {getExpectedScope} from '../nfc/inspection';
 import {
@@ -92,6 +93,13 @@ function getNewText({replace, assign}, kind, {field, text}) {
     : text;
 }
 
+/** An update has no row order, so nothing could fill a placeholder. */
+function validateChange({replace, assign}) {
+  if (containsPlaceholder(assign?.value ?? replace?.replacement)) {
+    return '批量更新不会把 {n} 换成编号。要保留各自的编号，请用“查找替换”只改相同的部分';
+  }
+}
+
 function changeRecord(record, change) {
   const fields = listTextFields(record);
   const values = Object.fromEntries(
@@ -117,7 +125,11 @@ function changeRecord(record, change) {
       isSecret: field.type === 'secret',
     }));
   const error = validateEditValues(record, values, {isLiteral: true});
-  return {...edit, differences, invalidMessage: error?.message};
+  return {
+    ...edit,
+    differences,
+    invalidMessage: validateChange(change) ?? error?.message,
+  };
 }
 
 function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
