@@ -23,6 +23,18 @@ export function splitUrl(url) {
   return {scheme, prefix, host, suffix: url.slice(prefix.length + host.length)};
 }
 
+/**
+ * Returns the form of `url` for comparisons: a lower-case scheme and, for
+ * http(s), a lower-case host and no `/` as the whole path.
+ */
+export function normalizeUrl(url) {
+  const {scheme, prefix, host, suffix} = splitUrl(url);
+  const start = scheme + prefix.slice(scheme.length);
+  return /^https?$/.test(scheme)
+    ? start + host.toLowerCase() + suffix.replace(/^\/(?=[?#]|$)/, '')
+    : start + host + suffix;
+}
+
 /** Percent-encodes every character that has a meaning in a URI. */
 export function escapeComponent(text) {
   // The UTF-8 round trip replaces lone surrogates, which would throw.

@@ -145,6 +145,18 @@ describe('repeated content', () => {
     ).toEqual([undefined, undefined, '和第 2 行的网址相同']);
   });
 
+  test.each([
+    ['A.cn/1', 'HTTPS://a.CN/1', true],
+    ['a.cn', 'a.cn/', true],
+    ['a.cn/x', 'a.cn/X', false],
+    ['myapp://Room', 'MYAPP://Room', true],
+    ['myapp://Room', 'myapp://room', false],
+  ])('%s and %s are the same link: %s', (link, otherLink, isRepeated) => {
+    const [, item] = previewLinks([link, otherLink]);
+
+    expect(item.problem?.code).toBe(isRepeated ? 'repeated' : undefined);
+  });
+
   test('is not marked once the user accepts it', () => {
     const items = previewLinks(['a.cn/1', 'a.cn/1'], ['repeated']);
 

@@ -1,5 +1,6 @@
 import {RECORD_FORM_TILES} from '../../constants/recordForms';
 import {TAG_TYPE_LABELS} from '../../constants/tagLabels';
+import {normalizeUrl} from '../../ndef/uriSyntax';
 import {NTAG_CAPACITIES, findSmallestChip} from '../../nfc';
 import {isContentUniform} from './templates';
 
@@ -12,7 +13,9 @@ import {isContentUniform} from './templates';
 
 function getContentKey(records) {
   return records
-    .flatMap(({rawTnf, rawType, rawPayload}) => [rawTnf, rawType, rawPayload])
+    .flatMap(({kind, data, rawTnf, rawType, rawPayload}) =>
+      kind === 'url' ? normalizeUrl(data.url) : [rawTnf, rawType, rawPayload],
+    )
     .join('\n');
 }
 
