@@ -129,6 +129,8 @@ describe('search', () => {
   test.each([
     ['CAFÉ', 'Café 门口'],
     ['　门口 ', 'Café 门口'],
+    ['café门口', 'Café 门口'],
+    ['wi fi', 'ＷｉＦｉ'],
     ['ｃａｆ', 'Café 门口'],
     ['wifi', 'ＷｉＦｉ'],
     ['%', '100%'],
@@ -149,6 +151,7 @@ describe('search', () => {
           auth: 'wpa2',
           password: 'secret99',
         }),
+        createRecord('phone', {number: '13800138000'}),
       ];
       await savedTags.add(createTag({uid: '04A2241B2C3D80', records}), {
         name: '吧台',
@@ -164,6 +167,8 @@ describe('search', () => {
       '04:a2:24:1b',
       '2C：3D：80',
       '04 A2 24',
+      '138 0013 8000',
+      '(138) 0013-8000',
     ])('finds the tag by %j', async query => {
       expect(await listNames({query})).toEqual(['吧台']);
     });
@@ -171,6 +176,8 @@ describe('search', () => {
     test.each([
       ['a Wi-Fi password', 'secret99'],
       ['a short number within a UID', '24'],
+      ['a short hyphenated name within a number', '3-8'],
+      ['text that spans the name and the note', '吧台靠窗'],
     ])('ignores %s', async (_, query) => {
       expect(await listNames({query})).toEqual([]);
     });

@@ -50,6 +50,10 @@ describe('a version 2 database', () => {
     expect(savedTags).toMatchObject(BACKUP.tags.map(omitContentText));
   });
 
+  test('is searchable by name', async () => {
+    expect(await storage.savedTags.listIds({query: '大厅 1'})).toHaveLength(1);
+  });
+
   test('keeps its groups, drafts, entitlement, log and batch', async () => {
     expect({
       groups: await storage.groups.list(),

@@ -1,4 +1,3 @@
-import {foldText} from '../utils/text';
 import {
   NATURAL_ORDER,
   NEEDS_ATTENTION,
@@ -6,6 +5,7 @@ import {
   loadSavedTags,
   selectTagRows,
 } from './savedTagQueries';
+import {foldSearchText} from './textKeys';
 
 /**
  * What the Saved list shows. `{}` is every tag, newest first; a group and the
@@ -20,6 +20,8 @@ import {
 const PAGE_SIZE = 30;
 // A shorter query, such as a table number, occurs in many UIDs by chance.
 const UID_QUERY_PATTERN = /^[0-9A-F]{4,}$/;
+// Records hold phone numbers without separators. A shorter query, such as 3-12, is a name.
+const PHONE_QUERY_PATTERN = /^\+?\d{7,}$/;
 
 const BY_DATE = {
   order: NEWEST_FIRST,
@@ -32,13 +34,28 @@ const BY_NAME = {
   getCursor: row => [row.sort_key, row.sequence],
 };
 
-/** Returns `[sql, ...params]`. Unlike LIKE, `instr` has no wildcards. */
+/** Each condition, and the result, is `[sql, ...params]`. Falsy ones are left out. */
+function joinConditions(optionalConditions, operator) {
+  const conditions = optionalConditions.filter(Boolean);
+  return [
+    `(${conditions.map(([sql]) => sql).join(` ${operator} `)})`,
+    ...conditions.flatMap(([, ...params]) => params),
+  ];
+}
+
+/** Unlike LIKE, `instr` has no wildcards. */
 function getQueryCondition(query) {
-  const text = foldText(query);
-  const uid = text.replace(/[:\s-]/g, '').toUpperCase();
-  return UID_QUERY_PATTERN.test(uid)
-    ? ['(instr(search_text, ?) OR instr(uid, ?))', text, uid]
-    : ['instr(search_text, ?)', text];
+  const text = foldSearchText(query);
+  const uid = text.replace(/[:-]/g, '').toUpperCase();
+  const phoneNumber = text.replace(/[()-]/g, '');
+  const isGroupedNumber =
+    phoneNumber !== text && PHONE_QUERY_PATTERN.test(phoneNumber);
+  const alternatives = [
+    ['instr(search_text, ?)', text],
+    isGroupedNumber && ['instr(search_text, ?)', phoneNumber],
+    UID_QUERY_PATTERN.test(uid) && ['instr(uid, ?)', uid],
+  ];
+  return joinConditions(alternatives, 'OR');
 }
 
 function createQuery({query = '', groupId, needsAttention}, cursor) {
@@ -49,13 +66,9 @@ function createQuery({query = '', groupId, needsAttention}, cursor) {
     groupId && ['group_id = ?', groupId],
     needsAttention && [NEEDS_ATTENTION],
     cursor && [afterCursor, ...cursor],
-  ].filter(Boolean);
-  const where = conditions.map(([sql]) => sql).join(' AND ');
-  return {
-    clauses: `WHERE ${where} ORDER BY ${order}`,
-    params: conditions.flatMap(([, ...params]) => params),
-    getCursor,
-  };
+  ];
+  const [where, ...params] = joinConditions(conditions, 'AND');
+  return {clauses: `WHERE ${where} ORDER BY ${order}`, params, getCursor};
 }
 
 /** Resolves to the page of a TagFilter after `cursor`: `{savedTags, nextCursor}`. */

@@ -13,6 +13,11 @@ export function getContentText(records) {
   return records.map(getRecordSearchText).join('\n');
 }
 
+/** As `foldText`, and without spaces. Line breaks stay, so that no match spans two values. */
+export function foldSearchText(text) {
+  return foldText(text).replace(/[^\S\n]+/g, '');
+}
+
 /** Returns the text that a search matches. A backup entry supplies its `contentText`. */
 export function getSearchText({
   name,
@@ -20,7 +25,7 @@ export function getSearchText({
   records,
   contentText = getContentText(records),
 }) {
-  return foldText(maskWifiPasswords(`${name}\n${note}\n${contentText}`));
+  return foldSearchText(maskWifiPasswords(`${name}\n${note}\n${contentText}`));
 }
 
 function parseChineseNumber(text) {
