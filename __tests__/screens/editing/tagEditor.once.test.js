@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {FOREIGN_CONTACT} from '../../../dev/tags/foreignRecords';
 import {createRecord} from '../../../src/ndef';
-import {MEMBER, enterText, getButton, tap} from '../../support/app';
+import {MEMBER, enterText, getButton, scanTag, tap} from '../../support/app';
 import {expectText} from '../../support/assertions';
+import {setSticker} from '../../support/batch';
 import {
   CUSTOM_TAG_UID,
   openScanResult,
@@ -122,12 +123,15 @@ describe('a single record', () => {
     expect(readRecords(phone, 'custom')).toEqual([LINK]);
   });
 
-  test('says when it outgrows the tag', async () => {
-    await openEditor('url');
+  test('says when it outgrows the write limit of the chip', async () => {
+    const phone = await launchMemberApp();
+    setSticker(phone, 1, {chipName: 'ntag215', url: 'https://a.cn/'});
+    await scanTag(phone, 'sticker1');
+    await tap('编辑');
 
-    await enterText('网址', `https://a.cn/${'a'.repeat(140)}`);
+    await enterText('网址', `https://a.cn/${'a'.repeat(479)}`);
 
-    expectText('153 / 144 字节，这个标签装不下，请精简内容');
+    expectText('497 / 496 字节，这个标签装不下，请精简内容');
   });
 
   test('asks before its change is discarded', async () => {

@@ -152,9 +152,9 @@ describe('the size', () => {
   });
 
   test.each([
-    [134, '约 141 字节，NTAG213 装得下'],
-    [135, '约 142 字节，至少需要 NTAG215'],
-    [900, '约 910 字节，NTAG216 也装不下'],
+    [134, '约 144 字节，NTAG213 装得下'],
+    [135, '约 145 字节，至少需要 NTAG215'],
+    [900, '约 915 字节，NTAG216 也装不下'],
   ])('of %i characters is %s', async (length, text) => {
     await openEditor('文本');
 
