@@ -125,6 +125,18 @@ test('a selection of no ids is empty', async () => {
   expect(await savedTags.list({ids: []})).toEqual([]);
 });
 
+test.each([
+  ['客房', ['客房 01']],
+  ['大厅', []],
+  [null, ['门禁']],
+])('the typed names of the group %j are %j', async (groupName, names) => {
+  await addGroup(['客房 01']);
+  await addNamedTags(savedTags, ['门禁']);
+  await savedTags.add(createTag());
+
+  expect(await savedTags.listTypedNames(groupName)).toEqual(names);
+});
+
 describe('search', () => {
   test.each([
     ['CAFÉ', 'Café 门口'],

@@ -1,5 +1,6 @@
 // Reads of saved tags. They take the connection of a running task, so that any
 // repository can use them in its own transaction.
+import {foldText} from '../utils/text';
 import {parseTagRow} from './savedTagRows';
 import {IN_JSON_ARRAY} from './statements';
 
@@ -95,4 +96,18 @@ export function selectMatchingSavedTags(connection, {uid, fingerprint}) {
 export async function selectTagCount(connection) {
   const row = await connection.getFirstAsync('SELECT * FROM saved_tag_count');
   return row.tag_count;
+}
+
+/**
+ * Resolves to the typed names in the group called `groupName`, which need not
+ * exist. With null, resolves to those outside every group.
+ */
+export async function selectTypedNames(connection, groupName) {
+  const rows = await connection.getAllAsync(
+    `SELECT saved_tags.name FROM saved_tags
+     LEFT JOIN tag_groups ON tag_groups.id = group_id
+     WHERE is_name_typed AND folded_name IS ?`,
+    [groupName && foldText(groupName)],
+  );
+  return rows.map(row => row.name);
 }

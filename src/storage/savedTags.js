@@ -7,6 +7,7 @@ import {
   selectSavedTag,
   selectSavedTags,
   selectSavedTagsByUid,
+  selectTypedNames,
 } from './savedTagQueries';
 import {
   addSavedTag,
@@ -67,6 +68,9 @@ export function createSavedTagRepository(database, crypto) {
 
     listByUid: uid =>
       database.read(connection => selectSavedTagsByUid(connection, uid)),
+
+    listTypedNames: groupName =>
+      database.read(connection => selectTypedNames(connection, groupName)),
 
     /** Resolves to the TagMatches of `snapshot`, the preferred one first. */
     listMatches: snapshot =>
