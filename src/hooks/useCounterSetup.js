@@ -3,6 +3,7 @@ import {useWatch} from 'react-hook-form';
 import {
   createCounterFields,
   createTableSource,
+  omitSecretDetails,
   readCounterValues,
   suggestCounterDetails,
   suggestGroupName,
@@ -19,7 +20,7 @@ const NO_SOURCE = {columns: [], rows: []};
  * has no rows while the form is invalid, and `table` is the pasted list, if any.
  */
 export default function useCounterSetup(initialTemplates) {
-  const [editedTemplates, setTemplates] = useState(null);
+  const [editedTemplates, setEditedTemplates] = useState(null);
   const [editedDetails, setDetails] = useState(null);
   const [listChanges, setListChanges] = useState({});
   const [destination, setDestination] = useState(() => ({
@@ -57,11 +58,23 @@ export default function useCounterSetup(initialTemplates) {
     const placeholderColumnIndex =
       source.columns[chosenColumnIndex]?.index ??
       suggestPlaceholderColumnIndex(source, templates);
-    const details =
-      editedDetails ?? suggestCounterDetails(source, placeholderColumnIndex);
-    return {templates, details, placeholderColumnIndex};
+    const content = {templates, placeholderColumnIndex};
+    return editedDetails
+      ? {...content, details: editedDetails}
+      : omitSecretDetails({
+          ...content,
+          details: suggestCounterDetails(source, placeholderColumnIndex),
+        });
   }, [source, templates, editedDetails, chosenColumnIndex]);
   const listError = table && validateRowCount(source);
+
+  function setTemplates(newTemplates) {
+    setEditedTemplates(newTemplates);
+    if (editedDetails) {
+      const newMapping = {...mapping, templates: newTemplates};
+      setDetails(omitSecretDetails(newMapping, mapping).details);
+    }
+  }
 
   return {
     control,

@@ -5,11 +5,11 @@ const SAMPLE_ROW_COUNT = 50;
 
 // These also end ordinary values (华为手机, 橙子公司), so they must be the whole cell.
 const WHOLE_CHINESE_LABEL =
-  /^(?:姓|名|名字|联系人|手机|电话|座机|公司|单位|部门|职位|职务|地址|网站|区域|位置|房间|楼层|分组|标题|内容|文字|文本|说明|备注|类型|日期|账号)$/;
+  /^(?:姓|名|名字|联系人|手机|电话|座机|公司|单位|部门|职位|职务|地址|网站|区域|位置|房间|楼层|分组|标题|内容|文字|文本|说明|备注|类型|日期|账号|设备|型号)$/;
 const CHINESE_LABEL_SUFFIX =
-  /(?:名称|姓名|链接|网址|密码|邮箱|邮件|编号|编码|序号|桌号|房间?号|工号|手机号|号码|联系电话|加密方式)$/;
+  /(?:名称|姓名|链接|网址|密码|[密秘]钥|邮箱|邮件|编号|编码|序号|桌号|房间?号|工号|手机号|号码|联系电话|加密方式)$/;
 const ENGLISH_LABEL =
-  /^(?:(?:first|last|full|table|room|job|wi-?fi|network)_?)?(?:name|url|link|website|ssid|wi-?fi|network|password|key|wechat|phone|mobile|tel|e-?mail|company|title|address|area|note|text|id|no\.?|number|table|room)$/;
+  /^(?:(?:first|last|full|table|room|job|wi-?fi|network)_?)?(?:name|url|link|website|ssid|wi-?fi|network|password|pwd?|psk|key|wechat|phone|mobile|tel|e-?mail|company|title|address|area|note|text|id|no\.?|number|table|room)$/;
 const TITLE_WORD =
   /表(?:$|[\s（(])|清单|名单|名录|目录|通讯录|一览|汇总|\blist\b/i;
 const MISSING_VALUE =

@@ -82,6 +82,9 @@ test.each([
   '名称,密码',
   'SSID,Password',
   'Network,Key',
+  '无线名称,密钥',
+  'WiFi,PW',
+  'WiFi Name,WiFi Key',
   '',
 ])('networks under the header %j need no setting', header => {
   expect(describeFirstItem(addHeader(header, WIFI_ROWS)).records).toEqual([
@@ -152,6 +155,27 @@ test('a password is never the name or the note', () => {
   ];
 
   expect(describeFirstItem(rows)).toMatchObject({name: '', note: ''});
+});
+
+test('an unknown column of a Wi-Fi table that may be a password is not the note', () => {
+  const source = createSource([
+    ['房间', 'WiFi 名称', '暗号'],
+    ['801', 'Hotel-801', 'sunny801day'],
+  ]);
+
+  expect(suggestMapping(source).details.columnIndexes).toEqual({name: 0});
+});
+
+test('an account beside a password is the network name', () => {
+  const rows = [
+    ['账号', '房间', 'WiFi 密码'],
+    ['Hotel-801', '一号房', 'sunny801day'],
+  ];
+
+  expect(describeFirstItem(rows)).toMatchObject({
+    name: '一号房',
+    records: [['wifi', {ssid: 'Hotel-801'}]],
+  });
 });
 
 test.each([

@@ -49,6 +49,17 @@ test('a pasted list gives each tag one line below its header', async () => {
   expect(readLink(phone, 'sticker2')).toBe('https://example.cn/t/B2');
 });
 
+test('a list of Wi-Fi passwords does not name the tags', async () => {
+  await launchComposer(
+    createRecordsFromForm('wifi', {ssid: 'Hotel', password: '{n}'}),
+  );
+  await tap('批量');
+
+  await enterList('secret123\nsecret124');
+
+  expect(getButton('名称：跟随内容')).toBeOnTheScreen();
+});
+
 test("a list's first line can be kept as a value", async () => {
   await launchBatchSetup(1);
   await enterList('房间\n大厅');

@@ -322,3 +322,15 @@ describe('the preview', () => {
     expectText('粘贴的表格 · 2 行');
   });
 });
+
+test('the note gives up a column that becomes the Wi-Fi password', async () => {
+  await pasteTable([
+    ['房间', 'WiFi 名称', '备注'],
+    ['101', 'Hotel_101', 'secret123'],
+  ]);
+
+  await tap('密码：请选择');
+  await tap(/^备注/, 'radio');
+
+  expect(getButton('备注：不填')).toBeOnTheScreen();
+});

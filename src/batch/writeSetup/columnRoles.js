@@ -12,14 +12,17 @@ const SAMPLE_COUNT = 50;
 
 // By a header in lower case, without spaces. The first match applies.
 const HEADER_ROLES = [
-  ['password', /密码|口令|password|passphrase|^(?:pwd|psk|key)$/],
+  [
+    'password',
+    /[密秘][码钥]|口令|pass(?:word|phrase)|^(?:wi-?fi|wlan|network)?_?(?:pwd?|psk|key|pass(?:wd|code)?)$/,
+  ],
   ['auth', /加密|安全性|安全类型|security|encryption|^auth/],
   ['ssid', /ssid|wi-?fi|wlan|无线|网络名|^网络$|热点|network/],
   ['email', /邮箱|邮件|e-?mail/],
   ['website', /网站|官网|主页|website|homepage|^web$/],
   ['link', /链接|网址|url|link/],
   ['wechat', /^微信(?:号|id|账号)?$|wechat|weixin/],
-  ['phone', /手机|电话|座机|联系方式|phone|mobile|^(?:tel|cell)$/],
+  ['phone', /手机|电话|座机|传真|联系方式|phone|mobile|^(?:tel|cell|fax)$/],
   ['address', /地址|address/],
   ['org', /公司|单位|企业|机构|company|organi[sz]ation|^org$/],
   ['title', /职位|职务|岗位|头衔|职称|position|^(?:job_?)?title$/],

@@ -23,6 +23,7 @@ export {
   reviewItems,
   summarizeItems,
 } from './review';
+export {omitSecretDetails} from './secrets';
 export {
   TABLE_TEXT_FIELD,
   createCounterSource,

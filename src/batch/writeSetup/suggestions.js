@@ -16,6 +16,7 @@ const CARD_ROLES = ['phone', 'email', 'org', 'title', 'wechat', 'address'];
 const NAME_ROLES = ['name', 'person', undefined];
 const WIFI_PASSWORD = /^[!-~]{8,63}$/;
 const NETWORK_NAME = /wi-?fi|guest|[25]\.?4?g$|^[ -~]*[\d_-][ -~]*$/i;
+const ACCOUNT_HEADER = /[账帐][号户]|用户名/;
 const WECHAT_ID = /^[a-z][\w-]{5,19}$/i;
 
 const listColumns = (columns, ...roles) =>
@@ -35,6 +36,7 @@ function findWifiColumns(columns) {
   const otherColumns = columns.filter(column => column !== password);
   const ssid =
     findColumn(columns, 'ssid') ??
+    otherColumns.find(({header}) => ACCOUNT_HEADER.test(header)) ??
     otherColumns.findLast(({index}) => index < password?.index) ??
     findColumn(otherColumns, ...NAME_ROLES);
   return {ssid, password, auth: findColumn(columns, 'auth')};
@@ -149,8 +151,11 @@ function hasDistinctValues({cells}) {
 
 function suggestDetails(columns, templates) {
   const usedIndexes = listUsedColumnIndexes(templates, null);
+  const hasWifi = templates.some(({formKind}) => formKind === 'wifi');
+  const mayBePassword = column =>
+    hasWifi && !column.role && hasValuesLike(column, WIFI_PASSWORD);
   const unusedColumns = columns.filter(
-    ({index}) => !usedIndexes.includes(index),
+    column => !usedIndexes.includes(column.index) && !mayBePassword(column),
   );
   const cardNameIndex = templates[0].columnIndexes.name;
   const nameColumns = listColumns(

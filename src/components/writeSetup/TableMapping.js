@@ -5,6 +5,7 @@ import {
   createSampleRecords,
   findDelimiterHint,
   listUsedColumns,
+  omitSecretDetails,
   omitUnsavedNote,
   removeTemplate,
   replaceTemplate,
@@ -40,7 +41,8 @@ function MappingSections({setup}) {
     source,
     omitUnsavedNote(mapping, destination),
   );
-  const updateMapping = changes => setup.setMapping({...mapping, ...changes});
+  const updateMapping = changes =>
+    setup.setMapping(omitSecretDetails({...mapping, ...changes}, mapping));
   const setTemplates = newTemplates => updateMapping({templates: newTemplates});
 
   return (
@@ -80,7 +82,9 @@ function MappingSections({setup}) {
         details={details}
         source={source}
         destination={destination}
-        onChangeDetails={changed => updateMapping({details: changed})}
+        onChangeDetails={changed =>
+          setup.setMapping({...mapping, details: changed})
+        }
         onChangeDestination={setup.updateDestination}
       />
       {unusedColumnsText && <SectionLabel>{unusedColumnsText}</SectionLabel>}
