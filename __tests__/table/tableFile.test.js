@@ -51,6 +51,12 @@ describe('a CSV file', () => {
     expect(getTexts(await readCsv(values.join('\n'))).flat()).toEqual(values);
   });
 
+  it('takes the delimiter from a sep= line, which is no row', async () => {
+    expect(getTexts(await readCsv('\ufeffsep=|\r\n甲|a.cn/1'))).toEqual([
+      ['甲', 'a.cn/1'],
+    ]);
+  });
+
   it('gives the text of ="007"', async () => {
     expect(getTexts(await readCsv('="007",a'))).toEqual([['007', 'a']]);
   });

@@ -7,6 +7,8 @@ const DELIMITERS = ['\t', ',', ';'];
 const SAMPLE_ROW_COUNT = 50;
 // Export tools write ="007" so that Excel shows the leading zeros.
 const TEXT_FORMULA = /^="([^"]*)"$/;
+// Excel takes this first line as the delimiter, and does not show it as a row.
+const DELIMITER_LINE = /^sep=([\t,;|])\n/i;
 
 /** Returns the number of fields if every row has the same number, else 0. */
 function getUniformFieldCount(text, delimiter) {
@@ -34,10 +36,12 @@ function findDelimiter(text) {
 export function parseCsv(csvText) {
   // Papa accepts one kind of line ending in a file.
   const text = csvText.replace(/\r\n?/g, '\n');
+  const [delimiterLine = '', delimiter = findDelimiter(text)] =
+    DELIMITER_LINE.exec(text) ?? [];
   const rows = [];
   let rowNumber = 0;
-  Papa.parse(text, {
-    delimiter: findDelimiter(text),
+  Papa.parse(text.slice(delimiterLine.length), {
+    delimiter,
     newline: '\n',
     step({data: fields, errors}) {
       rowNumber++;

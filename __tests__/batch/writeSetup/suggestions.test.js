@@ -1,6 +1,7 @@
 import {BUSINESS_CARD_ROWS, RESTAURANT_ROWS} from '../../../dev/sampleTables';
 import {
   findDelimiterHint,
+  findSplitNameHint,
   suggestGroupName,
   suggestMapping,
   suggestTemplate,
@@ -137,6 +138,30 @@ test("a business card's remark stays off the tag", () => {
 
   expect(note).toBe('下月离职');
   expect(records[0][1].note).toBeUndefined();
+});
+
+test('a fax number is labelled, and is not the preferred number', () => {
+  const {records} = describeFirstItem([
+    ['姓名', '传真', '手机'],
+    ['王芳', '010-55550000', '13800138001'],
+  ]);
+
+  expect(records[0][1]).toEqual({
+    name: '王芳',
+    phone: '13800138001',
+    phone2: '01055550000',
+    phone2Label: 'fax',
+  });
+});
+
+test.each([
+  ['First Name,Last Name,Phone', true],
+  ['姓,名,手机', true],
+  ['名字,部门,手机', false],
+])('the header %j gets advice about split names: %s', (header, hasHint) => {
+  const source = createSource(addHeader(header, [['a', 'b', '13800138001']]));
+
+  expect(Boolean(findSplitNameHint(source))).toBe(hasHint);
 });
 
 test('links stay links beside a person to call', () => {

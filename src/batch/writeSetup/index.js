@@ -29,6 +29,7 @@ export {
   createCounterSource,
   createTableSource,
   findDelimiterHint,
+  findSplitNameHint,
   listFilledCells,
   validateRowCount,
 } from './source';

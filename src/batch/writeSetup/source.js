@@ -10,6 +10,10 @@ import {MAX_BATCH_SIZE} from '../model';
 const MAX_TITLE_LENGTH = 20;
 // A value, a delimiter, then a link, a phone number or a password.
 const UNSPLIT_ROW = /^[^/]+[\s,，;；、|](?=[!-~]*[\d/])[!-~]{8,}/;
+const NAME_PART_HEADERS = [
+  /^(?:姓氏?|last ?name|surname|family name)$/i,
+  /^(?:名字?|first ?name|given name)$/i,
+];
 
 export const TABLE_TEXT_FIELD = createTextField({
   ...VERBATIM,
@@ -108,5 +112,15 @@ export function findDelimiterHint({columns, rows}) {
     isMajority(rows, ({cells}) => UNSPLIT_ROW.test(cells[0].text.trim()));
   return isUnsplit
     ? '每行只读到一格，因为逗号和空格不会把一行分成几列。请从表格软件里复制单元格，或选择文件。'
+    : undefined;
+}
+
+/** Returns advice if family and given names are in separate columns, because a field takes one. */
+export function findSplitNameHint({columns}) {
+  const isSplit = NAME_PART_HEADERS.every(pattern =>
+    columns.some(({header}) => pattern.test(header)),
+  );
+  return isSplit
+    ? '姓和名分在两列，而名片的姓名只能取一列。请先在表格里把它们合成一列。'
     : undefined;
 }

@@ -17,11 +17,13 @@ const NAME_ROLES = ['name', 'person', undefined];
 const WIFI_PASSWORD = /^[!-~]{8,63}$/;
 const NETWORK_NAME = /wi-?fi|guest|[25]\.?4?g$|^[ -~]*[\d_-][ -~]*$/i;
 const ACCOUNT_HEADER = /[账帐][号户]|用户名/;
+const FAX_HEADER = /传真|fax/i;
 const WECHAT_ID = /^[a-z][\w-]{5,19}$/i;
 
 const listColumns = (columns, ...roles) =>
   roles.flatMap(role => columns.filter(column => column.role === role));
 const findColumn = (columns, ...roles) => listColumns(columns, ...roles)[0];
+const isFaxColumn = ({header}) => FAX_HEADER.test(header);
 const hasValuesLike = ({cells}, pattern) =>
   isMajority(cells, ({text}) => pattern.test(text.trim()));
 
@@ -44,10 +46,10 @@ function findWifiColumns(columns) {
 
 function findContactColumns(columns) {
   const listSeries = role =>
-    listColumns(columns, role).map((column, index) => [
-      getNumberedName(role, index),
-      column,
-    ]);
+    listColumns(columns, role)
+      // The first number is the preferred one.
+      .sort((left, right) => isFaxColumn(left) - isFaxColumn(right))
+      .map((column, index) => [getNumberedName(role, index), column]);
   const name = findColumn(columns, 'person', 'name', undefined);
   const unlabelledWechat = listColumns(columns, undefined).find(
     column =>
@@ -88,12 +90,21 @@ function getColumnIndexes(fields, columnsByName) {
   );
 }
 
-function createMappedTemplate(formKind, columns) {
-  const columnIndexes = getColumnIndexes(
-    getTemplateFields({formKind}),
-    COLUMN_FINDERS[formKind]?.(columns) ?? {},
+function getFaxLabels(columnsByName) {
+  return Object.fromEntries(
+    Object.entries(columnsByName)
+      .filter(([, column]) => column?.role === 'phone' && isFaxColumn(column))
+      .map(([name]) => [`${name}Label`, 'fax']),
   );
-  return createTemplate(formKind, {columnIndexes});
+}
+
+function createMappedTemplate(formKind, columns) {
+  const fields = getTemplateFields({formKind});
+  const columnsByName = COLUMN_FINDERS[formKind]?.(columns) ?? {};
+  return createTemplate(formKind, {
+    columnIndexes: getColumnIndexes(fields, columnsByName),
+    values: formKind === 'contact' ? getFaxLabels(columnsByName) : {},
+  });
 }
 
 /** Without a header, a phone number is a password only beside a network's name. */

@@ -4,6 +4,7 @@ import {
   addTemplate,
   createSampleRecords,
   findDelimiterHint,
+  findSplitNameHint,
   listUsedColumns,
   omitSecretDetails,
   omitUnsavedNote,
@@ -97,7 +98,7 @@ export default function TableMapping({setup, reader, onChangeTable}) {
   const navigation = useNavigation();
   const {source, mapping, destination} = setup;
   const rowCountError = validateRowCount(source);
-  const delimiterHint = findDelimiterHint(source);
+  const hint = findDelimiterHint(source) ?? findSplitNameHint(source);
 
   function openPreview() {
     const message = validateMapping(mapping);
@@ -127,7 +128,7 @@ export default function TableMapping({setup, reader, onChangeTable}) {
         onSelectSheet={sheetName => reader.readFile(setup.file, sheetName)}
         onChangeTable={onChangeTable}
       />
-      {delimiterHint && <Notice text={delimiterHint} />}
+      {hint && <Notice text={hint} />}
       {rowCountError ? (
         <Notice tone="error" text={rowCountError} />
       ) : (
