@@ -1,10 +1,11 @@
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
 import {createError} from '../../src/utils/errors';
+import {waitMs} from '../../src/utils/timers';
 
 const ERROR_CODE = 'ERR_INTERNAL_SQLITE_ERROR';
 
 /** Returns expo-sqlite's SQLiteDatabase API over the sql.js `database`. */
-function createConnection(database, onStatement) {
+function createConnection(database, {onStatement, getDelayMs}) {
   let isClosed = false;
 
   function executeStatement(source, runStatement) {
@@ -43,6 +44,9 @@ function createConnection(database, onStatement) {
       executeStatement(source, () => database.exec(source));
     },
     async getAllAsync(source, ...params) {
+      if (getDelayMs(source) > 0) {
+        await waitMs(getDelayMs(source));
+      }
       return executeStatement(source, () => selectRows(source, params));
     },
     async getFirstAsync(source, ...params) {
@@ -78,6 +82,7 @@ export function createSqlite() {
   const databases = new Map();
   let shouldFailOpen = false;
   let failure = null;
+  let delay = null;
 
   function onStatement(source) {
     sqlite.statementCount += 1;
@@ -85,6 +90,9 @@ export function createSqlite() {
       throw createError(ERROR_CODE, 'disk I/O error');
     }
   }
+
+  const getDelayMs = source =>
+    delay?.pattern.test(source) ? delay.durationMs : 0;
 
   const sqlite = {
     async openDatabaseAsync(name) {
@@ -95,7 +103,7 @@ export function createSqlite() {
       if (!databases.has(name)) {
         databases.set(name, new Database());
       }
-      return createConnection(databases.get(name), onStatement);
+      return createConnection(databases.get(name), {onStatement, getDelayMs});
     },
     statementCount: 0,
     failOpen() {
@@ -104,6 +112,10 @@ export function createSqlite() {
     /** Fails every statement matching `pattern` after the first `skipCount`. */
     failStatements(pattern, {skipCount = 0} = {}) {
       failure = {pattern, skipCount};
+    },
+    /** Makes every query matching `pattern` take `durationMs`. */
+    delayQueries(pattern, durationMs) {
+      delay = {pattern, durationMs};
     },
     clearFailures() {
       shouldFailOpen = false;

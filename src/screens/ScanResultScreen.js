@@ -2,6 +2,7 @@ import AppButton from '../components/base/AppButton';
 import ButtonPair from '../components/base/ButtonPair';
 import ListCard from '../components/base/ListCard';
 import ListRow from '../components/base/ListRow';
+import LoadState from '../components/base/LoadState';
 import Notice from '../components/base/Notice';
 import ScreenLayout from '../components/base/ScreenLayout';
 import SectionLabel from '../components/base/SectionLabel';
@@ -104,25 +105,28 @@ export default function ScanResultScreen({navigation, route}) {
           },
         ]}
       />
-      {/* Another tag starts from the top, where its recognition is shown. */}
-      <ScreenLayout
-        key={snapshot.uid}
-        footer={
-          mainButton ? (
-            <ButtonPair secondary={scanButton} primary={mainButton} />
-          ) : (
-            <AppButton {...scanButton} />
-          )
-        }>
-        {isContentLost && (
-          <Notice
-            icon="alert-outline"
-            text={`这个标签现在${problem ? '读不出内容' : '是空的'}。橙签里保存的可能是唯一的一份。`}
-          />
-        )}
-        <Recognition scan={scan} savedMatches={savedMatches} />
-        {body}
-      </ScreenLayout>
+      {/* The lookup decides the main button, which must not change under a finger. */}
+      {savedMatches.isLoading ? (
+        <LoadState />
+      ) : (
+        <ScreenLayout
+          footer={
+            mainButton ? (
+              <ButtonPair secondary={scanButton} primary={mainButton} />
+            ) : (
+              <AppButton {...scanButton} />
+            )
+          }>
+          {isContentLost && (
+            <Notice
+              icon="alert-outline"
+              text={`这个标签现在${problem ? '读不出内容' : '是空的'}。橙签里保存的可能是唯一的一份。`}
+            />
+          )}
+          <Recognition scan={scan} savedMatches={savedMatches} />
+          {body}
+        </ScreenLayout>
+      )}
       <SavedTagPickerSheet {...picker} />
       <NfcSheet attempt={scanAttempt} />
       <NfcSheet attempt={writeAttempt} />
