@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {enqueueRestart} from './pendingTasks';
 import PreviewLayout from './PreviewLayout';
 import {createSimulatedPhone} from './simulatedPhone';
 
@@ -26,7 +27,7 @@ export default function Preview() {
       <PreviewLayout
         phone={phone}
         libraries={libraries}
-        onRestart={restartApp}
+        onRestart={changePhone => enqueueRestart(restartApp, changePhone)}
       />
     )
   );

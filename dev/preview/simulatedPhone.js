@@ -5,9 +5,27 @@ import {createAppProcess} from '../appProcess';
 import {createDevice} from '../device';
 import {createStandIns} from '../standIns';
 import {deployTags} from './deployedTags';
+import {trackDatabaseCall, waitForDatabaseIdle} from './pendingTasks';
 import {addSampleCollection} from './sampleCollection';
 
 const SETTINGS_KEY = 'previewSettings';
+const TRACKED_METHODS = [
+  'execAsync',
+  'getAllAsync',
+  'getFirstAsync',
+  'runAsync',
+  'withTransactionAsync',
+];
+
+async function openTrackedDatabase(name) {
+  const connection = await trackDatabaseCall(openDatabaseAsync(name));
+  for (const methodName of TRACKED_METHODS) {
+    const method = connection[methodName].bind(connection);
+    connection[methodName] = (...parameters) =>
+      trackDatabaseCall(method(...parameters));
+  }
+  return connection;
+}
 
 async function loadDevice() {
   const storedSettings = JSON.parse(await AsyncStorage.getItem(SETTINGS_KEY));
@@ -40,9 +58,9 @@ export async function createSimulatedPhone() {
   }
 
   const sqlite = {
-    async openDatabaseAsync(...parameters) {
+    async openDatabaseAsync(name) {
       assertStorageAvailable();
-      const connection = await openDatabaseAsync(...parameters);
+      const connection = await openTrackedDatabase(name);
       const runTransaction = connection.withTransactionAsync.bind(connection);
       connection.withTransactionAsync = async task => {
         assertStorageAvailable();
@@ -77,6 +95,8 @@ export async function createSimulatedPhone() {
     },
     async stopApp() {
       appProcess.exit();
+      // A stopped app's code runs on, and may still be opening the database.
+      await waitForDatabaseIdle();
       await closeConnections();
     },
     addSampleTags: () => editStorage(addSampleCollection),

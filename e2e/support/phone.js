@@ -40,15 +40,26 @@ class Phone {
     await this.tap('知道了');
   }
 
+  /**
+   * Waits for pending restarts and database calls. Until they end, a locator
+   * can match a control of the screen that is about to be replaced.
+   */
+  waitUntilIdle() {
+    return this.page.evaluate('waitForPreviewIdle()');
+  }
+
   async setPanel(settings) {
     for (const [name, value] of Object.entries(settings)) {
+      await this.waitUntilIdle();
       // An open dialog's backdrop covers the panel too.
       await this.panel.getByTestId(`${name}=${value}`).dispatchEvent('click');
     }
   }
 
-  runPanelCommand(name) {
-    return this.panel.getByRole('button', {name}).click();
+  async runPanelCommand(name) {
+    await this.waitUntilIdle();
+    await this.panel.getByRole('button', {name}).click();
+    await this.waitUntilIdle();
   }
 
   /** Returns the panel's log lines for the device events of `type`. */
@@ -92,6 +103,7 @@ class Phone {
   async tapControl(locator) {
     this.tapCount += 1;
     await this.page.waitForTimeout(Math.max(0, this.nextTapTime - Date.now()));
+    await this.waitUntilIdle();
     await locator.click();
     this.nextTapTime = Date.now() + DOUBLE_TAP_TIMEOUT_MS;
   }
@@ -99,6 +111,7 @@ class Phone {
   /** Adds 1 to `tapCount`, for focusing the field. */
   async enterText(label, text) {
     this.tapCount += 1;
+    await this.waitUntilIdle();
     await this.page
       .getByLabel(label, {exact: true})
       .filter({visible: true})
@@ -126,6 +139,7 @@ class Phone {
   }
 
   async swipeLeft(name) {
+    await this.waitUntilIdle();
     const {x, y, width, height} = await this.getButton(name).boundingBox();
     await this.page.mouse.move(x + width - 30, y + height / 2);
     await this.page.mouse.down();
