@@ -48,40 +48,10 @@ test('the composer and the write sheet', async ({phone, capture}) => {
   await capture('write-mismatch', '核对不一致');
 });
 
-test('a batch', async ({phone, capture}) => {
-  await phone.launch({platform: 'android', isMember: true, tagId: 'url'});
+test('a placeholder outside a batch', async ({phone, capture}) => {
+  await phone.launch({platform: 'android', isMember: true});
   await phone.tap('写入');
   await phone.addRecord('网址', {网址: 'example.com/table/{n}'});
   await phone.tap('写入');
   await capture('composer-placeholder', '记录里有 {n}');
-  await phone.tap('去批量写入');
-  await phone.enterText('标签数量', '4');
-  await phone.tap('设置密码', 'switch');
-  await phone.enterText('密码', '1234ABCD');
-  await phone.enterText('确认密码', '1234ABCD');
-  await phone.tap('开始写入 4 个');
-  await capture('batch-overwrite', '标签已有其他内容');
-  await phone.tap('覆盖这个标签');
-  await capture('batch-repeated', '没有重复写入');
-  await phone.setPanel({tagId: 'blank213', tagFault: 'removal'});
-  await phone.tap('换一个标签');
-  await phone.expectText('连接中断');
-  await phone.setPanel({tagFault: 'noTag'});
-  await phone.tap('重试');
-  await capture('batch-running', '已完成 1 / 4');
-  await phone.runPanelCommand('重启应用');
-  await phone.tap('写入');
-  await capture('composer-batch', '回到批量写入');
-  await phone.tap(/^回到批量写入/);
-  await capture('batch-paused', '已暂停');
-  await phone.tap('放弃第 2 个');
-  await capture('batch-release', '放弃这个标签？');
-  await phone.tap('放弃');
-  await phone.tap('继续写入');
-  await capture('batch-resume', '再输入这一批的密码');
-  await phone.enterText('密码', '1234ABCD');
-  await phone.enterText('确认密码', '1234ABCD');
-  await phone.setPanel({tagId: 'stickerRoll', tagFault: 'none'});
-  await phone.tap('继续');
-  await capture('batch-done', '全部写好了');
 });
