@@ -9,8 +9,8 @@ import {
 const writeMessage = tagHandle => tagHandle.write(createMessage(100));
 const flushTasks = () => jest.advanceTimersByTimeAsync(0);
 
+const ABORT = ['an abort', 'cancelled', ({controller}) => controller.abort()];
 const COMMON_EXITS = [
-  ['an abort', 'cancelled', ({controller}) => controller.abort()],
   [
     'backgrounding',
     'cancelled',
@@ -46,7 +46,7 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
     return context;
   }
 
-  describe.each([...COMMON_EXITS, PLATFORM_EXITS[platform]])(
+  describe.each([ABORT, ...COMMON_EXITS, PLATFORM_EXITS[platform]])(
     'ended by %s',
     (_, code, exit) => {
       test(`gives ${code} while waiting`, async () => {
@@ -59,6 +59,20 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
         });
       });
 
+      test('is released for the next one', async () => {
+        const context = await startSession(readTagState, {tagFault: 'noTag'});
+        exit(context);
+        await context.outcome;
+        context.appState.setState('active');
+        context.device.updateSettings({tagFault: 'none', nfcState: 'on'});
+        expect((await context.runTask(readTagState)).tagType).toBe('ntag213');
+      });
+    },
+  );
+
+  describe.each([...COMMON_EXITS, PLATFORM_EXITS[platform]])(
+    'interrupted by %s',
+    (_, __, exit) => {
       test('gives lost after a WRITE', async () => {
         const context = await startWriting();
         exit(context);
@@ -75,17 +89,15 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
         await jest.advanceTimersByTimeAsync(1000);
         expect(context.simulator.getCommandCount()).toBe(commandCount);
       });
-
-      test('is released for the next one', async () => {
-        const context = await startSession(readTagState, {tagFault: 'noTag'});
-        exit(context);
-        await context.outcome;
-        context.appState.setState('active');
-        context.device.updateSettings({tagFault: 'none', nfcState: 'on'});
-        expect((await context.runTask(readTagState)).tagType).toBe('ntag213');
-      });
     },
   );
+
+  test('finishes a write that has begun before an abort', async () => {
+    const {controller, outcome} = await startWriting();
+    controller.abort();
+    await jest.advanceTimersByTimeAsync(1000);
+    expect((await outcome).result.messageBytes).toEqual(createMessage(100));
+  });
 
   test('is released after an abort at any moment of its start', async () => {
     const {startContact, runTask, device} = createPhone(platform, 'url');

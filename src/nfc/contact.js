@@ -50,6 +50,8 @@ export function createContact(nfcLibrary, onStep) {
     uid: undefined,
     previousState: undefined,
 
+    isTagChanged: () => isTagChanged,
+
     assertActive() {
       if (isEnded) {
         throw createError('cancelled', `contact ended at step=${step}`);

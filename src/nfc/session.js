@@ -23,10 +23,14 @@ const SERIES_TIMEOUT_MS = 300000;
  *   Releases the reader. iOS shows `sheetResult` as its sheet closes.
  */
 
-/** Calls `onExit(error)` on each outside event that ends a session. Returns the unsubscribe function. */
+/**
+ * Calls `onExit(error, {canWait})` on each outside event that ends a session.
+ * Returns the unsubscribe function.
+ */
 function watchExits({appState, watchAvailability, signal}, onExit) {
   const exit = (code, message) => onExit(createError(code, message));
-  const handleAbort = () => exit('cancelled', 'signal was aborted');
+  const handleAbort = () =>
+    onExit(createError('cancelled', 'signal was aborted'), {canWait: true});
   const handleAppState = state => {
     // The iOS system sheet itself makes the app 'inactive'.
     if (state === 'background') {
@@ -74,9 +78,12 @@ export function createSessionOpener(services) {
     let exitError = null;
     let contact = null;
 
-    function exit(error) {
+    /** With `canWait`, a contact that has begun to change its tag finishes first. */
+    function exit(error, {canWait = false} = {}) {
       exitError ??= error;
-      contact?.exit(exitError);
+      if (!canWait || !contact?.isTagChanged()) {
+        contact?.exit(exitError);
+      }
     }
     const unwatchExits = watchExits({...services, signal}, exit);
     if (openSessionCount++ > 0) {

@@ -35,6 +35,7 @@ import {
   SLOW_WRITE_DELAY_MS,
   expireMembership,
   readLink,
+  sendToBackground,
   tapUntilStep,
 } from '../../support/writingDevice';
 
@@ -195,12 +196,28 @@ describe('a write batch', () => {
     },
   );
 
-  test('warns when the screen is left during a write', async () => {
+  test('finishes only the current tag when the screen is left during a write', async () => {
+    const phone = await openWriteBatch(2);
+    phone.simulator.presentTags(['sticker1', 'sticker2']);
+    await tapUntilStep(phone, '继续写入', '正在写入');
+    phone.device.updateSettings({commandDelayMs: 500});
+
+    await tap('返回');
+    await advanceTime(SLOW_WRITE_DELAY_MS);
+
+    expect([readSticker(phone, 1).url, readSticker(phone, 2).url]).toEqual([
+      getOldLink(1),
+      undefined,
+    ]);
+  });
+
+  test('warns when that write is then interrupted', async () => {
     const phone = await openWriteBatch(2);
     phone.simulator.presentTags(['sticker1']);
     await tapUntilStep(phone, '继续写入', '正在写入');
-
     await tap('返回');
+
+    await sendToBackground(phone);
 
     expectText('连接中断，请重新操作这个标签');
   });
