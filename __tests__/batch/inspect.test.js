@@ -2,9 +2,12 @@ import {createInspectionPlan} from '../../src/batch';
 import {createInspectionReport} from '../../src/batch/report';
 import {formatHex} from '../../src/utils/bytes';
 import {
+  LOCKED_PAGES,
   createBatchPhone,
   createLinks,
+  createUpdatePlan,
   deployStickers,
+  getNewLink,
   getOldLink,
   setSticker,
 } from '../support/batch';
@@ -167,17 +170,41 @@ test('a changed tag that an edit left unprotected stays a finding, without its o
   ]);
 });
 
-test('a tag that an update found unprotected stays so at the next inspection', async () => {
-  await startInspection(null);
-  await phone.storage.savedTags.recordInspection(
-    [savedTags[0].id],
-    'unprotected',
+test('a tag that an abandoned password change left unprotected is reported', async () => {
+  phone = await createBatchPhone();
+  savedTags = await deployStickers(phone, 1, 'writesOnly');
+  await phone.batches.start(
+    createUpdatePlan(savedTags, {passwordAction: 'set'}),
+    {currentPassword: OLD_PASSWORD, newPassword: NEW_PASSWORD},
   );
+  setSticker(phone, 1, {...PROTECTION, url: getNewLink(1)});
+  phone.device.updateSettings({tagFault: 'removal'});
+  await phone.presentTags(['sticker1']);
+  phone.device.updateSettings({tagFault: 'none'});
+  await phone.batches.start(createInspectionPlan(savedTags));
 
   await phone.presentTags(['sticker1']);
 
-  expect((await getSavedTag(1)).inspectionResult).toBe('unprotected');
+  expect((await getReport()).anomalousItems).toMatchObject([
+    {result: 'unprotected'},
+  ]);
 });
+
+test.each([
+  ['unprotected', 'wholeTag', PROTECTION],
+  ['restricted', null, PROTECTION],
+  ['restricted', null, {pages: LOCKED_PAGES}],
+])(
+  'the result is %s for an entry with scope=%s and a tag with %j',
+  async (inspectionResult, scope, options) => {
+    await startInspection(scope);
+    setSticker(phone, 1, {url: getOldLink(1), ...options});
+
+    await phone.presentTags(['sticker1']);
+
+    expect(await getSavedTag(1)).toMatchObject({inspectionResult});
+  },
+);
 
 describe('tags whose content needs the password', () => {
   beforeEach(() => startInspection('wholeTag'));

@@ -1,6 +1,7 @@
 // Each scenario serves three stickers. The second meets a fault, and is
 // presented again before or after the third.
 import {createInspectionPlan} from '../../src/batch';
+import {getKnownScope} from '../../src/nfc/inspection';
 import {formatHex} from '../../src/utils/bytes';
 import {
   LOCKED_PAGES,
@@ -130,7 +131,8 @@ async function runWithFault(scenario, {platform, injectFault, isRestarted}) {
   }
   phone.storage.sqlite.clearFailures();
   if (!readSticker(phone, 2).password) {
-    expect((await findSavedTag(phone, 2))?.passwordScope ?? null).toBeNull();
+    const savedTag = await findSavedTag(phone, 2);
+    expect(savedTag && getKnownScope(savedTag)).toBeFalsy();
   }
   if (isRestarted) {
     await restartBatch(phone);

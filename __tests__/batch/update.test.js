@@ -149,12 +149,15 @@ describe('an entry that moved to a new sticker during a pause', () => {
 });
 
 test('a tag whose password was removed is updated and reported', async () => {
-  await startUpdate();
+  await startUpdate({scope: 'wholeTag'});
   setSticker(phone, 1, {url: getOldLink(1)});
 
   await phone.presentTags(['sticker1']);
 
-  expect(await getSavedTag(1)).toMatchObject({inspectionResult: 'unprotected'});
+  expect(await getSavedTag(1)).toMatchObject({
+    inspectionResult: 'unprotected',
+    passwordScope: 'wholeTag',
+  });
 });
 
 describe.each([

@@ -145,9 +145,12 @@ test.each([
 });
 
 test('a tag that was found unprotected is still expected to have a password', () => {
-  const savedTag = createSavedTag({inspectionResult: 'unprotected'});
+  const savedTag = createSavedTag({
+    passwordScope: 'wholeTag',
+    inspectionResult: 'unprotected',
+  });
 
   const {items} = createUpdatePlan([savedTag], replaceText('order', 'dian'));
 
-  expect(items[0].passwordScope).toBe('writesOnly');
+  expect(items[0].passwordScope).toBe('wholeTag');
 });

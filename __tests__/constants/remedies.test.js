@@ -26,6 +26,15 @@ test.each([
     ['accept', 'replace'],
   ],
   ['without its lock', LOCKED, {}, null, ['lock', 'accept']],
+  [
+    'readable without its password',
+    {passwordScope: 'wholeTag'},
+    PROTECTED,
+    null,
+    ['protect', 'accept'],
+  ],
+  ['protected by someone else', {}, PROTECTED, null, ['accept', 'replace']],
+  ['locked by someone else', {}, LOCKED, null, ['accept', 'replace']],
   ['damaged', {}, {}, 'damaged', ['restore', 'replace']],
   ['damaged and locked', {}, LOCKED, 'damaged', ['replace', 'rescan']],
   [
@@ -56,6 +65,7 @@ test.each([
 test.each([
   ['changed', ['rescan']],
   ['unprotected', ['rescan']],
+  ['restricted', ['rescan']],
   ['unreadable', ['rescan', 'replace']],
   ['missing', ['replace', 'rescan']],
 ])(

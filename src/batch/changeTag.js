@@ -62,6 +62,15 @@ function createSavedTagChange({savedTagId, records}, tagState) {
   return {savedTagId, snapshot: createSnapshot(tagState, records)};
 }
 
+/** The entry keeps the scope that `item` should have, and is marked for lacking it. */
+function createUnprotectedChange(item, tagState) {
+  const {passwordScope = null} = item;
+  return {
+    ...createSavedTagChange(item, {...tagState, passwordScope}),
+    inspectionResult: passwordScope ? 'unprotected' : undefined,
+  };
+}
+
 async function setNewPassword(context, tagHandle, {item, password, tagState}) {
   const {batch, passwords, save} = context;
   passwords.discard(tagHandle.uid);
@@ -142,10 +151,9 @@ export async function changeTag(context, tagHandle, change) {
 
   if (passwordAction !== 'keep' && wasProtected) {
     // From here until the read-back, the tag may have no password.
-    const unprotectedState = {...tagState, passwordScope: null};
     await save({
       item: {...startedItem, isNewPasswordExpected: isSettingPassword},
-      savedTagChange: createSavedTagChange(item, unprotectedState),
+      savedTagChange: createUnprotectedChange(item, tagState),
     });
   }
   if (isSettingPassword) {
@@ -158,15 +166,13 @@ export async function changeTag(context, tagHandle, change) {
     tagState = await tagHandle.removePassword({password});
   }
 
-  const hasLostProtection = item.passwordScope && !tagState.passwordScope;
-  const result = hasLostProtection ? 'unprotected' : undefined;
+  const savedTagChange = tagState.passwordScope
+    ? createSavedTagChange(item, tagState)
+    : createUnprotectedChange(item, tagState);
+  const result = savedTagChange.inspectionResult;
   await save({
     item: finishItem(startedItem, {passwordVersion, result}),
-    savedTagChange: {
-      ...createSavedTagChange(item, tagState),
-      details,
-      inspectionResult: result,
-    },
+    savedTagChange: {...savedTagChange, details},
   });
   return tagState;
 }

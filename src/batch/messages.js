@@ -24,6 +24,7 @@ export const MODE_LABELS = {
 const RESULT_LABELS = {
   changed: '的内容被改过',
   unprotected: '的保护被移除了',
+  restricted: '多了密码或被锁定',
   unreadable: '读不出内容',
 };
 

@@ -3,14 +3,19 @@ import {areRecordListsEqual} from '../ndef';
 /**
  * @typedef {object} InspectionReport
  * @property {BatchItem[]} intactItems
- * @property {BatchItem[]} anomalousItems Changed, unprotected or unreadable.
+ * @property {BatchItem[]} anomalousItems Changed, unprotected, restricted or unreadable.
  * @property {BatchItem[]} missingItems
  * @property {BatchItem[]} unknownItems
  *
  * @typedef {import('./model').BatchItem} BatchItem
  */
 
-const ANOMALOUS_RESULTS = ['changed', 'unprotected', 'unreadable'];
+const ANOMALOUS_RESULTS = [
+  'changed',
+  'unprotected',
+  'restricted',
+  'unreadable',
+];
 
 /** Returns `item` with the result that is left after what the user did on other screens. */
 function updateFinding(item, savedTag) {

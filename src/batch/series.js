@@ -47,6 +47,10 @@ export function isFreeMode(modeName) {
   return Boolean(MODES[modeName].isFree);
 }
 
+function getWriteOperation({options}) {
+  return options.passwordAction === 'remove' ? 'removePwd' : 'write';
+}
+
 /** Resolves to the Outcome of one contact: with a tag, the BatchNotice that it publishes. */
 async function processNextTag(services, runContact, skippedUid) {
   const {store, passwords, createContext} = services;
@@ -72,7 +76,7 @@ async function processNextTag(services, runContact, skippedUid) {
   }
 
   const job = {
-    operation: isFree ? 'read' : 'write',
+    operation: isFree ? 'read' : getWriteOperation(store.getBatch()),
     isFree,
     // The user may skip or pick an item before the iOS sheet opens.
     get waitingMessage() {

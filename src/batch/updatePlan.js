@@ -12,7 +12,6 @@ import {
 import {getRequiredByteCount} from '../ndef';
 import {containsPlaceholder} from '../ndef/placeholder';
 import {NTAG_CAPACITIES} from '../nfc';
-import {getExpectedScope} from '../nfc/inspection';
 import {
   getCommonGroupName,
   getSavedTagFields,
@@ -199,7 +198,7 @@ function getNewScope({passwordAction, passwordScope}, savedTag) {
   if (passwordAction === 'set') {
     return passwordScope ?? savedTag.passwordScope ?? 'writesOnly';
   }
-  return passwordAction === 'keep' ? getExpectedScope(savedTag) : null;
+  return passwordAction === 'keep' ? savedTag.passwordScope : null;
 }
 
 /** @returns {import('./model').BatchPlan} */

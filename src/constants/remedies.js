@@ -1,4 +1,4 @@
-import {isPasswordMissing} from '../nfc/inspection';
+import {compareScopes, isPasswordMissing} from '../nfc/inspection';
 
 /**
  * What the Remedy screen says and offers for one saved tag.
@@ -41,6 +41,11 @@ const UNPROTECTED = {
   tone: 'error',
   title: '保护被移除了',
 };
+const RESTRICTED = {
+  icon: 'lock-alert-outline',
+  tone: 'error',
+  title: '多了密码或被锁定',
+};
 const UNREADABLE = {
   icon: 'eye-off-outline',
   tone: 'error',
@@ -57,6 +62,11 @@ const STORED_FINDINGS = {
   unprotected: {
     ...UNPROTECTED,
     advice: '先扫描一次，确认内容没有被改过，再重新保护它。',
+    remedies: [RESCAN],
+  },
+  restricted: {
+    ...RESTRICTED,
+    advice: '先扫描一次，看看它现在的状态。',
     remedies: [RESCAN],
   },
   unreadable: {
@@ -95,22 +105,28 @@ function describeChange({snapshot}, savedTag) {
 }
 
 function describeLostProtection({snapshot}, savedTag) {
+  if (compareScopes(snapshot, savedTag) >= 0) {
+    const advice =
+      '内容正常，但它不再是锁定的。锁定无法解除，这可能是一张仿制的贴纸。';
+    return {...UNPROTECTED, advice, remedies: [LOCK, ACCEPT]};
+  }
+  if (snapshot.passwordScope) {
+    const advice = '内容正常，但读取不再需要密码，任何手机都能读到它。';
+    return {...UNPROTECTED, advice, remedies: [PROTECT, ACCEPT]};
+  }
   if (!snapshot.writable) {
     const advice = '内容正常。密码没有了，但标签已被锁定，不能再加密码。';
     return {...UNPROTECTED, advice, remedies: [ACCEPT, REPLACE]};
   }
-  return isPasswordMissing(snapshot, savedTag)
-    ? {
-        ...UNPROTECTED,
-        advice: '内容正常，但密码没有了，任何人都能改写它。',
-        remedies: [PROTECT, ACCEPT],
-      }
-    : {
-        ...UNPROTECTED,
-        advice:
-          '内容正常，但它不再是锁定的。锁定无法解除，这可能是一张仿制的贴纸。',
-        remedies: [LOCK, ACCEPT],
-      };
+  const advice = '内容正常，但密码没有了，任何人都能改写它。';
+  return {...UNPROTECTED, advice, remedies: [PROTECT, ACCEPT]};
+}
+
+function describeAddedProtection({snapshot}, savedTag) {
+  const change =
+    savedTag.writable && !snapshot.writable ? '被锁定了' : '多了密码保护';
+  const advice = `内容正常，但它${change}。如果不是你做的，以后就改不了它，可以换一张新贴纸。`;
+  return {...RESTRICTED, advice, remedies: [ACCEPT, REPLACE]};
 }
 
 function describeUnreadable({snapshot, problem}) {
@@ -138,6 +154,7 @@ const SCANNED_FINDINGS = {
   intact: () => INTACT_FINDING,
   changed: describeChange,
   unprotected: describeLostProtection,
+  restricted: describeAddedProtection,
   unreadable: describeUnreadable,
 };
 

@@ -1,3 +1,4 @@
+import {getKnownScope} from '../nfc/inspection';
 import {formatHex, parseHex} from '../utils/bytes';
 
 export const TAG_TYPE_LABELS = {
@@ -21,6 +22,7 @@ export const INSPECTION_LABELS = {
   intact: {label: '正常', icon: 'check', tone: 'success'},
   changed: {label: '内容被改', icon: 'alert-outline', tone: 'error'},
   unprotected: {label: '保护被移除', icon: 'shield-off-outline', tone: 'error'},
+  restricted: {label: '多了保护', icon: 'lock-alert-outline', tone: 'error'},
   unreadable: {label: '读不出', icon: 'file-alert-outline', tone: 'error'},
   missing: {label: '没扫到', icon: 'help', tone: 'warning'},
 };
@@ -32,8 +34,8 @@ export function getLockChip({writable, locked}) {
 }
 
 /** Returns StatusChip props for the password of a snapshot, or null without one. */
-export function getPasswordChip({passwordScope}) {
-  const label = PASSWORD_SCOPE_LABELS[passwordScope];
+export function getPasswordChip(snapshot) {
+  const label = PASSWORD_SCOPE_LABELS[getKnownScope(snapshot)];
   return label ? {label, icon: 'key-outline', tone: 'primary'} : null;
 }
 

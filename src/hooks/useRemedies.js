@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {showSuccessToast} from '../actions/toast';
 import {ROUTES} from '../constants/routes';
 import {areRecordListsEqual} from '../ndef';
-import {getExpectedScope, isPasswordMissing} from '../nfc/inspection';
+import {isPasswordMissing} from '../nfc/inspection';
 import {createReadJob} from '../nfc/jobs';
 import {createRestoreJob} from '../nfc/savedTagJobs';
 import useConfirmation from './useConfirmation';
@@ -31,8 +31,7 @@ export default function useRemedies(savedTag, scan) {
     runWrite(() => batches.recordFinding(savedTag, newScan));
   });
 
-  const {id, uid: expectedUid, name: tagName} = savedTag;
-  const scope = getExpectedScope(savedTag);
+  const {id, uid: expectedUid, name: tagName, passwordScope: scope} = savedTag;
 
   async function acceptScan() {
     const isConfirmed =

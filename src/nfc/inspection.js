@@ -1,24 +1,30 @@
 import {areRecordListsEqual} from '../ndef';
 
-/**
- * Returns the password scope that the tag of `savedTag` should have, or null. A
- * write that finds the password gone may leave the entry only its inspection
- * result; it then gets the scope that keeps the tag readable.
- */
-export function getExpectedScope({passwordScope, locked, inspectionResult}) {
-  const isScopeLost = inspectionResult === 'unprotected' && !locked;
-  return passwordScope ?? (isScopeLost ? 'writesOnly' : null);
+// From the weakest protection to the strongest.
+const SCOPE_ORDER = [null, 'writesOnly', 'wholeTag'];
+
+/** Returns the password scope of a snapshot, or the one that an entry's tag is known to have. */
+export function getKnownScope({passwordScope, inspectionResult}) {
+  return inspectionResult === 'unprotected' ? null : passwordScope;
 }
 
 /** Whether the tag of `snapshot` lacks the password that `savedTag` should have. */
 export function isPasswordMissing(snapshot, savedTag) {
-  return Boolean(getExpectedScope(savedTag)) && !snapshot.passwordScope;
+  return Boolean(savedTag.passwordScope) && !snapshot.passwordScope;
+}
+
+/** Negative when the password of `snapshot` protects less than that of `savedTag`. */
+export function compareScopes(snapshot, savedTag) {
+  return (
+    SCOPE_ORDER.indexOf(snapshot.passwordScope) -
+    SCOPE_ORDER.indexOf(savedTag.passwordScope)
+  );
 }
 
 /**
  * @param {import('./scan').Scan} scan
  * @param {import('../storage/savedTagRows').SavedTag} savedTag
- * @returns {'intact' | 'changed' | 'unprotected' | 'unreadable'}
+ * @returns {'intact' | 'changed' | 'unprotected' | 'restricted' | 'unreadable'}
  */
 export function getInspectionResult({snapshot, problem}, savedTag) {
   if (problem) {
@@ -27,9 +33,12 @@ export function getInspectionResult({snapshot, problem}, savedTag) {
   if (!areRecordListsEqual(snapshot.records, savedTag.records)) {
     return 'changed';
   }
-  const isLockMissing = savedTag.locked && snapshot.writable;
-  return isLockMissing || isPasswordMissing(snapshot, savedTag)
-    ? 'unprotected'
+  const scopeDifference = compareScopes(snapshot, savedTag);
+  if (scopeDifference < 0 || (savedTag.locked && snapshot.writable)) {
+    return 'unprotected';
+  }
+  return scopeDifference > 0 || (savedTag.writable && !snapshot.writable)
+    ? 'restricted'
     : 'intact';
 }
 

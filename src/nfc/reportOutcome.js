@@ -1,4 +1,5 @@
 import {SUPPRESSED_ERROR_CODES, isInterruption} from './attempt';
+import {isContentJob} from './jobs';
 import {createLogEntry} from './logEntry';
 
 const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
@@ -7,16 +8,20 @@ const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 function updateSavedProtection(savedTags, job, outcome) {
   if (outcome.result && !job.isFree) {
     const {tagState} = outcome.result;
-    // These jobs remove no password, so the entry keeps its scope if the tag has none.
-    const isContentJob = job.records || job.isUndo || job.operation === 'erase';
-    return isContentJob && !tagState.passwordScope
+    // Such a job removes no password, so the entry keeps its scope if the tag has none.
+    return isContentJob(job) && !tagState.passwordScope
       ? undefined
       : savedTags.updateProtection(tagState);
   }
-  const isPasswordJob = job.newPassword || job.operation === 'removePwd';
-  // A restore or a replacement needs its entry to keep the scope that it sets.
-  if (isPasswordJob && isInterruption(outcome) && !job.savedTag) {
+  if (!isInterruption(outcome)) {
+    return undefined;
+  }
+  if (job.operation === 'removePwd') {
     return savedTags.clearPasswordScope(outcome.uid);
+  }
+  // A restore has a finding already, and a replacement is about another sticker.
+  if (job.newPassword && !job.savedTag) {
+    return savedTags.markUnprotected(outcome.uid);
   }
 }
 

@@ -11,17 +11,16 @@ import RecordSize from '../components/record/RecordSize';
 import useSavedTag from '../hooks/useSavedTag';
 import useSavedTagWrite from '../hooks/useSavedTagWrite';
 import useServices from '../hooks/useServices';
-import {getExpectedScope} from '../nfc/inspection';
 import {createReplaceJob} from '../nfc/savedTagJobs';
 
-function listPoints({writable, locked}, scope) {
+function listPoints({writable, locked, passwordScope}) {
   return [
     {
       icon: 'check-circle-outline',
       color: 'success',
       text: '名称、分组、备注和内容都不变',
     },
-    scope && {
+    passwordScope && {
       icon: 'key-outline',
       text: '下一步给新贴纸设置密码',
     },
@@ -53,7 +52,6 @@ export default function ReplaceStickerScreen({route}) {
     return <SavedTagLoadState loaded={loaded} />;
   }
 
-  const scope = getExpectedScope(savedTag);
   return (
     <ScreenLayout
       footer={
@@ -62,7 +60,7 @@ export default function ReplaceStickerScreen({route}) {
           <AppButton
             label="写入新贴纸"
             icon="nfc-variant"
-            onPress={() => startWrite(scope)}
+            onPress={() => startWrite(savedTag.passwordScope)}
           />
         </>
       }>
@@ -73,7 +71,7 @@ export default function ReplaceStickerScreen({route}) {
       />
       <SavedTagSummaryCard savedTag={savedTag} />
       <AppCard>
-        {listPoints(savedTag, scope).map(point => (
+        {listPoints(savedTag).map(point => (
           <IconLine key={point.icon} {...point} />
         ))}
       </AppCard>

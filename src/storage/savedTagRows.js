@@ -3,7 +3,7 @@ import {parseRecordRow} from './recordRows';
 import {getSearchText, getSortKey} from './textKeys';
 
 /**
- * @typedef {'intact' | 'changed' | 'unprotected' | 'unreadable' | 'missing'} InspectionResult
+ * @typedef {'intact' | 'changed' | 'unprotected' | 'restricted' | 'unreadable' | 'missing'} InspectionResult
  */
 
 /**
@@ -24,7 +24,7 @@ import {getSearchText, getSortKey} from './textKeys';
  * @property {number} usedBytes
  * @property {boolean} writable
  * @property {boolean} locked With `writable` also false, the tag is partly locked.
- * @property {?('wholeTag' | 'writesOnly')} passwordScope
+ * @property {?('wholeTag' | 'writesOnly')} passwordScope The scope that its tag should have; see `getKnownScope`.
  * @property {string} fingerprint
  * @property {string} createdAt
  * @property {string} updatedAt When the content was last saved.
@@ -38,6 +38,7 @@ export const INSPECTION_RESULTS = [
   'intact',
   'changed',
   'unprotected',
+  'restricted',
   'unreadable',
   'missing',
 ];

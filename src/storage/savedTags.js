@@ -108,13 +108,23 @@ export function createSavedTagRepository(database, crypto) {
     updateProtection: tagState =>
       database.write(connection => updateSavedProtection(connection, tagState)),
 
-    /** For a tag whose password change was interrupted, and may be unprotected. */
+    /** For a tag whose password removal was interrupted, and may have succeeded. */
     clearPasswordScope: uid =>
       database.write(async connection => {
         await connection.runAsync(
           'UPDATE saved_tags SET password_scope = NULL WHERE uid = ?',
           [uid],
         );
+      }),
+
+    /** For a tag whose password change was interrupted, and may have left none. */
+    markUnprotected: uid =>
+      database.write(async connection => {
+        const savedTags = await selectSavedTagsByUid(connection, uid);
+        const ids = savedTags
+          .filter(({passwordScope}) => passwordScope)
+          .map(({id}) => id);
+        await recordInspection(connection, ids, 'unprotected');
       }),
 
     recordInspection: (ids, result) =>

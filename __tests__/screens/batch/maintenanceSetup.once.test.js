@@ -61,6 +61,20 @@ describe('an update', () => {
     expect(readSticker(phone, 1).password).toBeNull();
   });
 
+  test('needs no password when it changes no protected tag', async () => {
+    const phone = await launchMemberApp();
+    const [{groupId}] = await deployStickers(phone, 1);
+    const otherTag = createTag({passwordScope: 'writesOnly'});
+    await phone.storage.savedTags.add(otherTag, {groupId});
+    await openMode('批量更新');
+    await tap(/^餐桌/);
+    await enterReplacement();
+
+    await tapAndPresent(phone, '开始更新 1 个', ['sticker1']);
+
+    expect(readSticker(phone, 1).url).toBe(getNewLink(1));
+  });
+
   test('cannot start without a match', async () => {
     await openUpdate();
 

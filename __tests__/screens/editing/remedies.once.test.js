@@ -24,6 +24,9 @@ import {
   NEW_PASSWORD,
   SAMPLE_PASSWORD,
   answerPasswordPrompt,
+  launchMemberApp,
+  returnHome,
+  setPassword,
   typeNewPassword,
 } from '../../support/writing';
 import {
@@ -268,4 +271,19 @@ describe('without a batch', () => {
 
     expectText('内容没有变化');
   });
+});
+
+test('an interrupted password change marks the entry, which shows no password', async () => {
+  const phone = await launchMemberApp({tagId: 'sticker1', tagFault: 'removal'});
+  await deployStickers(phone, 1, 'writesOnly');
+  await setPassword();
+  await answerPasswordPrompt(SAMPLE_PASSWORD);
+  await advanceTime(RECONNECT_DELAY_MS);
+  await tap('关闭');
+
+  await returnHome();
+  await tap(/^已保存/);
+
+  expect(getButton(/^大厅 1，.*保护被移除/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/写入需密码/)).toBeNull();
 });

@@ -23,6 +23,7 @@ import useDebouncedValue from '../../hooks/useDebouncedValue';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useFieldsForm from '../../hooks/useFieldsForm';
 import usePasswordFields from '../../hooks/usePasswordFields';
+import {getKnownScope} from '../../nfc/inspection';
 import AppButton from '../base/AppButton';
 import AppCard from '../base/AppCard';
 import AppText from '../base/AppText';
@@ -38,7 +39,9 @@ import UpdateRow, {describeUpdateCounts, sortUpdateRows} from './UpdateRow';
 
 const PREVIEW_ROW_COUNT = 2;
 
-function describeSelection(tagCount, protectedCount) {
+function describeSelection(savedTags) {
+  const tagCount = savedTags.length;
+  const protectedCount = savedTags.filter(getKnownScope).length;
   if (protectedCount === 0) {
     return `${tagCount} 个标签`;
   }
@@ -48,16 +51,10 @@ function describeSelection(tagCount, protectedCount) {
 /** Sets up an update of `savedTags`, which are those of `selection`. */
 export default function UpdateForm({selection, savedTags}) {
   const navigation = useNavigation();
-  const protectedCount = savedTags.filter(
-    ({passwordScope}) => passwordScope,
-  ).length;
-  const {fields: passwordFields, getPassword} = usePasswordFields(
-    createUpdatePasswordFields(protectedCount > 0),
-  );
   const {control, formState, handleSubmit, setValue} = useFieldsForm([
     METHOD_FIELD,
     ...CONTENT_FIELDS,
-    ...passwordFields,
+    ...createUpdatePasswordFields(true),
   ]);
   const startBatch = useBatchStart({
     onLeave: useDiscardGuard(formState.isDirty),
@@ -74,7 +71,14 @@ export default function UpdateForm({selection, savedTags}) {
     () => sortUpdateRows(previewUpdate(savedTags, JSON.parse(previewedJson))),
     [savedTags, previewedJson],
   );
-  const includedCount = rows.filter(isRowIncluded).length;
+  const includedTags = rows.filter(isRowIncluded).map(row => row.savedTag);
+  const includedCount = includedTags.length;
+  const isPasswordNeeded = (includedCount > 0 ? includedTags : savedTags).some(
+    getKnownScope,
+  );
+  const {fields: passwordFields, getPassword} = usePasswordFields(
+    createUpdatePasswordFields(isPasswordNeeded),
+  );
   const hasInput = Boolean(
     change.replace?.search ||
     change.assign?.value ||
@@ -88,8 +92,9 @@ export default function UpdateForm({selection, savedTags}) {
       return;
     }
     await startBatch(plan, {
-      currentPassword:
-        protectedCount > 0 ? getPassword(values, 'current') : undefined,
+      currentPassword: isPasswordNeeded
+        ? getPassword(values, 'current')
+        : undefined,
       newPassword:
         change.passwordAction === 'set'
           ? getPassword(values, 'new')
@@ -113,7 +118,7 @@ export default function UpdateForm({selection, savedTags}) {
         <ListRow
           icon="folder-outline"
           title={getCommonGroupName(savedTags) ?? '所选的标签'}
-          caption={describeSelection(savedTags.length, protectedCount)}
+          caption={describeSelection(savedTags)}
           numberOfLines={2}
           onPress={() =>
             navigation.push(ROUTES.batchSelection, {mode: 'update'})

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {isRowIncluded} from '../../batch/updatePlan';
 import {GAP, SCREEN_PADDING} from '../../constants/theme';
+import {getKnownScope} from '../../nfc/inspection';
 import AppText from '../base/AppText';
 import TextDifference from './TextDifference';
 
@@ -27,9 +28,9 @@ export function describeUpdateCounts(rows) {
     .join('，');
 }
 
-function describePasswordChange(passwordAction, {passwordScope}) {
+function describePasswordChange(passwordAction, savedTag) {
   if (passwordAction === 'set') {
-    return passwordScope ? '更换标签密码' : '设置标签密码';
+    return getKnownScope(savedTag) ? '更换标签密码' : '设置标签密码';
   }
   return passwordAction === 'remove' && '移除标签密码';
 }

@@ -50,6 +50,12 @@ const FINDINGS = {
     color: 'error',
     describe: () => '内容正常，但保护被移除了',
   },
+  restricted: {
+    icon: 'lock-alert-outline',
+    color: 'error',
+    describe: ({snapshot}) =>
+      snapshot.writable ? '内容正常，但多了密码保护' : '内容正常，但被锁定了',
+  },
   unreadable: {
     icon: 'eye-off-outline',
     color: 'error',
