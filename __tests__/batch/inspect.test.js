@@ -1,5 +1,5 @@
 import {createInspectionPlan} from '../../src/batch';
-import {createInspectionReport} from '../../src/batch/report';
+import {createInspectionReport, listReportedTags} from '../../src/batch/report';
 import {formatHex} from '../../src/utils/bytes';
 import {
   LOCKED_PAGES,
@@ -64,6 +64,23 @@ test.each([
   },
 );
 
+test('the exported rows have the results of this inspection', async () => {
+  await startInspection();
+  await phone.storage.savedTags.recordInspection([savedTags[1].id], 'intact');
+  await phone.presentTags(['sticker1', 'url']);
+
+  const rows = listReportedTags(
+    await getReport(),
+    await phone.storage.savedTags.list({}),
+  );
+
+  expect(rows).toMatchObject([
+    {name: '大厅 2', inspectionResult: 'missing'},
+    {uid: phone.simulator.getTag('url').uid, inspectionResult: 'unknown'},
+    {name: '大厅 1', inspectionResult: 'intact'},
+  ]);
+});
+
 test('an unknown tag is listed once, with its content', async () => {
   await startInspection();
 
@@ -115,6 +132,12 @@ describe('an entry that moved to a new sticker during the inspection', () => {
     await phone.presentTags(['sticker2']);
 
     expect(phone.getNoticeText()).toBe('发现一个陌生标签');
+  });
+
+  test('is not reported as missing after its old sticker was seen', async () => {
+    await phone.presentTags(['sticker2']);
+
+    expect((await getReport()).intactItems).toMatchObject([{name: '大厅 2'}]);
   });
 
   test('is not recorded as missing', async () => {
@@ -217,6 +240,12 @@ describe('tags whose content needs the password', () => {
 
     expect(codes).toEqual(['passwordRequired']);
     expect((await getReport()).intactItems).toHaveLength(2);
+  });
+
+  test('get no result while the prompt is unanswered', async () => {
+    await phone.presentTags(['sticker1']);
+
+    expect((await getSavedTag(1)).inspectionResult).toBeNull();
   });
 
   test('are unreadable without further prompts once the user declines', async () => {

@@ -148,6 +148,40 @@ describe('an entry that moved to a new sticker during a pause', () => {
   });
 });
 
+test('a password change keeps an edit that was made during its pause', async () => {
+  phone = await createBatchPhone();
+  savedTags = await deployStickers(phone, 1);
+  const plan = createUpdatePlan(savedTags, {passwordAction: 'set'});
+  Object.assign(plan.items[0], {
+    records: savedTags[0].records,
+    passwordScope: 'writesOnly',
+  });
+  await phone.batches.start(plan, PASSWORDS);
+  const url = 'https://example.cn/edited';
+  setSticker(phone, 1, {url});
+  await phone.storage.savedTags.replace(savedTags[0].id, {
+    ...savedTags[0],
+    records: createLinks(url),
+  });
+
+  await phone.presentTags(['sticker1']);
+
+  expect(readSticker(phone, 1)).toEqual({url, password: NEW_HEX});
+});
+
+test('a password that the user removed during a pause is not reported', async () => {
+  await startUpdate();
+  setSticker(phone, 1, {url: getOldLink(1)});
+  await phone.storage.savedTags.updateProtection({
+    ...savedTags[0],
+    passwordScope: null,
+  });
+
+  await phone.presentTags(['sticker1']);
+
+  expect((await getSavedTag(1)).inspectionResult).toBeNull();
+});
+
 test('a tag whose password was removed is updated and reported', async () => {
   await startUpdate({scope: 'wholeTag'});
   setSticker(phone, 1, {url: getOldLink(1)});
@@ -171,6 +205,12 @@ describe.each([
 
   test('is asked about', async () => {
     expect(await listCodes(['sticker1'])).toEqual(['answerRequired']);
+  });
+
+  test('marks its entry until it is updated', async () => {
+    await phone.presentTags(['sticker1']);
+
+    expect((await getSavedTag(1)).inspectionResult).toBe('changed');
   });
 
   test('is updated after the answer', async () => {

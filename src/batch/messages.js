@@ -56,6 +56,9 @@ function getFailureText(notice) {
   if (error.code in FAILURE_NOTICES) {
     return FAILURE_NOTICES[error.code]({name, error});
   }
+  if (error.reason === 'noUid') {
+    return '这个标签没有序列号，批量操作认不出它，请换下一个';
+  }
   const {title, detail, advice} = describeFailure({
     ...notice,
     job: {operation: 'write'},
@@ -144,12 +147,15 @@ export function describeCompletion(batch) {
     batch.mode === 'register'
       ? `${doneCount} 个标签已保存`
       : `${doneCount} 个标签已核对无误`;
-  return skippedCount > 0
-    ? {
-        title: '这一批结束了',
-        description: `${doneText}，${skippedCount} 个已跳过`,
-      }
-    : {title: COMPLETION_TITLES[batch.mode], description: doneText};
+  const excludedCount = batch.options.excludedNames?.length ?? 0;
+  const remarks = [
+    skippedCount > 0 && `${skippedCount} 个已跳过`,
+    excludedCount > 0 && `${excludedCount} 个没有列入`,
+  ].filter(Boolean);
+  return {
+    title: remarks.length > 0 ? '这一批结束了' : COMPLETION_TITLES[batch.mode],
+    description: [doneText, ...remarks].join('，'),
+  };
 }
 
 /** Returns the batch's verb and title, such as 更新“门店餐桌”. */

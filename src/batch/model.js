@@ -27,6 +27,7 @@ export const ITEM_STATUS = {
  * @property {'keep' | 'set' | 'remove'} passwordAction write and update.
  * @property {number} passwordVersion Counts the times that the user chose another new password.
  * @property {number} nextIndex write: where the search for the next item starts.
+ * @property {string[]} [excludedNames] The rows or entries that the plan could not take.
  * @property {string} namePrefix register.
  * @property {string} firstNumber register: digits, whose length is the minimum width.
  *

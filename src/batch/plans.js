@@ -36,10 +36,15 @@ export function getCommonGroupName(savedTags) {
 /** @returns {import('./model').BatchPlan} */
 export function createInspectionPlan(savedTags) {
   const groupName = getCommonGroupName(savedTags);
+  const includedTags = new Set(selectOneSavedTagPerUid(savedTags));
+  const excludedNames = savedTags
+    .filter(savedTag => !includedTags.has(savedTag))
+    .map(({name}) => name);
   return {
     mode: 'inspect',
     title: groupName ?? '',
     groupName,
-    items: selectOneSavedTagPerUid(savedTags).map(getSavedTagFields),
+    options: {excludedNames},
+    items: [...includedTags].map(getSavedTagFields),
   };
 }

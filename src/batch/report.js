@@ -17,6 +17,10 @@ const ANOMALOUS_RESULTS = [
   'unreadable',
 ];
 
+function indexById(savedTags) {
+  return new Map(savedTags.map(savedTag => [savedTag.id, savedTag]));
+}
+
 /** Returns `item` with the result that is left after what the user did on other screens. */
 function updateFinding(item, savedTag) {
   if (!item.result) {
@@ -45,9 +49,7 @@ function updateFinding(item, savedTag) {
  * @returns {InspectionReport}
  */
 export function createInspectionReport({items}, savedTags) {
-  const savedTagsById = new Map(
-    savedTags.map(savedTag => [savedTag.id, savedTag]),
-  );
+  const savedTagsById = indexById(savedTags);
   // An unknown tag may have become the new sticker of an item.
   const savedUids = new Set(savedTags.map(({uid}) => uid));
   const reportedItems = items
@@ -69,4 +71,25 @@ export function createInspectionReport({items}, savedTags) {
     missingItems: filterItems(['missing']),
     unknownItems: filterItems(['unknown']),
   };
+}
+
+/**
+ * Returns a SavedTag for each item of `report`, findings first, with the result
+ * of this inspection. An unknown tag has the fields of its snapshot, and `tagProblem`.
+ *
+ * @param {InspectionReport} report
+ * @param {import('../storage/savedTagRows').SavedTag[]} savedTags
+ */
+export function listReportedTags(report, savedTags) {
+  const savedTagsById = indexById(savedTags);
+  return [
+    ...report.anomalousItems,
+    ...report.missingItems,
+    ...report.unknownItems,
+    ...report.intactItems,
+  ].map(({savedTagId, snapshot, tagProblem, name, result, finishedAt}) => ({
+    ...(savedTagsById.get(savedTagId) ?? {...snapshot, tagProblem, name}),
+    inspectionResult: result,
+    inspectedAt: finishedAt,
+  }));
 }

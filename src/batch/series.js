@@ -14,7 +14,7 @@ import passwordCheck from './modes/passwordCheck';
 import register from './modes/register';
 import update from './modes/update';
 import write from './modes/write';
-import {syncMovedItems} from './movedItems';
+import {syncItems} from './syncItems';
 
 /**
  * How a tag finds its item, and what happens to it.
@@ -64,8 +64,9 @@ async function processNextTag(services, runContact, skippedUid) {
     if (!uid) {
       throw createError('incompatible', 'tag has no uid', {reason: 'noUid'});
     }
+    store.setActiveUid(uid);
     if (hasSavedItems) {
-      await syncMovedItems(createContext(tagHandle), uid);
+      await syncItems(createContext(tagHandle), uid);
     }
     const context = createContext(tagHandle);
     const item = findItem(context.batch, uid);
@@ -109,8 +110,7 @@ function isSeriesFinished(batch, isContinuation) {
 
 async function processTags(services, runContact, request) {
   const {store} = services;
-  // A password prompt may be about the tag that has completed an inspection.
-  const isContinuation = isComplete(store.getBatch()) && !request.password;
+  const isContinuation = isComplete(store.getBatch());
   let {skippedUid} = request;
   for (;;) {
     const outcome = await processNextTag(services, runContact, skippedUid);

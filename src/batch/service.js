@@ -7,7 +7,7 @@ import {
   listItems,
   resetItem,
 } from './model';
-import {createFindingChanges} from './modes/inspect';
+import {createDeclinedChanges, createFindingChanges} from './modes/inspect';
 import {listProtectedItems} from './modes/passwordCheck';
 import {createBatchPasswords} from './passwords';
 import {getSavedTagFields} from './plans';
@@ -139,9 +139,12 @@ export function createBatchService({storage, membership}) {
     /** Continues without the tag `uid`, for which the batch paused with the code `problem`. */
     async skipTag(uid, problem) {
       const batch = store.getBatch();
-      isPasswordDeclined ||= batch.mode === 'inspect';
-      if (batch.mode === 'update') {
-        await skipItem(findItemByUid(batch, uid).index, problem);
+      const item = findItemByUid(batch, uid);
+      if (batch.mode === 'inspect') {
+        await store.save(createDeclinedChanges(item));
+        isPasswordDeclined = true;
+      } else if (batch.mode === 'update') {
+        await skipItem(item.index, problem);
       }
     },
 

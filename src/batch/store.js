@@ -8,6 +8,7 @@ import {createListeners} from '../utils/listeners';
  * @typedef {object} BatchState
  * @property {?import('./model').Batch} [batch] Undefined until it is loaded, and null when there is none.
  * @property {?BatchNotice} notice
+ * @property {string} [activeUid] The tag of the contact in progress.
  */
 
 /**
@@ -60,6 +61,8 @@ export function createBatchStore(repository) {
       publish({batch: null, notice: null});
     },
 
-    setNotice: notice => publish({notice}),
+    setActiveUid: activeUid => publish({activeUid}),
+
+    setNotice: notice => publish({notice, activeUid: undefined}),
   };
 }

@@ -203,17 +203,19 @@ function getNewScope({passwordAction, passwordScope}, savedTag) {
 
 /** @returns {import('./model').BatchPlan} */
 export function createUpdatePlan(savedTags, change) {
+  const rows = previewUpdate(savedTags, change);
+  const excludedNames = rows
+    .filter(({problem}) => problem)
+    .map(({savedTag}) => savedTag.name);
   return {
     mode: 'update',
     title: getCommonGroupName(savedTags) ?? '',
-    options: {passwordAction: change.passwordAction},
-    items: previewUpdate(savedTags, change)
-      .filter(isRowIncluded)
-      .map(({savedTag, records}) => ({
-        ...getSavedTagFields(savedTag),
-        savedRecords: savedTag.records,
-        records,
-        passwordScope: getNewScope(change, savedTag),
-      })),
+    options: {passwordAction: change.passwordAction, excludedNames},
+    items: rows.filter(isRowIncluded).map(({savedTag, records}) => ({
+      ...getSavedTagFields(savedTag),
+      savedRecords: savedTag.records,
+      records,
+      passwordScope: getNewScope(change, savedTag),
+    })),
   };
 }

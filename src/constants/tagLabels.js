@@ -17,7 +17,7 @@ export const PASSWORD_SCOPE_LABELS = {
   writesOnly: '写入需密码',
 };
 
-/** The wording and look of each InspectionResult. */
+/** The wording and look of each InspectionResult, and of a report's unknown tag. */
 export const INSPECTION_LABELS = {
   intact: {label: '正常', icon: 'check', tone: 'success'},
   changed: {label: '内容被改', icon: 'alert-outline', tone: 'error'},
@@ -25,6 +25,7 @@ export const INSPECTION_LABELS = {
   restricted: {label: '多了保护', icon: 'lock-alert-outline', tone: 'error'},
   unreadable: {label: '读不出', icon: 'file-alert-outline', tone: 'error'},
   missing: {label: '没扫到', icon: 'help', tone: 'warning'},
+  unknown: {label: '陌生标签', icon: 'tag-off-outline', tone: 'warning'},
 };
 
 /** Returns StatusChip props for the lock of a snapshot, or null without one. */

@@ -17,6 +17,10 @@ const MAX_CELL_UNIT_COUNT = 32767;
 const TRUNCATED_CELL_LENGTH = Math.floor(MAX_CELL_UNIT_COUNT / 2);
 
 function describeProtection(savedTag) {
+  // An inspection report also lists unknown tags that it could not read.
+  if (savedTag.tagProblem) {
+    return '';
+  }
   return (
     getProtectionChips(savedTag)
       .map(({label}) => label)

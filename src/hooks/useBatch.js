@@ -3,7 +3,7 @@ import useLoadedData from './useLoadedData';
 import useServices from './useServices';
 
 /**
- * Returns the active `batch` and its last `notice`. `batch` is null when there
+ * Returns the BatchState of the active batch. `batch` is null when there
  * is none, and undefined while it loads or after an `error`.
  */
 export default function useBatch() {

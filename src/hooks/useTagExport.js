@@ -27,8 +27,9 @@ function describePrintCaveats(cards, tagCount) {
 
 /**
  * Returns `exportWorkbook(selection)` and `printCards(selection)`, which take a
- * TagSelection, open the share sheet and report their own failures. `progress`
- * is `{label, fraction}` while a file is being made, for `<TaskProgress />`.
+ * TagSelection, and `exportTags(savedTags)`. They open the share sheet and report
+ * their own failures. `progress` is `{label, fraction}` while a file is being
+ * made, for `<TaskProgress />`.
  */
 export default function useTagExport() {
   const {actions, storage} = useServices();
@@ -45,9 +46,9 @@ export default function useTagExport() {
     return onProgress;
   }
 
-  async function shareWorkbook(selection) {
+  async function shareWorkbook(loadSavedTags) {
     const onProgress = await startProgress('正在生成表格');
-    const savedTags = await storage.savedTags.list(selection);
+    const savedTags = await loadSavedTags();
     return actions.shareWorkbook(await createWorkbook(savedTags, onProgress));
   }
 
@@ -81,18 +82,21 @@ export default function useTagExport() {
     return actions.sharePdf(await createCardsHtml(cards, onProgress));
   }
 
-  const createTask = (shareFile, failureMessage) => selection =>
+  const createTask = (shareFile, failureMessage) => source =>
     runTask(async () => {
-      const outcome = await shareFile(selection).catch(() => 'failed');
+      const outcome = await shareFile(source).catch(() => 'failed');
       setProgress(null);
       if (outcome === 'failed') {
         showErrorToast(failureMessage);
       }
     });
 
+  const runExport = createTask(shareWorkbook, '没能导出表格，请重试');
   return {
     progress,
-    exportWorkbook: createTask(shareWorkbook, '没能导出表格，请重试'),
+    exportWorkbook: selection =>
+      runExport(() => storage.savedTags.list(selection)),
+    exportTags: savedTags => runExport(() => savedTags),
     printCards: createTask(shareCards, '没能生成 PDF，请重试'),
   };
 }

@@ -12,7 +12,7 @@ import useBatchRunner from '../hooks/useBatchRunner';
 export default function BatchProgressScreen({navigation, route}) {
   const loaded = useBatch();
   const runner = useBatchRunner();
-  const {batch, notice} = loaded;
+  const {batch, notice, activeUid} = loaded;
   const shouldStart = Boolean(route.params?.shouldStart);
   const isReportShown =
     batch?.mode === 'inspect' && !runner.isRunning && !shouldStart;
@@ -46,7 +46,12 @@ export default function BatchProgressScreen({navigation, route}) {
       {isReportShown ? (
         <InspectionReport batch={batch} onResume={runner.resume} />
       ) : (
-        <BatchProgress batch={batch} notice={notice} runner={runner} />
+        <BatchProgress
+          batch={batch}
+          notice={notice}
+          activeUid={activeUid}
+          runner={runner}
+        />
       )}
       <BatchSheets runner={runner} />
     </>

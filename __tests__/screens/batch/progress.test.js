@@ -196,6 +196,15 @@ describe('a write batch', () => {
     },
   );
 
+  test('does not call the tag that it is writing unfinished', async () => {
+    const phone = await openWriteBatch(2);
+    phone.simulator.presentTags(['sticker1']);
+
+    await tapUntilStep(phone, '继续写入', '正在写入');
+
+    expectText('正在处理');
+  });
+
   test('finishes only the current tag when the screen is left during a write', async () => {
     const phone = await openWriteBatch(2);
     phone.simulator.presentTags(['sticker1', 'sticker2']);

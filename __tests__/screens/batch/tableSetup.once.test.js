@@ -334,3 +334,12 @@ test('the note gives up a column that becomes the Wi-Fi password', async () => {
 
   expect(getButton('备注：不填')).toBeOnTheScreen();
 });
+
+test('the summary names the rows that the preview held back', async () => {
+  await pasteTable([...ROWS, REPEATED_ROW, INCOMPLETE_ROW]);
+
+  await writeTable();
+
+  expectText('2 个标签已核对无误，2 个没有列入');
+  expectText(/A3.*A4 在预览里有问题/);
+});

@@ -22,6 +22,22 @@ export function createFindingChanges(item, savedTag, scan) {
   };
 }
 
+function createProtectedState(uid) {
+  return createTagState({uid, tagType: 'unknown', problem: 'protected'});
+}
+
+/** Returns what to save for `item` when the user gives no password for its tag. */
+export function createDeclinedChanges(item) {
+  const scan = createScan(createProtectedState(item.uid));
+  return {
+    item: finishWithFinding(item, scan, 'unreadable'),
+    savedTagChange: {
+      savedTagId: item.savedTagId,
+      inspectionResult: 'unreadable',
+    },
+  };
+}
+
 /** Resolves to `{tagState, passwordError}`. A tag that cannot be read is `protected`. */
 async function readTag({passwords}, tagHandle, password) {
   try {
@@ -34,13 +50,10 @@ async function readTag({passwords}, tagHandle, password) {
     if (!PASSWORD_ERROR_CODES.includes(error.code)) {
       throw error;
     }
-    const {uid} = tagHandle;
-    const tagState = createTagState({
-      uid,
-      tagType: 'unknown',
-      problem: 'protected',
-    });
-    return {tagState, passwordError: error};
+    return {
+      tagState: createProtectedState(tagHandle.uid),
+      passwordError: error,
+    };
   }
 }
 
@@ -76,12 +89,12 @@ export default {
       tagHandle,
       password,
     );
-    await save(createFindingChanges(item, savedTag, createScan(tagState)));
     // A refusal pauses even after a decline, so that it is not repeated.
     const canAsk = password || !getAnswers(uid).isPasswordDeclined;
     if (passwordError && isPasswordExpected && canAsk) {
       throw passwordError;
     }
+    await save(createFindingChanges(item, savedTag, createScan(tagState)));
     return tagState;
   },
 };

@@ -1,7 +1,9 @@
 import {holdsRecords} from '../../nfc/content';
+import {createScan} from '../../nfc/scan';
 import {createError} from '../../utils/errors';
 import {changeTag, inspectForChange} from '../changeTag';
 import {ITEM_STATUS, isRefusal} from '../model';
+import {createFindingChanges} from './inspect';
 
 function isContentExpected(tagState, item) {
   const isOwnInterruptedWrite =
@@ -14,10 +16,19 @@ function isContentExpected(tagState, item) {
   );
 }
 
+/** The entry needs attention if the user leaves its tag as it is. */
+async function recordFinding({getSavedTag, save}, item, tagState) {
+  const savedTag = await getSavedTag(item.savedTagId);
+  if (savedTag) {
+    await save(createFindingChanges(undefined, savedTag, createScan(tagState)));
+  }
+}
+
 async function updateTag(context, tagHandle, item) {
   const tagState = await inspectForChange(context, tagHandle, item);
   const {contentPolicy} = context.getAnswers(item.uid);
   if (!isContentExpected(tagState, item) && contentPolicy !== 'overwrite') {
+    await recordFinding(context, item, tagState);
     const message = `uid=${item.uid} holds neither savedRecords nor records`;
     const question = {isAboutContent: true};
     throw createError('answerRequired', message, {tagState, question});

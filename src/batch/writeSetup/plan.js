@@ -2,7 +2,7 @@ import {MAX_NAME_LENGTH} from '../../constants/savedTagLimits';
 import {SCOPE_FIELD, createNewPasswordFields} from '../../forms/passwordForms';
 import {formatDate} from '../../utils/dates';
 import {collapseWhitespace, truncateText} from '../../utils/text';
-import {listWritableItems} from './review';
+import {listProblemItems, listWritableItems} from './review';
 
 const TABLE_EXTENSION = /\.(?:xlsx|csv|tsv|txt)$/i;
 const UNNAMED_FILE = /^(?:工作簿|新建|未命名|book|untitled|sheet)/i;
@@ -58,6 +58,9 @@ export function createWritePlan(
       shouldSave,
       contentPolicy: shouldOverwrite ? 'overwrite' : 'ask',
       passwordAction: passwordScope ? 'set' : 'keep',
+      excludedNames: listProblemItems(items).map(
+        ({name, row}) => name || `第 ${row.rowNumber} 行`,
+      ),
     },
     items: listWritableItems(items).map(({name, note, records}) => ({
       name,

@@ -40,7 +40,7 @@ const LISTS = {
 };
 
 /** The progress of any mode. `runner` comes from useBatchRunner. */
-export default function BatchProgress({batch, notice, runner}) {
+export default function BatchProgress({batch, notice, activeUid, runner}) {
   const runWrite = useStorageWrite();
   const hasTabs = ['update', 'inspect'].includes(batch.mode);
   const [selectedTab, setSelectedTab] = useState('remaining');
@@ -108,6 +108,7 @@ export default function BatchProgress({batch, notice, runner}) {
             mode={batch.mode}
             options={batch.options}
             item={item}
+            isActive={item.uid === activeUid}
             isFirst={index === 0}
             isLast={index === items.length - 1}
             canPick={canChangeOrder && item.status !== DONE}

@@ -133,7 +133,7 @@ export default function BatchStatusCard({
       ) : (
         activity
       )}
-      <BatchSummary batch={batch} />
+      <BatchSummary batch={batch} isFinal={isFinished} />
     </AppCard>
   );
 }

@@ -3,12 +3,18 @@ import Notice from '../base/Notice';
 
 const MAX_NAME_COUNT = 3;
 
-function listNames(items) {
-  const names = items.slice(0, MAX_NAME_COUNT).map(getItemName).join('、');
-  return items.length > MAX_NAME_COUNT
-    ? `${names} 等 ${items.length} 个`
-    : names;
+const EXCLUSION_REASONS = {
+  write: '在预览里有问题，没有写入。',
+  update: '在预览里标为改不了，没有更新。',
+  inspect: '没有序列号，或者和另一条是同一张贴纸，没有检查。',
+};
+
+function joinNames(names) {
+  const text = names.slice(0, MAX_NAME_COUNT).join('、');
+  return names.length > MAX_NAME_COUNT ? `${text} 等 ${names.length} 个` : text;
 }
+
+const listNames = items => joinNames(items.map(getItemName));
 
 function describePasswordVersions({options}, doneItems) {
   const lines = Array.from(
@@ -28,8 +34,9 @@ function describePasswordVersions({options}, doneItems) {
     .join('\n');
 }
 
-/** Notices about the passwords of the finished tags. */
-export default function BatchSummary({batch}) {
+/** Notices about the passwords of the finished tags and, with `isFinal`, about what the batch left out. */
+export default function BatchSummary({batch, isFinal}) {
+  const {excludedNames = []} = batch.options;
   const doneItems = listItems(batch, ITEM_STATUS.DONE);
   const unprotectedItems =
     batch.mode === 'update'
@@ -47,6 +54,11 @@ export default function BatchSummary({batch}) {
         <Notice
           icon="shield-off-outline"
           text={`${listNames(unprotectedItems)} 的密码之前已被移除，现在没有保护。可以用“只改密码”重新设置。`}
+        />
+      )}
+      {isFinal && excludedNames.length > 0 && (
+        <Notice
+          text={`${joinNames(excludedNames)} ${EXCLUSION_REASONS[batch.mode]}`}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {createInspectionReport} from '../../batch/report';
+import {createInspectionReport, listReportedTags} from '../../batch/report';
 import {ROUTES} from '../../constants/routes';
 import {GAP} from '../../constants/theme';
 import useDialog from '../../hooks/useDialog';
@@ -20,6 +20,7 @@ import ScreenLayout from '../base/ScreenLayout';
 import SectionLabel from '../base/SectionLabel';
 import TaskProgress from '../base/TaskProgress';
 import HeaderAction from '../header/HeaderAction';
+import BatchSummary from './BatchSummary';
 import {describeFinding} from './describeItem';
 import InspectionCounts from './InspectionCounts';
 
@@ -54,7 +55,7 @@ export default function InspectionReport({batch, onResume}) {
   const {batches} = useServices();
   const showDialog = useDialog();
   const runWrite = useStorageWrite();
-  const {exportWorkbook, progress} = useTagExport();
+  const {exportTags, progress} = useTagExport();
   const [areIntactShown, setAreIntactShown] = useState(false);
   const selection = useMemo(
     () => ({ids: batch.items.map(item => item.savedTagId)}),
@@ -142,7 +143,7 @@ export default function InspectionReport({batch, onResume}) {
           label="导出表格"
           icon="export-variant"
           color="onSurface"
-          onPress={() => exportWorkbook(selection)}
+          onPress={() => exportTags(listReportedTags(report, loaded.data))}
         />
       </HeaderAction>
       {progress && <TaskProgress {...progress} />}
@@ -158,6 +159,7 @@ export default function InspectionReport({batch, onResume}) {
               caption={lastContactAt ? formatRelativeDate(lastContactAt) : ''}
               report={report}
             />
+            <BatchSummary batch={batch} isFinal />
             {findings.length > 0 && <SectionLabel>需要处理</SectionLabel>}
           </View>
         }

@@ -105,7 +105,7 @@ function describeStartedItem({options}, {isNewPasswordExpected}) {
 }
 
 /** Returns the ListRow props of `item`. */
-export function describeItem(batch, item) {
+export function describeItem(batch, item, {isActive}) {
   if (item.result in FINDINGS) {
     return describeFinding(item);
   }
@@ -120,12 +120,14 @@ export function describeItem(batch, item) {
         caption: describeDoneItem(batch, item),
       };
     case ITEM_STATUS.STARTED:
-      return {
-        icon: 'alert-outline',
-        color: 'warning',
-        title,
-        caption: describeStartedItem(batch, item),
-      };
+      return isActive
+        ? {icon: 'nfc-variant', color: 'primary', title, caption: '正在处理'}
+        : {
+            icon: 'alert-outline',
+            color: 'warning',
+            title,
+            caption: describeStartedItem(batch, item),
+          };
     case ITEM_STATUS.SKIPPED:
       return {
         icon: 'debug-step-over',
