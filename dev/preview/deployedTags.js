@@ -7,6 +7,7 @@ import {createType2Tag} from '../tags/type2Tag';
 
 const ROOM_COUNT = 12;
 const PROTECTION = {password: SAMPLE_PASSWORD, passwordScope: 'writesOnly'};
+const LOCKED_PAGES = {2: '0000FFFFE110120F', 0x28: 'FF0F3FBD'};
 // It has no factor in common with the number of tables, so each comes up once.
 const SHUFFLE_STEP = 17;
 
@@ -87,6 +88,10 @@ export function createDeployedTagCommands(simulator) {
     '逐个靠近：桌贴，有异常': () => presentTamperedTables(simulator),
     '靠近一次：大厅 02': () => presentStickers([TABLES[1]]),
     '靠近一次：大厅 06': () => presentStickers([TABLES[5]]),
+    '靠近一次：被别人锁定的大厅 08': () => {
+      setSticker(simulator, TABLES[7], {...PROTECTION, pages: LOCKED_PAGES});
+      presentStickers([TABLES[7]]);
+    },
     '逐个靠近：Wi-Fi 贴': () => presentStickers(ROOMS),
   };
 }

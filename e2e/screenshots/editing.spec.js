@@ -1,6 +1,7 @@
 const {
   inspectTamperedTables,
   launchWithDeployedTags,
+  openGroupBatch,
   typeNewPassword,
 } = require('../support/deployedTags');
 const {SEARCH_LABEL} = require('../support/library');
@@ -143,4 +144,19 @@ test('the remedies of an inspection', async ({phone, capture}) => {
   await phone.runPanelCommand('靠近一次：大厅 02');
   await phone.tap('继续');
   await capture('remedy-restored', '已和标签一致');
+});
+
+test('a tag that someone has locked, and one without a UID', async ({
+  phone,
+  capture,
+}) => {
+  await launchWithDeployedTags(phone, MEMBER);
+  await saveScan(phone, 'noUid');
+  await phone.runPanelCommand('靠近一次：被别人锁定的大厅 08');
+  await openGroupBatch(phone, '巡检', '全部标签');
+  await phone.expectText('大厅 08 多了密码或被锁定');
+  await phone.tap('查看结果');
+  await capture('inspect-excluded', '没有检查');
+  await phone.tap(/^大厅 08，/);
+  await capture('remedy-restricted', '标签被锁定了');
 });

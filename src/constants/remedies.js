@@ -123,10 +123,19 @@ function describeLostProtection({snapshot}, savedTag) {
 }
 
 function describeAddedProtection({snapshot}, savedTag) {
-  const change =
-    savedTag.writable && !snapshot.writable ? '被锁定了' : '多了密码保护';
-  const advice = `内容正常，但它${change}。如果不是你做的，以后就改不了它，可以换一张新贴纸。`;
-  return {...RESTRICTED, advice, remedies: [ACCEPT, REPLACE]};
+  const texts =
+    savedTag.writable && !snapshot.writable
+      ? {
+          title: '标签被锁定了',
+          advice:
+            '内容正常，但以后不能再修改。如果不是你锁定的，请换一张新贴纸。',
+        }
+      : {
+          title: '多了密码保护',
+          advice:
+            '内容正常，但修改需要它现在的密码。不知道的话，请换一张新贴纸。',
+        };
+  return {...RESTRICTED, ...texts, remedies: [ACCEPT, REPLACE]};
 }
 
 function describeUnreadable({snapshot, problem}) {

@@ -105,7 +105,7 @@ test('an inspection names the entry that it cannot check', async () => {
 
   await tapAndPresent(phone, /^餐桌/, ['sticker1']);
 
-  expectText(/^工牌 没有序列号/);
+  expectText(/没有检查：工牌$/);
 });
 
 test('the Saved list inspects only the selected rows', async () => {

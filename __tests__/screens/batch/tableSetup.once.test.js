@@ -341,5 +341,5 @@ test('the summary names the rows that the preview held back', async () => {
   await writeTable();
 
   expectText('2 个标签已核对无误，2 个没有列入');
-  expectText(/A3.*A4 在预览里有问题/);
+  expectText(/没有写入：.*A3.*A4$/);
 });

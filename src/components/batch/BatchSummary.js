@@ -4,9 +4,9 @@ import Notice from '../base/Notice';
 const MAX_NAME_COUNT = 3;
 
 const EXCLUSION_REASONS = {
-  write: '在预览里有问题，没有写入。',
-  update: '在预览里标为改不了，没有更新。',
-  inspect: '没有序列号，或者和另一条是同一张贴纸，没有检查。',
+  write: '预览里有问题，没有写入',
+  update: '预览里标为改不了，没有更新',
+  inspect: '没有序列号或重复保存，没有检查',
 };
 
 function joinNames(names) {
@@ -58,7 +58,7 @@ export default function BatchSummary({batch, isFinal}) {
       )}
       {isFinal && excludedNames.length > 0 && (
         <Notice
-          text={`${joinNames(excludedNames)} ${EXCLUSION_REASONS[batch.mode]}`}
+          text={`${EXCLUSION_REASONS[batch.mode]}：${joinNames(excludedNames)}`}
         />
       )}
     </>
