@@ -11,7 +11,7 @@ import {
 } from '../forms';
 import {getRequiredByteCount} from '../ndef';
 import {containsPlaceholder} from '../ndef/placeholder';
-import {NTAG_CAPACITIES} from '../nfc';
+import {NTAG_CAPACITIES, getWriteLimit} from '../nfc';
 import {
   getCommonGroupName,
   getSavedTagFields,
@@ -132,10 +132,10 @@ function changeRecord(record, change) {
 }
 
 function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
-  const chip = NTAG_CAPACITIES.find(
+  const isNtag = NTAG_CAPACITIES.some(
     ({tagType}) => tagType === savedTag.tagType,
   );
-  const availableByteCount = chip?.availableByteCount ?? savedTag.capacityBytes;
+  const availableByteCount = getWriteLimit(savedTag);
   const requiredByteCount = getRequiredByteCount(records);
   if (!savedTag.writable && (isContentChanged || !savedTag.passwordScope)) {
     return '已锁定，无法修改';
@@ -143,7 +143,7 @@ function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
   if (isContentChanged && requiredByteCount > availableByteCount) {
     return `装不下：需要 ${requiredByteCount}，可用 ${availableByteCount}（字节）`;
   }
-  if (passwordAction !== 'keep' && !chip) {
+  if (passwordAction !== 'keep' && !isNtag) {
     return '这种芯片不支持设置或移除密码';
   }
 }

@@ -2,7 +2,7 @@ import {createAvailability} from './availability';
 import {createSessionOpener} from './session';
 
 export {NFC_STEP} from './steps';
-export {NTAG_CAPACITIES, findSmallestChip} from './type2';
+export {NTAG_CAPACITIES, findSmallestChip, getWriteLimit} from './type2';
 
 /**
  * Returns the app's NFC service; create it once. `nfcLibrary` is the module

@@ -5,7 +5,7 @@ import useConfirmation from '../../hooks/useConfirmation';
 import useDiscardGuard from '../../hooks/useDiscardGuard';
 import useMembership from '../../hooks/useMembership';
 import {getRequiredByteCount} from '../../ndef';
-import {NTAG_CAPACITIES} from '../../nfc';
+import {getWriteLimit} from '../../nfc';
 import {createEditJob} from '../../nfc/savedTagJobs';
 import AppButton from '../base/AppButton';
 import AppText from '../base/AppText';
@@ -15,13 +15,12 @@ import ScreenLayout from '../base/ScreenLayout';
 import NfcSheet from '../nfc/NfcSheet';
 import {hasChanges, listDroppedLabels} from './editedRecords';
 
-function describeSize(records, {tagType, capacityBytes}, isMember) {
+function describeSize(records, snapshot, isMember) {
   if (records.length === 0) {
     return {text: '请至少添加一条记录', isWritable: false};
   }
   const byteCount = getRequiredByteCount(records);
-  const chip = NTAG_CAPACITIES.find(candidate => candidate.tagType === tagType);
-  const availableByteCount = chip?.availableByteCount ?? capacityBytes;
+  const availableByteCount = getWriteLimit(snapshot);
   const sizeText = `${byteCount} / ${availableByteCount} 字节`;
   if (byteCount > availableByteCount) {
     const text = `${sizeText}，这个标签装不下，请精简内容`;

@@ -94,6 +94,12 @@ export const NTAG_CAPACITIES = [NTAG213, NTAG215, NTAG216].map(chip => ({
   availableByteCount: chip.containerByteCount,
 }));
 
+/** Returns the most bytes that a write to the tag of a snapshot can take. */
+export function getWriteLimit({tagType, capacityBytes}) {
+  const chip = NTAG_CAPACITIES.find(candidate => candidate.tagType === tagType);
+  return chip?.availableByteCount ?? capacityBytes;
+}
+
 /** Returns the smallest of NTAG_CAPACITIES that takes `requiredByteCount`, if any. */
 export function findSmallestChip(requiredByteCount) {
   return NTAG_CAPACITIES.find(

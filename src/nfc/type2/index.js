@@ -1,7 +1,7 @@
 import {assertIntact, assertNdef} from '../tagState';
 import {openType2Tag} from './type2Tag';
 
-export {NTAG_CAPACITIES, findSmallestChip} from './chips';
+export {NTAG_CAPACITIES, findSmallestChip, getWriteLimit} from './chips';
 export {isFactoryPassword} from './password';
 export {openType2Tag};
 
