@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {deleteDatabaseAsync, openDatabaseAsync} from 'expo-sqlite';
-import {DATABASE_NAME, openStorage} from '../../src/storage';
+import {DATABASE_NAME, openDatabase} from '../../src/storage/database';
+import {createGroupRepository} from '../../src/storage/groups';
+import {createSavedTagRepository} from '../../src/storage/savedTags';
 import {createAppProcess} from '../appProcess';
 import {createDevice} from '../device';
 import {createStandIns} from '../standIns';
@@ -75,8 +77,18 @@ export async function createSimulatedPhone() {
       connections.splice(0).map(connection => connection.closeAsync()),
     );
 
+  /** Runs `edit` in one transaction, because a commit is slow in a browser. */
   async function editStorage(edit) {
-    await edit(await openStorage({sqlite, crypto: standIns.crypto}));
+    const {crypto} = standIns;
+    const database = await openDatabase(sqlite, {crypto});
+    await database.write(connection => {
+      const runTask = task => task(connection);
+      const transaction = {read: runTask, write: runTask};
+      return edit({
+        savedTags: createSavedTagRepository(transaction, crypto),
+        groups: createGroupRepository(transaction),
+      });
+    });
     await closeConnections();
   }
 
