@@ -48,7 +48,13 @@ module.exports = defineConfig({
     launchOptions: {executablePath: findChromium()},
   },
   projects: [
-    {name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**'},
+    {
+      name: 'flows',
+      testDir: 'e2e',
+      testIgnore: 'screenshots/**',
+      // Without a GPU, the pulsing ring of a batch keeps a core busy.
+      use: {reducedMotion: 'reduce'},
+    },
     createScreenshotProject('light', {}),
     createScreenshotProject('dark', {colorScheme: 'dark'}),
     createScreenshotProject('small', {screenSize: '320×568'}),
