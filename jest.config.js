@@ -54,5 +54,6 @@ module.exports = {
     ]),
   ],
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/__tests__/support/sequencer.js',
   testTimeout: 60000,
 };
