@@ -256,6 +256,14 @@ describe('tags whose content needs the password', () => {
     expect((await getReport()).anomalousItems).toHaveLength(2);
   });
 
+  test('are still asked for it after a tag that refused it was skipped', async () => {
+    await phone.batches.skipTag(savedTags[0].uid, 'authFailed');
+
+    expect((await phone.presentTags(['sticker2'])).codes).toEqual([
+      'passwordRequired',
+    ]);
+  });
+
   test('get a password that they refuse only once, also after a decline', async () => {
     setSticker(phone, 2, {password: formatHex(NEW_PASSWORD)});
     const passwords = recordPasswords(phone, 'sticker2');

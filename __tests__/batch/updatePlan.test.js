@@ -115,12 +115,24 @@ test.each([
       passwordAction: 'keep',
     },
   ],
-  [/不支持/, {tagType: 'ultralight'}, {passwordAction: 'set'}],
+  [
+    /不支持/,
+    {tagType: 'ultralight', capacityBytes: 48},
+    {passwordAction: 'set'},
+  ],
 ])('a tag is left out with the problem %s', (problem, overrides, change) => {
   expect(previewTag(overrides, change).problem).toMatch(problem);
   expect(createUpdatePlan([createSavedTag(overrides)], change).items).toEqual(
     [],
   );
+});
+
+test('a compatible chip that version 1 saved as ultralight can get a password', () => {
+  const savedTag = createSavedTag({tagType: 'ultralight', capacityBytes: 144});
+
+  expect(
+    createUpdatePlan([savedTag], {passwordAction: 'set'}).items,
+  ).toHaveLength(1);
 });
 
 test('a tag without a match still gets the new tag password', () => {

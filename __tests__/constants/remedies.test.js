@@ -66,6 +66,7 @@ test.each([
   ['changed', ['rescan']],
   ['unprotected', ['rescan']],
   ['restricted', ['rescan']],
+  ['unfinished', ['rescan', 'replace']],
   ['unreadable', ['rescan', 'replace']],
   ['missing', ['replace', 'rescan']],
 ])(

@@ -1,4 +1,5 @@
 const {
+  TAG_PASSWORD,
   inspectTamperedTables,
   launchWithDeployedTags,
   openGroupBatch,
@@ -159,4 +160,26 @@ test('a tag that someone has locked, and one without a UID', async ({
   await capture('inspect-excluded', '没有检查');
   await phone.tap(/^大厅 08，/);
   await capture('remedy-restricted', '标签被锁定了');
+});
+
+test('an update that is ended halfway through a tag', async ({
+  phone,
+  capture,
+}) => {
+  await launchWithDeployedTags(phone, {...MEMBER, tagFault: 'removal'});
+  await openGroupBatch(phone, '批量更新', '门店餐桌');
+  await phone.enterText('查找', 'order.');
+  await phone.enterText('替换为', 'dian.');
+  await phone.enterText('标签当前的密码', TAG_PASSWORD);
+  await phone.runPanelCommand('靠近一次：大厅 02');
+  await phone.tap('开始更新 40 个');
+  await phone.expectText('大厅 02 还没完成');
+  await phone.tap('暂停');
+  await phone.tap('结束这一批');
+  await phone.tap('结束');
+  await phone.tap(/^已保存/);
+  await phone.tap(/^需要处理/);
+  await capture('saved-unfinished', '操作没做完');
+  await phone.tap(/^大厅 02，/);
+  await capture('detail-unfinished', '今天操作没做完');
 });

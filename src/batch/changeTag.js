@@ -4,6 +4,7 @@ import {
   assertPasswordChangeable,
   holdsRecords,
 } from '../nfc/content';
+import {isScopeWeaker} from '../nfc/inspection';
 import {createSnapshot} from '../nfc/scan';
 import {areBytesEqual} from '../utils/bytes';
 import {createError} from '../utils/errors';
@@ -13,13 +14,13 @@ import {ITEM_STATUS, finishItem, resetItem} from './model';
 const UNCHANGED_TAG_CODES = ['readOnly', 'capacity'];
 
 /**
- * Reads the tag for `item`, and throws unless the batch can change it.
+ * Reads the tag for `item`, unless the batch may not change that item.
  *
  * @param {import('./series').ModeContext} context
  * @returns {Promise<import('../nfc/tagState').TagState>}
  */
 export async function inspectForChange(context, tagHandle, item) {
-  const {batch, passwords, isMember} = context;
+  const {passwords, isMember} = context;
   const {uid} = tagHandle;
   if (item.status === ITEM_STATUS.DONE) {
     throw createError('alreadyDone', `item index=${item.index} is done`);
@@ -27,10 +28,14 @@ export async function inspectForChange(context, tagHandle, item) {
   if (item.status !== ITEM_STATUS.STARTED && !isMember()) {
     throw createError('membershipRequired', `uid=${uid} is not yet started`);
   }
-  const tagState = await tagHandle.inspect({
+  return tagHandle.inspect({
     password: passwords.select(uid, item),
     isBeforeWrite: true,
   });
+}
+
+/** Throws unless the tag of `tagState` can take the content and the password change of `item`. */
+export async function assertChangeable({batch}, tagHandle, {item, tagState}) {
   if (!holdsRecords(tagState, item.records)) {
     await assertCanWrite(tagHandle, tagState, encodeMessage(item.records));
   }
@@ -42,7 +47,6 @@ export async function inspectForChange(context, tagHandle, item) {
   ) {
     assertPasswordChangeable(tagState);
   }
-  return tagState;
 }
 
 async function writeRecords(context, tagHandle, {item, password}) {
@@ -62,12 +66,12 @@ function createSavedTagChange({savedTagId, records}, tagState) {
   return {savedTagId, snapshot: createSnapshot(tagState, records)};
 }
 
-/** The entry keeps the scope that `item` should have, and is marked for lacking it. */
-function createUnprotectedChange(item, tagState) {
-  const {passwordScope = null} = item;
+/** The entry takes the content of `item`, and keeps the scope that its tag should have. */
+function createMarkedChange(item, tagState, inspectionResult) {
+  const passwordScope = item.passwordScope ?? tagState.passwordScope;
   return {
     ...createSavedTagChange(item, {...tagState, passwordScope}),
-    inspectionResult: passwordScope ? 'unprotected' : undefined,
+    inspectionResult,
   };
 }
 
@@ -153,7 +157,7 @@ export async function changeTag(context, tagHandle, change) {
     // From here until the read-back, the tag may have no password.
     await save({
       item: {...startedItem, isNewPasswordExpected: isSettingPassword},
-      savedTagChange: createUnprotectedChange(item, tagState),
+      savedTagChange: createMarkedChange(item, tagState, 'unfinished'),
     });
   }
   if (isSettingPassword) {
@@ -166,9 +170,9 @@ export async function changeTag(context, tagHandle, change) {
     tagState = await tagHandle.removePassword({password});
   }
 
-  const savedTagChange = tagState.passwordScope
-    ? createSavedTagChange(item, tagState)
-    : createUnprotectedChange(item, tagState);
+  const savedTagChange = isScopeWeaker(tagState, item)
+    ? createMarkedChange(item, tagState, 'unprotected')
+    : createSavedTagChange(item, tagState);
   const result = savedTagChange.inspectionResult;
   await save({
     item: finishItem(startedItem, {passwordVersion, result}),

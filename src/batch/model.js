@@ -25,6 +25,7 @@ export const ITEM_STATUS = {
  * @property {'ask' | 'overwrite' | 'skip'} contentPolicy write: for a tag with other content.
  * @property {'ask' | 'replace' | 'keepBoth' | 'skip'} duplicatePolicy write: for a UID that is already saved.
  * @property {'keep' | 'set' | 'remove'} passwordAction write and update.
+ * @property {boolean} [isScopeKept] update: the user has not chosen another scope, or none.
  * @property {number} passwordVersion Counts the times that the user chose another new password.
  * @property {number} nextIndex write: where the search for the next item starts.
  * @property {string[]} [excludedNames] The rows or entries that the plan could not take.

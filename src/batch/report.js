@@ -3,19 +3,16 @@ import {areRecordListsEqual} from '../ndef';
 /**
  * @typedef {object} InspectionReport
  * @property {BatchItem[]} intactItems
- * @property {BatchItem[]} anomalousItems Changed, unprotected, restricted or unreadable.
+ * @property {BatchItem[]} anomalousItems Those with one of ANOMALOUS_RESULTS.
  * @property {BatchItem[]} missingItems
  * @property {BatchItem[]} unknownItems
  *
  * @typedef {import('./model').BatchItem} BatchItem
  */
 
-const ANOMALOUS_RESULTS = [
-  'changed',
-  'unprotected',
-  'restricted',
-  'unreadable',
-];
+// Another screen may record these for an entry while the report is open.
+const PROTECTION_RESULTS = ['unprotected', 'restricted', 'unfinished'];
+const ANOMALOUS_RESULTS = ['changed', 'unreadable', ...PROTECTION_RESULTS];
 
 function indexById(savedTags) {
   return new Map(savedTags.map(savedTag => [savedTag.id, savedTag]));
@@ -26,17 +23,17 @@ function updateFinding(item, savedTag) {
   if (!item.result) {
     return {...item, result: savedTag.uid === item.uid ? 'missing' : 'intact'};
   }
-  if (savedTag.inspectionResult === 'unprotected') {
+  const result = savedTag.inspectionResult;
+  if (PROTECTION_RESULTS.includes(result)) {
     // An edit since then changes the content, and leaves the tag unprotected.
     const isCurrent =
+      result !== 'unfinished' &&
       item.snapshot &&
       areRecordListsEqual(item.snapshot.records, savedTag.records);
     const snapshot = isCurrent ? item.snapshot : undefined;
-    return {...item, result: 'unprotected', snapshot};
+    return {...item, result, snapshot};
   }
-  return savedTag.inspectionResult === item.result
-    ? item
-    : {...item, result: 'intact'};
+  return result === item.result ? item : {...item, result: 'intact'};
 }
 
 /**

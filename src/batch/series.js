@@ -79,6 +79,7 @@ async function processNextTag(services, runContact, skippedUid) {
   const job = {
     operation: isFree ? 'read' : getWriteOperation(store.getBatch()),
     isFree,
+    newPassword: passwords.newPassword,
     // The user may skip or pick an item before the iOS sheet opens.
     get waitingMessage() {
       return describePrompt(store.getState(), {isPasswordCheck});

@@ -36,6 +36,8 @@ export function createBatchService({storage, membership}) {
   const answersByUid = new Map();
   let passwords = createBatchPasswords();
   let isPasswordDeclined = false;
+  // A series outlives its screen until the tag in the field is finished.
+  let lastSeries;
 
   function resetMemory(typedPasswords) {
     answersByUid.clear();
@@ -75,12 +77,14 @@ export function createBatchService({storage, membership}) {
      * @param {{currentPassword?: Uint8Array, newPassword?: Uint8Array}} [typedPasswords]
      */
     async start(plan, typedPasswords) {
+      await lastSeries;
       await store.start(completePlan(plan));
       resetMemory(typedPasswords);
     },
 
     /** With `isInspectionFinal`, the items that were not seen are recorded as missing. */
     async end({isInspectionFinal = false} = {}) {
+      await lastSeries;
       const missingItems = isInspectionFinal
         ? listItems(store.getBatch(), ITEM_STATUS.PENDING)
         : [];
@@ -94,7 +98,12 @@ export function createBatchService({storage, membership}) {
       const canFinishTags = listItems(batch, ITEM_STATUS.STARTED).length > 0;
       const isFree =
         isFreeMode(batch.mode) || (canFinishTags && !isMembershipRequired);
-      return createSeriesJob({store, passwords, createContext}, {isFree});
+      const job = createSeriesJob({store, passwords, createContext}, {isFree});
+      const runSeries = (...parameters) => {
+        lastSeries = job.runSeries(...parameters);
+        return lastSeries;
+      };
+      return {...job, runSeries};
     },
 
     /** Whether the batch sets a password that has to be typed again first. */
@@ -142,7 +151,7 @@ export function createBatchService({storage, membership}) {
       const item = findItemByUid(batch, uid);
       if (batch.mode === 'inspect') {
         await store.save(createDeclinedChanges(item));
-        isPasswordDeclined = true;
+        isPasswordDeclined ||= problem === 'passwordRequired';
       } else if (batch.mode === 'update') {
         await skipItem(item.index, problem);
       }

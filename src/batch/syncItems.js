@@ -16,7 +16,9 @@ function getOutdatedFields({options}, item, {records, passwordScope}) {
     areRecordListsEqual(item.records, item.savedRecords) &&
     !areRecordListsEqual(item.records, records);
   const isScopeOutdated =
-    options.passwordAction === 'keep' && item.passwordScope !== passwordScope;
+    item.passwordScope !== passwordScope &&
+    (options.passwordAction === 'keep' ||
+      (options.isScopeKept && passwordScope !== null));
   return {
     ...(isContentOutdated && {records, savedRecords: records}),
     ...(isScopeOutdated && {passwordScope}),

@@ -131,10 +131,17 @@ function changeRecord(record, change) {
   };
 }
 
-function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
-  const isNtag = NTAG_CAPACITIES.some(
-    ({tagType}) => tagType === savedTag.tagType,
+/** Version 1 saved the compatible chips as 'ultralight'; the contact identifies them. */
+function canHavePassword({tagType, chipName, capacityBytes}) {
+  const isUnidentified = tagType === 'ultralight' && !chipName;
+  return NTAG_CAPACITIES.some(chip =>
+    isUnidentified
+      ? capacityBytes >= chip.availableByteCount
+      : chip.tagType === tagType,
   );
+}
+
+function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
   const availableByteCount = getWriteLimit(savedTag);
   const requiredByteCount = getRequiredByteCount(records);
   if (!savedTag.writable && (isContentChanged || !savedTag.passwordScope)) {
@@ -143,7 +150,7 @@ function findProblem(savedTag, {records, isContentChanged, passwordAction}) {
   if (isContentChanged && requiredByteCount > availableByteCount) {
     return `装不下：需要 ${requiredByteCount}，可用 ${availableByteCount}（字节）`;
   }
-  if (passwordAction !== 'keep' && !isNtag) {
+  if (passwordAction !== 'keep' && !canHavePassword(savedTag)) {
     return '这种芯片不支持设置或移除密码';
   }
 }
@@ -203,6 +210,8 @@ function getNewScope({passwordAction, passwordScope}, savedTag) {
 
 /** @returns {import('./model').BatchPlan} */
 export function createUpdatePlan(savedTags, change) {
+  const {passwordAction, passwordScope} = change;
+  const isScopeKept = passwordAction !== 'remove' && !passwordScope;
   const rows = previewUpdate(savedTags, change);
   const excludedNames = rows
     .filter(({problem}) => problem)
@@ -210,7 +219,7 @@ export function createUpdatePlan(savedTags, change) {
   return {
     mode: 'update',
     title: getCommonGroupName(savedTags) ?? '',
-    options: {passwordAction: change.passwordAction, excludedNames},
+    options: {passwordAction, isScopeKept, excludedNames},
     items: rows.filter(isRowIncluded).map(({savedTag, records}) => ({
       ...getSavedTagFields(savedTag),
       savedRecords: savedTag.records,

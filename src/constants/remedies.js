@@ -1,4 +1,4 @@
-import {compareScopes, isPasswordMissing} from '../nfc/inspection';
+import {isScopeWeaker} from '../nfc/inspection';
 
 /**
  * What the Remedy screen says and offers for one saved tag.
@@ -74,6 +74,13 @@ const STORED_FINDINGS = {
     advice: '再扫描一次看看。仍然读不出的话，可以换一张新贴纸。',
     remedies: [RESCAN, REPLACE],
   },
+  unfinished: {
+    icon: 'progress-alert',
+    tone: 'warning',
+    title: '上次的操作没做完',
+    advice: '它的内容或密码可能只改了一半。先扫描一次，看看它现在的状态。',
+    remedies: [RESCAN, REPLACE],
+  },
   missing: {
     icon: 'help',
     tone: 'warning',
@@ -96,16 +103,16 @@ function describeChange({snapshot}, savedTag) {
     return {...CHANGED, advice, remedies: [REPLACE, ACCEPT]};
   }
   let advice = '如果不是你改的，请恢复内容，再给它设置密码。';
-  if (isPasswordMissing(snapshot, savedTag)) {
-    advice = '密码也被移除了。如果不是你改的，请恢复内容并设置密码。';
-  } else if (snapshot.passwordScope) {
+  if (snapshot.passwordScope) {
     advice = '恢复需要它现在的密码。不知道的话，请换一张新贴纸。';
+  } else if (savedTag.passwordScope) {
+    advice = '密码也被移除了。如果不是你改的，请恢复内容并设置密码。';
   }
   return {...CHANGED, advice, remedies: [RESTORE, ACCEPT]};
 }
 
 function describeLostProtection({snapshot}, savedTag) {
-  if (compareScopes(snapshot, savedTag) >= 0) {
+  if (!isScopeWeaker(snapshot, savedTag)) {
     const advice =
       '内容正常，但它不再是锁定的。锁定无法解除，这可能是一张仿制的贴纸。';
     return {...UNPROTECTED, advice, remedies: [LOCK, ACCEPT]};

@@ -24,6 +24,7 @@ export const INSPECTION_LABELS = {
   unprotected: {label: '保护被移除', icon: 'shield-off-outline', tone: 'error'},
   restricted: {label: '多了保护', icon: 'lock-alert-outline', tone: 'error'},
   unreadable: {label: '读不出', icon: 'file-alert-outline', tone: 'error'},
+  unfinished: {label: '操作没做完', icon: 'progress-alert', tone: 'warning'},
   missing: {label: '没扫到', icon: 'help', tone: 'warning'},
   unknown: {label: '陌生标签', icon: 'tag-off-outline', tone: 'warning'},
 };

@@ -5,6 +5,7 @@ import {describeSheetResult, getSheetMessage} from '../constants/systemSheet';
 import {NFC_STEP} from '../nfc';
 import {isInterruption, reduceAttempt} from '../nfc/attempt';
 import {reportOutcome} from '../nfc/reportOutcome';
+import useScanRefresh from './useScanRefresh';
 import useServices from './useServices';
 
 const CANCELLABLE_STEPS = [
@@ -21,6 +22,7 @@ export default function useNfcRunner() {
   const navigation = useNavigation();
   const services = useServices();
   const {nfc, actions} = services;
+  const refreshScan = useScanRefresh();
   const [step, setStep] = useState(NFC_STEP.WAITING);
   const controllerRef = useRef(null);
 
@@ -49,6 +51,10 @@ export default function useNfcRunner() {
         },
       );
       reportOutcome(services, job, outcome);
+      // A single write does this as its sheet closes; a series has no such sheet.
+      if (isSeries && !job.isFree && outcome.result) {
+        refreshScan(outcome.result.tagState);
+      }
       if (isInterruption(outcome) && !navigation.isFocused()) {
         showErrorToast('连接中断，请重新操作这个标签');
       }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {showSuccessToast} from '../actions/toast';
 import {ROUTES} from '../constants/routes';
 import {areRecordListsEqual} from '../ndef';
-import {isPasswordMissing} from '../nfc/inspection';
+import {isScopeWeaker} from '../nfc/inspection';
 import {createReadJob} from '../nfc/jobs';
 import {createRestoreJob} from '../nfc/savedTagJobs';
 import useConfirmation from './useConfirmation';
@@ -52,7 +52,7 @@ export default function useRemedies(savedTag, scan) {
 
   const actions = {
     restore: () =>
-      startWrite(isPasswordMissing(scan.snapshot, savedTag) ? scope : null),
+      startWrite(isScopeWeaker(scan.snapshot, savedTag) ? scope : null),
     accept: acceptScan,
     protect: () =>
       runAsMember(() =>

@@ -5,12 +5,9 @@ const SCOPE_ORDER = [null, 'writesOnly', 'wholeTag'];
 
 /** Returns the password scope of a snapshot, or the one that an entry's tag is known to have. */
 export function getKnownScope({passwordScope, inspectionResult}) {
-  return inspectionResult === 'unprotected' ? null : passwordScope;
-}
-
-/** Whether the tag of `snapshot` lacks the password that `savedTag` should have. */
-export function isPasswordMissing(snapshot, savedTag) {
-  return Boolean(savedTag.passwordScope) && !snapshot.passwordScope;
+  return ['unprotected', 'unfinished'].includes(inspectionResult)
+    ? null
+    : passwordScope;
 }
 
 /** Negative when the password of `snapshot` protects less than that of `savedTag`. */
@@ -19,6 +16,11 @@ export function compareScopes(snapshot, savedTag) {
     SCOPE_ORDER.indexOf(snapshot.passwordScope) -
     SCOPE_ORDER.indexOf(savedTag.passwordScope)
   );
+}
+
+/** Whether the tag of `snapshot` lacks the password of `savedTag`, or its read protection. */
+export function isScopeWeaker(snapshot, savedTag) {
+  return compareScopes(snapshot, savedTag) < 0;
 }
 
 /**

@@ -1,27 +1,17 @@
 import {SUPPRESSED_ERROR_CODES, isInterruption} from './attempt';
-import {isContentJob} from './jobs';
 import {createLogEntry} from './logEntry';
 
 const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 
 /** Keeps saved entries from showing a protection that their tag may not have. */
 function updateSavedProtection(savedTags, job, outcome) {
-  if (outcome.result && !job.isFree) {
-    const {tagState} = outcome.result;
-    // Such a job removes no password, so the entry keeps its scope if the tag has none.
-    return isContentJob(job) && !tagState.passwordScope
-      ? undefined
-      : savedTags.updateProtection(tagState);
-  }
-  if (!isInterruption(outcome)) {
-    return undefined;
-  }
-  if (job.operation === 'removePwd') {
-    return savedTags.clearPasswordScope(outcome.uid);
+  const isPasswordJob = job.newPassword || job.operation === 'removePwd';
+  if (outcome.result && (isPasswordJob || job.operation === 'lock')) {
+    return savedTags.updateProtection(outcome.result.tagState);
   }
   // A restore has a finding already, and a replacement is about another sticker.
-  if (job.newPassword && !job.savedTag) {
-    return savedTags.markUnprotected(outcome.uid);
+  if (isPasswordJob && isInterruption(outcome) && !job.savedTag) {
+    return savedTags.markUnfinished(outcome.uid);
   }
 }
 

@@ -3,6 +3,7 @@
 import {encodeMessage} from '../ndef';
 import {createError} from '../utils/errors';
 import {assertCanWrite} from './content';
+import {getKnownScope} from './inspection';
 import {createWriteJob} from './jobs';
 
 /**
@@ -21,9 +22,7 @@ export function createEditJob(records, {snapshot, savedTag}) {
       expectedRecords: snapshot.records,
     }),
     isEdited: true,
-    isPasswordRequired:
-      Boolean(snapshot.passwordScope) &&
-      savedTag?.inspectionResult !== 'unprotected',
+    isPasswordRequired: Boolean(getKnownScope({...savedTag, ...snapshot})),
     savedTag,
     tagName: savedTag?.name,
   };

@@ -4,7 +4,7 @@
 import {
   getInspectionResult,
   hasInspectionProblem,
-  isPasswordMissing,
+  isScopeWeaker,
 } from './inspection';
 import {isContentJob} from './jobs';
 import {createScan, createSnapshot} from './scan';
@@ -22,7 +22,7 @@ import {createScan, createSnapshot} from './scan';
 async function replaceSavedContent(savedTags, {job, result}, savedTag) {
   const snapshot = createSnapshot(result.tagState, job.records);
   const options = {isEdited: Boolean(job.isDraft || job.isEdited)};
-  const isUnprotected = isPasswordMissing(snapshot, savedTag);
+  const isUnprotected = isScopeWeaker(snapshot, savedTag);
   if (isUnprotected) {
     // As after an inspection, the entry keeps what the tag should have.
     snapshot.passwordScope = savedTag.passwordScope;
@@ -60,7 +60,7 @@ async function recordReadBack(savedTags, tagState, savedTag) {
     [savedTag.id],
     getInspectionResult(scan, savedTag),
   );
-  const isUnprotected = isPasswordMissing(scan.snapshot, savedTag);
+  const isUnprotected = isScopeWeaker(scan.snapshot, savedTag);
   return {status: 'updated', savedTag, isUnprotected};
 }
 

@@ -26,10 +26,11 @@ import {formatDateTime, formatRelativeDay} from '../utils/dates';
 
 function getInspectionChip({inspectionResult, inspectedAt}) {
   const chip = INSPECTION_LABELS[inspectionResult];
+  const activity = inspectionResult === 'unfinished' ? '' : '巡检';
   return (
     chip && {
       ...chip,
-      label: `${formatRelativeDay(inspectedAt)}巡检${chip.label}`,
+      label: `${formatRelativeDay(inspectedAt)}${activity}${chip.label}`,
     }
   );
 }

@@ -95,6 +95,8 @@ export default function UnknownTagScreen({navigation, route}) {
   }
 
   const {savedTag} = loaded.data;
+  // The inspection sent it no password, which a rescan asks for.
+  const isRescanNeeded = problem === 'protected' || (problem && !savedTag);
   const rescanButton = {
     label: '再扫一次',
     icon: 'nfc-variant',
@@ -108,9 +110,7 @@ export default function UnknownTagScreen({navigation, route}) {
 
   return (
     <ScreenLayout
-      footer={
-        <AppButton {...(problem && !savedTag ? rescanButton : addButton)} />
-      }>
+      footer={<AppButton {...(isRescanNeeded ? rescanButton : addButton)} />}>
       <ScanMessage
         icon="tag-off-outline"
         tone="slate"

@@ -2,6 +2,7 @@ import {findOrCreateGroup} from './groups';
 import {selectSavedTag, selectSavedTags} from './savedTagQueries';
 import {
   addSavedTag,
+  markUnfinished,
   recordInspection,
   replaceSavedTag,
   updateSavedTagDetails,
@@ -19,8 +20,6 @@ import {insertRows} from './statements';
  * @property {import('./savedTagRows').InspectionResult} [inspectionResult]
  */
 
-const DELETE_BATCH = 'DELETE FROM batch_items; DELETE FROM batch';
-
 async function selectBatch(connection) {
   const row = await connection.getFirstAsync('SELECT * FROM batch');
   if (!row) {
@@ -36,6 +35,16 @@ async function selectBatch(connection) {
     options: JSON.parse(row.options),
     items: itemRows.map(({item}) => JSON.parse(item)),
   };
+}
+
+/** The tag of a started item is partly changed, so its entry needs attention. */
+async function deleteBatch(connection) {
+  const items = (await selectBatch(connection))?.items ?? [];
+  const unfinishedIds = items
+    .filter(({status}) => status === 'started')
+    .map(({savedTagId}) => savedTagId);
+  await markUnfinished(connection, unfinishedIds);
+  await connection.execAsync('DELETE FROM batch_items; DELETE FROM batch');
 }
 
 /** Stores a complete BatchPlan. It takes the connection of a running write. */
@@ -107,7 +116,7 @@ export function createBatchRepository(database, crypto) {
     /** Replaces the active batch, and resolves to the new one. */
     start: plan =>
       database.write(async connection => {
-        await connection.execAsync(DELETE_BATCH);
+        await deleteBatch(connection);
         await insertBatch(connection, plan);
         return selectBatch(connection);
       }),
@@ -139,7 +148,7 @@ export function createBatchRepository(database, crypto) {
     clear: ({missingItems = []} = {}) =>
       database.write(async connection => {
         await recordMissingItems(connection, missingItems);
-        await connection.execAsync(DELETE_BATCH);
+        await deleteBatch(connection);
       }),
   };
 }

@@ -3,7 +3,8 @@ import {parseRecordRow} from './recordRows';
 import {getSearchText, getSortKey} from './textKeys';
 
 /**
- * @typedef {'intact' | 'changed' | 'unprotected' | 'restricted' | 'unreadable' | 'missing'} InspectionResult
+ * @typedef {'intact' | 'changed' | 'unprotected' | 'restricted' | 'unreadable' | 'missing' | 'unfinished'} InspectionResult
+ *   `unfinished` comes from a change that was interrupted, and not from an inspection.
  */
 
 /**
@@ -41,6 +42,7 @@ export const INSPECTION_RESULTS = [
   'restricted',
   'unreadable',
   'missing',
+  'unfinished',
 ];
 
 /** Returns the saved_tags row that holds `savedTag`. */

@@ -172,9 +172,19 @@ export async function recordInspection(connection, ids, result) {
   );
 }
 
+/** Marks the entries `ids` as `unfinished`, unless they have a finding about their content. */
+export async function markUnfinished(connection, ids) {
+  await connection.runAsync(
+    `UPDATE saved_tags SET inspected_at = ?, inspection_result = 'unfinished'
+     WHERE id ${IN_JSON_ARRAY}
+       AND coalesce(inspection_result, '') NOT IN ('changed', 'unreadable')`,
+    [new Date().toISOString(), JSON.stringify(ids)],
+  );
+}
+
 /**
- * Gives every entry of `uid` the protection that the tag has now. Protecting
- * it clears the inspection result `unprotected`.
+ * Gives every entry of `uid` the protection that the user has just given its
+ * tag, which resolves a finding about its protection.
  */
 export async function updateSavedProtection(
   connection,
@@ -185,11 +195,10 @@ export async function updateSavedProtection(
      WHERE uid = ?`,
     [writable, locked, passwordScope, uid],
   );
-  if (locked || passwordScope) {
-    await connection.runAsync(
-      `UPDATE saved_tags SET inspected_at = NULL, inspection_result = NULL
-       WHERE uid = ? AND inspection_result = 'unprotected'`,
-      [uid],
-    );
-  }
+  await connection.runAsync(
+    `UPDATE saved_tags SET inspected_at = NULL, inspection_result = NULL
+     WHERE uid = ?
+       AND inspection_result IN ('unprotected', 'restricted', 'unfinished')`,
+    [uid],
+  );
 }

@@ -11,6 +11,7 @@ import {
 } from './savedTagQueries';
 import {
   addSavedTag,
+  markUnfinished,
   recordInspection,
   replaceSavedTag,
   revertSavedTag,
@@ -108,23 +109,14 @@ export function createSavedTagRepository(database, crypto) {
     updateProtection: tagState =>
       database.write(connection => updateSavedProtection(connection, tagState)),
 
-    /** For a tag whose password removal was interrupted, and may have succeeded. */
-    clearPasswordScope: uid =>
-      database.write(async connection => {
-        await connection.runAsync(
-          'UPDATE saved_tags SET password_scope = NULL WHERE uid = ?',
-          [uid],
-        );
-      }),
-
-    /** For a tag whose password change was interrupted, and may have left none. */
-    markUnprotected: uid =>
+    /** For a tag whose password change or removal was interrupted. */
+    markUnfinished: uid =>
       database.write(async connection => {
         const savedTags = await selectSavedTagsByUid(connection, uid);
-        const ids = savedTags
-          .filter(({passwordScope}) => passwordScope)
-          .map(({id}) => id);
-        await recordInspection(connection, ids, 'unprotected');
+        await markUnfinished(
+          connection,
+          savedTags.map(({id}) => id),
+        );
       }),
 
     recordInspection: (ids, result) =>

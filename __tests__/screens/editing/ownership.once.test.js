@@ -1,6 +1,7 @@
-import {scanTag, tap} from '../../support/app';
+import {addRecord, enterText, scanTag, tap} from '../../support/app';
 import {expectNoButton, expectText} from '../../support/assertions';
 import {createLinks, getOldLink, setSticker} from '../../support/batch';
+import {tapAndPresent} from '../../support/batchScreens';
 import {
   EDITED_LINK,
   UNDO,
@@ -14,6 +15,7 @@ import {
   LINK,
   SAMPLE_PASSWORD,
   answerPasswordPrompt,
+  launchMemberApp,
 } from '../../support/writing';
 
 const UPDATE = '更新保存的内容';
@@ -174,7 +176,7 @@ test('an edit that finds the password gone marks the entry', async () => {
   await editLink();
   await answerPasswordPrompt(SAMPLE_PASSWORD);
 
-  expectText(/它原来有密码，现在没有了/);
+  expectText(/它的密码已被移除/);
   expect(await phone.getSavedTag()).toMatchObject({
     passwordScope: 'writesOnly',
     inspectionResult: 'unprotected',
@@ -197,4 +199,19 @@ test('a failed lookup is reported on the Done sheet', async () => {
   await writeDraft(phone);
 
   ['写入完成', /没能与已保存的标签比对/].forEach(expectText);
+});
+
+test('a batch refreshes the Scan Result of a tag that it writes', async () => {
+  const phone = await launchMemberApp();
+  await scanTag(phone, 'sticker1');
+  await tap('写入内容');
+  await addRecord('网址', {网址: 'a.cn/t/{n}'});
+  await tap('批量');
+  await enterText('标签数量', '1');
+  await tapAndPresent(phone, /^开始写入/, ['sticker1']);
+  await tap('完成');
+
+  await tap('返回');
+
+  expectText('内容没有变化');
 });

@@ -284,6 +284,28 @@ test('an interrupted password change marks the entry, which shows no password', 
   await returnHome();
   await tap(/^已保存/);
 
-  expect(getButton(/^大厅 1，.*保护被移除/)).toBeOnTheScreen();
+  expect(getButton(/^大厅 1，.*操作没做完/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/写入需密码/)).toBeNull();
+});
+
+test('a restore gives a rewritten tag its read protection back', async () => {
+  const phone = await launchWithSticker({passwordScope: 'wholeTag'});
+  setSticker(phone, 1, {...PROTECTION, url: OTHER_LINK});
+  await scanTag(phone, 'sticker1');
+  await tap(/^内容和保存时不同/);
+
+  await tapAndProtect(phone, 'sticker1', RESTORE);
+  await answerPasswordPrompt(SAMPLE_PASSWORD);
+
+  expectText(/现在读写需密码/);
+});
+
+test('a read-protected tag from another group is read before it joins the group', async () => {
+  const phone = await inspectSticker({}, ['passwordWholeTag']);
+  const {uid} = phone.simulator.getTag('passwordWholeTag');
+  await phone.storage.savedTags.add(createTag({uid}), {name: '前台'});
+
+  await tap(/^陌生标签，/);
+
+  expect(getButton('再扫一次')).toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import {holdsRecords} from '../../nfc/content';
+import {compareScopes, getInspectionResult} from '../../nfc/inspection';
 import {createScan} from '../../nfc/scan';
 import {createError} from '../../utils/errors';
-import {changeTag, inspectForChange} from '../changeTag';
+import {assertChangeable, changeTag, inspectForChange} from '../changeTag';
 import {ITEM_STATUS, isRefusal} from '../model';
-import {createFindingChanges} from './inspect';
 
 function isContentExpected(tagState, item) {
   const isOwnInterruptedWrite =
@@ -16,24 +16,39 @@ function isContentExpected(tagState, item) {
   );
 }
 
-/** The entry needs attention if the user leaves its tag as it is. */
-async function recordFinding({getSavedTag, save}, item, tagState) {
-  const savedTag = await getSavedTag(item.savedTagId);
-  if (savedTag) {
-    await save(createFindingChanges(undefined, savedTag, createScan(tagState)));
+/** The entry needs attention if its tag is then skipped. A finished update clears the mark. */
+async function recordFinding({getSavedTag, save}, {savedTagId}, tagState) {
+  const savedTag = await getSavedTag(savedTagId);
+  const inspectionResult =
+    savedTag && getInspectionResult(createScan(tagState), savedTag);
+  if (inspectionResult && inspectionResult !== 'intact') {
+    await save({savedTagChange: {savedTagId, inspectionResult}});
   }
+}
+
+/** Unless the user chose a scope, a new password protects at least what the old one did. */
+function keepFoundScope({options}, item, tagState) {
+  return options.isScopeKept && compareScopes(tagState, item) > 0
+    ? {...item, passwordScope: tagState.passwordScope}
+    : item;
 }
 
 async function updateTag(context, tagHandle, item) {
   const tagState = await inspectForChange(context, tagHandle, item);
+  if (item.status !== ITEM_STATUS.STARTED) {
+    await recordFinding(context, item, tagState);
+  }
+  await assertChangeable(context, tagHandle, {item, tagState});
   const {contentPolicy} = context.getAnswers(item.uid);
   if (!isContentExpected(tagState, item) && contentPolicy !== 'overwrite') {
-    await recordFinding(context, item, tagState);
     const message = `uid=${item.uid} holds neither savedRecords nor records`;
     const question = {isAboutContent: true};
     throw createError('answerRequired', message, {tagState, question});
   }
-  return changeTag(context, tagHandle, {item, tagState});
+  return changeTag(context, tagHandle, {
+    item: keepFoundScope(context.batch, item, tagState),
+    tagState,
+  });
 }
 
 /** @type {import('../series').BatchMode} */

@@ -1,7 +1,7 @@
 import {holdsRecords} from '../../nfc/content';
 import {getRequiredByteCount} from '../../ndef';
 import {createError} from '../../utils/errors';
-import {changeTag, inspectForChange} from '../changeTag';
+import {assertChangeable, changeTag, inspectForChange} from '../changeTag';
 import {ITEM_STATUS, findItemByUid, getNextItem, listItems} from '../model';
 
 function hasOtherContent(tagState, item) {
@@ -67,9 +67,9 @@ export default {
         `no item is left for uid=${tagHandle.uid}`,
       );
     }
-    let tagState;
+    const tagState = await inspectForChange(context, tagHandle, item);
     try {
-      tagState = await inspectForChange(context, tagHandle, item);
+      await assertChangeable(context, tagHandle, {item, tagState});
     } catch (error) {
       if (error.code === 'capacity' && item.status === ITEM_STATUS.PENDING) {
         await postponeOversizedItem(context, item, error);

@@ -53,7 +53,7 @@ export default function BatchSummary({batch, isFinal}) {
       {unprotectedItems.length > 0 && (
         <Notice
           icon="shield-off-outline"
-          text={`${listNames(unprotectedItems)} 的密码之前已被移除，现在没有保护。可以用“只改密码”重新设置。`}
+          text={`${listNames(unprotectedItems)} 的密码之前已被移除，或者不再保护读取。可以用“只改密码”重新设置。`}
         />
       )}
       {isFinal && excludedNames.length > 0 && (

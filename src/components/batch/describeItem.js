@@ -54,12 +54,19 @@ const FINDINGS = {
     icon: 'lock-alert-outline',
     color: 'error',
     describe: ({snapshot}) =>
-      snapshot.writable ? '内容正常，但多了密码保护' : '内容正常，但被锁定了',
+      snapshot?.writable === false
+        ? '内容正常，但被锁定了'
+        : '内容正常，但多了密码保护',
   },
   unreadable: {
     icon: 'eye-off-outline',
     color: 'error',
     describe: describeUnreadable,
+  },
+  unfinished: {
+    icon: 'progress-alert',
+    color: 'warning',
+    describe: () => '上次的操作没做完',
   },
   missing: {
     icon: 'help',

@@ -53,7 +53,7 @@ function UpdateResult({attempt}) {
       {isUnprotected && (
         <Notice
           icon="shield-off-outline"
-          text="它原来有密码，现在没有了。可以在标签详情里重新设置。"
+          text="它的密码已被移除，或者不再保护读取。可以在标签详情里重新设置。"
         />
       )}
     </>
