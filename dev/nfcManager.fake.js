@@ -102,7 +102,7 @@ function createAndroidManager(native) {
 /**
  * Imitates the module namespace of react-native-nfc-manager, for the calls that
  * the app makes. `default` is the manager of the device's current platform.
- * `simulator` controls the tags; docs/tags.md lists its functions.
+ * `simulator` has the `controls` of nfc/field.js, and those of the iOS sheet.
  */
 export function createNfcLibrary(device) {
   const field = createField(device);
@@ -140,6 +140,10 @@ export function createNfcLibrary(device) {
     NfcError,
     NfcEvents,
     NfcTech,
-    simulator: {...field.controls, cancelSystemSheet: ios.cancelSystemSheet},
+    simulator: {
+      ...field.controls,
+      cancelSystemSheet: ios.cancelSystemSheet,
+      resetIosModule: ios.resetModule,
+    },
   };
 }

@@ -30,6 +30,7 @@ export function createIosNative({device, field, emitEvent}) {
   }
 
   async function closeSession(error, status) {
+    const closingSession = session;
     session.isClosing = true;
     session.timers.forEach(clearTimeout);
     field.setPolling(null);
@@ -41,6 +42,9 @@ export function createIosNative({device, field, emitEvent}) {
     }
     const {tagDelayMs} = device.settings;
     await waitForDelay(status ? Math.min(tagDelayMs, MAX_DISMISSAL_MS) : 0);
+    if (session !== closingSession) {
+      return;
+    }
     const {request} = session;
     session = null;
     closedTime = performance.now();
@@ -226,5 +230,14 @@ export function createIosNative({device, field, emitEvent}) {
     }
   }
 
-  return {methods, cancelSystemSheet};
+  /** Discards the module's state without a callback, as the end of the process does. */
+  function resetModule() {
+    session?.timers.forEach(clearTimeout);
+    session = null;
+    closedTime = -Infinity;
+    field.setPolling(null);
+    publishSheet(null);
+  }
+
+  return {methods, cancelSystemSheet, resetModule};
 }

@@ -45,7 +45,7 @@ async function loadDevice() {
 
 /**
  * Resolves to the preview's phone: stand-ins, with the real SQLite and
- * AsyncStorage. Its settings outlive a reload, and its tags an app restart.
+ * AsyncStorage. Its settings persist across a reload, and its tags across an app restart.
  */
 export async function createSimulatedPhone() {
   const device = await loadDevice();
@@ -109,6 +109,7 @@ export async function createSimulatedPhone() {
       appProcess.exit();
       // A stopped app's code runs on, and may still be opening the database.
       await waitForDatabaseIdle();
+      standIns.nfcLibrary.simulator.resetIosModule();
       await closeConnections();
     },
     addSampleTags: () => editStorage(addSampleCollection),
