@@ -3,6 +3,7 @@ const {
   TAG_PASSWORD,
   launchWithDeployedTags,
   openGroupBatch,
+  typeNewPassword,
 } = require('../support/deployedTags');
 const {openTableSetup} = require('../support/tableWrite');
 const {test} = require('./fixtures');
@@ -15,18 +16,17 @@ async function previewTables(phone) {
   await phone.tap('预览 40 个标签');
 }
 
-async function startProtectedWrite(phone, platform) {
-  await phone.launch({platform, isMember: true, tagId: 'sticker1'});
-  await previewTables(phone);
+/** From the preview of a write, starts its `tagCount` tags with a password. */
+async function startProtectedWrite(phone, tagCount) {
   await phone.tap('设置密码', 'switch');
-  await phone.enterText('密码', TAG_PASSWORD);
-  await phone.enterText('确认密码', TAG_PASSWORD);
-  await phone.tap('开始写入 40 个');
-  await phone.expectText('大厅 01 已写好');
+  await typeNewPassword(phone);
+  await phone.tap(`开始写入 ${tagCount} 个`);
 }
 
 test('a write with an interrupted sticker', async ({phone, capture}) => {
-  await startProtectedWrite(phone, 'android');
+  await phone.launch({platform: 'android', isMember: true, tagId: 'sticker1'});
+  await previewTables(phone);
+  await startProtectedWrite(phone, 40);
   await capture('write-running', '大厅 01 已写好');
   await phone.setPanel({tagFault: 'removal', tagId: 'blank213'});
   await phone.expectText('大厅 02 还没完成');
@@ -47,8 +47,13 @@ test('a write with an interrupted sticker', async ({phone, capture}) => {
 });
 
 test('a write on iOS, resumed after a restart', async ({phone, capture}) => {
-  await startProtectedWrite(phone, 'ios');
-  await capture('write-ios', '大厅 01 已写好');
+  await phone.launch({platform: 'ios', isMember: true, tagId: 'card1'});
+  await phone.runPanelCommand('下次选到 15 张名片的表格');
+  await openTableSetup(phone);
+  await phone.tap(/^选择文件/);
+  await phone.tap('预览 15 个标签');
+  await startProtectedWrite(phone, 15);
+  await capture('write-ios', '王芳 已写好');
   await phone.setPanel({tagFault: 'noTag'});
   await phone.runPanelCommand('重启应用');
   await phone.tap(/^继续写入/);
@@ -63,10 +68,10 @@ test('a write on iOS, resumed after a restart', async ({phone, capture}) => {
   await capture('write-password-refused', '已完成的标签没有接受这个密码');
   await phone.enterText('密码', '0F1E2D3C');
   await phone.enterText('确认密码', '0F1E2D3C');
-  await phone.setPanel({tagId: 'stickerRoll'});
+  await phone.setPanel({tagId: 'cardRoll'});
   await phone.tap('继续');
   await phone.expectText('全部写好了', BATCH_TIMEOUT);
-  await capture('write-done', '不止一个密码');
+  await capture('write-summary', '不止一个密码');
 });
 
 test('the questions of a write', async ({phone, capture}) => {
@@ -120,7 +125,7 @@ test('an update', async ({phone, capture}) => {
   await capture('home-batch', '继续更新“门店餐桌”');
 });
 
-test('an update that meets a rewritten tag', async ({phone, capture}) => {
+test('an update that finds a rewritten tag', async ({phone, capture}) => {
   await launchWithDeployedTags(phone, {platform: 'android', isMember: true});
   await openGroupBatch(phone, '批量更新', '门店餐桌');
   await phone.enterText('查找', 'order.');
