@@ -3,7 +3,7 @@ import {createDevice} from '../dev/device';
 import {createStandIns} from '../dev/standIns';
 import {readProjectFile} from './support/projectFiles';
 
-// The preview and the tests each bring their own implementation of these.
+// The preview and the tests each supply their own implementation of these.
 const STORAGE_LIBRARY_NAMES = ['settingsStore', 'sqlite'];
 
 /** Parses index.js, whose imports throw without their native code. */

@@ -39,7 +39,7 @@ const DEFAULT_SETTINGS = {
 
 /**
  * Returns the state of a simulated phone. The control panel and tests change
- * `settings`; stand-ins read them and append what left the app to `events`.
+ * `settings`; stand-ins read them and append the app's outgoing calls to `events`.
  */
 export function createDevice(initialSettings = {}) {
   const listeners = new Set();

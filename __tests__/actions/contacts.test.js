@@ -1,6 +1,6 @@
 import {
   createTestActions,
-  hangCall,
+  createPendingPromise,
   rejectCall,
 } from '../support/createTestActions';
 
@@ -100,7 +100,7 @@ test('Android needs no permission', async () => {
 
 test('the action resolves while the form is still open', async () => {
   const {actions, libraries} = createTestActions();
-  libraries.contacts.openContactForm = hangCall;
+  libraries.contacts.openContactForm = createPendingPromise;
   expect(await actions.addContact(NAME_ONLY)).toBe('opened');
 });
 

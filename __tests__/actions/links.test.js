@@ -1,7 +1,7 @@
 import {getLinkPolicy} from '../../src/ndef';
 import {
   createTestActions,
-  hangCall,
+  createPendingPromise,
   rejectCall,
 } from '../support/createTestActions';
 
@@ -39,7 +39,7 @@ describe('getLinkPolicy', () => {
     },
   );
 
-  test.each(INCOMPLETE_URLS)('calls %j incomplete', url => {
+  test.each(INCOMPLETE_URLS)('classifies %j as incomplete', url => {
     expect(getLinkPolicy(url)).toBe('incomplete');
   });
 
@@ -80,7 +80,7 @@ describe('a web link', () => {
 
   test('resolves while the browser is still open', async () => {
     const {actions, libraries} = createTestActions();
-    libraries.inAppBrowser.open = hangCall;
+    libraries.inAppBrowser.open = createPendingPromise;
     expect(await actions.openRecord(record)).toBe('opened');
   });
 

@@ -17,7 +17,7 @@ test.each([
   expect(device.events).toEqual([{type: 'haptic', detail: {tapCount}}]);
 });
 
-test('the screen stays awake until every holder releases it', () => {
+test('the wake lock is held until its last release', () => {
   const {actions, device} = createTestActions();
   const releaseFirst = actions.keepScreenAwake();
   const releaseSecond = actions.keepScreenAwake();

@@ -164,7 +164,7 @@ async function runWithFault(scenario, {platform, injectFault, isRestarted}) {
 }
 
 /** Injects `createFault(0)`, `createFault(1)` and so on, and resolves to how many were reached. */
-async function sweepFaults(scenario, createFault, options) {
+async function runWithEachFault(scenario, createFault, options) {
   let index = 0;
   while (
     await runWithFault(scenario, {...options, injectFault: createFault(index)})
@@ -183,9 +183,9 @@ describe.each(SCENARIOS)('%s', (_, scenario) => {
     const createFault = index => phone =>
       phone.simulator.removeTagAtCommand(index, options);
 
-    expect(await sweepFaults(scenario, createFault, options)).toBeGreaterThan(
-      2,
-    );
+    expect(
+      await runWithEachFault(scenario, createFault, options),
+    ).toBeGreaterThan(2);
   });
 
   test.each([false, true])(
@@ -195,7 +195,7 @@ describe.each(SCENARIOS)('%s', (_, scenario) => {
         phone.storage.sqlite.failStatements(/^(?!ROLLBACK)/, {skipCount});
 
       expect(
-        await sweepFaults(scenario, createFault, {isRestarted}),
+        await runWithEachFault(scenario, createFault, {isRestarted}),
       ).toBeGreaterThan(2);
     },
   );

@@ -46,7 +46,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
   });
 
-  test('a purchase with a fast clock still ends 7 days after its period', async () => {
+  test('a purchase with the clock ahead still ends 7 days after its period', async () => {
     const context = await purchaseWithOffset(platform, 'weekly', 30);
     context.device.updateSettings({billingMode: 'unreachable'});
 
@@ -55,7 +55,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(await getStatusAfterRestart(context)).toBe('expired');
   });
 
-  test('correcting a fast clock does not prolong a membership', async () => {
+  test('correcting a clock that is ahead does not extend a membership', async () => {
     const context = await purchaseWithOffset(platform, 'weekly', 30);
     adjustPhoneClock(context.device, -30 * DAY_MS);
     await context.restartApp();
@@ -66,7 +66,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(await getStatusAfterRestart(context)).toBe('expired');
   });
 
-  test('a clock set back does not revive a membership that the store ended', async () => {
+  test('a clock set back does not reactivate a membership that the store ended', async () => {
     const context = await createTestMembership({platform, ...WEEKLY_MEMBER});
     context.device.updateSettings({storePurchase: 'expired'});
     await jest.runAllTimersAsync();
@@ -107,7 +107,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     expect(await getStatusAfterRestart(context)).toBe('expired');
   });
 
-  test('a member whose clock was briefly a year fast is active again online', async () => {
+  test('a member whose clock was briefly a year ahead is active again online', async () => {
     const context = await createTestMembership({platform, ...WEEKLY_MEMBER});
     context.device.updateSettings({billingMode: 'unreachable'});
     adjustPhoneClock(context.device, 365 * DAY_MS);

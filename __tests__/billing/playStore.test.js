@@ -107,7 +107,7 @@ describe('acknowledgement', () => {
     expect(acknowledge).not.toHaveBeenCalled();
   });
 
-  test('does not withhold the membership when it fails', async () => {
+  test('does not block the membership when it fails', async () => {
     const {billing, acknowledge} = createStore(WEEKLY_MEMBER);
     acknowledge.mockRejectedValue(createNativeError('storeError'));
 

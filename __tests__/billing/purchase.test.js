@@ -32,7 +32,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       });
     });
 
-    test('outlives a restart without the store', async () => {
+    test('persists across a restart without the store', async () => {
       const {membership, device, restartApp} = await createTestMembership({
         platform,
       });
@@ -147,7 +147,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       expect(device.settings.storeProductId).toBe('yearly');
     });
 
-    test('is over a day after it was declined', async () => {
+    test('is cleared a day after it was declined', async () => {
       const {device, restartApp} = await startPendingPurchase(platform);
 
       device.updateSettings({storePurchase: 'none'});

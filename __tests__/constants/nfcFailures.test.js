@@ -32,7 +32,7 @@ describe('describeFailure', () => {
     expect(getAdvice(reason)).not.toBe(getAdvice(undefined));
   });
 
-  test('does not blame the app for the factory password', () => {
+  test('has its own title for the factory password', () => {
     const state = createFailedState(
       {operation: 'setPwd'},
       {code: 'factoryPassword'},
@@ -53,7 +53,7 @@ describe('describeFailure', () => {
     );
   });
 
-  test('does not call an unfinished erase a write while it is being undone', () => {
+  test('does not describe an unfinished erase as a write while it is being undone', () => {
     const state = createFailedState(
       {operation: 'write', isUndo: true},
       {code: 'uidMismatch'},

@@ -116,7 +116,7 @@ describe('a URI', () => {
       });
     });
 
-    test('names the dropped payload when it outgrows the field', () => {
+    test('names the dropped payload when it exceeds the size of the field', () => {
       const url = `https://b.cn/${'a'.repeat(255)}`;
       expect(editRecord(record, {url})).toEqual({
         record: createRecord('url', {url}),

@@ -26,27 +26,29 @@ const OLD_MESSAGE = createMessage(40);
 const createState = messageBytes =>
   createTagState({uid: UID, messageBytes, availableByteCount: 144});
 
-const start = (job, request) => ({type: 'start', job, request});
-const settle = outcome => ({
+const createStartAction = (job, request) => ({type: 'start', job, request});
+const createSettleAction = outcome => ({
   type: 'settle',
   outcome: {uid: UID, isTagChanged: false, ...outcome},
 });
-const fail = (code, outcome) =>
-  settle({error: createError(code, 'injected'), ...outcome});
-const retry =
+const createFailureAction = (code, outcome) =>
+  createSettleAction({error: createError(code, 'injected'), ...outcome});
+const createRetryAction =
   (index = 0) =>
   state => ({type: 'retry', request: getRetries(state)[index].request});
 
 const CHANGED = {isTagChanged: true, previousState: createState(OLD_MESSAGE)};
 const RESULT = {result: {tagState: createState(EMPTY_MESSAGE)}};
-const ERASE = start(createEraseJob());
-const LOCK = start(createLockJob());
-const SET_PASSWORD = start(createSetPasswordJob(NEW_PASSWORD, 'wholeTag'));
-const SUCCEED = settle({...CHANGED, ...RESULT});
-const INTERRUPT = fail('lost', CHANGED);
-const CANCEL = fail('cancelled', {uid: undefined});
-const WRONG_TAG = fail('uidMismatch', {uid: OTHER_UID});
-const ASK_PASSWORD = fail('passwordRequired');
+const ERASE = createStartAction(createEraseJob());
+const LOCK = createStartAction(createLockJob());
+const SET_PASSWORD = createStartAction(
+  createSetPasswordJob(NEW_PASSWORD, 'wholeTag'),
+);
+const SUCCEED = createSettleAction({...CHANGED, ...RESULT});
+const INTERRUPT = createFailureAction('lost', CHANGED);
+const CANCEL = createFailureAction('cancelled', {uid: undefined});
+const WRONG_TAG = createFailureAction('uidMismatch', {uid: OTHER_UID});
+const ASK_PASSWORD = createFailureAction('passwordRequired');
 const SUBMIT_PASSWORD = {type: 'submitPassword', password: OLD_PASSWORD};
 const UNDO = {type: 'undo'};
 const DISMISS = {type: 'dismiss'};
@@ -66,19 +68,23 @@ function reduceActions(actions) {
 test.each([
   ['a start', 'running', [ERASE]],
   ['a result', 'done', [ERASE, SUCCEED]],
-  ['an error', 'failed', [ERASE, fail('readOnly')]],
+  ['an error', 'failed', [ERASE, createFailureAction('readOnly')]],
   ['a cancel', 'idle', [ERASE, CANCEL]],
-  ['a timeout', 'idle', [ERASE, fail('timeout')]],
+  ['a timeout', 'idle', [ERASE, createFailureAction('timeout')]],
   ['passwordRequired', 'passwordPrompt', [ERASE, ASK_PASSWORD]],
-  ['authFailed', 'passwordPrompt', [ERASE, fail('authFailed')]],
+  ['authFailed', 'passwordPrompt', [ERASE, createFailureAction('authFailed')]],
   ['a dismissed prompt', 'idle', [ERASE, ASK_PASSWORD, DISMISS]],
   ['a dismissed result', 'idle', [ERASE, SUCCEED, DISMISS]],
   ['a dismissed interruption', 'idle', [ERASE, INTERRUPT, DISMISS]],
-  ['a cancelled retry', 'idle', [ERASE, fail('lost'), retry(), CANCEL]],
+  [
+    'a cancelled retry',
+    'idle',
+    [ERASE, createFailureAction('lost'), createRetryAction(), CANCEL],
+  ],
   [
     'a cancelled retry of a change',
     'failed',
-    [ERASE, INTERRUPT, retry(), CANCEL],
+    [ERASE, INTERRUPT, createRetryAction(), CANCEL],
   ],
   ['an interrupted undo', 'failed', [ERASE, SUCCEED, UNDO, INTERRUPT]],
 ])('%s leads to the phase %s', (_, expectedPhase, actions) => {
@@ -86,56 +92,75 @@ test.each([
 });
 
 test.each([
-  ['a removal before any write', undefined, [ERASE, fail('lost')]],
+  [
+    'a removal before any write',
+    undefined,
+    [ERASE, createFailureAction('lost')],
+  ],
   ['an interrupted erase', UID, [ERASE, INTERRUPT]],
-  ['a failed read-back', UID, [ERASE, fail('verifyFailed', CHANGED)]],
+  [
+    'a failed read-back',
+    UID,
+    [ERASE, createFailureAction('verifyFailed', CHANGED)],
+  ],
   [
     'an unexpected error after a write',
     UID,
-    [ERASE, fail('unexpected', CHANGED)],
+    [ERASE, createFailureAction('unexpected', CHANGED)],
   ],
-  ['a wrong tag', UID, [ERASE, INTERRUPT, retry(), WRONG_TAG]],
-  ['a lock that changed nothing', UID, [LOCK, fail('lost')]],
+  ['a wrong tag', UID, [ERASE, INTERRUPT, createRetryAction(), WRONG_TAG]],
+  ['a lock that changed nothing', UID, [LOCK, createFailureAction('lost')]],
   [
     'a lock that found no tag',
     undefined,
-    [LOCK, fail('readerFailed', {uid: undefined})],
+    [LOCK, createFailureAction('readerFailed', {uid: undefined})],
   ],
   ['a typed password', UID, [ERASE, ASK_PASSWORD, SUBMIT_PASSWORD, WRONG_TAG]],
   [
     'a job for one tag',
     UID,
-    [start(createEraseJob({expectedUid: UID})), WRONG_TAG],
+    [createStartAction(createEraseJob({expectedUid: UID})), WRONG_TAG],
   ],
 ])('the retry after %s has expectedUid=%s', (_, expectedUid, actions) => {
-  expect(reduceActions([...actions, retry()]).request.expectedUid).toBe(
-    expectedUid,
-  );
+  expect(
+    reduceActions([...actions, createRetryAction()]).request.expectedUid,
+  ).toBe(expectedUid);
 });
 
 test.each([
-  ['a read-only tag', ['otherTag'], [ERASE, fail('readOnly')]],
+  ['a read-only tag', ['otherTag'], [ERASE, createFailureAction('readOnly')]],
   [
     'a tag that refused its first WRITE',
     ['otherTag'],
-    [ERASE, fail('readOnly', CHANGED)],
+    [ERASE, createFailureAction('readOnly', CHANGED)],
   ],
-  ['a tag that cannot be locked', [], [LOCK, fail('incompatible')]],
+  [
+    'a tag that cannot be locked',
+    [],
+    [LOCK, createFailureAction('incompatible')],
+  ],
   [
     'a refusal by the expected tag',
     [],
-    [start(createEraseJob({expectedUid: UID})), fail('readOnly')],
+    [
+      createStartAction(createEraseJob({expectedUid: UID})),
+      createFailureAction('readOnly'),
+    ],
   ],
   [
     'an interrupted tag without a UID',
     [],
-    [ERASE, fail('lost', {...CHANGED, uid: null})],
+    [ERASE, createFailureAction('lost', {...CHANGED, uid: null})],
   ],
-  ['a lost lock of a tag without a UID', [], [LOCK, fail('lost', {uid: null})]],
+  [
+    'a lost lock of a tag without a UID',
+    [],
+    [LOCK, createFailureAction('lost', {uid: null})],
+  ],
   [
     'unexpected content',
     ['otherTag', 'overwrite'],
-    [ERASE, fail('contentChanged')],
+    [ERASE, createFailureAction('contentChanged')],
   ],
   ['an interrupted first password', ['sameTag'], [SET_PASSWORD, INTERRUPT]],
   [
@@ -151,19 +176,28 @@ test.each([
 test.each([
   ['a result', [ERASE, SUCCEED]],
   ['an interruption', [ERASE, INTERRUPT]],
-  ['a wrong tag after an interruption', [ERASE, INTERRUPT, retry(), WRONG_TAG]],
+  [
+    'a wrong tag after an interruption',
+    [ERASE, INTERRUPT, createRetryAction(), WRONG_TAG],
+  ],
   [
     'a retry that found the tag empty',
     [
       ERASE,
       INTERRUPT,
-      retry(),
-      settle({...RESULT, previousState: createState(EMPTY_MESSAGE)}),
+      createRetryAction(),
+      createSettleAction({
+        ...RESULT,
+        previousState: createState(EMPTY_MESSAGE),
+      }),
     ],
   ],
   ['a cancelled undo', [ERASE, SUCCEED, UNDO, CANCEL]],
   ['an undo on a wrong tag', [ERASE, SUCCEED, UNDO, WRONG_TAG, DISMISS]],
-  ['an undo with NFC off', [ERASE, SUCCEED, UNDO, fail('disabled'), DISMISS]],
+  [
+    'an undo with NFC off',
+    [ERASE, SUCCEED, UNDO, createFailureAction('disabled'), DISMISS],
+  ],
   [
     'a dismissed prompt of an undo',
     [ERASE, SUCCEED, UNDO, ASK_PASSWORD, DISMISS],
@@ -183,12 +217,12 @@ test.each([
 ])('nothing can be restored for %s', (_, outcome) => {
   const state = reduceActions([
     ERASE,
-    settle({...CHANGED, ...RESULT, ...outcome}),
+    createSettleAction({...CHANGED, ...RESULT, ...outcome}),
   ]);
   expect(getUndoMessage(state)).toBeNull();
 });
 
-test('an undo goes to the same UID with the password just proven', () => {
+test('an undo goes to the same UID with the password that was just authenticated', () => {
   const state = reduceActions([
     ERASE,
     ASK_PASSWORD,
@@ -204,19 +238,27 @@ test('another tag gets no password', () => {
     ERASE,
     ASK_PASSWORD,
     SUBMIT_PASSWORD,
-    fail('capacity'),
-    retry(),
+    createFailureAction('capacity'),
+    createRetryAction(),
   ];
   expect(reduceActions(actions).request).toEqual({skippedUid: UID});
 });
 
 test.each([
-  ['a scan', false, [start(createReadJob())]],
+  ['a scan', false, [createStartAction(createReadJob())]],
   ['a new change', true, [ERASE]],
-  ['a retry on another tag', true, [ERASE, fail('readOnly'), retry()]],
-  ['a retry of an unchanged tag', true, [ERASE, fail('lost'), retry()]],
+  [
+    'a retry on another tag',
+    true,
+    [ERASE, createFailureAction('readOnly'), createRetryAction()],
+  ],
+  [
+    'a retry of an unchanged tag',
+    true,
+    [ERASE, createFailureAction('lost'), createRetryAction()],
+  ],
   ['a submitted password', true, [ERASE, ASK_PASSWORD, SUBMIT_PASSWORD]],
-  ['finishing a change', false, [ERASE, INTERRUPT, retry()]],
+  ['finishing a change', false, [ERASE, INTERRUPT, createRetryAction()]],
   ['an undo', false, [ERASE, SUCCEED, UNDO]],
 ])('%s has requiresMembership=%s', (_, isExpected, actions) => {
   expect(requiresMembership(reduceActions(actions))).toBe(isExpected);

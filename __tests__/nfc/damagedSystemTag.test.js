@@ -31,7 +31,7 @@ test('iOS can rewrite a damaged system NDEF tag', async () => {
   expect(messageBytes).toEqual(createMessage(30));
 });
 
-test('iOS does not mistake a signal drop for damage', async () => {
+test('iOS does not report a signal drop as malformed', async () => {
   const {runTask, simulator} = createPhone('ios', 'iso7816');
   simulator.dropSignalAtCommand(1);
   const {usedBytes} = await runTask(tagHandle => readTagState(tagHandle));

@@ -38,39 +38,40 @@ const createSystemTag = () =>
     messageBytes: OLD_MESSAGE,
   });
 
-const read = (tagHandle, password) => readTagState(tagHandle, {password});
-const write = (tagHandle, password) => tagHandle.write(NEW_MESSAGE, {password});
-const erase = (tagHandle, password) =>
+const readTag = (tagHandle, password) => readTagState(tagHandle, {password});
+const writeTag = (tagHandle, password) =>
+  tagHandle.write(NEW_MESSAGE, {password});
+const eraseTag = (tagHandle, password) =>
   tagHandle.write(EMPTY_MESSAGE, {password});
-const lock = (tagHandle, password) => tagHandle.lock({password});
+const lockTag = (tagHandle, password) => tagHandle.lock({password});
 const setPassword = (tagHandle, password) =>
   tagHandle.setPassword(NEW_PASSWORD, {password});
 const removePassword = (tagHandle, password) =>
   tagHandle.removePassword({password});
 
 const SCENARIOS = [
-  ['read', createPlainTag, read],
-  ['read protected', createProtectedTag, read],
-  ['write', createPlainTag, write],
+  ['read', createPlainTag, readTag],
+  ['read protected', createProtectedTag, readTag],
+  ['write', createPlainTag, writeTag],
   [
     'write over the Lock Control TLV',
     createPlainTag,
     tagHandle => tagHandle.write(createMessage(140)),
   ],
-  ['write with a header across two pages', createPaddedTag, write],
-  ['write protected', createProtectedTag, write],
-  ['write clone', createCloneTag, write],
-  ['erase', createPlainTag, erase],
-  ['lock', createPlainTag, lock],
-  ['lock protected', createProtectedTag, lock],
-  ['lock clone', createCloneTag, lock],
+  ['write with a header across two pages', createPaddedTag, writeTag],
+  ['write protected', createProtectedTag, writeTag],
+  ['write clone', createCloneTag, writeTag],
+  ['erase', createPlainTag, eraseTag],
+  ['lock', createPlainTag, lockTag],
+  ['lock protected', createProtectedTag, lockTag],
+  ['lock clone', createCloneTag, lockTag],
   ['set password', createPlainTag, setPassword],
   ['change password', createProtectedTag, setPassword],
   ['remove password', createProtectedTag, removePassword],
-  ['read system NDEF', createSystemTag, read],
-  ['write system NDEF', createSystemTag, write],
-  ['erase system NDEF', createSystemTag, erase],
-  ['lock system NDEF', createSystemTag, lock],
+  ['read system NDEF', createSystemTag, readTag],
+  ['write system NDEF', createSystemTag, writeTag],
+  ['erase system NDEF', createSystemTag, eraseTag],
+  ['lock system NDEF', createSystemTag, lockTag],
 ];
 
 /** Returns the password that the app may be given: the old or the new one. */
@@ -96,8 +97,8 @@ describe.each(PLATFORMS)('on %s', platform => {
         operation(tagHandle, getActivePassword(simulatedTag)),
       );
 
-    /** Resolves to the outcome of each fault that can hit the operation. */
-    async function sweepFaults(faultName) {
+    /** Resolves to the outcome of each fault that can interrupt the operation. */
+    async function runWithEachFault(faultName) {
       const outcomes = [];
       for (let commandIndex = 0; commandIndex < commandCount; commandIndex++) {
         for (const isCommandApplied of [false, true]) {
@@ -124,7 +125,7 @@ describe.each(PLATFORMS)('on %s', platform => {
       await runOperation(phone);
       expectedTag = phone.simulatedTag;
       commandCount = phone.simulator.getCommandCount();
-      removals = await sweepFaults('removeTagAtCommand');
+      removals = await runWithEachFault('removeTagAtCommand');
     });
 
     test('removal at any command reports lost', () => {
@@ -159,7 +160,9 @@ describe.each(PLATFORMS)('on %s', platform => {
     });
 
     test('a signal drop at any command never gives a false success', async () => {
-      for (const {finalSnapshot} of await sweepFaults('dropSignalAtCommand')) {
+      for (const {finalSnapshot} of await runWithEachFault(
+        'dropSignalAtCommand',
+      )) {
         expect(finalSnapshot).toBe(getState(expectedTag));
       }
     });
@@ -170,7 +173,7 @@ describe.each(PLATFORMS)('on %s', platform => {
     async commandIndex => {
       const {runTask, simulator} = createPhone(platform, createPlainTag());
       simulator.dropSignalAtCommand(commandIndex);
-      expect(await runTask(write)).toMatchObject({
+      expect(await runTask(writeTag)).toMatchObject({
         tagType: 'ntag213',
         messageBytes: NEW_MESSAGE,
       });
@@ -181,7 +184,8 @@ describe.each(PLATFORMS)('on %s', platform => {
     const {runTask, simulator} = createPhone(platform, createProtectedTag());
     simulator.dropSignalAtCommand(10);
     expect(
-      (await runTask(tagHandle => write(tagHandle, OLD_PASSWORD))).messageBytes,
+      (await runTask(tagHandle => writeTag(tagHandle, OLD_PASSWORD)))
+        .messageBytes,
     ).toEqual(NEW_MESSAGE);
   });
 
@@ -192,7 +196,7 @@ describe.each(PLATFORMS)('on %s', platform => {
         const {runTask} = createPhone(platform, tagId, {
           tagFault: 'removal',
         });
-        await expect(runTask(write)).rejects.toMatchObject({
+        await expect(runTask(writeTag)).rejects.toMatchObject({
           code: 'lost',
           isTagChanged: true,
         });
@@ -202,7 +206,7 @@ describe.each(PLATFORMS)('on %s', platform => {
         const {runTask} = createPhone(platform, tagId, {
           tagFault: 'readRemoval',
         });
-        await expect(runTask(read)).rejects.toMatchObject({
+        await expect(runTask(readTag)).rejects.toMatchObject({
           code: 'lost',
           isTagChanged: false,
         });

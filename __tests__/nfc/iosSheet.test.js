@@ -65,7 +65,7 @@ test('a session after one that never called back gives readerFailed', async () =
   expect((await runContact(readTagState)).error.code).toBe('readerFailed');
 });
 
-test('a tag that arrives too late for a write is not touched', async () => {
+test('a tag that arrives too late for a write receives no command', async () => {
   const {runContact} = createPhone('ios', 'url', {tagDelayMs: 58000});
   expect(await runContact(writeMessage)).toMatchObject({
     error: {code: 'timeout'},
@@ -130,7 +130,7 @@ describe('a series', () => {
     expect(messages[closeIndex - 1]).toBe('starting');
   });
 
-  test('goes on in the same sheet after a tag was removed', async () => {
+  test('continues in the same sheet after a tag was removed', async () => {
     const phone = createPhone('ios', 'stickerRoll', {tagDelayMs: 3000});
     phone.simulator.removeTagAtCommand(5);
     expect(await runSeries(phone, 2, writeMessage)).toEqual({

@@ -13,7 +13,7 @@ const writeMessage = tagHandle => tagHandle.write(MESSAGE);
 const createBlankSystemTag = () =>
   createNdefTag({family: 'iso7816', uid: UID, capacity: 254});
 
-describe.each(PLATFORMS)('a tag that stays on the phone on %s', platform => {
+describe.each(PLATFORMS)('a tag that stays in the field on %s', platform => {
   test('is found by a session that starts later', async () => {
     const {runTask, simulator, nfc} = createPhone(platform, 'url');
     await nfc.getAvailability();
@@ -21,7 +21,7 @@ describe.each(PLATFORMS)('a tag that stays on the phone on %s', platform => {
     expect((await runTask(readTagState)).tagType).toBe('ntag213');
   });
 
-  test('serves two sessions with one contact', async () => {
+  test('is used by two sessions in one contact', async () => {
     const {runTask, device} = createPhone(platform, 'url');
     await runTask(readTagState);
     await runTask(writeMessage);
@@ -63,7 +63,7 @@ describe.each(PLATFORMS)('a tag that stays on the phone on %s', platform => {
       expect(onStep).not.toHaveBeenCalledWith('reading');
     });
 
-    test('gives way to the next tag', async () => {
+    test('is followed by the next tag', async () => {
       const {device, simulator, outcome} = await startSkipping();
       device.updateSettings({tagId: 'cafe'});
       const {uid} = await runUntilSettled(outcome);

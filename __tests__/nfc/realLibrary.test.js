@@ -130,7 +130,7 @@ test('formats a tag only on Android', async () => {
   );
 });
 
-test('finds a tag that already lies on the phone', async () => {
+test('finds a tag that is already in the field', async () => {
   device.updateSettings({tagId: 'url'});
   field.controls.placeTag();
   expect((await runners.runTask(readTagState)).tagType).toBe('ntag213');

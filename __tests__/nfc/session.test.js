@@ -116,7 +116,7 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
     }
   });
 
-  test('does not wait without end for a release', async () => {
+  test('times out on a release that never settles', async () => {
     const {runTask, runContact, nfcLibrary} = createPhone(platform, 'url');
     await runTask(async () => {
       jest
@@ -232,7 +232,7 @@ describe.each(PLATFORMS)('an NFC session on %s', platform => {
       expect(error).toMatchObject({code: 'unexpected', cause});
     });
 
-    test('in transceive is not taken for a response of the tag', async () => {
+    test('in transceive is not treated as a response of the tag', async () => {
       const {runContact, nfcLibrary} = createPhone(platform, 'url');
       jest
         .spyOn(nfcLibrary.default.nfcAHandler, 'transceive')

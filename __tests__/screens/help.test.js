@@ -2,7 +2,7 @@ import {IS_IOS, tap} from '../support/app';
 import {expectNoButton, expectText} from '../support/assertions';
 import {openHelpTopic} from '../support/help';
 
-test('the sticker topic scans the sticker at hand', async () => {
+test('the sticker topic starts a scan', async () => {
   await openHelpTopic('该买哪种贴纸', {tagId: 'feiju'});
 
   await tap('扫描手上的贴纸');

@@ -8,7 +8,7 @@ import {
   openTestStorage,
 } from '../support/storage';
 
-test('refuses a database from a newer app version untouched', async () => {
+test('refuses a database from a newer app version and leaves it unchanged', async () => {
   const {sqlite, savedTags} = await openTestStorage();
   await savedTags.add(createTag(), {name: '门禁'});
   const connection = await sqlite.openDatabaseAsync(DATABASE_NAME);

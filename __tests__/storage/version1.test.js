@@ -178,7 +178,7 @@ describe('a version 1 database', () => {
     expect(onProgress).toHaveBeenLastCalledWith(1);
   });
 
-  test('opens whole after a migration that failed midway', async () => {
+  test('opens with all its data after a migration that failed midway', async () => {
     const sqlite = await createFixtureSqlite(1);
     sqlite.failStatements(/UPDATE saved_tags/);
     await expect(openTestStorage(sqlite)).rejects.toThrow('disk I/O error');

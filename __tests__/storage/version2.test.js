@@ -15,7 +15,7 @@ import {
 } from '../support/storage';
 import BACKUP from './fixtures/backupVersion2.json';
 
-/** `contentText` feeds the search and is no field of a saved tag. */
+/** `contentText` is the search column, and not a field of a saved tag. */
 function omitContentText(tag) {
   const fields = {...tag};
   delete fields.contentText;
@@ -138,7 +138,7 @@ describe('a version 2 backup', () => {
     ]);
   });
 
-  test('brings its group without tags', async () => {
+  test('imports its group without tags', async () => {
     expect(await storage.groups.list()).toContainEqual(
       expect.objectContaining({name: '空分组', tagCount: 0}),
     );
@@ -150,7 +150,7 @@ describe('a version 2 backup', () => {
     ]);
   });
 
-  test('has the same fields as an export of today', async () => {
+  test('has the same fields as a current export', async () => {
     const {tags} = JSON.parse(await storage.backup.exportText());
 
     expect(Object.keys(tags[0])).toEqual(Object.keys(BACKUP.tags[0]));

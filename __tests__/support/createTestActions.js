@@ -16,4 +16,4 @@ export function createTestActions(settings) {
 export const rejectCall = () =>
   Promise.reject(new Error('Native call failed.'));
 
-export const hangCall = () => new Promise(() => {});
+export const createPendingPromise = () => new Promise(() => {});

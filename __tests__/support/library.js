@@ -54,7 +54,7 @@ export function searchLibrary(query) {
   return enterText(SEARCH_LABEL, query);
 }
 
-/** Starts a selection and ticks the rows of `names`. */
+/** Starts a selection and checks the rows of `names`. */
 export async function selectRows(names) {
   await tap('选择');
   for (const name of names) {

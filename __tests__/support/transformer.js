@@ -23,7 +23,7 @@ function getCacheKey(source, filePath, options) {
   });
 }
 
-/** Jest caches each project apart, and would compile every file for each. */
+/** Jest caches each project separately, and would compile every file for each. */
 function transformOnce(source, filePath, options) {
   const cachePath = path.join(
     options.config.cacheDirectory,

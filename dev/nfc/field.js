@@ -7,7 +7,7 @@ const RETURN_DELAY_MS = 2500;
 const MIN_SWAP_DELAY_MS = 50;
 
 /**
- * Returns the space in front of the antenna, and the user who fills it. The
+ * Returns the simulated RF field, and the user who presents tags to it. The
  * user presents a tag when the phone polls for one, and leaves it there until
  * the `tagId` setting changes. The tags of a roll or a queue are each lifted
  * when the phone vibrates.
@@ -79,7 +79,7 @@ export function createField(device) {
 
   /**
    * Whether `tagFault` takes the tag away before the next command: 'removal'
-   * after the second WRITE, 'readRemoval' during the first read. They are apart
+   * after the second WRITE, 'readRemoval' during the first read. They are separate
    * because a scan and a write begin with the same commands.
    */
   function isRemovalDue(isWrite) {
@@ -113,7 +113,7 @@ export function createField(device) {
     /** Calls `listener(simulatedTag)` whenever a tag enters the field. */
     watchArrivals: listener => arrivalListeners.add(listener),
 
-    /** Asks the user for a tag that `predicate` accepts; null stops asking. */
+    /** Polls for a tag that `predicate` accepts; null stops polling. */
     setPolling(predicate) {
       canDetect = predicate;
       updateArrival();
@@ -153,7 +153,7 @@ export function createField(device) {
         supply.setQueue(tagIds);
         liftTag();
       },
-      /** Lays the selected tag on the phone, whether or not the app asks for it. */
+      /** Puts the selected tag in the field, whether or not the phone polls. */
       placeTag,
       liftTag: () => liftTag(),
       /** The selected tag is discovered, but leaves before the phone connects. */

@@ -1,4 +1,4 @@
-/** Runs `callback` after `durationMs`, with no timer at 0. Returns its cancel. */
+/** Runs `callback` after `durationMs`, with no timer at 0. Returns a cancel function. */
 export function scheduleCallback(durationMs, callback) {
   if (durationMs > 0) {
     const timer = setTimeout(callback, durationMs);

@@ -25,7 +25,7 @@ export function createTagSupply(device) {
     return simulatedTags.get(tagId);
   }
 
-  /** Returns the next tag, or null when the queue is used up. */
+  /** Returns the next tag, or null when the queue is empty. */
   function peekTag() {
     if (queuedTagIds) {
       return queuedTagIds.length > 0 ? getTag(queuedTagIds[0]) : null;

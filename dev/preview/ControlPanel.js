@@ -20,7 +20,7 @@ export default function ControlPanel({phone, settings, onRestart}) {
 
   function changeSetting(name, value) {
     device.updateSettings({[name]: value});
-    // An app learns these two once, at launch.
+    // The app reads `platform` and the reader's presence once, at launch.
     const isReaderChanged =
       name === 'nfcState' && [value, settings.nfcState].includes('absent');
     if (name === 'platform' || isReaderChanged) {
@@ -28,7 +28,7 @@ export default function ControlPanel({phone, settings, onRestart}) {
     }
   }
 
-  function visitBackground() {
+  function backgroundAndResumeApp() {
     standIns.appState.setState('background');
     standIns.appState.setState('active');
   }
@@ -36,7 +36,7 @@ export default function ControlPanel({phone, settings, onRestart}) {
   const commands = {
     成为会员: () =>
       device.updateSettings({storePurchase: 'active', isPurchaseSynced: true}),
-    切到后台再回来: visitBackground,
+    切到后台再回来: backgroundAndResumeApp,
     重启应用: () => onRestart(),
     重新安装: () => onRestart(phone.uninstallApp),
     '存入 200 个标签': () => onRestart(phone.addSampleTags),

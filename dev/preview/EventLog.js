@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import {ScrollView, StyleSheet, Text} from 'react-native';
 
-/** What left the app, newest first. */
+/** The device's `events`, newest first. */
 export default function EventLog({device}) {
   const events = useSyncExternalStore(device.subscribe, () => device.events);
   return (

@@ -8,7 +8,7 @@ import {createType2Tag} from '../tags/type2Tag';
 const ROOM_COUNT = 12;
 const PROTECTION = {password: SAMPLE_PASSWORD, passwordScope: 'writesOnly'};
 const LOCKED_PAGES = {2: '0000FFFFE110120F', 0x28: 'FF0F3FBD'};
-// It has no factor in common with the number of tables, so each comes up once.
+// Coprime to the table count, so that each index occurs once.
 const SHUFFLE_STEP = 17;
 
 const TABLES = RESTAURANT_ROWS.slice(1).map(([name, note, url], index) => ({

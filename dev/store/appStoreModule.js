@@ -37,7 +37,7 @@ export function createAppStoreModule(device) {
       return connection.listProducts(storeProductIds);
     },
 
-    /** Judges `isCurrent` by the phone's clock, the least that StoreKit may do. */
+    /** Computes `isCurrent` from the phone's clock, which is StoreKit's worst case. */
     async getTransactions() {
       const transactions = listTransactions().map(transaction => ({
         ...transaction,

@@ -67,7 +67,7 @@ export const CHIPS = {
   ntag212: defineChip(LAYOUT_212, '0004040101000E03'),
   ultralightEv1: defineChip(LAYOUT_210, '0004030101000B03'),
   ultralight: {pageCount: 16, containerSize: 0x06},
-  // An NTAG203 look-alike, without configuration pages.
+  // An NTAG203 clone, without configuration pages.
   clone: {...LAYOUT_213, pageCount: 42, configPage: undefined},
   // These two have an NTAG21x's configuration under a version that no list has.
   unknown213: defineChip(LAYOUT_213, '00AA070201000F03'),

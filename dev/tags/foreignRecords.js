@@ -5,9 +5,9 @@ import {createRawRecord, getRawFields} from '../../src/ndef/rawRecord';
 import {ATTRIBUTE, encodeAttributes} from '../../src/ndef/wsc';
 import {parseHex} from '../../src/utils/bytes';
 
-const createRaw = (tnf, name, payload) =>
+const createTypedRecord = (tnf, name, payload) =>
   createRawRecord({tnf, name}, Buffer.from(payload));
-const createUri = uri => createRaw(TNF.wellKnown, 'U', `\0${uri}`);
+const createUri = uri => createTypedRecord(TNF.wellKnown, 'U', `\0${uri}`);
 
 function createNetwork(ssid, authentication, key) {
   const credential = encodeAttributes([
@@ -15,7 +15,7 @@ function createNetwork(ssid, authentication, key) {
     {type: ATTRIBUTE.authentication, value: [0, authentication]},
     {type: ATTRIBUTE.networkKey, value: Buffer.from(key)},
   ]);
-  return createRaw(
+  return createTypedRecord(
     TNF.media,
     'application/vnd.wfa.wsc',
     encodeAttributes([{type: ATTRIBUTE.credential, value: credential}]),
@@ -43,17 +43,17 @@ const VCARD_LINES = [
 const GBK_SSID = parseHex('BFCDCCFC2D3547');
 
 export const FOREIGN_CONTACT = getRawFields(
-  createRaw(TNF.media, 'text/x-vcard', VCARD_LINES.join('\r\n')),
+  createTypedRecord(TNF.media, 'text/x-vcard', VCARD_LINES.join('\r\n')),
 );
 
 export const FOREIGN_RECORDS = [
   createUri('www.example.com/menu'),
-  createRaw(
+  createTypedRecord(
     TNF.wellKnown,
     'Sp',
     joinRecords([
       createUri('tel:+86(0)10-55550100;ext=802'),
-      createRaw(TNF.wellKnown, 'T', '\x02zh物业前台'),
+      createTypedRecord(TNF.wellKnown, 'T', '\x02zh物业前台'),
     ]),
   ),
   createUri('mailto:desk@example.cn?cc=chen@example.cn&subject=报修'),
@@ -61,10 +61,10 @@ export const FOREIGN_RECORDS = [
   createNetwork('仓库', 0x04, 'a1b2c'),
   createNetwork('Campus', 0x10, ''),
   createNetwork('茶室', 0x01, 'longjing88'),
-  createRaw(
+  createTypedRecord(
     TNF.media,
     'application/vnd.bluetooth.le.oob',
     parseHex('081B9B205F38C1A4000709E58FB0E781AF'),
   ),
-  createRaw(TNF.media, 'text/plain', '三号会议室'),
+  createTypedRecord(TNF.media, 'text/plain', '三号会议室'),
 ].map(getRawFields);

@@ -3,7 +3,7 @@ import {formatHex, parseHex} from '../../src/utils/bytes';
 const ACK = [0x0a];
 const MAX_FAST_READ_PAGE_COUNT = 60;
 
-/** Returns the radio side of `chip`, over the result of `createType2Memory`. */
+/** Returns the command handler of `chip`, over the result of `createType2Memory`. */
 export function createType2Commands(chip, chipMemory) {
   const {pageCount, configPage} = chip;
   let isSelected = false;

@@ -23,7 +23,7 @@ function setLockBits(lockBytes, newBytes, freezeBits, freezeMasks) {
 
 /**
  * Returns the rules of a Type 2 chip's memory over the pages of `getPage`.
- * `transformUserBytes` stands between a WRITE and the user page it stores.
+ * `transformUserBytes` maps the bytes of a WRITE to those stored in a user page.
  */
 export function createType2Memory({chip, uid, getPage, transformUserBytes}) {
   const {configPage, dynamicLockPage} = chip;

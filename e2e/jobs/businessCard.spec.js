@@ -1,7 +1,7 @@
 const {expect, test} = require('../support/fixtures');
 const {readQrCode} = require('../support/qrCode');
 
-test('a business card works on both kinds of phone', async ({phone}) => {
+test('a business card works on both platforms', async ({phone}) => {
   await phone.launch({isMember: true, tagId: 'blank215'});
   await phone.tap('写入');
   await phone.tap('添加记录');

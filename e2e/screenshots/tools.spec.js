@@ -152,7 +152,7 @@ test('faults of the phone and the app', async ({phone, page, capture}) => {
   await phone.tap('扫描');
   await capture('nfc-reader-failed', 'NFC 暂时不可用');
   await phone.setPanel({readerFault: 'none'});
-  // The wait between two iOS sheets is too short to capture on a true clock.
+  // The wait between two iOS sheets is too short to capture with the real clock.
   await page.evaluate(() => {
     const getTime = performance.now.bind(performance);
     performance.now = () => getTime() - 60000;

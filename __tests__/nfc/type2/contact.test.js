@@ -142,7 +142,7 @@ describe('authenticate', () => {
     expect(countCommands(connection, PWD_AUTH)).toBe(0);
   });
 
-  test('proves a password once for the contact', async () => {
+  test('authenticates once for the contact', async () => {
     const {connection, type2Tag} = openProtectedTag();
     await type2Tag.authenticate(OLD_PASSWORD);
     await type2Tag.write(createMessage(20), {password: OLD_PASSWORD});

@@ -61,7 +61,7 @@ test('the pages of a roll-over never reach the page map', async () => {
   expect(pages.map(({index}) => index)).toEqual([0, 1]);
 });
 
-test('a message that holds the UID is not taken for a roll-over', async () => {
+test('a message that holds the UID is not treated as a roll-over', async () => {
   const simulatedTag = createTag('clone', {
     pages: {9: `${UID.slice(0, 6)}00${UID.slice(6)}`},
   });
@@ -125,18 +125,18 @@ test('a message that another app wrote past the declared area is read in full', 
 describe.each(['ntag213', 'ntag216', 'fudan', 'clone'])(
   'signal drops on %s',
   chipId => {
-    const inspect = connection => openType2Tag(connection).inspect();
+    const inspectConnection = connection => openType2Tag(connection).inspect();
 
     test('change nothing when two follow each other', async () => {
       const expectedState = await inspectTag(createTag(chipId));
       const {chipName, messageBytes} = expectedState;
       for (const index of await listCommandIndexes(
         createTag(chipId),
-        inspect,
+        inspectConnection,
       )) {
         const dropIndexes = [index, index + 1];
         expect(
-          await inspect(connectTag(createTag(chipId), {dropIndexes})),
+          await inspectConnection(connectTag(createTag(chipId), {dropIndexes})),
         ).toMatchObject({chipName, messageBytes, passwordScope: null});
       }
     });
@@ -144,7 +144,7 @@ describe.each(['ntag213', 'ntag216', 'fudan', 'clone'])(
     test('report lost when they persist', async () => {
       const dropIndexes = Array.from({length: 50}, (_, index) => index + 2);
       await expect(
-        inspect(connectTag(createTag(chipId), {dropIndexes})),
+        inspectConnection(connectTag(createTag(chipId), {dropIndexes})),
       ).rejects.toMatchObject({code: 'lost'});
     });
   },

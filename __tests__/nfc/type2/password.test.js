@@ -86,7 +86,7 @@ test('FFFFFFFF is refused as a new password before any command', async () => {
   expect(connection.commands).toEqual([]);
 });
 
-test('FFFFFFFF opens a tag that it already protects', async () => {
+test('FFFFFFFF authenticates with a tag that it already protects', async () => {
   const connection = connectTag(createTag('ntag213', {password: 'FFFFFFFF'}));
   const state = await removePassword(connection, {
     password: parseHex('FFFFFFFF'),
@@ -193,7 +193,7 @@ describe.each([
   ['one byte', [0x00]],
   ['no bytes', []],
 ])('a NAK that arrives as %s', (_, nakResponse) => {
-  test('is not taken for a PACK', async () => {
+  test('is not treated as a PACK', async () => {
     const connection = connectTag(createTag('ntag213', {password}), {
       nakResponse,
     });

@@ -39,7 +39,7 @@ describe('a write from the composer to a saved tag', () => {
     await writeDraft(phone);
   });
 
-  test('leaves the entry alone', async () => {
+  test('leaves the entry unchanged', async () => {
     await tap('完成');
 
     expect(await phone.getSavedTag()).toEqual(phone.savedTag);
@@ -51,7 +51,7 @@ describe('a write from the composer to a saved tag', () => {
     expect(await getSavedLink(phone)).toBe(LINK.data.url);
   });
 
-  test('brings the updated entry back with an undo', async () => {
+  test('reverts the updated entry on an undo', async () => {
     await tap(UPDATE);
 
     await tap(UNDO);
@@ -112,7 +112,7 @@ describe('写入这些记录 on a tag that was found changed', () => {
     });
   });
 
-  test('brings the finding back with an undo', async () => {
+  test('restores the finding on an undo', async () => {
     const phone = await repairSticker();
 
     await tap(UNDO);
@@ -183,7 +183,7 @@ test('an edit that finds the password gone marks the entry', async () => {
   });
 });
 
-test('another write does not make the entry forget a password that is gone', async () => {
+test('another write keeps the password scope of an entry whose tag is unprotected', async () => {
   const phone = await launchWithSticker({passwordScope: 'writesOnly'});
   setSticker(phone, 1);
 

@@ -117,7 +117,7 @@ describe('a rewritten tag without its password', () => {
   });
 });
 
-test('an undone restore brings the finding back', async () => {
+test('undoing a restore records the finding again', async () => {
   const phone = await inspectSticker({...PROTECTION, url: OTHER_LINK});
   const savedTag = await phone.getSavedTag();
   await tap(/^大厅 1，/);
@@ -155,7 +155,7 @@ test('a read-protected tag that is read again reports its changed content', asyn
   expectText('内容被改成了另一个网址');
 });
 
-describe('an inspection that met only an unknown tag', () => {
+describe('an inspection that read only an unknown tag', () => {
   let phone;
 
   beforeEach(async () => {

@@ -58,7 +58,7 @@ test('the new sticker gets a password with the scope of the entry', async () => 
   });
 });
 
-test('a sticker that takes no password is refused untouched', async () => {
+test('a sticker that takes no password is refused unchanged', async () => {
   const phone = await launchReplacement({
     passwordScope: 'writesOnly',
     tagId: 'ultralight',
@@ -99,7 +99,7 @@ describe('a sticker with content', () => {
     await expectEntryOn(phone, 'url');
   });
 
-  test('gives the entry back with an undo', async () => {
+  test('reverts the entry on an undo', async () => {
     await tap('仍要覆盖');
 
     await tap(UNDO);

@@ -98,7 +98,7 @@ describe('a list of records', () => {
 });
 
 describe('a single record', () => {
-  test('keeps its edit when another is added, and leaves the drafts alone', async () => {
+  test('keeps its edit when another is added, and leaves the drafts unchanged', async () => {
     const phone = await openEditor([LINK]);
     await enterText('网址', EDITED_LINK);
 
@@ -123,7 +123,7 @@ describe('a single record', () => {
     expect(readRecords(phone, 'custom')).toEqual([LINK]);
   });
 
-  test('says when it outgrows the write limit of the chip', async () => {
+  test('warns when it exceeds the write limit of the chip', async () => {
     const phone = await launchMemberApp();
     setSticker(phone, 1, {chipName: 'ntag215', url: 'https://a.cn/'});
     await scanTag(phone, 'sticker1');

@@ -89,7 +89,7 @@ test('a known password is asked for before the one contact', async () => {
   });
 });
 
-test('an undo brings back the tag and its entry', async () => {
+test('an undo restores the tag and its entry', async () => {
   const phone = await openSavedSticker();
   await editLink();
 

@@ -188,7 +188,7 @@ describe('a second tap 150 ms later, at the same position', () => {
     expect(getContactCount(phone)).toBe(0);
   });
 
-  test('does not tick a checkbox of the screen that the first tap opened', async () => {
+  test('does not toggle a checkbox of the screen that the first tap opened', async () => {
     await launchMemberApp();
     await tap(/^工具/);
 
@@ -218,7 +218,7 @@ test('a second tap 150 ms later, at another position, presses its button', async
 });
 
 describe('two checkbox taps before the first write ends', () => {
-  async function deselectBoth() {
+  async function deselectBothDrafts() {
     fireEvent.press(screen.getByRole('checkbox', {name: '选择甲'}));
     fireEvent.press(screen.getByRole('checkbox', {name: '选择乙'}));
     await advanceTime();
@@ -231,7 +231,7 @@ describe('two checkbox taps before the first write ends', () => {
   test('are both stored', async () => {
     const phone = await launchComposer(['甲', '乙'].map(createText));
 
-    await deselectBoth();
+    await deselectBothDrafts();
 
     expect(await getSelection(phone)).toEqual([false, false]);
   });
@@ -239,7 +239,7 @@ describe('two checkbox taps before the first write ends', () => {
   test('are both stored after one retry of a failed write', async () => {
     const phone = await launchComposer(['甲', '乙'].map(createText));
     phone.libraries.sqlite.failStatements(/^\s*UPDATE/);
-    await deselectBoth();
+    await deselectBothDrafts();
     phone.libraries.sqlite.clearFailures();
 
     await tap('重试');

@@ -41,7 +41,7 @@ async function expectQuietExit(phone) {
 }
 
 test.each(UNCHANGED_STEPS)(
-  'backgrounding during %s returns quietly',
+  'backgrounding during %s returns without feedback',
   async step => {
     const phone = await writeUntilStep(step);
 
@@ -51,13 +51,16 @@ test.each(UNCHANGED_STEPS)(
   },
 );
 
-test.each(UNCHANGED_STEPS)('a cancel during %s returns quietly', async step => {
-  const phone = await writeUntilStep(step);
+test.each(UNCHANGED_STEPS)(
+  'a cancel during %s returns without feedback',
+  async step => {
+    const phone = await writeUntilStep(step);
 
-  await cancelNfcSession(phone);
+    await cancelNfcSession(phone);
 
-  await expectQuietExit(phone);
-});
+    await expectQuietExit(phone);
+  },
+);
 
 test.each(CHANGED_STEPS)(
   'backgrounding during %s advises rewriting',
@@ -70,7 +73,7 @@ test.each(CHANGED_STEPS)(
   },
 );
 
-test('a wait of 60 s returns quietly', async () => {
+test('a wait of 60 s returns without feedback', async () => {
   const phone = await launchComposer([LINK], {tagId: 'url', tagFault: 'noTag'});
   await tap('写入');
 

@@ -35,7 +35,7 @@ test('shows the count and the latest name on return from the Saved list', async 
   expect(getButton('已保存 2 个标签')).toHaveTextContent(/最近：会议室/);
 });
 
-test('appears while the store never answers', async () => {
+test('appears while the store never responds', async () => {
   const phone = await createPhone();
   phone.libraries.billing.getEntitlement = () => new Promise(() => {});
 

@@ -13,7 +13,7 @@ const MINUTE_MS = 60 * 1000;
 const WEEK_MS = 7 * DAY_MS;
 
 /** Opens Settings `overdueMs` after the expiry, without internet since the purchase. */
-async function openOverdue(overdueMs) {
+async function openSettingsAfterExpiry(overdueMs) {
   const phone = await openSettings(WEEKLY_MEMBER);
   await phone.updateSettings({
     isWifiWithoutInternet: true,
@@ -31,13 +31,13 @@ describe.each([
   'on Wi-Fi without internet, %s the 7 days',
   (_, overdueMs, status, buttonAfterWrite) => {
     test(`Settings shows ${status}`, async () => {
-      await openOverdue(overdueMs);
+      await openSettingsAfterExpiry(overdueMs);
 
       expectText(status);
     });
 
     test(`Write opens the screen with ${buttonAfterWrite}`, async () => {
-      await openOverdue(overdueMs);
+      await openSettingsAfterExpiry(overdueMs);
       await tap('返回');
 
       await tap(/^写入/);
@@ -48,7 +48,7 @@ describe.each([
 );
 
 test('returning to the foreground online confirms a renewal', async () => {
-  const phone = await openOverdue(MINUTE_MS);
+  const phone = await openSettingsAfterExpiry(MINUTE_MS);
   await phone.updateSettings({isWifiWithoutInternet: false});
   expectText('会员暂时有效');
 
@@ -57,7 +57,7 @@ test('returning to the foreground online confirms a renewal', async () => {
   expectText('会员有效');
 });
 
-test('a purchase on a phone whose clock is 30 days fast outlives a restart', async () => {
+test('a purchase on a phone whose clock is 30 days ahead persists across a restart', async () => {
   const phone = await openPaywall({clockOffsetMs: 30 * DAY_MS});
   await tap(/^每周会员/, 'radio');
   await tap(/^订阅/);
@@ -67,8 +67,8 @@ test('a purchase on a phone whose clock is 30 days fast outlives a restart', asy
   expectText('会员有效');
 });
 
-test('setting the clock back and restarting does not revive a membership', async () => {
-  const phone = await openOverdue(2 * WEEK_MS);
+test('setting the clock back and restarting does not reactivate a membership', async () => {
+  const phone = await openSettingsAfterExpiry(2 * WEEK_MS);
 
   adjustPhoneClock(phone.device, -20 * DAY_MS);
   await restartInSettings(phone);

@@ -115,7 +115,7 @@ test('a slow purchase completes after the Paywall was closed', async () => {
 });
 
 test.each(['cancel', 'refuse'])(
-  'a purchase that ends in %s returns quietly',
+  'a purchase that ends in %s returns without feedback',
   async billingMode => {
     await openPaywall({billingMode});
 

@@ -43,7 +43,7 @@ describe.each([
 
   // Only the App Store asks for a sign-in.
   if (IS_IOS) {
-    test('a cancelled sign-in is quiet', async () => {
+    test('a cancelled sign-in shows no message', async () => {
       await openScreen(homeButton, {
         billingMode: 'cancel',
         storePurchase: 'active',

@@ -131,7 +131,7 @@ describe('import', () => {
     expect(getSavedNames()).toEqual([]);
   });
 
-  test('is quiet when the picker is cancelled', async () => {
+  test('shows no message when the picker is cancelled', async () => {
     await openBackup([]);
 
     await tap('选择备份文件');
@@ -193,7 +193,7 @@ describe('import', () => {
   );
 });
 
-test('a backup whose only news is an empty group can be imported', async () => {
+test('a backup whose only new entry is an empty group can be imported', async () => {
   jest.useRealTimers();
   const {groups, backup} = await openTestStorage();
   await groups.findOrCreate('露台');

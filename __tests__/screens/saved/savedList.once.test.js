@@ -181,7 +181,7 @@ describe('paging', () => {
     expect(getLoadedRowCount()).toBe(PAGE_SIZE);
   });
 
-  test('a page requested during a reload does not bring back a deleted tag', async () => {
+  test('a page requested during a reload does not list a deleted tag again', async () => {
     const phone = await openSavedList(names);
     const [newestRow] = (await phone.storage.savedTags.listPage()).savedTags;
     await tap(/^标签 78，/);

@@ -83,7 +83,7 @@ describe('the confirmation', () => {
     expect(getButton('一楼 1')).toBeOnTheScreen();
   });
 
-  test('gives way to the actions of the list when it is closed', async () => {
+  test('is replaced by the actions of the list when it is closed', async () => {
     await tap('关闭提示');
 
     expectNoText('已保存：前台');

@@ -3,7 +3,7 @@ import {expectNoButton, expectText} from '../../support/assertions';
 import {openScanResult} from '../../support/reading';
 import {LINK, rescanTag, subscribe} from '../../support/writing';
 
-async function draftPhoneNumber() {
+async function addPhoneDraft() {
   await tap(/^挪车电话/);
   await enterText('电话号码', '13800138000');
   await tap('保存');
@@ -11,7 +11,7 @@ async function draftPhoneNumber() {
 
 test('a non-member drafts a use, subscribes, and the write continues', async () => {
   const phone = await openScanResult('blank213');
-  await draftPhoneNumber();
+  await addPhoneDraft();
   await tap('写入');
 
   await subscribe();
@@ -23,7 +23,7 @@ test('a non-member drafts a use, subscribes, and the write continues', async () 
 test('a use is written without the earlier drafts', async () => {
   const phone = await openScanResult('blank213', MEMBER);
   await phone.storage.drafts.add([LINK]);
-  await draftPhoneNumber();
+  await addPhoneDraft();
 
   await tap('写入');
 
@@ -33,7 +33,7 @@ test('a use is written without the earlier drafts', async () => {
 
 test('Back after the write shows the new content, not the blank tag', async () => {
   await openScanResult('blank213', MEMBER);
-  await draftPhoneNumber();
+  await addPhoneDraft();
   await tap('写入');
   await tap('完成');
 
@@ -50,7 +50,7 @@ if (!IS_IOS) {
     async tagId => {
       const phone = await openScanResult(tagId, MEMBER);
       expectText(/第一次写入时会自动格式化/);
-      await draftPhoneNumber();
+      await addPhoneDraft();
 
       await tap('写入');
 

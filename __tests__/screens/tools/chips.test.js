@@ -52,7 +52,7 @@ describe('a compatible chip', () => {
     },
   );
 
-  test('that ignores its password is put back as it was', async () => {
+  test('that ignores its password is restored to its previous state', async () => {
     const tagId = 'ignoresPassword';
     const phone = await launchMemberApp({tagId});
     const expectedMemory = copyMemory(phone, tagId);
@@ -128,7 +128,7 @@ describe('no password is asked for', () => {
   });
 });
 
-test('Erase makes room on a tag that a proprietary TLV fills', async () => {
+test('Erase frees capacity on a tag that a proprietary TLV fills', async () => {
   const phone = await launchComposer([LINK]);
   presentCustomTag(phone, {
     chipName: 'ntag213',
@@ -149,14 +149,14 @@ test('Erase makes room on a tag that a proprietary TLV fills', async () => {
 // An iPhone does not detect MIFARE Classic.
 if (!IS_IOS) {
   describe('MIFARE Classic', () => {
-    test('a door card is not formatted by a write', async () => {
+    test('an access card is not formatted by a write', async () => {
       const phone = await writeLink('doorCard');
 
       expectText(/没有改动。它可能是门禁卡/);
       expect(phone.simulator.getTag('doorCard').hasNdef()).toBe(false);
     });
 
-    test('a door card is not formatted by Erase', async () => {
+    test('an access card is not formatted by Erase', async () => {
       const phone = await launchMemberApp({tagId: 'doorCard'});
 
       await eraseTag();

@@ -70,7 +70,7 @@ test('removing the password of a locked tag leaves no way to add another', async
   expect(isCommandAccepted(phone, tagId, SET_AUTH0_COMMAND)).toBe(false);
 });
 
-test('does not call a read-protected tag readable', async () => {
+test('does not describe a read-protected tag as readable', async () => {
   await launchMemberApp({tagId: 'passwordWholeTag'});
   await lockTag();
 

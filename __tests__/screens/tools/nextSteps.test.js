@@ -37,7 +37,7 @@ describe('a refused lock', () => {
 });
 
 describe('a refused password', () => {
-  test('goes on with 仅写入 on a chip that cannot protect reads', async () => {
+  test('continues with 仅写入 on a chip that cannot protect reads', async () => {
     await launchMemberApp({tagId: 'ignoresReadProtection'});
     await setPassword();
 
@@ -46,7 +46,7 @@ describe('a refused password', () => {
     expectText(/^现在写入需密码/);
   });
 
-  test('goes on with 仅写入 without asking for the old password again', async () => {
+  test('continues with 仅写入 without asking for the old password again', async () => {
     presentCustomTag(await launchMemberApp(), {
       chipName: 'feiju213',
       chipTraits: {isProtIgnored: true},
@@ -61,7 +61,7 @@ describe('a refused password', () => {
     expectText('密码已设置');
   });
 
-  test('goes on with another tag', async () => {
+  test('continues with another tag', async () => {
     const phone = await launchMemberApp({tagId: 'clone'});
     await setPassword();
 

@@ -68,7 +68,7 @@ test('the factory password is refused before any NFC session', async () => {
   expect(phone.getEvents('tagContact')).toEqual([]);
 });
 
-test('a signal drop during PWD_AUTH is not called a wrong password for certain', async () => {
+test('a signal drop during PWD_AUTH is not reported as a definitely wrong password', async () => {
   const tagId = 'passwordWritesOnly';
   const phone = await launchMemberApp({tagId});
   const simulatedTag = phone.simulator.getTag(tagId);

@@ -107,7 +107,7 @@ describe('after the tag is removed mid-write', () => {
     expectText(/之前那次写入没有完成：标签内容可能不完整/);
   });
 
-  test('the warning outlasts a wrong tag and a cancelled retry', async () => {
+  test('the warning remains after a wrong tag and a cancelled retry', async () => {
     const phone = await interruptWrite();
     await presentTagAndTap(phone, 'readOnly', '重试');
     phone.device.updateSettings({tagFault: 'noTag'});
@@ -129,7 +129,7 @@ describe('after the tag is removed mid-write', () => {
 });
 
 describe('undo', () => {
-  test('puts the previous message back', async () => {
+  test('restores the previous message', async () => {
     const phone = await writeToTag('url');
 
     await tap(UNDO);
@@ -157,7 +157,7 @@ describe('undo', () => {
     expect(readRecords(phone, 'blank213')).toEqual([]);
   });
 
-  test('stays on offer after its retry is cancelled', async () => {
+  test('stays available after its retry is cancelled', async () => {
     const phone = await writeToTag('url');
     await presentTagAndTap(phone, 'blank213', UNDO);
     phone.device.updateSettings({tagFault: 'noTag'});
