@@ -7,8 +7,8 @@ test.each(['configLocked', 'readOnly', 'authFailed'])(
     const {title} = describeFailure({error: {code}, job: {operation: 'write'}});
     const item = {index: 0, status: 'skipped', problem: code};
 
-    expect(describeItem({mode: 'update'}, item).caption).toBe(
-      `已跳过：${title}`,
-    );
+    expect(
+      describeItem({mode: 'update'}, item, {isActive: false}).caption,
+    ).toBe(`已跳过：${title}`);
   },
 );
