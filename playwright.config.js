@@ -1,5 +1,6 @@
 const {defineConfig} = require('@playwright/test');
 const fs = require('fs');
+const os = require('os');
 const path = require('path');
 
 const PORT = Number(process.env.E2E_PORT ?? 8099);
@@ -33,11 +34,13 @@ function createScreenshotProject(name, options) {
 }
 
 module.exports = defineConfig({
-  timeout: 180000,
+  // The first tests also wait for Metro to build the bundle.
+  timeout: 300000,
   expect: {timeout: 15000},
   fullyParallel: true,
-  // A flow spends much of its time waiting for the simulated phone.
-  workers: '150%',
+  // A flow spends much of its time waiting for the simulated phone. '150%'
+  // would also count the cores that this process may not use.
+  workers: Math.ceil(os.availableParallelism() * 1.5),
   reporter: 'list',
   use: {
     baseURL: `http://localhost:${PORT}`,
