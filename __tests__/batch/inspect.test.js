@@ -257,7 +257,11 @@ describe('tags whose content needs the password', () => {
   });
 
   test('are still asked for it after a tag that refused it was skipped', async () => {
-    await phone.batches.skipTag(savedTags[0].uid, 'authFailed');
+    await phone.presentTags(['sticker1'], {
+      password: NEW_PASSWORD,
+      expectedUid: savedTags[0].uid,
+    });
+    await phone.batches.skipTag(savedTags[0].uid, 'passwordRequired');
 
     expect((await phone.presentTags(['sticker2'])).codes).toEqual([
       'passwordRequired',

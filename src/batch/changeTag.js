@@ -75,8 +75,30 @@ function createMarkedChange(item, tagState, inspectionResult) {
   };
 }
 
+function createFinalChange(item, tagState) {
+  return isScopeWeaker(tagState, item)
+    ? createMarkedChange(item, tagState, 'unprotected')
+    : createSavedTagChange(item, tagState);
+}
+
+/** The tag has the protection that it had, and a repetition would not help. */
+async function releaseItem({batch, save, getSavedTag}, item, tagState) {
+  // A protected tag's entry has taken the planned scope, which is now void.
+  const {passwordScope} = tagState.passwordScope
+    ? tagState
+    : ((await getSavedTag(item.savedTagId)) ?? tagState);
+  await save({
+    item: resetItem(batch, item),
+    // A locked tag without a password has not changed at all.
+    savedTagChange:
+      tagState.writable || tagState.passwordScope
+        ? createFinalChange({...item, passwordScope}, tagState)
+        : undefined,
+  });
+}
+
 async function setNewPassword(context, tagHandle, {item, password, tagState}) {
-  const {batch, passwords, save} = context;
+  const {passwords} = context;
   passwords.discard(tagHandle.uid);
   try {
     return await tagHandle.setPassword(passwords.newPassword, {
@@ -89,12 +111,8 @@ async function setNewPassword(context, tagHandle, {item, password, tagState}) {
       const message = `locked tag uid=${item.uid} needs its previous password`;
       throw createError(code, message, {cause: error});
     }
-    // The tag has the protection that it had, and a repetition would not help.
     if (error.code === 'incompatible') {
-      await save({
-        item: resetItem(batch, item),
-        savedTagChange: createSavedTagChange(item, tagState),
-      });
+      await releaseItem(context, item, tagState);
     }
     throw error;
   }
@@ -170,9 +188,7 @@ export async function changeTag(context, tagHandle, change) {
     tagState = await tagHandle.removePassword({password});
   }
 
-  const savedTagChange = isScopeWeaker(tagState, item)
-    ? createMarkedChange(item, tagState, 'unprotected')
-    : createSavedTagChange(item, tagState);
+  const savedTagChange = createFinalChange(item, tagState);
   const result = savedTagChange.inspectionResult;
   await save({
     item: finishItem(startedItem, {passwordVersion, result}),

@@ -55,6 +55,8 @@ export function createBatchPasswords({currentPassword, newPassword} = {}) {
       passwordsByUid.set(uid, undefined);
     },
 
+    hasRefused: uid => passwordsByUid.has(uid) && !passwordsByUid.get(uid),
+
     /** For a tag whose password is about to change. */
     discard(uid) {
       passwordsByUid.delete(uid);

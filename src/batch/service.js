@@ -37,7 +37,7 @@ export function createBatchService({storage, membership}) {
   let passwords = createBatchPasswords();
   let isPasswordDeclined = false;
   // A series outlives its screen until the tag in the field is finished.
-  let lastSeries;
+  let runningSeries;
 
   function resetMemory(typedPasswords) {
     answersByUid.clear();
@@ -77,14 +77,14 @@ export function createBatchService({storage, membership}) {
      * @param {{currentPassword?: Uint8Array, newPassword?: Uint8Array}} [typedPasswords]
      */
     async start(plan, typedPasswords) {
-      await lastSeries;
+      await runningSeries;
       await store.start(completePlan(plan));
       resetMemory(typedPasswords);
     },
 
     /** With `isInspectionFinal`, the items that were not seen are recorded as missing. */
     async end({isInspectionFinal = false} = {}) {
-      await lastSeries;
+      await runningSeries;
       const missingItems = isInspectionFinal
         ? listItems(store.getBatch(), ITEM_STATUS.PENDING)
         : [];
@@ -100,8 +100,9 @@ export function createBatchService({storage, membership}) {
         isFreeMode(batch.mode) || (canFinishTags && !isMembershipRequired);
       const job = createSeriesJob({store, passwords, createContext}, {isFree});
       const runSeries = (...parameters) => {
-        lastSeries = job.runSeries(...parameters);
-        return lastSeries;
+        const series = job.runSeries(...parameters);
+        runningSeries = Promise.allSettled([runningSeries, series]);
+        return series;
       };
       return {...job, runSeries};
     },
@@ -151,7 +152,7 @@ export function createBatchService({storage, membership}) {
       const item = findItemByUid(batch, uid);
       if (batch.mode === 'inspect') {
         await store.save(createDeclinedChanges(item));
-        isPasswordDeclined ||= problem === 'passwordRequired';
+        isPasswordDeclined ||= !passwords.hasRefused(uid);
       } else if (batch.mode === 'update') {
         await skipItem(item.index, problem);
       }

@@ -59,6 +59,10 @@ const REASONS = {
     title: '这种芯片只能保护写入',
     advice: '设了密码，别人仍能读到内容。请改为“仅写入”，或换一个标签。',
   }),
+  customScope: () => ({
+    icon: 'shield-half-full',
+    title: '它只有一部分受保护，换密码要先选保护范围',
+  }),
   noUid: () => ({advice: '这个标签没有固定的序列号，批量操作无法区分它。'}),
 };
 

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {ROUTES} from '../constants/routes';
+import {replaceSavedContent} from '../nfc/savedTagSync';
 import useDialog from './useDialog';
 import useServices from './useServices';
 import useStorageWrite from './useStorageWrite';
@@ -47,9 +48,9 @@ export default function useTagSaver(snapshot) {
 
   const showSavedTag = savedId => navigation.popTo(ROUTES.savedList, {savedId});
 
-  async function replaceTag({id}) {
-    await savedTags.replace(id, snapshot);
-    showSavedTag(id);
+  async function replaceTag(savedTag) {
+    await replaceSavedContent(savedTags, savedTag, snapshot);
+    showSavedTag(savedTag.id);
   }
 
   async function saveTag() {

@@ -1,18 +1,35 @@
 import {SUPPRESSED_ERROR_CODES, isInterruption} from './attempt';
+import {getInspectionResult, hasInspectionProblem} from './inspection';
+import {isContentJob} from './jobs';
 import {createLogEntry} from './logEntry';
+import {createScan} from './scan';
 
 const NO_HAPTIC_ERROR_CODES = [...SUPPRESSED_ERROR_CODES, 'passwordRequired'];
 
-/** Keeps saved entries from showing a protection that their tag may not have. */
-function updateSavedProtection(savedTags, job, outcome) {
-  const isPasswordJob = job.newPassword || job.operation === 'removePwd';
-  if (outcome.result && (isPasswordJob || job.operation === 'lock')) {
-    return savedTags.updateProtection(outcome.result.tagState);
-  }
-  // A restore has a finding already, and a replacement is about another sticker.
-  if (isPasswordJob && isInterruption(outcome) && !job.savedTag) {
+/** A read-back is an inspection of a marked entry. An undo may bring a finding back. */
+function getReadBackResult({isUndo}, tagState, savedTag) {
+  const isInspected = isUndo
+    ? savedTag.inspectionResult !== null
+    : hasInspectionProblem(savedTag);
+  return isInspected && getInspectionResult(createScan(tagState), savedTag);
+}
+
+/** Keeps the saved entries of a changed tag from showing a state that it may not have. */
+function updateSavedState(savedTags, job, outcome) {
+  if (isInterruption(outcome)) {
     return savedTags.markUnfinished(outcome.uid);
   }
+  if (!outcome.result || job.isFree) {
+    return undefined;
+  }
+  const {tagState} = outcome.result;
+  const isProtectionJob = job.newPassword || !isContentJob(job);
+  return Promise.all([
+    isProtectionJob && savedTags.updateProtection(tagState),
+    savedTags.updateFindings(tagState.uid, savedTag =>
+      getReadBackResult(job, tagState, savedTag),
+    ),
+  ]);
 }
 
 /**
@@ -31,6 +48,6 @@ export function reportOutcome({actions, storage}, job, outcome) {
   // Both writes only mirror the tag, so they neither delay nor hide its outcome.
   Promise.allSettled([
     logEntry && storage.operationLog.add(logEntry),
-    updateSavedProtection(storage.savedTags, job, outcome),
+    updateSavedState(storage.savedTags, job, outcome),
   ]);
 }

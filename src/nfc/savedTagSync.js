@@ -1,11 +1,7 @@
 // What a verified write means for the Saved list. An entry takes new content
 // only when the user chose it: before the write, or on the Done sheet.
 
-import {
-  getInspectionResult,
-  hasInspectionProblem,
-  isScopeWeaker,
-} from './inspection';
+import {getInspectionResult, isScopeWeaker} from './inspection';
 import {isContentJob} from './jobs';
 import {createScan, createSnapshot} from './scan';
 
@@ -19,17 +15,37 @@ import {createScan, createSnapshot} from './scan';
  * @typedef {import('../storage/savedTagRows').SavedTag} SavedTag
  */
 
-async function replaceSavedContent(savedTags, {job, result}, savedTag) {
-  const snapshot = createSnapshot(result.tagState, job.records);
-  const options = {isEdited: Boolean(job.isDraft || job.isEdited)};
+/**
+ * Gives `savedTag` the content of `snapshot`. As after an inspection, the entry
+ * keeps a scope that its tag has lost, and is marked. Resolves to whether it was.
+ */
+export async function replaceSavedContent(
+  savedTags,
+  savedTag,
+  snapshot,
+  options,
+) {
   const isUnprotected = isScopeWeaker(snapshot, savedTag);
-  if (isUnprotected) {
-    // As after an inspection, the entry keeps what the tag should have.
-    snapshot.passwordScope = savedTag.passwordScope;
-    options.inspectionResult = 'unprotected';
+  const {passwordScope} = isUnprotected ? savedTag : snapshot;
+  await savedTags.replace(
+    savedTag.id,
+    {...snapshot, passwordScope},
+    {
+      ...options,
+      inspectionResult: isUnprotected ? 'unprotected' : undefined,
+    },
+  );
+  return isUnprotected;
+}
+
+/** The entry's earlier inspection holds only if the read-back agrees with it. */
+async function revertSavedContent(savedTags, savedTag, tagState) {
+  await savedTags.revert(savedTag);
+  const result = getInspectionResult(createScan(tagState), savedTag);
+  const isNewFinding = !['intact', savedTag.inspectionResult].includes(result);
+  if (savedTag.uid === tagState.uid && isNewFinding) {
+    await savedTags.recordInspection([savedTag.id], result);
   }
-  await savedTags.replace(savedTag.id, snapshot, options);
-  return {status: 'updated', savedTag, isUnprotected};
 }
 
 /**
@@ -42,38 +58,27 @@ async function replaceSavedContent(savedTags, {job, result}, savedTag) {
  * @returns {Promise<SavedTagSync>}
  */
 export async function updateSavedTag(savedTags, state, savedTag) {
+  const {job, result} = state;
   try {
-    if (!state.job.isUndo) {
-      return await replaceSavedContent(savedTags, state, savedTag);
+    if (job.isUndo) {
+      await revertSavedContent(savedTags, savedTag, result.tagState);
+      return {status: 'reverted', savedTag};
     }
-    await savedTags.revert(savedTag);
-    return {status: 'reverted', savedTag};
+    const isUnprotected = await replaceSavedContent(
+      savedTags,
+      savedTag,
+      createSnapshot(result.tagState, job.records),
+      {isEdited: Boolean(job.isDraft || job.isEdited)},
+    );
+    return {status: 'updated', savedTag, isUnprotected};
   } catch {
     return {status: 'failed', savedTag};
   }
 }
 
-/** The read-back is an inspection of `savedTag`, whose content the tag now holds. */
-async function recordReadBack(savedTags, tagState, savedTag) {
-  const scan = createScan(tagState);
-  await savedTags.recordInspection(
-    [savedTag.id],
-    getInspectionResult(scan, savedTag),
-  );
-  const isUnprotected = isScopeWeaker(scan.snapshot, savedTag);
-  return {status: 'updated', savedTag, isUnprotected};
-}
-
 /** For a write whose job has no `savedTag`. No entry takes new content. */
 async function syncMatches(savedTags, tagState) {
   const matches = await savedTags.listMatches(createSnapshot(tagState));
-  const repairedMatch = matches.find(
-    ({savedTag, isContentEqual}) =>
-      isContentEqual && hasInspectionProblem(savedTag),
-  );
-  if (repairedMatch) {
-    return recordReadBack(savedTags, tagState, repairedMatch.savedTag);
-  }
   // An entry with equal content comes first.
   return matches.length > 0 && !matches[0].isContentEqual
     ? {status: 'offered', candidates: matches.map(match => match.savedTag)}

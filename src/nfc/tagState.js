@@ -30,6 +30,7 @@ export function normalizeMessage(messageBytes) {
  * @property {'raw'|'system'} lockMethod Whether `openType2Tag` or the system's NDEF call locks this tag.
  * @property {boolean} isConfigLocked CFGLCK is set. `locked` does not depend on it.
  * @property {?('wholeTag'|'writesOnly')} passwordScope
+ * @property {boolean} isPartlyReadable `wholeTag` as another app set it: the first user pages need no password.
  * @property {boolean} isPasswordSupported The app can set and remove a password on this chip.
  * @property {?Array<{index: number, hex: string, role: string}>} pages Type 2 only: the pages read so far.
  * @property {?number} pageCount Type 2 only.
@@ -67,6 +68,7 @@ export function createTagState({
     capacityBytes: 0,
     availableByteCount: 0,
     passwordScope: null,
+    isPartlyReadable: false,
     isPasswordSupported: false,
     isConfigLocked: false,
     pages: null,

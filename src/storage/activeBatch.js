@@ -37,13 +37,25 @@ async function selectBatch(connection) {
   };
 }
 
+/** Resolves to the entries of `items`, but for those that have moved to another sticker. */
+async function selectUnmovedIds(connection, items) {
+  const uidsById = new Map(items.map(item => [item.savedTagId, item.uid]));
+  const savedTags = await selectSavedTags(connection, {
+    ids: [...uidsById.keys()],
+  });
+  return savedTags
+    .filter(({id, uid}) => uidsById.get(id) === uid)
+    .map(({id}) => id);
+}
+
 /** The tag of a started item is partly changed, so its entry needs attention. */
 async function deleteBatch(connection) {
   const items = (await selectBatch(connection))?.items ?? [];
-  const unfinishedIds = items
-    .filter(({status}) => status === 'started')
-    .map(({savedTagId}) => savedTagId);
-  await markUnfinished(connection, unfinishedIds);
+  const startedItems = items.filter(({status}) => status === 'started');
+  await markUnfinished(
+    connection,
+    await selectUnmovedIds(connection, startedItems),
+  );
   await connection.execAsync('DELETE FROM batch_items; DELETE FROM batch');
 }
 
@@ -95,18 +107,6 @@ async function saveSnapshot(connection, crypto, change) {
   }
 }
 
-/** An entry that has moved to another sticker meanwhile is not missing. */
-async function recordMissingItems(connection, items) {
-  const uidsById = new Map(items.map(item => [item.savedTagId, item.uid]));
-  const savedTags = await selectSavedTags(connection, {
-    ids: [...uidsById.keys()],
-  });
-  const missingIds = savedTags
-    .filter(({id, uid}) => uidsById.get(id) === uid)
-    .map(({id}) => id);
-  await recordInspection(connection, missingIds, 'missing');
-}
-
 /** Holds the one active batch; src/batch/model.js describes its objects. */
 export function createBatchRepository(database, crypto) {
   return {
@@ -147,7 +147,8 @@ export function createBatchRepository(database, crypto) {
     /** Deletes the batch, and records the entries of `missingItems` as not seen. */
     clear: ({missingItems = []} = {}) =>
       database.write(async connection => {
-        await recordMissingItems(connection, missingItems);
+        const missingIds = await selectUnmovedIds(connection, missingItems);
+        await recordInspection(connection, missingIds, 'missing');
         await deleteBatch(connection);
       }),
   };

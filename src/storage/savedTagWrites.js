@@ -181,24 +181,3 @@ export async function markUnfinished(connection, ids) {
     [new Date().toISOString(), JSON.stringify(ids)],
   );
 }
-
-/**
- * Gives every entry of `uid` the protection that the user has just given its
- * tag, which resolves a finding about its protection.
- */
-export async function updateSavedProtection(
-  connection,
-  {uid, writable, locked, passwordScope},
-) {
-  await connection.runAsync(
-    `UPDATE saved_tags SET writable = ?, locked = ?, password_scope = ?
-     WHERE uid = ?`,
-    [writable, locked, passwordScope, uid],
-  );
-  await connection.runAsync(
-    `UPDATE saved_tags SET inspected_at = NULL, inspection_result = NULL
-     WHERE uid = ?
-       AND inspection_result IN ('unprotected', 'restricted', 'unfinished')`,
-    [uid],
-  );
-}

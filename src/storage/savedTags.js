@@ -15,7 +15,6 @@ import {
   recordInspection,
   replaceSavedTag,
   revertSavedTag,
-  updateSavedProtection,
   updateSavedTagDetails,
 } from './savedTagWrites';
 import {IN_JSON_ARRAY} from './statements';
@@ -106,10 +105,28 @@ export function createSavedTagRepository(database, crypto) {
         updateSavedTagDetails(connection, id, details),
       ),
 
-    updateProtection: tagState =>
-      database.write(connection => updateSavedProtection(connection, tagState)),
+    /** Gives every entry of `uid` the protection that the user has just given its tag. */
+    updateProtection: ({uid, writable, locked, passwordScope}) =>
+      database.write(async connection => {
+        await connection.runAsync(
+          `UPDATE saved_tags SET writable = ?, locked = ?, password_scope = ?
+           WHERE uid = ?`,
+          [writable, locked, passwordScope, uid],
+        );
+      }),
 
-    /** For a tag whose password change or removal was interrupted. */
+    /** Records `getResult(savedTag)` for each entry of `uid`, where it returns one. */
+    updateFindings: (uid, getResult) =>
+      database.write(async connection => {
+        for (const savedTag of await selectSavedTagsByUid(connection, uid)) {
+          const result = getResult(savedTag);
+          if (result) {
+            await recordInspection(connection, [savedTag.id], result);
+          }
+        }
+      }),
+
+    /** For a tag whose change was interrupted. */
     markUnfinished: uid =>
       database.write(async connection => {
         const savedTags = await selectSavedTagsByUid(connection, uid);

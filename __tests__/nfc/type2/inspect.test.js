@@ -141,6 +141,20 @@ describe.each(['ntag213', 'ntag216', 'fudan', 'clone'])(
       }
     });
 
+    test('of a READ and its repetition are not taken for a password', async () => {
+      const {messageBytes} = await inspectTag(createTag(chipId));
+      for (const index of await listCommandIndexes(
+        createTag(chipId),
+        inspectConnection,
+      )) {
+        // The channel sends one presence check between two attempts.
+        const dropIndexes = [index, index + 2];
+        expect(
+          await inspectConnection(connectTag(createTag(chipId), {dropIndexes})),
+        ).toMatchObject({messageBytes, passwordScope: null});
+      }
+    });
+
     test('report lost when they persist', async () => {
       const dropIndexes = Array.from({length: 50}, (_, index) => index + 2);
       await expect(

@@ -1,6 +1,7 @@
 import {holdsRecords} from '../../nfc/content';
 import {compareScopes, getInspectionResult} from '../../nfc/inspection';
 import {createScan} from '../../nfc/scan';
+import {createIncompatibleError} from '../../nfc/tagState';
 import {createError} from '../../utils/errors';
 import {assertChangeable, changeTag, inspectForChange} from '../changeTag';
 import {ITEM_STATUS, isRefusal} from '../model';
@@ -28,6 +29,13 @@ async function recordFinding({getSavedTag, save}, {savedTagId}, tagState) {
 
 /** Unless the user chose a scope, a new password protects at least what the old one did. */
 function keepFoundScope({options}, item, tagState) {
+  const isScopeUnknown =
+    options.isScopeKept &&
+    options.passwordAction === 'set' &&
+    tagState.isPartlyReadable;
+  if (isScopeUnknown) {
+    throw createIncompatibleError('customScope', tagState);
+  }
   return options.isScopeKept && compareScopes(tagState, item) > 0
     ? {...item, passwordScope: tagState.passwordScope}
     : item;

@@ -9,10 +9,13 @@ import {
   splitPages,
 } from './commands';
 
+// A refused READ is taken for a password, so it has to fail once more.
+const READ_ATTEMPT_COUNT = 3;
+
 /**
  * A phone reports a NAK, a signal drop and a removed tag alike. The channel
  * tells them apart: a removed tag throws `lost`, and a command counts as refused
- * only after it has failed twice, with a response to another command in between.
+ * only after it has failed again, with a response to another command in between.
  *
  * @param {import('./type2Tag').Connection} connection
  * @param {() => void} onWrite Called before each WRITE that changes the tag.
@@ -87,7 +90,10 @@ export function createChannel(connection, onWrite) {
 
     /** Resolves to up to four pages, and to none if the tag refuses `page`. */
     async read(page) {
-      const response = await sendCommand(createReadCommand(page));
+      const response = await sendCommand(
+        createReadCommand(page),
+        READ_ATTEMPT_COUNT,
+      );
       return removeRollOver(splitPages(response ?? []), connection.uid);
     },
 

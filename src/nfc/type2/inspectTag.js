@@ -99,6 +99,15 @@ function getPasswordScope(chip, config) {
   return config.isReadProtected ? 'wholeTag' : 'writesOnly';
 }
 
+/** Whether other phones can read the first user pages, but not the later ones. */
+function isPartlyReadable(chip, config, problem) {
+  return config
+    ? config.isProtected &&
+        config.isReadProtected &&
+        config.auth0 > FIRST_USER_PAGE
+    : Boolean(chip) && problem !== 'protected';
+}
+
 /**
  * Reads the tag with the authentication that the contact has. On an identified
  * chip, the problem `protected` means that the content needs the password.
@@ -141,6 +150,7 @@ export async function inspectTag(contact, {isFullRead = false} = {}) {
     lockMethod: chip ? 'raw' : 'system',
     isConfigLocked: config?.isLocked ?? false,
     passwordScope: getPasswordScope(chip, config),
+    isPartlyReadable: isPartlyReadable(chip, config, fields.problem),
     isPasswordSupported: chip?.isPasswordSupported ?? false,
     ...fields,
     ...createPageMap(contact, content.layout, userEndAddress),
