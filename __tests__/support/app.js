@@ -1,6 +1,12 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import {
+  ReanimatedLogLevel,
+  ReduceMotion,
+  ReducedMotionConfig,
+  configureReanimatedLogger,
+} from 'react-native-reanimated';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import App from '../../App';
 import {createAppProcess} from '../../dev/appProcess';
@@ -64,9 +70,14 @@ export async function createPhone(settings) {
   };
 }
 
+// ReducedMotionConfig logs a warning as it mounts.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
+
 async function renderApp({appProcess}) {
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
+      {/* In Jest, an animation renders a frame for each millisecond. */}
+      <ReducedMotionConfig mode={ReduceMotion.Always} />
       <App libraries={appProcess.libraries} />
     </SafeAreaProvider>,
   );
