@@ -52,3 +52,11 @@ test('a protected tag is registered with its password', async () => {
 
   expect(await listNames()).toEqual(['客房 09']);
 });
+
+test('a tag without a UID is refused with that reason', async () => {
+  await phone.presentTags(['noUid']);
+
+  expect(phone.getNoticeText()).toBe(
+    '这个标签没有序列号，批量操作认不出它，请换下一个',
+  );
+});

@@ -56,9 +56,6 @@ function getFailureText(notice) {
   if (error.code in FAILURE_NOTICES) {
     return FAILURE_NOTICES[error.code]({name, error});
   }
-  if (error.reason === 'noUid') {
-    return '这个标签没有序列号，批量操作认不出它，请换下一个';
-  }
   const {title, detail, advice} = describeFailure({
     ...notice,
     job: {operation: 'write'},

@@ -63,7 +63,7 @@ const REASONS = {
     icon: 'shield-half-full',
     title: '它只有一部分受保护，换密码要先选保护范围',
   }),
-  noUid: () => ({advice: '这个标签没有固定的序列号，批量操作无法区分它。'}),
+  noUid: () => ({title: '这个标签没有序列号，批量操作认不出它'}),
 };
 
 /** Returns `{icon, title, advice}` for an AttemptState whose error is `incompatible`. */
