@@ -193,6 +193,18 @@ test('a changed tag that an edit left unprotected stays a finding, without its o
   ]);
 });
 
+test('a finding that a later write has replaced is not counted as intact', async () => {
+  await startInspection();
+  setSticker(phone, 1, {url: getOldLink(1)});
+  await phone.presentTags(['sticker1']);
+
+  await phone.storage.savedTags.recordInspection([savedTags[0].id], 'changed');
+
+  expect((await getReport()).anomalousItems).toMatchObject([
+    {result: 'changed', snapshot: undefined},
+  ]);
+});
+
 test('a tag that an abandoned password change left unprotected is reported', async () => {
   phone = await createBatchPhone();
   savedTags = await deployStickers(phone, 1, 'writesOnly');

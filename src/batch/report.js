@@ -1,4 +1,4 @@
-import {areRecordListsEqual} from '../ndef';
+import {getInspectionResult, hasInspectionProblem} from '../nfc/inspection';
 
 /**
  * @typedef {object} InspectionReport
@@ -10,9 +10,13 @@ import {areRecordListsEqual} from '../ndef';
  * @typedef {import('./model').BatchItem} BatchItem
  */
 
-// Another screen may record these for an entry while the report is open.
-const PROTECTION_RESULTS = ['unprotected', 'restricted', 'unfinished'];
-const ANOMALOUS_RESULTS = ['changed', 'unreadable', ...PROTECTION_RESULTS];
+const ANOMALOUS_RESULTS = [
+  'changed',
+  'unprotected',
+  'restricted',
+  'unreadable',
+  'unfinished',
+];
 
 function indexById(savedTags) {
   return new Map(savedTags.map(savedTag => [savedTag.id, savedTag]));
@@ -23,17 +27,17 @@ function updateFinding(item, savedTag) {
   if (!item.result) {
     return {...item, result: savedTag.uid === item.uid ? 'missing' : 'intact'};
   }
-  const result = savedTag.inspectionResult;
-  if (PROTECTION_RESULTS.includes(result)) {
-    // An edit since then changes the content, and leaves the tag unprotected.
-    const isCurrent =
-      result !== 'unfinished' &&
-      item.snapshot &&
-      areRecordListsEqual(item.snapshot.records, savedTag.records);
-    const snapshot = isCurrent ? item.snapshot : undefined;
-    return {...item, result, snapshot};
+  if (!hasInspectionProblem(savedTag)) {
+    return {...item, result: 'intact'};
   }
-  return result === item.result ? item : {...item, result: 'intact'};
+  const result = savedTag.inspectionResult;
+  const {snapshot, tagProblem: problem} = item;
+  // A later write may have recorded another result, which outdates the snapshot.
+  const isSnapshotCurrent =
+    snapshot && getInspectionResult({snapshot, problem}, savedTag) === result;
+  return isSnapshotCurrent
+    ? {...item, result}
+    : {...item, result, snapshot: undefined, tagProblem: undefined};
 }
 
 /**

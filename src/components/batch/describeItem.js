@@ -28,6 +28,9 @@ export function summarizeRecords(records) {
 }
 
 function describeChange({snapshot}) {
+  if (!snapshot) {
+    return '内容被改过';
+  }
   const record = getMainRecord(snapshot.records);
   return record
     ? `内容被改成了另一个${RECORD_KINDS[record.kind].label}`
